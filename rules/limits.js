@@ -1,0 +1,22 @@
+/** Every limit that the app and the server both state and enforce. */
+export const LIMITS = Object.freeze({
+  guestsPerDay: 10_000,
+  daysPerEvent: 20,
+  membersPerEvent: 100,
+  importRows: 5_000,
+  displayName: 60,
+  name: 100,
+  venue: 200,
+  cardMessage: 300,
+  notes: 1_000,
+  partySize: 20,
+  batchSize: 500,
+  smsSegments: 2,
+  customText: 1_000,
+  remindersPerDay: 3,
+  codeTries: 5,
+  restoreDays: 30,
+  jsonBytes: 2 * 1024 * 1024,
+  imageBytes: 15 * 1024 * 1024,
+  imagePixels: 50_000_000,
+});
