@@ -1,0 +1,62 @@
+import splitSms from 'split-sms';
+
+// The GSM 03.38 alphabet. Its extension characters cost two units each.
+const BASIC = String.raw`\n\r -Z_a-z£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà`;
+const EXTENSION = String.raw`\f^{}\\[~\]|€`;
+const BEYOND_BASIC = new RegExp(`[^${BASIC}]`);
+const BEYOND_GSM = new RegExp(`[^${BASIC}${EXTENSION}]`);
+const EACH_BEYOND_GSM = new RegExp(BEYOND_GSM.source, 'gu');
+
+// A text of several segments gives up part of each to the header that joins them.
+const ROOM = { gsm: { alone: 160, joined: 153 }, ucs2: { alone: 70, joined: 67 } };
+
+const INVISIBLE = /(?![\t\n\f\r])[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
+const LOOSE_ACCENTS = /(\p{Script=Latin})\p{M}+/gu;
+const LOOKALIKES = [
+  [/[\u2028\u2029]/, '\n'],
+  [/\s/, ' '],
+  [/[‘’‚‛′‹›`´ʹʻʼʽꞌ]/, "'"],
+  [/[“”„‟″«»]/, '"'],
+  [/[\p{Pd}−•]/u, '-'],
+  [/…/, '...'],
+];
+// Unicode gives these letters no decomposition.
+const STROKED = { đ: 'd', Đ: 'D', ħ: 'h', Ħ: 'H', ı: 'i', ł: 'l', Ł: 'L', œ: 'oe', Œ: 'OE', ŧ: 't', Ŧ: 'T' };
+
+function plainCharacter(character) {
+  const lookalike = LOOKALIKES.find(([pattern]) => pattern.test(character));
+  if (lookalike) return lookalike[1];
+  if (!/\p{L}/u.test(character)) return character;
+  const bare = character.normalize('NFKD').replace(/\p{M}/gu, '');
+  return STROKED[bare] ?? (/^[A-Za-zÆæØø]+$/.test(bare) ? bare : character);
+}
+
+/** Gives characters their plain GSM forms where they have one, since a single other character halves the room. */
+export function plainSms(text) {
+  if (!BEYOND_GSM.test(text)) return text;
+  return text
+    .replace(INVISIBLE, '')
+    .normalize('NFC')
+    .replace(EACH_BEYOND_GSM, plainCharacter)
+    .replace(LOOSE_ACCENTS, '$1');
+}
+
+/** How many units fit in `segments` segments of this encoding. */
+export const smsRoom = (encoding, segments) =>
+  segments === 1 ? ROOM[encoding].alone : ROOM[encoding].joined * segments;
+
+/** How the network carries this exact text → `{encoding: 'gsm' | 'ucs2', units, segments}`. */
+export function measureSms(text) {
+  if (!BEYOND_BASIC.test(text)) {
+    const units = text.length;
+    return { encoding: 'gsm', units, segments: units <= ROOM.gsm.alone ? 1 : Math.ceil(units / ROOM.gsm.joined) };
+  }
+  // A character of two units cannot be split between segments, so these texts need the real split.
+  const { characterSet, bytes, parts } = splitSms.split(text, { summary: true });
+  return characterSet === splitSms.GSM
+    ? { encoding: 'gsm', units: bytes, segments: parts.length }
+    : { encoding: 'ucs2', units: bytes / 2, segments: parts.length };
+}
+
+/** The distinct characters that keep `text` out of the GSM alphabet. */
+export const costlyCharacters = (text) => [...new Set(text.match(EACH_BEYOND_GSM))];

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { DAY_LABELS } from './day-types.js';
+import { measureSms } from './sms-text.js';
+import { createRenderer, missingDetails, PLACEHOLDERS, unknownPlaceholders } from './templates.js';
+
+const EVENT = { hostNames: 'Asha & Juma', timeZone: 'Africa/Dar_es_Salaam' };
+const DAY = { type: 'wedding', label: 'Wedding', startsAt: '2027-06-12T13:30:00Z', venue: 'Mlimani Hall' };
+const [LINK, CODE] = ['https://karibu.example.tz/c/k3x9p2m7q4ab', '048213'];
+
+const render = ({ templateId = 'custom', text, language = 'en', event, day, name = 'Neema' }) =>
+  createRenderer({ templateId, text, language, event: { ...EVENT, ...event }, day: { ...DAY, ...day } })({
+    name,
+    link: LINK,
+    code: CODE,
+  });
+
+const IN_ENGLISH = `Wedding of Asha & Juma, Sat 12 Jun at 16:30, Mlimani Hall. Door code ${CODE} ${LINK}`;
+const IN_SWAHILI = `Harusi ya Asha & Juma, Jumamosi 12 Jun, saa 10:30 jioni, Mlimani Hall. Namba ${CODE} ${LINK}`;
+
+for (const [templateId, language, body] of [
+  ['invite', 'en', `Dear Neema, you are invited to the ${IN_ENGLISH}`],
+  ['reminder', 'en', `Reminder: ${IN_ENGLISH}`],
+  ['update', 'en', `Change of plan: ${IN_ENGLISH}`],
+  ['invite', 'sw', `Mpendwa Neema, unaalikwa kwenye ${IN_SWAHILI}`],
+  ['reminder', 'sw', `Kumbusho: ${IN_SWAHILI}`],
+  ['update', 'sw', `Mabadiliko: ${IN_SWAHILI}`],
+]) {
+  test(`the ${templateId} template in ${language}`, () => assert.equal(render({ templateId, language }).body, body));
+}
+
+test('the reminder is one segment on every date, at the longest time, for every named type of day', () => {
+  assert.equal(LINK.length, 40);
+  const event = { hostNames: 'H'.repeat(20) };
+  for (const language of ['en', 'sw']) {
+    for (const [type, label] of Object.entries(DAY_LABELS)) {
+      for (let date = 1; date <= 365; date += 1) {
+        const startsAt = new Date(Date.UTC(2027, 0, date, 3, 30)).toISOString();
+        const day = { type, label, startsAt, venue: 'V'.repeat(20) };
+        const { body, segments } = render({ templateId: 'reminder', language, event, day, name: 'N'.repeat(100) });
+        assert.equal(segments, 1, body);
+      }
+    }
+  }
+});
+
+test('built-in templates leave out what the day lacks', () => {
+  const reminder = (day) => render({ templateId: 'reminder', day }).body.replace(`. Door code ${CODE} ${LINK}`, '');
+  assert.equal(reminder({ startsAt: null }), 'Reminder: Wedding of Asha & Juma, Mlimani Hall');
+  assert.equal(reminder({ venue: '' }), 'Reminder: Wedding of Asha & Juma, Sat 12 Jun at 16:30');
+  assert.equal(reminder({ startsAt: null, venue: '' }), 'Reminder: Wedding of Asha & Juma');
+  assert.deepEqual(missingDetails({ startsAt: null, venue: '' }), ['date', 'venue']);
+  assert.deepEqual(missingDetails(DAY), []);
+});
+
+test("the host's own label is not bent into the sentence", () => {
+  const { body } = render({ templateId: 'invite', language: 'sw', day: { type: 'other', label: 'Usiku wa hina' } });
+  assert.match(body, /kwenye Usiku wa hina \(Asha & Juma\), Jumamosi/);
+});
+
+test('01:00 in Dar es Salaam is told on its own date', () => {
+  const { body } = render({ text: '{date} {time}', day: { startsAt: '2027-06-11T22:00:00Z' } });
+  assert.match(body, /^Sat 12 Jun 01:00 /);
+});
+
+test("a built-in template drops the guest's name before it gives up", () => {
+  for (const crowded of [{ name: 'N'.repeat(100), day: { venue: 'V'.repeat(100) } }, { name: 'عائشة' }]) {
+    const { body, fits } = render({ templateId: 'invite', ...crowded });
+    assert.match(body, /^You are invited to/);
+    assert.ok(fits);
+  }
+  const tooLong = render({ templateId: 'invite', day: { venue: 'V'.repeat(200) } });
+  assert.equal(tooLong.fits, false);
+  assert.ok(tooLong.body.includes('V'.repeat(200)));
+});
+
+test('custom text gets the code and the link only where it lacks them', () => {
+  assert.equal(render({ text: 'Karibu! ' }).body, `Karibu! Door code ${CODE} ${LINK}`);
+  assert.equal(render({ text: 'Karibu!', language: 'sw' }).body, `Karibu! Namba ${CODE} ${LINK}`);
+  assert.equal(render({ text: 'Say {code}' }).body, `Say ${CODE} ${LINK}`);
+  assert.equal(render({ text: 'See {link}' }).body, `See ${LINK} Door code ${CODE}`);
+  assert.equal(render({ text: '{link}{code}' }).body, `${LINK} ${CODE}`);
+});
+
+test('305 letters and a euro sign do not fit', () => {
+  assert.equal(render({ text: `${'a'.repeat(305)}€` }).fits, false);
+});
+
+test('names with accents, curly quotes and invisible characters keep a 200-character text at two segments', () => {
+  for (const [name, plain] of [
+    ['Wanjirũ', 'Wanjiru'],
+    ['Ng’ang’a', "Ng'ang'a"],
+    ['As\u200cha', 'Asha'],
+  ]) {
+    const { body, segments, encoding } = render({ text: `{name} ${'a'.repeat(193)}`, name });
+    assert.ok(body.startsWith(`${plain} a`));
+    assert.deepEqual({ segments, encoding }, { segments: 2, encoding: 'gsm' });
+  }
+});
+
+test('values are never expanded again', () => {
+  assert.match(render({ templateId: 'invite', name: '{venue} $&' }).body, /^Dear \{venue\} \$&, you/);
+  assert.match(render({ text: '{venue}!', day: { venue: '{name}' } }).body, /^\{name\}! /);
+});
+
+test('unknown placeholders are named once each', () => {
+  assert.deepEqual(unknownPlaceholders(PLACEHOLDERS.join(' ')), []);
+  assert.deepEqual(unknownPlaceholders('{nmae} {Name} {nmae} {constructor} :-{'), [
+    '{nmae}',
+    '{Name}',
+    '{constructor}',
+  ]);
+});
+
+test('every SMS carries the link and the code, and is measured on its own text', () => {
+  const words = fc.string({ unit: 'grapheme', maxLength: 60 });
+  const sends = fc.record({
+    templateId: fc.constantFrom('invite', 'reminder', 'update', 'custom'),
+    language: fc.constantFrom('en', 'sw'),
+    text: fc.array(fc.oneof(words, fc.constantFrom(...PLACEHOLDERS, '{', '}'))).map((pieces) => pieces.join('')),
+    name: words,
+    event: fc.record({ hostNames: words }),
+    day: fc.record({ label: words, venue: words, startsAt: fc.constantFrom(null, DAY.startsAt) }),
+  });
+  fc.assert(
+    fc.property(sends, (send) => {
+      const { body, fits, ...size } = render(send);
+      assert.ok(body.includes(LINK) && body.includes(CODE));
+      assert.deepEqual(size, measureSms(body));
+      assert.equal(fits, size.segments <= 2);
+    }),
+    { seed: 306, numRuns: 300 },
+  );
+});
