@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { readAmount } from './amount.js';
+import { id, line, paragraph } from './fields.js';
+import { LIMITS } from './limits.js';
+import { currencyCode } from './schemas.js';
+
+export const CONTRIBUTION_KINDS = ['cash', 'mobile_money', 'item', 'pledge'];
+
+/** Money that has come in has an amount; an item or a pledge may have none. */
+export const needsAmount = (kind) => kind === 'cash' || kind === 'mobile_money';
+
+/** An entry whose amount is still as given, since reading it takes the currency. */
+export const typedContributionSchema = z.object({
+  kind: z.enum(CONTRIBUTION_KINDS, `The kind must be one of ${CONTRIBUTION_KINDS.join(', ')}.`),
+  guestId: id.nullish(),
+  contributorName: line('The name', LIMITS.name).optional(),
+  amount: z.union([z.number(), z.string()], 'The amount must be a number or text.').nullish(),
+  currency: currencyCode.optional(),
+  note: paragraph('The note', LIMITS.notes).optional(),
+});
+
+function amountOf({ kind, amount, currency }) {
+  if (String(amount ?? '').trim() === '') return needsAmount(kind) ? { error: 'Enter the amount.' } : { amount: null };
+  const read = readAmount(amount, currency);
+  if (read.amount !== '0') return read;
+  return { error: `The amount must be more than 0${needsAmount(kind) ? '' : ', or left empty'}.` };
+}
+
+/** A whole entry with its currency → the same, with the amount as an exact decimal string or null. */
+export const contributionSchema = typedContributionSchema
+  .extend({ currency: currencyCode })
+  .transform((entry, context) => {
+    const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+    const { amount, error } = amountOf(entry);
+    if (error) refuse('amount', error);
+    if (!entry.guestId && !entry.contributorName) refuse('contributorName', 'Enter a name, or choose a guest.');
+    return { ...entry, amount };
+  });

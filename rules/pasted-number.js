@@ -1,0 +1,47 @@
+// Where only spaces or dashes part the columns, a party size or a list number runs into the phone's own digits.
+import { LIMITS } from './limits.js';
+import { readPhone } from './phone.js';
+
+const LONGEST_PHONE = 17;
+const TRAILING_NUMBER = /^(?<rest>.*\d)[ \p{Pd}]+(?<number>\d|[1-9]\d\d?)$/u;
+const LEADING_NUMBER = /^(?<number>[1-9]\d{0,4})[ \p{Pd}]+(?<rest>.+)$/u;
+const TWO_WAYS = 'The phone number runs into another number. Put a comma between them.';
+
+/**
+ * Reads a run of digits that holds a phone → `{phone, size?}` or `{error}`.
+ * A number in front of the phone is a list number when the run `isFirst` on its line.
+ */
+export function readPastedNumber({ run, isFirst }, phoneOptions) {
+  // A spreadsheet that took the phone for a quantity may have given it decimals.
+  const digits = run.replace(/^(\+?\d+)\.00?$/, '$1');
+  if (digits.replace(/\D/g, '').length > LONGEST_PHONE) {
+    return { error: 'There is more than one phone number on this line. Keep one.' };
+  }
+  const read = (text) => readWithTrailingSize(text, phoneOptions);
+  const whole = read(digits);
+  const leading = LEADING_NUMBER.exec(digits)?.groups;
+  if (!leading) return whole;
+
+  const { number, rest } = leading;
+  if (whole.phone) return number.length < 3 && /^\d{7}/.test(rest) ? { error: TWO_WAYS } : whole;
+  const split = read(rest);
+  if (split.error) return whole;
+  const mayBeCountryCode = /^[1-9]/.test(rest) && readWithTrailingSize(`+${digits}`, phoneOptions).phone;
+  if (mayBeCountryCode) return { error: `If ${number} is a country code, put + before it. If not, a comma after it.` };
+  if (isFirst) return split;
+  return split.size ? { error: TWO_WAYS } : { ...split, size: number };
+}
+
+function readWithTrailingSize(digits, phoneOptions) {
+  const whole = readPhone(digits, phoneOptions);
+  const trailing = TRAILING_NUMBER.exec(digits)?.groups;
+  if (!trailing) return whole;
+
+  const { number, rest } = trailing;
+  const split = { ...readPhone(rest, phoneOptions), size: number };
+  // Taken as the phone's end, a party size would make up for missing digits and text a stranger.
+  const standsApart = number.length === 1 || (number.length === 2 && /\d{5}$/.test(rest));
+  if (standsApart) return split;
+  if (whole.error) return split.phone ? split : whole;
+  return split.phone && Number(number) <= LIMITS.partySize ? { error: TWO_WAYS } : whole;
+}
