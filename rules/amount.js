@@ -75,7 +75,7 @@ function digitsOfText(input, currency) {
     .replace(/’/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^\.(?=\d)/, '0.');
+    .replace(/(?<=^|[\p{Sc} ])\.(?=\d)/u, '0.');
   if (/^\D*[-−–] ?\d/.test(text)) return { error: NEGATIVE };
 
   const [, before, figure, after] = SIGNED_FIGURE.exec(text) ?? [];

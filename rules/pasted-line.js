@@ -1,5 +1,6 @@
 // One line of a pasted list: tidy it, cut it into cells, then find one phone, one name and at most one party size.
 import { readPastedNumber } from './pasted-number.js';
+import { plainDigits } from './phone.js';
 import { typedGuestSchema } from './schemas.js';
 
 // The patterns below never see more than this, which keeps the time linear in the size of a paste.
@@ -18,7 +19,7 @@ const MARKED_SIZE = new RegExp(
   `(?<=^|\\s)[(\\[]?(?:[x×] ?(\\d\\d?)|(?:watu|mtu|party of) (\\d\\d?)|(\\d\\d?) ?${PEOPLE})[)\\]]?(?=$|\\s)|\\((\\d\\d?)\\)$`,
   'iu',
 );
-const NAME_PADDING = /^[^\p{L}\p{N}("“'‘]+|(?:[^\p{L}\p{M}\p{N}).'’"”]|\ufe0f)+$/gu;
+const NAME_PADDING = /^[\s*_~=/.)\p{Pd}]+|(?:[\s*_~=/(✅✔✓☑\p{Pd}]|\ufe0f)+$/gu;
 
 const hasLetter = (text) => /\p{L}/u.test(text);
 const digitCount = (text) => text.replace(/\D/g, '').length;
@@ -27,10 +28,9 @@ const count = (text, pattern) => text.match(pattern)?.length ?? 0;
 
 /** The line without what keyboards, chat apps and empty columns added. */
 const tidy = (line) =>
-  line
+  plainDigits(line)
     .replace(/(?![\u200c\u200d])\p{Cf}/gu, '')
     .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
     .replace(/\u2212/g, '-')
     .replace(/[^\S\t]+/g, ' ')
     .replace(/([\t,;])[\t,; ]{2,}/g, '$1 ')
@@ -42,7 +42,7 @@ function damage(line) {
   if (/\d[.,]?\d*E\+\d/i.test(line)) {
     return 'The spreadsheet shortened this phone number. Set its column to Text there, then copy it again.';
   }
-  if (line.includes('\ufffd')) return 'A letter on this line was lost when it was copied. Type it again.';
+  if (/(?!\t)[\p{Cc}\ufffd]/u.test(line)) return 'This line was damaged when it was copied. Type it again.';
   if (count(line, /["“”]/g) % 2) return 'A quote on this line is not closed. Put the whole guest on one line.';
   if (/[\t,;] ?-\d\d?(?![\d -]*\d)/.test(line)) return 'A party size cannot be negative.';
   return null;
@@ -90,11 +90,8 @@ function sortCell(cell, found, startsLine) {
   if (hasLetter(text.slice(from))) found.names.push(text.slice(from));
 }
 
-/**
- * → `{guest: {name, phone, partySize}}` or `{error}`.
- * `columns` is what the list's headings said: `{sizeComesFirst, otherNumber}`.
- */
-export function readGuestLine(content, phoneOptions, { sizeComesFirst, otherNumber }) {
+/** → `{guest: {name, phone, partySize}}` or `{error}`. */
+export function readGuestLine(content, phoneOptions) {
   const line = tidy(content);
   const problem = damage(line);
   if (problem) return { error: problem };
@@ -106,9 +103,9 @@ export function readGuestLine(content, phoneOptions, { sizeComesFirst, otherNumb
     .replace(NUMBER_IN_THOUSANDS, (number) => number.replace(/,/g, ''))
     .replace(QUOTED_NUMBER, ',$1,')
     .replace(/\bO(?=\d{3})/g, '0');
-  const startsWithListNumber = !sizeComesFirst && !LIST_NUMBER.test(unlisted);
+  const mayStartWithListNumber = !LIST_NUMBER.test(unlisted);
   const found = { phones: [], names: [], numbers: [] };
-  cellsOf(body).forEach((cell, index) => sortCell(cell, found, startsWithListNumber && index === 0));
+  cellsOf(body).forEach((cell, index) => sortCell(cell, found, mayStartWithListNumber && index === 0));
 
   if (found.phones.length === 0) return { error: 'There is no phone number on this line.' };
   if (found.phones.length > 1) return { error: 'There is more than one long number on this line. Keep one phone.' };
@@ -122,9 +119,6 @@ export function readGuestLine(content, phoneOptions, { sizeComesFirst, otherNumb
     return { error: `Is the name "${names[0]}" or "${names[1]}"? Keep one name, the phone and the party size.` };
   }
   if (numbers.length > 1) return { error: `Is the party size ${numbers[0]} or ${numbers[1]}? Keep only that number.` };
-  if (numbers.length > 0 && otherNumber) {
-    return { error: `${numbers[0]} may belong to the "${otherNumber}" column. Copy the list without that column.` };
-  }
   return checked({ name: names[0], phone, partySize: numbers[0]?.replace(/^\((.*)\)$|\.0+$/, '$1') ?? 1 });
 }
 

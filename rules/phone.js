@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonenumber-js/min';
+import { parseDigits, parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonenumber-js/min';
 
 const LONGEST_INPUT = 60;
 const PRACTICE_NUMBER = /^\+000\d{1,12}$/;
@@ -10,10 +10,12 @@ const LENGTH_PROBLEMS = {
   INVALID_COUNTRY: 'Start the phone number with + and a country code, such as +255.',
 };
 
+/** Arabic and full-width digits as 0 to 9. */
+export const plainDigits = (text) => text.replace(/(?!\d)\p{Nd}/gu, (digit) => parseDigits(digit) || digit);
+
 /** Drops what keyboards, chat apps and spreadsheets put around and between the digits. */
 const bare = (input) =>
-  input
-    .normalize('NFKC')
+  plainDigits(input.normalize('NFKC'))
     .replace(/[\p{Cf}\p{Pd}\s().'\u2212]/gu, '')
     .replace(/^tel:/i, '')
     .replace(/^00/, '+');

@@ -1,0 +1,203 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import { isEmptyLine, readPastedList, splitLines } from './pasted-list.js';
+
+const SEEDED = { seed: 255, numRuns: 400 };
+const PHONE = '+255712000001';
+const read = (text, options) => readPastedList(text, { country: 'TZ', ...options });
+const rows = (text) => read(text).guests.map(({ name, phone, partySize }) => [name, phone, partySize]);
+
+test('a title and a header are named as left out, and the guests under them have clean names', () => {
+  const text = [
+    'Harusi ya Neema na Baraka 2027',
+    'Name\tPhone\tPeople',
+    '1. Asha Mushi - 0712 000 001 - 2',
+    '',
+    'Juma;712000002',
+    '\t\t',
+    'Mama Neema\t0712000003\t4',
+    '',
+  ].join('\r\n');
+  assert.deepEqual(read(text), {
+    guests: [
+      { line: 3, name: 'Asha Mushi', phone: PHONE, partySize: 2 },
+      { line: 5, name: 'Juma', phone: '+255712000002', partySize: 1 },
+      { line: 7, name: 'Mama Neema', phone: '+255712000003', partySize: 4 },
+    ],
+    rejected: [
+      { line: 1, message: 'There is no phone number on this line.' },
+      { line: 2, message: 'These are column headings, not a guest.' },
+    ],
+  });
+});
+
+describe('reads', () => {
+  for (const [line, partySize, name = 'Asha'] of [
+    ['Asha 0712 000 001 2', 2],
+    ['Asha 2 0712 000 001', 2],
+    ['Asha-0712-000-001-12', 12],
+    ['Asha -0712000001 -2', 2],
+    ['0712000001 Asha 3', 3],
+    ['Asha0712000001', 1],
+    ['Asha O712000001', 1],
+    ['(0712) 000 001 Asha', 1],
+    ['255 712 000 001 Asha', 1],
+    ['Asha (0712000001)', 1],
+    ['Asha ٠٧١٢٠٠٠٠٠١', 1],
+    ['Asha，０７１２０００００１，２', 2],
+    ['\ufeffAsha\u00a0\u202d+255 712 000 001\u202c', 1],
+    // List numbers
+    ['3,Asha,0712000001', 1],
+    ['3 Asha 0712000001 4', 4],
+    ['2 0712000001 Asha', 1],
+    ['12 +255712000001 Asha', 1],
+    ['1.Asha 0712000001', 1],
+    ['412) 0712000001 Asha 2', 2],
+    ['2. Asha,3,0712000001', 3],
+    ['1️⃣ Asha 0712000001', 1],
+    // Chat apps
+    ['[12/06/2027, 10:15] Mama Neema: Asha 0712000001', 1],
+    ['12/06/2027, 10:15 pm - +255 754 000 009: Asha 0712000001', 1],
+    ['*Asha* 0712000001 ✅', 1],
+    ['• Asha: +255 (0)712 000 001', 1],
+    ['Jina: Asha, Simu: 0712000001', 1],
+    ['Asha (2) – 0712000001', 2],
+    ['Asha 0712000001 x2', 2],
+    ['Asha 0712000001 watu 2', 2],
+    ['Asha, 0712000001, 2 people', 2],
+    // Spreadsheets
+    ['"Asha","0712000001","2",,,', 2],
+    ['"Asha" "0712000001" "2"', 2],
+    ["'Asha','0712000001','2'", 2],
+    ['Asha,="0712000001",2.0', 2],
+    ["Asha\t'0712000001", 1],
+    ['Asha,712000001.0', 1],
+    ['Asha\t255,712,000,001', 1],
+    ['| Asha | 0712000001 | 2 |', 2],
+    // Names stay as they were written
+    ['"Mushi, Asha",0712000001,2', 2, 'Mushi, Asha'],
+    ['Mushi, Asha\t0712000001', 1, 'Mushi, Asha'],
+    ['"Asha ""Mama J"" Mushi",0712000001', 1, 'Asha "Mama J" Mushi'],
+    ['Mr. & Mrs. Juma Jr., 0712000001', 1, 'Mr. & Mrs. Juma Jr.'],
+    ['Mary-Jane Ng’ang’a – 0712000001 – 12', 12, 'Mary-Jane Ng’ang’a'],
+    ['Asha (Arusha) 0712000001', 1, 'Asha (Arusha)'],
+    ['Shangazi 2,0712000001', 1, 'Shangazi 2'],
+    ['<b>Asha</b> 🌹,0712000001', 1, '<b>Asha</b> 🌹'],
+    ['{venue} $&,0712000001', 1, '{venue} $&'],
+  ]) {
+    test(JSON.stringify(line), () => assert.deepEqual(rows(line), [[name, PHONE, partySize]]));
+  }
+});
+
+describe('never guesses at', () => {
+  for (const [line, reason] of [
+    ['Asha Mushi', /no phone number/],
+    ['0712000001, 2', /no name/],
+    ['Asha 0712 000 00', /too short/],
+    ['Asha 0712 000 00 2', /too short/],
+    ['Asha 07120000 12', /too short/],
+    ['Asha 6 71200000', /runs into another number/],
+    ['254 712 000 001 Asha', /country code/],
+    ['Asha 0712000001 0713000001', /more than one/],
+    ['Asha, 0712000001, 0713000001', /more than one/],
+    ['Asha 0712000001/2', /not a phone number/],
+    ['Asha 0712000001 +1', /party size/],
+    ['Asha,0712000001,0', /party size/],
+    ['Asha,0712000001,21', /party size/],
+    ['Asha,0712000001,2.5', /party size/],
+    ['Asha,0712000001,-2', /party size/],
+    ['Asha,0712000001,2,5', /2 or 5/],
+    ['Asha - 0712000001 - Double', /"Asha" or "Double"/],
+    ['Asha,2.55712E+11', /spreadsheet shortened/],
+    ['Jos\ufffd,0712000001', /damaged/],
+    ['Mushi"\t0712000001', /quote/],
+    [`${'A'.repeat(101)},0712000001`, /at most 100/],
+  ]) {
+    test(JSON.stringify(line), () => {
+      const { guests, rejected } = read(line);
+      assert.deepEqual(guests, []);
+      assert.match(rejected[0].message, reason);
+    });
+  }
+});
+
+describe('under headings', () => {
+  for (const [what, text, partySize] of [
+    ['other columns are passed over', 'S/N,Name,Side,Phone,Guests,Notes\n7,Asha Mushi,Bride,0712000001,2,"a, b"', 2],
+    ['a table number is no party size', 'Jina\tNamba ya simu\tMeza\nAsha Mushi\t0712000001\t5', 1],
+    ['first and last names are joined', 'First name;Surname;Mobile\nAsha;Mushi;0712000001', 1],
+    ['the party size may come first', 'Party size,Name,Phone\n3,Asha Mushi,0712000001', 3],
+    ['a heading that is not known may be the party size', 'Name,Phone,Heads\nAsha Mushi,0712000001,3', 3],
+  ]) {
+    test(what, () => assert.deepEqual(rows(text), [['Asha Mushi', PHONE, partySize]]));
+  }
+});
+
+test('a +000 number is a guest in practice mode only', () => {
+  assert.equal(read('Asha, +000123', { practice: true }).guests[0].phone, '+000123');
+  assert.equal(read('Asha, +000123').guests.length, 0);
+});
+
+test('one line as large as a whole request is refused', () => {
+  for (const filler of ['1 ', 'a ', '"a', '(', '-', '1,', '[1:']) {
+    const { guests, rejected } = read(`Name,Phone\n${filler.repeat(2 ** 21 / filler.length)}x`);
+    assert.deepEqual(guests, []);
+    assert.match(rejected[1].message, /too long/);
+  }
+});
+
+const name = fc
+  .array(fc.constantFrom('Asha', 'Ng’ang’a', 'Wanjirũ', 'Dkt.', 'Mary-Jane', 'José', 'محمد'), {
+    minLength: 1,
+    maxLength: 4,
+  })
+  .map((words) => words.join(' '));
+const nationalDigits = fc.integer({ min: 710_000_000, max: 719_999_999 }).map(String);
+const spelling = fc.record({
+  prefix: fc.constantFrom('0', '+255', '255', '00255', '+255 '),
+  gap: fc.constantFrom('', ' ', '-'),
+});
+const separator = fc.constantFrom(',', ', ', ';', '\t', ' - ', ' – ', '-', ' ');
+const spell = (digits, { prefix, gap }) => prefix + digits.match(/.{1,3}/g).join(gap);
+
+test('any order of columns, separator and spelling gives the same guest', () => {
+  const order = fc.constantFrom([0, 1, 2], [0, 2, 1], [1, 0, 2], [1, 2, 0]);
+  const size = fc.integer({ min: 1, max: 20 });
+  const listNumber = fc.constantFrom('', '7. ', '128) ', '- ');
+  fc.assert(
+    fc.property(name, nationalDigits, spelling, size, order, separator, listNumber, (...drawn) => {
+      const [who, digits, how, partySize, columns, between, start] = drawn;
+      const cells = [who, spell(digits, how), partySize];
+      const line = start + columns.map((column) => cells[column]).join(between);
+      assert.deepEqual(rows(line), [[who, `+255${digits}`, partySize]], line);
+    }),
+    SEEDED,
+  );
+});
+
+test('a party size never makes up for a missing digit', () => {
+  fc.assert(
+    fc.property(name, nationalDigits, spelling, fc.integer({ min: 1, max: 20 }), separator, (...drawn) => {
+      const [who, digits, how, partySize, between] = drawn;
+      const line = [who, spell(digits.slice(0, -1), how), partySize].join(between);
+      assert.deepEqual(rows(line), [], line);
+    }),
+    SEEDED,
+  );
+});
+
+test('every line that is not empty is a guest or is rejected, once', () => {
+  const piece = fc.constantFrom('Asha', '0712000001', '2', 'Name', 'Phone', ...'\n\r\t ,;"-+(.|\0');
+  fc.assert(
+    fc.property(fc.array(fc.oneof(piece, fc.string({ unit: 'binary' })), { maxLength: 40 }), (pieces) => {
+      const text = pieces.join('');
+      const { guests, rejected } = read(text);
+      assert.deepEqual(
+        [...guests, ...rejected].map(({ line }) => line).sort((a, b) => a - b),
+        splitLines(text).flatMap((line, index) => (isEmptyLine(line) ? [] : [index + 1])),
+      );
+    }),
+    SEEDED,
+  );
+});
