@@ -1,0 +1,62 @@
+import '../global.css';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ICON_FONT } from '@/components/ui/Icon';
+import { ToastHost } from '@/components/ui/Toast';
+import { useUser, useUserRefresh } from '@/hooks/useUser';
+import { watchConnection } from '@/lib/connection-watch';
+import { queryClient } from '@/lib/query-client';
+import { restoreSession, useSession } from '@/lib/session';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+SplashScreen.preventAutoHideAsync();
+
+const Routes = () => {
+  const user = useUser();
+  const named = Boolean(user?.displayName);
+  useUserRefresh();
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={named}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="events" />
+        <Stack.Screen name="settings/index" />
+      </Stack.Protected>
+      <Stack.Protected guard={!user}>
+        <Stack.Screen name="sign-in/index" />
+      </Stack.Protected>
+      <Stack.Protected guard={Boolean(user) && !named}>
+        <Stack.Screen name="profile/index" />
+      </Stack.Protected>
+    </Stack>
+  );
+};
+
+const RootLayout = () => {
+  const restored = useSession((session) => session.restored);
+  useFonts(ICON_FONT);
+  useEffect(() => void restoreSession(), []);
+  useEffect(watchConnection, []);
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="dark" />
+        <View className="flex-1 bg-hairline">
+          <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-ground">
+            {restored && <Routes />}
+            <ToastHost />
+          </View>
+        </View>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default RootLayout;

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import { CodeStep } from '@/components/account/CodeStep';
+import { PhoneStep } from '@/components/account/PhoneStep';
+import { HOME_COUNTRY } from '@/lib/countries';
+
+const SignInScreen = () => {
+  const [country, setCountry] = useState(HOME_COUNTRY);
+  const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
+  if (sentTo) return <CodeStep phone={sentTo} onChangeNumber={() => setNumber({ typed })} />;
+  return <PhoneStep country={country} onCountry={setCountry} typed={typed} onSent={setNumber} />;
+};
+
+export default SignInScreen;

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+/** A gray shape, sized by `className`. */
+export const Bone = ({ className }) => <View className={`rounded-full bg-hairline ${className}`} />;
+
+/** Pulses the bones inside it while a screen loads. */
+export const Skeleton = ({ className = '', children }) => {
+  const opacity = useSharedValue(1);
+  useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 750 }), -1, true)), [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View role="progressbar" aria-label="Loading" style={pulse}>
+      <View className={className}>{children}</View>
+    </Animated.View>
+  );
+};

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { createSearch } from '@karibu/rules/name-search.js';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Divider } from './ListRow';
+import { SearchBox } from './SearchBox';
+import { Sheet } from './Sheet';
+
+const Option = ({ label, detail, chosen, onPress }) => (
+  <Pressable
+    role="radio"
+    aria-checked={chosen}
+    onPress={onPress}
+    className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
+  >
+    <Text className={`flex-1 text-base ${chosen ? 'font-semibold text-heading' : 'text-ink'}`}>{label}</Text>
+    {Boolean(detail) && <Text className="text-sm text-label">{detail}</Text>}
+    {chosen && <Icon name="checkmark" color="heading" />}
+  </Pressable>
+);
+
+const Options = ({ options, value, onChoose }) => {
+  const [query, setQuery] = useState('');
+  const search = useMemo(
+    () => createSearch(options.map((option) => ({ option, name: `${option.label} ${option.detail ?? ''}` }))),
+    [options],
+  );
+  return (
+    <View className="flex-1 gap-2">
+      <SearchBox label="Search" value={query} onChangeText={setQuery} />
+      <FlashList
+        data={query.trim() ? search(query).map(({ option }) => option) : options}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <Text className="py-6 text-center text-base text-label">Nothing matches. Try fewer letters.</Text>
+        }
+        renderItem={({ item }) => (
+          <Option {...item} chosen={item.value === value} onPress={() => onChoose(item.value)} />
+        )}
+      />
+    </View>
+  );
+};
+
+/** Looks like a text box, and opens a chooser. */
+export const PickerButton = ({ label, text, placeholder = 'Choose', icon = 'chevron-down', onPress, ...field }) => (
+  <Field label={label} {...field}>
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${text ?? placeholder}`}
+      onPress={onPress}
+      className={`min-h-12 flex-row items-center gap-2 rounded-xl border bg-surface px-3 active:opacity-60 ${field.error ? 'border-bad' : 'border-line'}`}
+    >
+      <Text numberOfLines={1} className={`flex-1 text-base ${text ? 'text-ink' : 'text-muted'}`}>
+        {text ?? placeholder}
+      </Text>
+      <Icon name={icon} size={18} color="label" />
+    </Pressable>
+  </Field>
+);
+
+/** One of many `options`, each `{value, label, detail?}`, found by search. `describe(option)` words the chosen one. */
+export const Picker = ({ options, value, onChange, describe = (option) => option.label, ...button }) => {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const choose = (next) => {
+    setOpen(false);
+    onChange(next);
+  };
+  return (
+    <>
+      <PickerButton {...button} text={chosen && describe(chosen)} onPress={() => setOpen(true)} />
+      <Sheet tall open={open} title={button.label} onClose={() => setOpen(false)}>
+        <Options options={options} value={value} onChoose={choose} />
+      </Sheet>
+    </>
+  );
+};

@@ -1,0 +1,76 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { KeyboardAvoidingView, Modal, Pressable, Text, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+
+const TALL = ['100%'];
+const GAP_ABOVE = 40;
+
+const Surface = ({ style }) => (
+  <View style={style}>
+    <View className="flex-1 rounded-t-[20px] bg-surface" />
+  </View>
+);
+
+const Grip = () => <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />;
+
+/**
+ * A bottom sheet as tall as its content, which scrolls. A `tall` one fills the screen and brings its own list.
+ * The modal around it holds the focus, and closes on Escape or Android's back button.
+ */
+export const Sheet = ({ open, title, onClose, tall = false, children }) => {
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+
+  const content = (
+    <View
+      className={`gap-4 px-gutter ${tall ? 'flex-1' : ''}`}
+      style={{ paddingBottom: insets.bottom + (tall ? 0 : 20) }}
+    >
+      <View className="-mb-2 -mr-2 flex-row items-center">
+        <Text role="heading" aria-level={2} className="flex-1 py-2 text-xl font-semibold text-ink">
+          {title}
+        </Text>
+        <IconButton icon="close" color="label" label="Close" onPress={onClose} className="self-start" />
+      </View>
+      {children}
+    </View>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="absolute inset-0" />
+          <View pointerEvents="box-none" className="w-full max-w-column flex-1 self-center">
+            <BottomSheet
+              accessible={false}
+              accessibilityRole="none"
+              accessibilityLabel={null}
+              topInset={insets.top + GAP_ABOVE}
+              snapPoints={tall ? TALL : undefined}
+              enableDynamicSizing={!tall}
+              enableContentPanningGesture={false}
+              enablePanDownToClose
+              backgroundComponent={Surface}
+              handleComponent={Grip}
+              onClose={() => onClose()}
+            >
+              {tall ? (
+                content
+              ) : (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+              )}
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};

@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+import { dropFromList, keys, putInList, refreshDay } from '@/lib/query-client';
+import { useLiveQuery } from './useApiQuery';
+
+const DELIVERY_POLL_MS = 2_000;
+const QUIET_POLL_MS = 30_000;
+const REPORT_WAIT_MS = 2 * 60_000;
+
+const isOnItsWay = (status, at) =>
+  status === 'queued' || (status === 'sent' && Date.now() - Date.parse(at) < REPORT_WAIT_MS);
+
+const awaitsDelivery = ({ inviteStatus, lastMessageAt, lastReminder }) =>
+  isOnItsWay(inviteStatus, lastMessageAt) || isOnItsWay(lastReminder?.status, lastReminder?.at);
+
+/** The day's guests, following delivery while anything is queued or lately sent. */
+export const useGuests = (dayId) =>
+  useLiveQuery(keys.day(dayId, 'guests'), `/days/${dayId}/guests`, {
+    refetchInterval: ({ state }) => (state.data?.some(awaitsDelivery) ? DELIVERY_POLL_MS : QUIET_POLL_MS),
+  });
+
+/** Shows a guest that the server just answered with, and refreshes the rest of their day. */
+export function showSavedGuest(guest) {
+  putInList(keys.day(guest.dayId, 'guests'), guest);
+  refreshDay(guest.dayId);
+}
+
+/** Takes the guest's fields, with `id` to change one that exists. */
+export const useSaveGuest = (dayId) =>
+  useMutation({
+    mutationFn: ({ id, ...fields }) =>
+      id ? api.patch(`/guests/${id}`, fields) : api.post(`/days/${dayId}/guests`, fields),
+    onSuccess: showSavedGuest,
+  });
+
+/** Takes the guest. */
+export const useDeleteGuest = () =>
+  useMutation({
+    mutationFn: ({ id }) => api.delete(`/guests/${id}`),
+    onSuccess: (_, { id, dayId }) => {
+      dropFromList(keys.day(dayId, 'guests'), id);
+      refreshDay(dayId);
+    },
+  });

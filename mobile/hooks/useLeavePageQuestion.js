@@ -1,0 +1,2 @@
+/** A phone app has no page to close or reload. */
+export function useLeavePageQuestion() {}

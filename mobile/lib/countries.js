@@ -1,0 +1,32 @@
+import { getCountry, getTimezone } from 'countries-and-timezones';
+import { countries } from 'countries-list';
+import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
+
+export const HOME_COUNTRY = 'TZ';
+
+// Where most hosts are, so these need no search.
+const LISTED_FIRST = ['TZ', 'KE', 'UG', 'RW'];
+const rank = (code) => (LISTED_FIRST.includes(code) ? LISTED_FIRST.indexOf(code) : LISTED_FIRST.length);
+
+/** Picker options for each country whose phone numbers can be read and whose clocks are known. */
+export const COUNTRY_OPTIONS = getCountries()
+  .filter((code) => countries[code] && getCountry(code))
+  .map((code) => ({ value: code, label: countries[code].name, detail: `+${getCountryCallingCode(code)}` }))
+  .sort((a, b) => rank(a.value) - rank(b.value) || a.label.localeCompare(b.label));
+
+export const currencyOf = (country) => countries[country].currency[0];
+
+/** `Africa/Dar_es_Salaam` → "Dar es Salaam". */
+export const zoneName = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
+
+/** The time zones of a country. One that it shares goes by its own city's name: Dar es Salaam, not Nairobi. */
+export function zonesOf(country) {
+  const aliases = getCountry(country, { deprecated: true }).timezones.map((name) => getTimezone(name));
+  const localName = (zone) =>
+    getTimezone(zone).countries[0] === country
+      ? zone
+      : aliases.find(({ aliasOf, countries: [home] }) => aliasOf === zone && home === country)?.name;
+  const { timezones } = getCountry(country);
+  const local = timezones.map(localName).filter(Boolean);
+  return local.length > 0 ? local : timezones;
+}

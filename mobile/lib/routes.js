@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+
+/** `eventPath(id, 'team')` → `/events/<id>/team`. */
+export const eventPath = (eventId, ...rest) => ['/events', eventId, ...rest].join('/');
+
+/** `dayPath(day, 'guests', guest.id)` → that screen of the day. `day` needs `id` and `eventId`. */
+export const dayPath = (day, ...rest) => eventPath(day.eventId, 'days', day.id, ...rest);
+
+/** Goes back, or to `fallback` where a reload or a link left no history. */
+export const goBack = (fallback = '/') => (router.canGoBack() ? router.back() : router.replace(fallback));
+
+/** Opens a screen with nothing to go back to. */
+export function startAt(href) {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(href);
+}

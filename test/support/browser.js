@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import axe from 'axe-core';
+import { chromium } from 'playwright-core';
+import { requirement } from './requirement.js';
+
+const PATIENCE_MS = 30_000;
+const PHONE = { width: 390, height: 844 };
+
+const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
+  .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+  .find(existsSync);
+
+/** The `node:test` options of a test that needs a browser. */
+export const needsBrowser = requirement('Chromium', Boolean(executablePath), 'apt-get install chromium');
+
+/** `camera` is the path of a Y4M video that the camera shows. Without one, the camera is refused. */
+export function launchBrowser({ camera } = {}) {
+  const args = camera
+    ? [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        `--use-file-for-fake-video-capture=${camera}`,
+      ]
+    : ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+  return chromium.launch({ executablePath, args });
+}
+
+async function signedInStorage(origin, token) {
+  const user = await fetch(`${origin}/me`, { headers: { authorization: `Bearer ${token}` } });
+  const localStorage = [
+    { name: 'karibu.token', value: token },
+    { name: 'karibu.user', value: await user.text() },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+/**
+ * Opens the app on a new phone-sized device → `{page, problems}`, which collects page errors and requests to other hosts.
+ * `token` starts it signed in, `path` is under /app, and other options are those of Playwright's `newContext`.
+ */
+export async function openDevice(browser, server, { token, path = '/', problems = [], ...options } = {}) {
+  const { origin } = new URL(server.url);
+  const storageState = token && (await signedInStorage(origin, token));
+  const defaults = { viewport: PHONE, baseURL: origin, reducedMotion: 'reduce', serviceWorkers: 'block' };
+  const context = await browser.newContext({ ...defaults, storageState, ...options });
+  context.setDefaultTimeout(PATIENCE_MS);
+
+  context.on('weberror', (thrown) => problems.push(`The page threw ${thrown.error().stack}`));
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    if (url.protocol.startsWith('http') && url.origin !== origin) problems.push(`The page asked for ${url}`);
+  });
+  const page = await context.newPage();
+  await page.goto(`/app${path}`);
+  return { page, problems };
+}
+
+/**
+ * `openDevice` for the test `t`, in a browser of its own → the page. The test fails if there were problems.
+ * A test of starting offline passes `serviceWorkers: 'allow'`.
+ */
+export async function openApp(t, server, { camera, ...options } = {}) {
+  const browser = await launchBrowser({ camera });
+  const problems = [];
+  t.after(async () => {
+    await browser.close();
+    assert.deepEqual(problems, []);
+  });
+  return (await openDevice(browser, server, { ...options, problems })).page;
+}
+
+/** Waits until `text` shows in a page or locator. Screens that are covered keep their text, but hidden. */
+export const see = (scope, text) => scope.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** Waits until `text` shows nowhere in a page or locator. */
+export const seeNo = (scope, text) =>
+  scope.getByText(text).filter({ visible: true }).first().waitFor({ state: 'detached' });
+
+/** Taps the control of this name: all of it if it is a string. */
+export const tap = (scope, name, role = 'button') => scope.getByRole(role, { name, exact: true }).click();
+
+/** Types into the text box of this name. */
+export const fill = (scope, name, text) => scope.getByRole('textbox', { name, exact: true }).fill(text);
+
+/** Fails if axe-core finds anything serious on the page as it is now. */
+export async function assertAccessible(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
+  assert.deepEqual(serious, []);
+}
