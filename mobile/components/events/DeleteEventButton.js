@@ -1,0 +1,27 @@
+import { LIMITS } from '@karibu/rules/limits.js';
+import { ConfirmButton } from '@/components/ui/ConfirmSheet';
+import { toast } from '@/components/ui/Toast';
+import { useDeleteEvent } from '@/hooks/useDeletion';
+import { startAt } from '@/lib/routes';
+
+/** Only the owner sees it. */
+export const DeleteEventButton = ({ event }) => {
+  const { mutateAsync } = useDeleteEvent(event);
+  if (event.role !== 'owner') return null;
+
+  async function remove() {
+    await mutateAsync();
+    startAt('/events');
+    toast('Event deleted');
+  }
+  return (
+    <ConfirmButton
+      label="Delete event"
+      icon="trash-outline"
+      destructive
+      title={`Delete ${event.title}?`}
+      message={`Its days, guest lists, messages and contributions go with it, for the whole team. Guests' cards stop working, and no more SMS are sent.\n\nYou can restore it for ${LIMITS.restoreDays} days. After that it is erased for good.`}
+      onConfirm={remove}
+    />
+  );
+};
