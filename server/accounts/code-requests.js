@@ -1,0 +1,45 @@
+import { Refusal } from '../refusal.js';
+import { sha256 } from '../secrets.js';
+
+const CEILINGS = [
+  ['phoneHour', 5, 'This number has had 5 codes in the last hour. Try again later.'],
+  ['phoneDay', 20, 'This number has had 20 codes in the last day. Try again tomorrow.'],
+  ['addressHour', 60, '60 codes were asked for from this network in the last hour. Try again later.'],
+  ['everyoneDay', 1000, 'This server has sent its 1,000 codes for the day. Try again tomorrow.'],
+];
+
+const RECENT_COUNTS = `
+  select count(*) filter (where phone_hash = $1 and at > clock() - interval '1 hour')::int as phone_hour,
+    count(*) filter (where phone_hash = $1)::int as phone_day,
+    count(*) filter (where address = $2 and at > clock() - interval '1 hour')::int as address_hour,
+    count(phone_hash) filter (where $3)::int as everyone_day
+  from code_requests where at > clock() - interval '1 day'`;
+
+const IS_KNOWN = `
+  select $1 = any ($2) or exists (select from users where phone = $1) or exists (
+    select from members m join events e on e.id = m.event_id
+    where m.phone = $1 and m.status <> 'removed' and e.deleted_at is null and may_send(e, $2)
+  )`;
+
+/** Counts a request for a code against the limits → its id. Codes cost money, so strangers get none. */
+export async function admitCodeRequest(db, { smsOwners, practice }, { phone, address }) {
+  const phoneHash = sha256(phone);
+  const { id, isKnown } = await db.transaction(async (tx) => {
+    await tx.run("select pg_advisory_xact_lock(hashtextextended('karibu code requests', 0))");
+    const counts = await tx.row(RECENT_COUNTS, [phoneHash, address, !practice && !smsOwners]);
+    const reached = CEILINGS.find(([count, most]) => counts[count] >= most);
+    if (reached) throw new Refusal(429, 'too_often', reached[2]);
+
+    const isKnown = !smsOwners || (await tx.value(IS_KNOWN, [phone, smsOwners]));
+    const id = await tx.value('insert into code_requests (phone_hash, address) values ($1, $2) returning id', [
+      isKnown ? phoneHash : null,
+      address,
+    ]);
+    return { id, isKnown };
+  });
+  if (isKnown) return id;
+  throw new Refusal(403, 'not_on_a_team', 'This number is on no team yet. Ask the host to invite it.');
+}
+
+/** A code that never left must not lock its phone out once the gateway is back. */
+export const forgiveCodeRequest = (db, id) => db.run('update code_requests set phone_hash = null where id = $1', [id]);

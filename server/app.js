@@ -1,0 +1,89 @@
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits.js';
+import { accountRoutes, signInRoutes } from './accounts/routes.js';
+import { requireSignIn } from './accounts/sessions.js';
+import { cardImageRoutes, mediaRoutes } from './cards/image-routes.js';
+import { cardPageRoutes } from './cards/routes.js';
+import { contributionRoutes } from './contributions/routes.js';
+import { dayRoutes } from './days/routes.js';
+import { doorRoutes } from './door/routes.js';
+import { eventRoutes } from './events/routes.js';
+import { guestRoutes } from './guests/routes.js';
+import { setBrowserRules } from './http/browser-rules.js';
+import { answerError } from './http/errors.js';
+import { describeRoutes } from './http/open-api.js';
+import { checkIdsInPath, described } from './http/route.js';
+import { webApp } from './http/web-app.js';
+import { messageRoutes } from './messages/routes.js';
+import { notFound } from './refusal.js';
+import { reportRoutes } from './sms/routes.js';
+import { teamRoutes } from './team/routes.js';
+
+const OPEN_ROUTES = [webApp, healthRoute, signInRoutes, cardPageRoutes, mediaRoutes, reportRoutes];
+const SIGNED_IN_ROUTES = [
+  accountRoutes,
+  eventRoutes,
+  cardImageRoutes,
+  dayRoutes,
+  guestRoutes,
+  messageRoutes,
+  doorRoutes,
+  contributionRoutes,
+  teamRoutes,
+];
+
+async function healthRoute(app) {
+  const answer = z.object({ status: z.literal('ok'), sms: z.enum(['practice', 'kannel']) });
+  app.get('/health', described('Say whether the server is ready', { answer }), async () => {
+    await app.db.run('select');
+    return { status: 'ok', sms: app.settings.practice ? 'practice' : 'kannel' };
+  });
+}
+
+// Many clients name JSON as the type of every POST, with or without a body.
+function acceptEmptyJson(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text ? parseJson(request, text, done) : done(null, undefined),
+  );
+}
+
+/** The HTTP side of Karibu, not yet listening. */
+export async function buildApp({ settings, db, outbox, log }) {
+  const app = Fastify({
+    loggerInstance: log,
+    trustProxy: settings.trustProxy,
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 300_000,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  app.decorate('settings', settings).decorate('db', db).decorate('outbox', outbox);
+  app.setValidatorCompiler(validatorCompiler);
+  // Answer schemas describe the API, and tests hold the routes to them. Checking every answer would only cost time.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  app.addHook('onRoute', checkIdsInPath);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  acceptEmptyJson(app);
+
+  await setBrowserRules(app);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await describeRoutes(app);
+
+  for (const routes of OPEN_ROUTES) app.register(routes);
+  app.register(async (signedIn) => {
+    requireSignIn(signedIn);
+    for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes);
+  });
+  return app;
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { DAY_TYPES } from '../../rules/day-types.js';
+import { daySchema } from '../../rules/schemas.js';
+import { hosted, hostedForChange } from '../access.js';
+import { countsOf, described, sendNothing, time } from '../http/route.js';
+import { addDay, changeDay, deleteDay, listDays } from './days.js';
+import { summariseDay } from './summary.js';
+
+const ScannerDay = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  type: z.enum(DAY_TYPES),
+  label: z.string(),
+  startsAt: time.nullable(),
+  order: z.int(),
+});
+const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
+const Summary = countsOf('invited people notSent queued sent delivered failed checkedIn peopleIn').extend({
+  contributions: z.object({ currency: z.string(), total: z.string(), received: z.string(), pledged: z.string() }),
+});
+
+export async function dayRoutes(app) {
+  app.get(
+    '/events/:id/days',
+    described("List an event's days; a scanner gets their own", { answer: z.array(z.union([Day, ScannerDay])) }),
+    (request) => request.asUser((tx) => listDays(tx, request.params.id)),
+  );
+
+  app.post('/events/:id/days', described('Add a day', { body: daySchema, answer: Day }), (request) =>
+    request.asUser(async (tx) => addDay(tx, (await hostedForChange(tx, 'event', request.params.id)).id, request.body)),
+  );
+
+  app.patch('/days/:id', described('Change a day', { body: daySchema.partial(), answer: Day }), (request) =>
+    request.asUser(async (tx) => changeDay(tx, await hostedForChange(tx, 'day', request.params.id), request.body)),
+  );
+
+  app.delete('/days/:id', described('Delete an empty day'), async (request, reply) => {
+    await request.asUser(async (tx) => deleteDay(tx, await hostedForChange(tx, 'day', request.params.id)));
+    return sendNothing(reply);
+  });
+
+  app.get('/days/:id/summary', described("Count a day's guests and contributions", { answer: Summary }), (request) =>
+    request.asUser(async (tx) => summariseDay(tx, await hosted(tx, 'day', request.params.id))),
+  );
+}

@@ -1,0 +1,40 @@
+import { fileURLToPath } from 'node:url';
+import Postgrator from 'postgrator';
+import { OperatorError } from '../operator-error.js';
+
+export const VERSION_TABLE = 'schema_version';
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+/** The migrations, run on `tx`, which then holds the lock that makes other starting processes wait. */
+export async function migrationsOn(tx) {
+  await tx.run("select pg_advisory_xact_lock(hashtextextended('karibu migrations', 0))");
+  const postgrator = new Postgrator({
+    driver: 'pg',
+    migrationPattern: `${fileURLToPath(new URL('migrations', import.meta.url)).replaceAll('\\', '/')}/*.sql`,
+    schemaTable: `public.${VERSION_TABLE}`,
+    // A checkout on Windows has other line ends, and must not count as a changed migration.
+    newline: 'LF',
+    execQuery: tx.script,
+    execSqlScript: tx.script,
+  });
+  return {
+    current: await postgrator.getDatabaseVersion(),
+    latest: await postgrator.getMaxVersion(),
+    migrateTo: (version) => postgrator.migrate(String(version)).catch(explainMissingRights),
+  };
+}
+
+function explainMissingRights(error) {
+  if (error.code !== INSUFFICIENT_PRIVILEGE) throw error;
+  throw new OperatorError(
+    `DATABASE_URL's user must own the database, and have CREATEROLE or the role karibu_app: ${error.message}`,
+  );
+}
+
+/** Brings the database up to date, wholly or not at all. */
+export const migrate = (db) =>
+  db.transaction(async (tx) => {
+    const { current, latest, migrateTo } = await migrationsOn(tx);
+    if (current > latest) throw new OperatorError('This database was written by a newer karibu. Upgrade karibu.');
+    await migrateTo(latest);
+  });

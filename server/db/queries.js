@@ -1,0 +1,55 @@
+import pg from 'pg';
+
+/** The database cannot be reached just now; the same work may succeed later. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause) {
+    super(`The database is unavailable: ${cause.message || cause.code}`, { cause });
+  }
+}
+
+// Connection faults, exhausted resources, and a server that is shutting down.
+const isOutage = (error) => !(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code);
+
+const statementNames = new Map();
+
+function nameOf(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `karibu${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+function toObjects({ fields, rows }) {
+  const keys = fields.map((field) => camelCase(field.name));
+  return rows.map((values) => {
+    const row = {};
+    for (let index = 0; index < keys.length; index += 1) row[keys[index]] = values[index];
+    return row;
+  });
+}
+
+/** Sends `query` on `client`, telling an outage from a fault in the query. */
+export const send = (client, query) =>
+  client.query(query).catch((error) => {
+    throw isOutage(error) ? new DatabaseUnavailable(error) : error;
+  });
+
+/** SQL for the JSON text of the rows of `select`. Long lists are built by the database, off the event loop. */
+export const jsonArrayOf = (select) =>
+  `(select '[' || coalesce(string_agg(row_to_json(item)::text, ','), '') || ']' from (${select}) item)`;
+
+/** The ways to ask, over `run(query)`. Statements are prepared once a connection, and rows come in camelCase. */
+export function queriesOver(run) {
+  const prepared = (text, values) => run({ name: nameOf(text), text, values, rowMode: 'array' });
+  const rows = async (text, values) => toObjects(await prepared(text, values));
+  const value = async (text, values) => (await prepared(text, values)).rows[0]?.[0];
+  return {
+    rows,
+    value,
+    row: async (text, values) => (await rows(text, values))[0],
+    run: async (text, values) => (await prepared(text, values)).rowCount,
+    json: (select, values) => value(`select ${jsonArrayOf(select)}`, values),
+    /** Several statements with no values. */
+    script: (text) => run(text),
+  };
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { eventSchema, language } from '../../rules/schemas.js';
+import { hosted, hostedForChange, requireOwner } from '../access.js';
+import { described, sendNothing, time } from '../http/route.js';
+import { changeEvent, createEvent, listEvents, listRestorable, readEvent } from './events.js';
+
+const ScannerEvent = z.object({ id: z.string(), title: z.string(), role: z.literal('scanner') });
+const Event = ScannerEvent.extend({
+  role: z.enum(['owner', 'editor']),
+  hostNames: z.string(),
+  cardImageKey: z.string().nullable(),
+  ownerId: z.string(),
+  timeZone: z.string(),
+  country: z.string(),
+  currency: z.string(),
+  language,
+  createdAt: time,
+  deletedAt: time.nullable(),
+});
+
+export async function eventRoutes(app) {
+  app.get(
+    '/events',
+    described('List my events, or those that I can restore', {
+      querystring: z.object({ deleted: z.enum(['true', 'false']).optional() }),
+      answer: z.array(z.union([Event, ScannerEvent])),
+    }),
+    (request) => request.asUser(request.query.deleted === 'true' ? listRestorable : listEvents),
+  );
+
+  app.post(
+    '/events',
+    described('Create an event with its wedding day', { body: eventSchema, answer: Event }),
+    (request) => request.asUser((tx) => createEvent(tx, request.body)),
+  );
+
+  app.patch('/events/:id', described('Change an event', { body: eventSchema.partial(), answer: Event }), (request) =>
+    request.asUser(async (tx) => changeEvent(tx, await hostedForChange(tx, 'event', request.params.id), request.body)),
+  );
+
+  app.delete('/events/:id', described('Delete an event; it can be restored for 30 days'), async (request, reply) => {
+    await request.asUser(async (tx) => {
+      const event = await hostedForChange(tx, 'event', request.params.id);
+      requireOwner(event, request.userId, 'delete this event');
+      await tx.run('select delete_event($1)', [event.id]);
+    });
+    await app.outbox.cancelOutdated(request.params.id);
+    return sendNothing(reply);
+  });
+
+  app.post('/events/:id/restore', described('Restore a deleted event', { answer: Event }), (request) =>
+    request.asUser(async (tx) => {
+      await tx.run('select restore_event($1)', [request.params.id]);
+      const event = await hosted(tx, 'event', request.params.id);
+      requireOwner(event, request.userId, 'restore this event');
+      return readEvent(tx, event.id);
+    }),
+  );
+}

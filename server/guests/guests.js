@@ -1,0 +1,65 @@
+import { LIMITS } from '../../rules/limits.js';
+import { INVITE_STATUS, JOIN_INVITATION, JOIN_REMINDER, OPTED_OUT_AT, remindersToday } from '../messages/delivery.js';
+import { newId } from '../secrets.js';
+import { cardLinkBase, drawCards, replaceCard } from './cards.js';
+
+export const LIST_IS_FULL = `A day's list holds at most ${LIMITS.guestsPerDay.toLocaleString('en-US')} guests.`;
+
+const GUESTS = `
+  select g.id, g.day_id as "dayId", g.event_id as "eventId", g.name, g.phone, g.party_size as "partySize", g.notes,
+    g.qr_token as "qrToken", g.door_code as "doorCode", $3 || g.card_key as "cardUrl",
+    ${INVITE_STATUS} as "inviteStatus", invitation.error as "inviteError",
+    error_code_of(invitation.outcome) as "inviteErrorCode",
+    iso(greatest(invitation.created_at, reminder.created_at)) as "lastMessageAt",
+    ${remindersToday('$2')} as "remindersToday",
+    case when reminder.outcome is not null then
+      json_build_object('status', status_of(reminder.outcome), 'error', reminder.error, 'at', iso(reminder.created_at))
+    end as "lastReminder",
+    iso(g.card_opened_at) as "cardOpenedAt", iso(${OPTED_OUT_AT}) as "optedOutAt",
+    iso(g.checked_in_at) as "checkedInAt", g.checked_in_by as "checkedInBy", g.checked_in_count as "checkedInCount"
+  from guests g ${JOIN_INVITATION} ${JOIN_REMINDER}`;
+
+/** A day's guests in the order added, as JSON text. */
+export const listGuests = (tx, day, settings) =>
+  tx.json(`${GUESTS} where g.day_id = $1 order by g.position`, [day.id, day.eventId, cardLinkBase(settings)]);
+
+export const readGuest = (tx, { id, eventId }, settings) =>
+  tx.row(`${GUESTS} where g.id = $1`, [id, eventId, cardLinkBase(settings)]);
+
+export const roomOnList = async (tx, day) =>
+  LIMITS.guestsPerDay - (await tx.value('select count(*)::int from guests where day_id = $1', [day.id]));
+
+/** Saves checked guests, each with a new card → their ids. Needs the event's lock. */
+export async function insertGuests(tx, day, guests) {
+  const cards = await drawCards(tx, day.id, guests.length);
+  const rows = guests.map((guest, index) => ({ partySize: 1, notes: '', ...guest, ...cards[index], id: newId() }));
+  await tx.run(
+    `insert into guests (event_id, day_id, id, name, phone, party_size, notes, qr_token, door_code, card_key)
+     select $1, $2, * from json_to_recordset($3) as given (
+       id text, name text, phone text, "partySize" int, notes text, "qrToken" text, "doorCode" text, "cardKey" text
+     )`,
+    [day.eventId, day.id, JSON.stringify(rows)],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** A new number gets a new card, since the old one is on someone else's phone. Needs the event's lock. */
+export async function changeGuest(tx, guest, changes) {
+  const { name, phone, partySize, notes } = { ...guest, ...changes };
+  await tx.run('update guests set name = $2, phone = $3, party_size = $4, notes = $5 where id = $1', [
+    guest.id,
+    name,
+    phone,
+    partySize,
+    notes,
+  ]);
+  if (phone !== guest.phone) await replaceCard(tx, guest);
+}
+
+export async function deleteGuest(tx, guest) {
+  await tx.run('update contributions set contributor_name = $2 where guest_id = $1 and contributor_name is null', [
+    guest.id,
+    guest.name,
+  ]);
+  await tx.run('delete from guests where id = $1', [guest.id]);
+}

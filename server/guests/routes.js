@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { LIMITS } from '../../rules/limits.js';
+import { guestSchema, typedGuestSchema } from '../../rules/schemas.js';
+import { hosted, hostedForChange, phoneOptionsOf } from '../access.js';
+import { RosterGuest } from '../door/routes.js';
+import { described, listOf, sendJson, sendNothing, time } from '../http/route.js';
+import { ErrorCode, Status } from '../messages/delivery.js';
+import { overLimit, parseOrRefuse } from '../refusal.js';
+import { replaceCard } from './cards.js';
+import { changeGuest, deleteGuest, insertGuests, LIST_IS_FULL, listGuests, readGuest, roomOnList } from './guests.js';
+import { readImport, saveImport, TOO_MANY_ROWS } from './import.js';
+
+const Guest = RosterGuest.extend({
+  dayId: z.string(),
+  eventId: z.string(),
+  phone: z.string(),
+  notes: z.string(),
+  doorCode: z.string(),
+  cardUrl: z.string(),
+  inviteStatus: z.enum(['not_sent', ...Status.options]),
+  inviteError: z.string().nullable(),
+  inviteErrorCode: ErrorCode,
+  lastMessageAt: time.nullable(),
+  remindersToday: z.int(),
+  lastReminder: z.object({ status: Status, error: z.string().nullable(), at: time }).nullable(),
+  cardOpenedAt: time.nullable(),
+  optedOutAt: time.nullable(),
+});
+
+const importBody = z
+  .object({ guests: listOf(z.unknown(), LIMITS.importRows, TOO_MANY_ROWS), text: z.string() })
+  .partial()
+  .refine(({ guests, text }) => (guests === undefined) !== (text === undefined), 'Give either guests or text.');
+const Imported = z.object({ added: z.int(), rejected: z.array(z.object({ line: z.int(), message: z.string() })) });
+
+export async function guestRoutes(app) {
+  const { settings, outbox } = app;
+  const schemaFor = async (tx, { eventId }) => guestSchema(await phoneOptionsOf(tx, eventId, settings));
+
+  /** Runs a change that may end the guest's card, and so the messages that carry it. */
+  async function changing(request, change) {
+    const guest = await request.asUser(async (tx) => {
+      const stored = await hostedForChange(tx, 'guest', request.params.id);
+      await change(tx, stored);
+      return stored;
+    });
+    await outbox.cancelOutdated(guest.eventId);
+    return request.asUser(async (tx) => readGuest(tx, await hosted(tx, 'guest', guest.id), settings));
+  }
+
+  app.get('/days/:id/guests', described("List a day's guests", { answer: z.array(Guest) }), async (request, reply) => {
+    const list = await request.asUser(async (tx) =>
+      listGuests(tx, await hosted(tx, 'day', request.params.id), settings),
+    );
+    return sendJson(reply, list);
+  });
+
+  app.post('/days/:id/guests', described('Add a guest', { body: typedGuestSchema, answer: Guest }), (request) =>
+    request.asUser(async (tx) => {
+      const day = await hostedForChange(tx, 'day', request.params.id);
+      const guest = parseOrRefuse(await schemaFor(tx, day), request.body);
+      if ((await roomOnList(tx, day)) <= 0) throw overLimit(LIST_IS_FULL);
+      const [id] = await insertGuests(tx, day, [guest]);
+      return readGuest(tx, { id, eventId: day.eventId }, settings);
+    }),
+  );
+
+  app.post(
+    '/days/:id/guests/import',
+    described('Add many guests, from rows or from pasted text', { body: importBody, answer: Imported }),
+    (request) =>
+      request.asUser(async (tx) => {
+        const day = await hostedForChange(tx, 'day', request.params.id);
+        return saveImport(tx, day, readImport(request.body, await phoneOptionsOf(tx, day.eventId, settings)));
+      }),
+  );
+
+  app.patch(
+    '/guests/:id',
+    described('Change a guest; a new number makes a new card', { body: typedGuestSchema.partial(), answer: Guest }),
+    (request) =>
+      changing(request, async (tx, guest) =>
+        changeGuest(tx, guest, parseOrRefuse((await schemaFor(tx, guest)).partial(), request.body)),
+      ),
+  );
+
+  app.post('/guests/:id/card', described("Replace a guest's card", { answer: Guest }), (request) =>
+    changing(request, replaceCard),
+  );
+
+  app.delete('/guests/:id', described('Delete a guest and their messages'), async (request, reply) => {
+    await request.asUser(async (tx) => deleteGuest(tx, await hostedForChange(tx, 'guest', request.params.id)));
+    return sendNothing(reply);
+  });
+}

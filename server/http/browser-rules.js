@@ -1,0 +1,31 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { isLoopbackUrl } from '../loopback.js';
+
+/** Tells browsers which sites may call us, and that our pages load nothing from anywhere else. */
+export async function setBrowserRules(app) {
+  const publicOrigin = new URL(app.settings.publicUrl).origin;
+  await app.register(cors, {
+    origin: (origin, decide) => decide(null, origin === publicOrigin || isLoopbackUrl(origin)),
+    methods: ['GET', 'HEAD', 'POST', 'PATCH', 'DELETE'],
+    maxAge: 600,
+  });
+
+  await app.register(helmet, {
+    // The app's development server shows card images from another port.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    strictTransportSecurity: { includeSubDomains: false },
+    contentSecurityPolicy: {
+      // The defaults upgrade every request to HTTPS, which breaks a server on a home network.
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'", 'blob:', 'data:'],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+  });
+}

@@ -1,0 +1,14 @@
+export const PURGE_EVERY_MS = 3_600_000;
+
+const STATEMENTS = [
+  'delete from events where deleted_at is not null and not can_be_restored(deleted_at)',
+  "delete from sessions where last_used_at < clock() - interval '90 days'",
+  'delete from sign_in_codes where expires_at < clock()',
+  "delete from code_requests where at < clock() - interval '1 day'",
+  'delete from reminder_places where local_date < clock()::date - 3',
+];
+
+/** Erases what has outlived its use. Any number of processes may run it at once. */
+export async function purge(db) {
+  for (const statement of STATEMENTS) await db.run(statement);
+}

@@ -1,0 +1,26 @@
+/** An answer of "no" that the caller can act on. `details` join `code` and `message` in its JSON. */
+export class Refusal extends Error {
+  constructor(status, code, message, details) {
+    super(message);
+    this.status = status;
+    this.body = { code, message, ...details };
+  }
+}
+
+export const invalid = (message, field) => new Refusal(422, 'invalid', message, { field });
+
+export const notFound = (what) =>
+  new Refusal(404, 'not_found', `This ${what} is not there, or you no longer have access to it.`);
+
+export const forbidden = (message) => new Refusal(403, 'forbidden', message);
+
+export const overLimit = (message) => new Refusal(422, 'limit_reached', message);
+
+/** `input` as `schema` reads it; its first problem is a 422. */
+export function parseOrRefuse(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw invalid(error.issues[0].message, error.issues[0].path[0]);
+  return data;
+}
+
+export const keyReused = () => new Refusal(422, 'key_reused', 'This Idempotency-Key was used for a different send.');

@@ -1,0 +1,26 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { RESULTS } from './results.js';
+
+const DELIVERED_AFTER_MS = 1_000;
+
+/** A gateway from which no SMS leaves. Numbers that start with +000 fail, and the rest are delivered. */
+export function practiceGateway(record, log) {
+  const reports = new Set();
+
+  return {
+    async send(sms) {
+      if (sms.to.startsWith('+000')) return RESULTS.networkRefused;
+      const report = pause(DELIVERED_AFTER_MS)
+        .then(() => record(sms, RESULTS.delivered))
+        .catch((err) => log.error({ err }, 'A practice report could not be stored'))
+        .finally(() => reports.delete(report));
+      reports.add(report);
+      return RESULTS.sent;
+    },
+    async sendSignInCode({ to, text }) {
+      console.log(`Practice mode, for the phone ending ${to.slice(-3)}: ${text}`);
+      return RESULTS.sent;
+    },
+    close: () => Promise.all(reports),
+  };
+}

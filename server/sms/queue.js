@@ -1,0 +1,56 @@
+// The outbox's statements. They run past row-level security, and any number of processes may run them at once.
+import { ANSWER_WITHIN_MS, RESULTS, VALIDITY_MINUTES } from './results.js';
+
+const WHY_OUTDATED = `case
+  when (select deleted_at is not null from events where id = m.event_id) then 'The event was deleted before this was sent.'
+  when (select card_version <> m.card_version from guests where id = m.guest_id)
+    then 'The number or the card changed before this was sent.'
+  when m.kind <> 'reminder' then null
+  when exists (select from opt_outs o where (o.day_id, o.phone) = (m.day_id, m.phone))
+    then 'The guest stopped reminders before this was sent.'
+  when m.created_at < clock() - interval '6 hours' then 'This reminder waited over 6 hours, so it was not sent.'
+end`;
+
+// A process still in practice mode must not take the messages of a database that has gone live under it.
+const CLAIM = `
+  with next as materialized (
+    select m.id, ${WHY_OUTDATED} as outdated from messages m
+    where m.outcome = 'waiting' and (select has_had_gateway from sms_mode) = $2
+    order by m.position limit $1 for no key update of m skip locked
+  )
+  update messages m set outcome = case when outdated is null then 'claimed' else 'cancelled' end::outcome,
+    error = outdated, claimed_at = clock(), report_secret = replace(gen_random_uuid()::text, '-', '')
+  from next where m.id = next.id
+  returning m.id, m.report_secret as secret, m.outcome, m.kind, m.phone, m.body, iso(m.claimed_at) as claimed_at`;
+
+/** Takes up to `most` of the oldest waiting messages. Those that come back `cancelled` are not to be sent. */
+export const claim = (db, most, practice) => db.rows(CLAIM, [most, !practice]);
+
+const cancelWhere = (condition) => `
+  update messages m set outcome = 'cancelled', error = ${WHY_OUTDATED}
+  where m.outcome = 'waiting' and ${condition} and ${WHY_OUTDATED} is not null`;
+
+export const cancelOutdated = (db, eventId) => db.run(cancelWhere('m.event_id = $1'), [eventId]);
+
+/** Fails what was waiting at `instant`, when the gateway could not be reached. */
+export const failWaiting = (db, instant) =>
+  db.run("update messages set outcome = $1, error = $2 where outcome = 'waiting' and created_at <= $3", [
+    RESULTS.unreachable.outcome,
+    RESULTS.unreachable.error,
+    instant,
+  ]);
+
+// A living sender has stored an outcome by then, so an older claim is that of a process that died.
+const ABANDONED_AFTER_SECONDS = ANSWER_WITHIN_MS / 1000 + 5;
+
+/** Settles the messages that nothing else will. */
+export async function sweep(db) {
+  await db.run(
+    `update messages set outcome = $1, error = $2
+     where outcome in ('claimed', 'held') and claimed_at < clock() - make_interval(secs => case
+       when outcome = 'claimed' then $3 else ($4::json ->> kind)::int * 60
+     end)`,
+    [RESULTS.unknown.outcome, RESULTS.unknown.error, ABANDONED_AFTER_SECONDS, VALIDITY_MINUTES],
+  );
+  await db.run(cancelWhere("m.created_at < clock() - interval '6 hours'"));
+}
