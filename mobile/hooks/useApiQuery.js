@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 import { api } from '@/lib/api';
 
 /** A GET whose answer is saved on the device, for when there is no network. `options` are `useQuery`'s. */
@@ -12,6 +13,11 @@ export const useApiQuery = (queryKey, path, options) =>
     ...options,
   });
 
+/** Whether the screen around an independent navigator is in front, which the screens inside it cannot tell. */
+export const OuterFocusContext = createContext(true);
+
 /** The same for what keeps changing: it rests while its screen is covered, and reads again on the way back. */
-export const useLiveQuery = (queryKey, path, options) =>
-  useApiQuery(queryKey, path, { subscribed: useIsFocused(), ...options });
+export function useLiveQuery(queryKey, path, options) {
+  const outerFocus = useContext(OuterFocusContext);
+  return useApiQuery(queryKey, path, { subscribed: useIsFocused() && outerFocus, ...options });
+}

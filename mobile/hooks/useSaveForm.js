@@ -2,18 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 /**
- * A react-hook-form form with a `submit()` that checks `schema`, awaits `save(values)` and then calls
+ * A react-hook-form form with a `submit()` that checks `schema`, awaits `save(values, changes)` and then calls
  * `onSaved(result)`. A refusal lands beside its field, or else in `<FormError>`, and what was typed stays.
- * `options` are `useForm`'s.
+ * `changes` holds the edited values alone, so that a save does not undo a teammate's. `options` are `useForm`'s.
  */
 export function useSaveForm({ schema, save, onSaved, ...options }) {
   const form = useForm({ resolver: zodResolver(schema), ...options });
 
+  const { isSubmitting: busy, dirtyFields } = form.formState;
+
   const attempt = form.handleSubmit(async (values) => {
     const typed = form.getValues();
+    const changes = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
     let result;
     try {
-      result = await save(values);
+      result = await save(values, changes);
     } catch ({ field, message }) {
       return form.setError(field in typed ? field : 'root', { message }, { shouldFocus: true });
     }
@@ -21,6 +24,5 @@ export function useSaveForm({ schema, save, onSaved, ...options }) {
     onSaved?.(result);
   });
 
-  const busy = form.formState.isSubmitting;
   return { ...form, busy, submit: () => !busy && attempt() };
 }

@@ -1,6 +1,7 @@
 import { getCountry, getTimezone } from 'countries-and-timezones';
 import { countries } from 'countries-list';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
+import { isTimeZone } from '@karibu/rules/local-time.js';
 
 export const HOME_COUNTRY = 'TZ';
 
@@ -14,8 +15,6 @@ export const COUNTRY_OPTIONS = getCountries()
   .map((code) => ({ value: code, label: countries[code].name, detail: `+${getCountryCallingCode(code)}` }))
   .sort((a, b) => rank(a.value) - rank(b.value) || a.label.localeCompare(b.label));
 
-export const currencyOf = (country) => countries[country].currency[0];
-
 /** `Africa/Dar_es_Salaam` → "Dar es Salaam". */
 export const zoneName = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
 
@@ -27,6 +26,13 @@ export function zonesOf(country) {
       ? zone
       : aliases.find(({ aliasOf, countries: [home] }) => aliasOf === zone && home === country)?.name;
   const { timezones } = getCountry(country);
-  const local = timezones.map(localName).filter(Boolean);
+  // An old phone may not know the newest zones.
+  const local = timezones.map(localName).filter((zone) => zone && isTimeZone(zone));
   return local.length > 0 ? local : timezones;
+}
+
+/** What follows from an event's country. Where it has several zones, the host must choose one. */
+export function placeIn(country) {
+  const zones = zonesOf(country);
+  return { country, currency: countries[country].currency[0], timeZone: zones.length === 1 ? zones[0] : '' };
 }

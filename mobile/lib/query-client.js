@@ -1,6 +1,13 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+
+// A day that is suddenly refused was deleted, or the user's role changed. The screens follow the events and days.
+function recheckAccess({ status }, { queryKey: [kind] }) {
+  if (kind !== 'day' || (status !== 403 && status !== 404)) return;
+  queryClient.invalidateQueries({ predicate: ({ queryKey: [other] }) => other === 'events' || other === 'event' });
+}
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: recheckAccess }),
   defaultOptions: {
     // A read that got no answer waits until the server is back. A refusal would only be repeated.
     queries: { retry: (failures, error) => !error.refused && failures < 2 },

@@ -14,3 +14,8 @@ export function startAt(href) {
   if (router.canDismiss()) router.dismissAll();
   router.replace(href);
 }
+
+/** The dashboard, on this day's tab. */
+export const dashboardPath = (day) => `${eventPath(day.eventId)}?day=${day.id}`;
+
+export const returnToDay = (day) => router.dismissTo(dashboardPath(day));

@@ -7,10 +7,11 @@ import { useSaveForm } from '@/hooks/useSaveForm';
 import { useUpdateUser } from '@/hooks/useUser';
 
 const ProfileScreen = () => {
+  const updateUser = useUpdateUser();
   const { control, busy, submit } = useSaveForm({
     schema: profileSchema,
     defaultValues: { displayName: '' },
-    save: useUpdateUser().mutateAsync,
+    save: (values) => updateUser.mutateAsync(values),
   });
   return (
     <BrandFrame title="What is your name?" message="The people you plan with will see it. Guests will not.">

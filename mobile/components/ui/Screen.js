@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { eventPath, goBack } from '@/lib/routes';
+import { dashboardPath, eventPath, goBack } from '@/lib/routes';
 import { OfflineBanner, PracticeBanner } from './Banners';
 import { IconButton } from './IconButton';
 
 const BackButton = ({ fallback }) => {
   const { eventId, dayId } = useLocalSearchParams();
-  const home = dayId ? `${eventPath(eventId)}?day=${dayId}` : eventId && eventPath(eventId);
+  const home = dayId ? dashboardPath({ eventId, id: dayId }) : eventId && eventPath(eventId);
   return <IconButton icon="arrow-back" label="Back" onPress={() => goBack(fallback ?? home)} />;
 };
 

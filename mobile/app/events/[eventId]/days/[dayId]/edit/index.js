@@ -1,0 +1,16 @@
+import { DayForm } from '@/components/days/DayForm';
+import { DeleteDayButton } from '@/components/days/DeleteDayButton';
+import { useSummary } from '@/hooks/useDays';
+import { useWorkspace } from '@/hooks/useWorkspace';
+
+const EditDayScreen = () => {
+  const { day } = useWorkspace();
+  const { data: summary } = useSummary(day.id);
+  return (
+    <DayForm title="Edit day" saveLabel="Save day" invited={summary?.notSent < summary?.invited}>
+      <DeleteDayButton day={day} />
+    </DayForm>
+  );
+};
+
+export default EditDayScreen;

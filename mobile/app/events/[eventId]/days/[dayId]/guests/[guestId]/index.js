@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import { DeleteGuestButton } from '@/components/guests/DeleteGuestButton';
+import { GuestDetails } from '@/components/guests/GuestDetails';
+import { GuestMessaging } from '@/components/messages/GuestMessaging';
+import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useGuests } from '@/hooks/useGuests';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { dayPath, goBack } from '@/lib/routes';
+
+const GuestScreen = () => {
+  const { event, day } = useWorkspace();
+  const { guestId, edit } = useLocalSearchParams();
+  const guests = useGuests(day.id);
+  const guest = guests.data?.find(({ id }) => id === guestId);
+  const list = dayPath(day, 'guests');
+
+  // A saved list may only be behind.
+  const missing = guests.isFetching ? (
+    <CardsSkeleton />
+  ) : (
+    <EmptyState icon="person" title="Not on this list" message="This guest may have been deleted.">
+      <Button label="Go back" onPress={() => goBack(list)} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen title="Guest" subtitle={day.label} back={list} query={guests}>
+      <QueryState query={guests} skeleton={<CardsSkeleton />}>
+        {() =>
+          guest ? (
+            <>
+              <GuestDetails event={event} guest={guest} fixNumber={edit === 'phone'} />
+              <GuestMessaging event={event} day={day} guest={guest} />
+              <DeleteGuestButton guest={guest} onDeleted={() => goBack(list)} />
+            </>
+          ) : (
+            missing
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default GuestScreen;

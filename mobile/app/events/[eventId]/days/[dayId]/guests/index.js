@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AddGuestsBar, NoGuests } from '@/components/guests/AddGuests';
+import { GuestList } from '@/components/guests/GuestList';
+import { SelectionBar } from '@/components/guests/SelectionBar';
+import { Button } from '@/components/ui/Button';
+import { FilterStrip } from '@/components/ui/FilterStrip';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { useBulkSelect } from '@/hooks/useBulkSelect';
+import { useFoundGuests } from '@/hooks/useFoundGuests';
+import { useGuests } from '@/hooks/useGuests';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { guestFilter } from '@/lib/guest-filters';
+
+const NOT_LOADED = [];
+
+const GuestListScreen = () => {
+  const { day } = useWorkspace();
+  const guests = useGuests(day.id);
+  const filter = guestFilter(useLocalSearchParams().filter);
+  const [text, setText] = useState('');
+  const { query, shown, filters } = useFoundGuests(guests.data ?? NOT_LOADED, text, filter);
+  const selection = useBulkSelect();
+
+  const hasGuests = guests.data?.length > 0;
+  const { action, bar } = selection.ids
+    ? {
+        action: { label: 'Done', onPress: selection.stop },
+        bar: <SelectionBar day={day} shown={shown} selection={selection} />,
+      }
+    : { action: { label: 'Select', onPress: selection.start }, bar: <AddGuestsBar day={day} /> };
+
+  return (
+    <Screen
+      title="Guests"
+      subtitle={day.label}
+      query={guests}
+      scroll={!hasGuests}
+      actions={hasGuests && <Button variant="quiet" {...action} />}
+      footer={hasGuests && bar}
+    >
+      <QueryState query={guests} empty={<NoGuests day={day} />}>
+        {() => (
+          <>
+            <View className="bg-surface px-gutter pb-1 pt-2.5">
+              <SearchBox
+                label="Search guests"
+                placeholder="Search by name or phone"
+                value={text}
+                onChangeText={setText}
+              />
+            </View>
+            <FilterStrip
+              label="Status"
+              options={filters}
+              value={filter.value}
+              onChange={(name) => router.setParams({ filter: name })}
+            />
+            <GuestList guests={shown} view={`${filter.value} ${query}`} selection={selection} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default GuestListScreen;

@@ -1,0 +1,64 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Counts, CountsSkeleton } from '@/components/dashboard/Counts';
+import { DayCard } from '@/components/dashboard/DayCard';
+import { DayLinks } from '@/components/dashboard/DayLinks';
+import { DayTabs } from '@/components/dashboard/DayTabs';
+import { CardImageRetry } from '@/components/events/CardImageRetry';
+import { NotReachedCard } from '@/components/messages/NotReachedCard';
+import { UnfinishedSendCard } from '@/components/messages/UnfinishedSendCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { useSummary } from '@/hooks/useDays';
+import { useRememberEvent } from '@/hooks/useEvents';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { openingDay } from '@/lib/day-progress';
+import { eventPath } from '@/lib/routes';
+
+const TopActions = () => (
+  <>
+    <IconButton icon="swap-horizontal" label="Switch event" onPress={() => router.push('/events')} />
+    <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
+  </>
+);
+
+const DashboardScreen = () => {
+  const { event, days } = useWorkspace();
+  const params = useLocalSearchParams();
+  const [openedAt] = useState(Date.now);
+  const day = days.find(({ id }) => id === params.day) ?? openingDay(days, event.timeZone, openedAt);
+  const summary = useSummary(day.id);
+  useRememberEvent(event.id);
+
+  return (
+    <Screen
+      title={event.title}
+      back={false}
+      actions={<TopActions />}
+      query={summary}
+      scroll={false}
+      bottomInset={false}
+    >
+      <DayTabs
+        days={days}
+        chosenId={day.id}
+        onChoose={(dayId) => router.setParams({ day: dayId })}
+        onAdd={() => router.push(eventPath(event.id, 'new-day'))}
+      >
+        <ScrollBody>
+          <CardImageRetry event={event} />
+          <UnfinishedSendCard eventId={event.id} dayId={day.id} />
+          <DayCard event={event} day={day} summary={summary.data} />
+          <NotReachedCard eventId={event.id} dayId={day.id} />
+          <QueryState query={summary} skeleton={<CountsSkeleton />}>
+            {(figures) => <Counts day={day} summary={figures} />}
+          </QueryState>
+          <DayLinks day={day} />
+        </ScrollBody>
+      </DayTabs>
+    </Screen>
+  );
+};
+
+export default DashboardScreen;

@@ -1,0 +1,8 @@
+import { EventForm } from '@/components/events/EventForm';
+import { eventPath, startAt } from '@/lib/routes';
+
+const NewEventScreen = () => (
+  <EventForm title="New event" back="/events" saveLabel="Create event" onSaved={({ id }) => startAt(eventPath(id))} />
+);
+
+export default NewEventScreen;

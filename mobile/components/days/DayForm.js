@@ -1,0 +1,70 @@
+import { useWatch } from 'react-hook-form';
+import { DAY_LABELS, DAY_TYPES } from '@karibu/rules/day-types.js';
+import { LIMITS } from '@karibu/rules/limits.js';
+import { ChoiceField } from '@/components/ui/Chips';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toast';
+import { DAY_ICONS } from '@/constants/day-icons';
+import { useSaveDay } from '@/hooks/useDays';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { blankDay, dayFormSchema, fromDayForm, toDayForm } from '@/lib/day-form';
+import { returnToDay } from '@/lib/routes';
+import { StartFields } from './StartFields';
+
+const TYPES = DAY_TYPES.map((type) => ({ value: type, label: DAY_LABELS[type], icon: DAY_ICONS[type] }));
+
+/** Edits the day of the address, or adds one where it has none. `invited` says that invitations have gone out. */
+export const DayForm = ({ invited, children, ...screen }) => {
+  const { event, days, day } = useWorkspace();
+  const saveDay = useSaveDay(event.id);
+  const form = useSaveForm({
+    schema: dayFormSchema,
+    defaultValues: toDayForm(day ?? blankDay(days), event.timeZone),
+    save: (values, changes) =>
+      saveDay.mutateAsync({ id: day?.id, ...fromDayForm(values, day ? changes : values, event.timeZone) }),
+    onSaved: (saved) => {
+      toast('Day saved');
+      returnToDay(saved);
+    },
+  });
+  const { control } = form;
+  const [type, cardMessage] = useWatch({ control, name: ['type', 'cardMessage'] });
+  const { date, time, venue } = form.formState.dirtyFields;
+
+  return (
+    <FormScreen form={form} subtitle={event.title} {...screen}>
+      <ChoiceField control={control} name="type" label="Type" options={TYPES} />
+      <TextField
+        control={control}
+        name="label"
+        label="Label"
+        placeholder={DAY_LABELS[type]}
+        hint="Optional. Your own name for this day."
+      />
+      <StartFields control={control} event={event} />
+      <TextField
+        control={control}
+        name="venue"
+        label="Venue"
+        placeholder="Diamond Jubilee Hall"
+        autoCapitalize="words"
+      />
+      {invited && (date || time || venue) && (
+        <Notice tone="info">
+          Cards change at once, but no SMS goes out. Send a reminder to tell the guests you invited.
+        </Notice>
+      )}
+      <TextField
+        control={control}
+        name="cardMessage"
+        label="Card message"
+        multiline
+        hint={`Shown on each guest’s card. ${[...cardMessage].length} of ${LIMITS.cardMessage} characters.`}
+      />
+      {children}
+    </FormScreen>
+  );
+};

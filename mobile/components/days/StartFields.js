@@ -1,0 +1,39 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { instantAt, localDate } from '@karibu/rules/local-time.js';
+import { spokenDate, spokenTime } from '@karibu/rules/spoken-time.js';
+import { Field } from '@/components/ui/Field';
+import { useNow } from '@/hooks/useNow';
+import { zoneName } from '@/lib/countries';
+import { DatePicker } from './DatePicker';
+import { TimePicker } from './TimePicker';
+
+function asGuestsRead(date, time, { timeZone, language }) {
+  const startsAt = instantAt(date, time, timeZone);
+  return `Guests read: ${spokenDate(startsAt, timeZone, language)}, ${spokenTime(startsAt, timeZone, language)}.`;
+}
+
+/** The form's `date` and `time`, on the clocks of the event's venue wherever this device is. */
+export const StartFields = ({ control, event }) => {
+  const { field: date, fieldState: dateState } = useController({ control, name: 'date', rules: { deps: ['time'] } });
+  const { field: time, fieldState: timeState } = useController({ control, name: 'time', rules: { deps: ['date'] } });
+  const today = localDate(useNow(), event.timeZone);
+  const reading = date.value && time.value && asGuestsRead(date.value, time.value, event);
+
+  const chooseDate = (chosen) => {
+    if (!chosen) time.onChange('');
+    date.onChange(chosen);
+  };
+
+  return (
+    <Field
+      error={(dateState.error ?? timeState.error)?.message}
+      hint={`The time is as in ${zoneName(event.timeZone)}. ${reading}`.trim()}
+    >
+      <View className="flex-row gap-2.5">
+        <DatePicker label="Date" className="flex-1" value={date.value} today={today} onChange={chooseDate} />
+        <TimePicker label="Time" className="w-28" value={time.value} onChange={time.onChange} />
+      </View>
+    </Field>
+  );
+};

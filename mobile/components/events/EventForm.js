@@ -1,0 +1,55 @@
+import { eventSchema } from '@karibu/rules/schemas.js';
+import { ChoiceField } from '@/components/ui/Chips';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { TextField } from '@/components/ui/TextField';
+import { useCardImage } from '@/hooks/useCardImage';
+import { useSaveEvent } from '@/hooks/useEvents';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { HOME_COUNTRY, placeIn } from '@/lib/countries';
+import { CardImageField } from './CardImageField';
+import { PlaceFields } from './PlaceFields';
+
+const LANGUAGES = [
+  { value: 'en', label: 'English' },
+  { value: 'sw', label: 'Kiswahili' },
+];
+
+/** Edits `event`, or creates one where there is none. */
+export const EventForm = ({ event, onSaved, children, ...screen }) => {
+  const saveEvent = useSaveEvent();
+  const cardImage = useCardImage(event);
+  const form = useSaveForm({
+    schema: eventSchema,
+    defaultValues: event ?? { title: '', hostNames: '', language: 'en', ...placeIn(HOME_COUNTRY) },
+    save: async (values, changes) => {
+      const saved = await saveEvent.mutateAsync(event ? { id: event.id, ...changes } : values);
+      await cardImage.save(saved);
+      return saved;
+    },
+    onSaved,
+  });
+  const { control } = form;
+  return (
+    <FormScreen form={form} unsaved={cardImage.isDirty} {...screen}>
+      <TextField
+        control={control}
+        name="title"
+        label="Event title"
+        placeholder="Amina and Juma’s wedding"
+        autoFocus={!event}
+      />
+      <TextField
+        control={control}
+        name="hostNames"
+        label="Couple or host names"
+        placeholder="Amina & Juma"
+        autoCapitalize="words"
+        hint="Guests read this in each SMS, so shorter costs less."
+      />
+      <PlaceFields form={form} event={event} />
+      <ChoiceField control={control} name="language" label="Language of cards and messages" options={LANGUAGES} />
+      <CardImageField cardImage={cardImage} />
+      {children}
+    </FormScreen>
+  );
+};

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatPhone } from '@karibu/rules/phone.js';
+import { Card, Fact } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { countOf } from '@/lib/words';
+import { GuestEditor } from './GuestEditor';
+
+/** Who the guest is, edited in place. `fixNumber` opens it on the phone field. */
+export const GuestDetails = ({ event, guest, fixNumber }) => {
+  const [editing, setEditing] = useState(fixNumber);
+  if (editing)
+    return <GuestEditor event={event} guest={guest} focus={fixNumber && 'phone'} onClose={() => setEditing(false)} />;
+  return (
+    <Card
+      icon="person"
+      title={guest.name}
+      action={
+        <IconButton
+          icon="create-outline"
+          color="heading"
+          label="Edit guest"
+          className="-mr-2"
+          onPress={() => setEditing(true)}
+        />
+      }
+    >
+      <View className="flex-row flex-wrap gap-3">
+        <Fact className="grow" label="Phone" value={formatPhone(guest.phone)} />
+        <Fact className="grow" label="Party size" value={countOf(guest.partySize, 'person', 'people')} />
+      </View>
+      {guest.notes !== '' && <Fact label="Notes" value={guest.notes} />}
+    </Card>
+  );
+};

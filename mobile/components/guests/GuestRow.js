@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { formatPhone } from '@karibu/rules/phone.js';
+import { DeliveryPill } from '@/components/messages/DeliveryPill';
+import { CheckMark } from '@/components/ui/Checkbox';
+import { Pill } from '@/components/ui/Pill';
+import { countOf } from '@/lib/words';
+
+const arrival = ({ checkedInCount, partySize }) =>
+  checkedInCount < partySize ? `${checkedInCount} of ${partySize} in` : 'Checked in';
+
+/** A button, or a checkbox while `selected` is true or false. */
+const Row = ({ guest, selected, onPress }) => (
+  <Pressable
+    role={selected === undefined ? 'button' : 'checkbox'}
+    aria-checked={selected}
+    onPress={() => onPress(guest)}
+    className={`flex-row items-center gap-3 border-b border-hairline px-gutter py-2.5 active:bg-neutral-soft ${selected ? 'bg-blush' : 'bg-surface'}`}
+  >
+    {selected !== undefined && <CheckMark checked={selected} />}
+    <View className="flex-1 gap-0.5">
+      <Text numberOfLines={2} className="text-base font-medium text-ink">
+        {guest.name}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text className="text-sm text-label">{formatPhone(guest.phone)}</Text>
+        <Text className="text-sm text-label">{countOf(guest.partySize, 'person', 'people')}</Text>
+      </View>
+    </View>
+    <View className="items-end gap-1">
+      <View>
+        <DeliveryPill status={guest.inviteStatus} />
+      </View>
+      {guest.checkedInAt && (
+        <View>
+          <Pill tone="info" icon="enter" label={arrival(guest)} />
+        </View>
+      )}
+    </View>
+  </Pressable>
+);
+
+export const GuestRow = memo(Row);

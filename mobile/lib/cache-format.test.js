@@ -1,0 +1,46 @@
+import { CACHE_BYTES, deserializeCache, serializeCache } from './cache-format';
+
+const guests = (count, name = 'Asha Mushi') =>
+  Array.from({ length: count }, (_, index) => ({
+    id: `guest${index}`.padEnd(16, 'x'),
+    dayId: 'd'.repeat(16),
+    eventId: 'e'.repeat(16),
+    name,
+    phone: '+255712000001',
+    partySize: 2,
+    notes: '',
+    qrToken: 'q'.repeat(22),
+    doorCode: '123456',
+    cardUrl: 'https://karibu.example.org/c/abcdefghijkl',
+    inviteStatus: 'delivered',
+    lastMessageAt: '2027-06-01T09:00:00.000Z',
+    lastReminder: index % 2 ? { status: 'sent', error: null, at: '2027-06-01T09:00:00.000Z' } : null,
+    checkedInAt: null,
+  }));
+
+const query = (name, data, dataUpdatedAt) => ({ queryKey: [name], queryHash: name, state: { data, dataUpdatedAt } });
+const save = (...queries) => serializeCache({ clientState: { queries } });
+const load = (text) =>
+  Object.fromEntries(deserializeCache(text).clientState.queries.map(({ queryHash, state }) => [queryHash, state.data]));
+
+test('every shape of answer comes back as it was', () => {
+  const answers = { guests: guests(3, 'Ng’ang’a "Jr"'), none: [], summary: { invited: 0 }, ids: ['a', 'b'] };
+  expect(load(save(...Object.entries(answers).map(([name, data]) => query(name, data, 1))))).toEqual(answers);
+});
+
+test('a list of 5,000 guests fits', () => {
+  expect(load(save(query('wedding', guests(5_000), 1))).wedding).toHaveLength(5_000);
+});
+
+test('when lists do not all fit, the newest stay, and so do the small answers that the app starts on', () => {
+  const days = [1, 2, 3, 4].map((day) => query(`day${day}`, guests(2_000), day));
+  const text = save(...days, query('events', [{ id: 'e1' }], 0));
+  expect(Object.keys(load(text))).toEqual(['events', 'day4', 'day3', 'day2']);
+});
+
+test('the bound is in bytes, as Android counts them', () => {
+  const days = [1, 2, 3, 4].map((day) => query(`day${day}`, guests(1_000, '字'.repeat(100)), day));
+  const bytes = new TextEncoder().encode(save(...days)).length;
+  expect(bytes).toBeLessThanOrEqual(CACHE_BYTES);
+  expect(bytes).toBeGreaterThan(CACHE_BYTES / 2);
+});

@@ -1,0 +1,10 @@
+import { http } from '@/lib/api';
+
+/** Answers the API client's requests with `answer(config)` → `{status, data}`. A throw is a failed connection. */
+export function answerWith(answer) {
+  const adapter = jest.fn(async (config) => ({ headers: {}, config, ...(await answer(config)) }));
+  http.defaults.adapter = adapter;
+  return adapter;
+}
+
+export const cutNetwork = () => answerWith(() => Promise.reject(new Error('Network Error')));

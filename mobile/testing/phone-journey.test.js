@@ -1,0 +1,93 @@
+import { act, fireEvent, fireEventAsync, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import * as SecureStore from 'expo-secure-store';
+import { Modal } from 'react-native';
+import { endSession, startSession } from '@/lib/session';
+import { answerWith } from './fake-network';
+
+const USER = { id: 'u1', phone: '+255712000001', displayName: 'Amina', lastEventId: 'e1' };
+const EVENT = {
+  id: 'e1',
+  title: 'Our wedding',
+  role: 'owner',
+  country: 'TZ',
+  language: 'sw',
+  timeZone: 'Africa/Dar_es_Salaam',
+};
+const DAY = {
+  id: 'd1',
+  eventId: 'e1',
+  type: 'wedding',
+  label: 'Wedding',
+  startsAt: '2027-06-11T22:00:00Z',
+  venue: '',
+  cardMessage: '',
+};
+const COUNTS = {
+  invited: 1,
+  people: 2,
+  notSent: 1,
+  queued: 0,
+  sent: 0,
+  delivered: 0,
+  failed: 0,
+  checkedIn: 0,
+  peopleIn: 0,
+};
+const GUEST = {
+  id: 'g1',
+  dayId: 'd1',
+  eventId: 'e1',
+  name: 'Asha Mushi',
+  phone: '+255712000002',
+  partySize: 2,
+  inviteStatus: 'not_sent',
+};
+
+const ANSWERS = {
+  '/health': { status: 'ok', sms: 'kannel' },
+  '/auth/code': {},
+  '/auth/verify': { token: 'secret', user: USER },
+  '/me': USER,
+  '/events': [EVENT],
+  '/events/e1/days': [DAY],
+  '/days/d1': DAY,
+  '/days/d1/summary': { ...COUNTS, contributions: { currency: 'TZS', total: '50000', pledged: '0' } },
+  '/days/d1/guests': [GUEST],
+};
+
+const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
+
+let network;
+beforeEach(() => {
+  network = answerWith(({ url }) => ({ status: 200, data: ANSWERS[url] ?? [] }));
+});
+afterEach(() => act(() => endSession()));
+
+test('a phone signs in with an autofilled code, and reaches the dashboard and the guest list', async () => {
+  renderRouter('./app');
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), '0712 000 001');
+  await press('Send code');
+  const code = await screen.findByLabelText('6-digit code');
+  expect(code).toHaveProp('autoComplete', 'one-time-code');
+  await fireEventAsync.changeText(code, '123456');
+
+  await screen.findByRole('button', { name: 'Contributions total: TZS 50,000' });
+  expect(await SecureStore.getItemAsync('karibu.token')).toBe('secret');
+  await press('Guests');
+  expect(await screen.findByText('Asha Mushi')).toBeOnTheScreen();
+});
+
+test('Android’s back button closes a sheet and keeps the form', async () => {
+  await startSession({ token: 'secret', user: USER });
+  renderRouter('./app', { initialUrl: '/events/e1/days/d1/edit' });
+  await press('Date: Sat 12 Jun 2027');
+  await screen.findByText('June 2027');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.queryByText('June 2027')).toBeNull();
+
+  await press('Date: Sat 12 Jun 2027');
+  await press('Sunday 13 June 2027', 'radio');
+  await press('Save day');
+  const sent = () => network.mock.calls.find(([{ url }]) => url === '/days/d1')?.[0].data;
+  await waitFor(() => expect(sent()).toBe('{"startsAt":"2027-06-12T22:00:00.000Z"}'));
+});

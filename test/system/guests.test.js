@@ -1,0 +1,181 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { assertAccessible, fill, needsBrowser, openApp, see, seeNo, tap } from '../support/browser.js';
+import { startServer } from '../support/server.js';
+import { createWedding } from '../support/wedding.js';
+
+const ASHA = { name: 'Asha Binti Said Mushi', phone: '+255712000001', partySize: 2 };
+const NGANGA = { name: 'Ng’ang’a', phone: '+255754000002' };
+const JOSE = { name: 'José Wanjirũ', phone: '+00012345' };
+
+const search = (page, text) => page.getByRole('searchbox', { name: 'Search guests' }).fill(text);
+const seeFilter = (page, name) => page.getByRole('radio', { name, exact: true }).waitFor();
+
+async function typeGuest(page, name, phone) {
+  await fill(page, 'Name', name);
+  await fill(page, 'Phone number', phone);
+}
+
+describe('the guest list', needsBrowser, () => {
+  let server, host;
+  before(async () => {
+    server = await startServer();
+    host = await server.signIn('+255712300001', 'Amina');
+  });
+  after(() => server.stop());
+
+  async function openList(t, people) {
+    const { event, day } = await createWedding(host, { guests: 0 });
+    const guests = [];
+    for (const guest of people) guests.push(await host.ok.post(`/days/${day.id}/guests`, guest));
+    const page = await openApp(t, server, { token: host.token, path: `/events/${event.id}/days/${day.id}/guests` });
+    return { page, event, day, guests, stored: () => host.ok.get(`/days/${day.id}/guests`) };
+  }
+
+  test('acceptance 2: separate guest lists', async (t) => {
+    const { event } = await createWedding(host, { guests: 0 });
+    await host.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
+    const page = await openApp(t, server, { token: host.token, path: `/events/${event.id}` });
+    await tap(page, 'Kitchen party', 'tab');
+    await page.getByRole('heading', { name: 'Kitchen party' }).waitFor();
+    await tap(page, 'Guests');
+    await tap(page, 'Add guest');
+    await typeGuest(page, 'Asha Mushi', '0712 000 001');
+    await tap(page, 'Save guest');
+    await page.getByRole('button', { name: 'Asha Mushi +255 712 000 001 1 person' }).waitFor();
+
+    await tap(page, 'Back');
+    await page.getByRole('button', { name: 'Invited: 1' }).waitFor();
+    await tap(page, 'Wedding', 'tab');
+    await page.getByRole('button', { name: 'Invited: 0' }).waitFor();
+    await tap(page, 'Guests');
+    await see(page, 'No guests yet');
+    await assertAccessible(page);
+  });
+
+  test('acceptance 3: duplicate phone', async (t) => {
+    const { page, stored } = await openList(t, [ASHA]);
+    await tap(page, 'Add guest');
+    await typeGuest(page, 'Someone else', '0712 000 001');
+    await tap(page, 'Save guest');
+    await see(page, 'Already on this list');
+    await assertAccessible(page);
+    assert.equal(await page.getByRole('textbox', { name: 'Name' }).inputValue(), 'Someone else');
+    assert.equal((await stored()).length, 1);
+  });
+
+  test('guests are added one after another, and a save that fails loses nothing', async (t) => {
+    const { page, stored } = await openList(t, []);
+    await tap(page, 'Add guest');
+    await typeGuest(page, 'Asha', '712000001');
+    await tap(page, 'One more');
+    await tap(page, 'Save and add another');
+    await see(page, 'Asha is on the list');
+
+    await typeGuest(page, 'Juma', '+254 110 000 002');
+    await page.context().setOffline(true);
+    await tap(page, 'Save guest');
+    await see(page, 'Karibu could not be reached.');
+    await page.context().setOffline(false);
+    await tap(page, 'Save guest');
+    await seeFilter(page, 'All, 2');
+    assert.deepEqual(
+      (await stored()).map(({ name, phone, partySize }) => [name, phone, partySize]),
+      [
+        ['Asha', '+255712000001', 2],
+        ['Juma', '+254110000002', 1],
+      ],
+    );
+  });
+
+  test('a guest is edited with the same card, warned before a new number, and deleted', async (t) => {
+    const { page, guests, stored } = await openList(t, [ASHA, NGANGA]);
+    await tap(page, /^Asha/);
+    await tap(page, 'Edit guest');
+    await typeGuest(page, 'Asha Mushi', '0712000001');
+    await fill(page, 'Party size', '21');
+    await tap(page, 'Save guest');
+    await see(page, 'The party size must be a whole number from 1 to 20.');
+    await fill(page, 'Party size', '4');
+    await fill(page, 'Notes', 'Front table');
+    await tap(page, 'Save guest');
+    await see(page, '4 people');
+    await assertAccessible(page);
+    assert.equal((await stored())[0].qrToken, guests[0].qrToken);
+
+    await tap(page, 'Edit guest');
+    await fill(page, 'Phone number', '0712 000 009');
+    await tap(page, 'Save guest');
+    await see(page, 'A new number makes a new card');
+    assert.equal((await stored())[0].phone, ASHA.phone);
+    await tap(page, 'Change number');
+    await page.getByRole('button', { name: 'Edit guest' }).waitFor();
+    const [changed] = await stored();
+    assert.deepEqual([changed.name, changed.phone, changed.notes], ['Asha Mushi', '+255712000009', 'Front table']);
+    assert.notEqual(changed.qrToken, guests[0].qrToken);
+
+    await tap(page, 'Delete guest');
+    await tap(page.getByRole('dialog', { name: 'Delete Asha Mushi?' }), 'Delete guest');
+    await seeFilter(page, 'All, 1');
+    assert.deepEqual(await stored(), [guests[1]]);
+  });
+
+  test('search finds a guest however the name or number is typed', async (t) => {
+    const { page } = await openList(t, [ASHA, NGANGA, JOSE]);
+    const queries = { 'mushi asha': ASHA, nganga: NGANGA, '0712 000': ASHA, 'JOSE wanjiru': JOSE, 754000002: NGANGA };
+    for (const [query, { name }] of Object.entries(queries)) {
+      await search(page, query);
+      await seeFilter(page, 'All, 1');
+      await see(page, name);
+      await tap(page, 'Clear search');
+      await seeFilter(page, 'All, 3');
+    }
+    await search(page, 'nobody');
+    await see(page, 'No guest matches');
+  });
+
+  test('selected guests are invited, and the filters follow their delivery', async (t) => {
+    const { page, day, guests } = await openList(t, [ASHA, NGANGA, JOSE]);
+    await tap(page, 'Select');
+    await tap(page, 'All 3 shown', 'checkbox');
+    await tap(page, /^Ng’ang’a/, 'checkbox');
+    await see(page, '2 selected');
+    await assertAccessible(page);
+    const previewing = page.waitForRequest(/messages\/preview/);
+    await tap(page, 'Invite');
+    const { guestIds } = (await previewing).postDataJSON();
+    assert.deepEqual(guestIds, [guests[0].id, guests[2].id]);
+
+    await host.ok.post(`/days/${day.id}/messages`, { kind: 'invite', templateId: 'invite', guestIds });
+    await host.ok.post(`/guests/${guests[0].id}/checkin`, { count: 1 });
+    await tap(page, 'Back');
+    await tap(page, 'Done');
+    for (const filter of ['Delivered, 1', 'Not sent, 1', 'Checked in, 1', 'Not arrived, 2'])
+      await seeFilter(page, filter);
+    await see(page, '1 of 2 in');
+    await tap(page, 'Failed, 1', 'radio');
+    await seeNo(page, ASHA.name);
+    await see(page, JOSE.name);
+    await assertAccessible(page);
+  });
+
+  test('with the server out of reach, a restart shows the saved list and its age, and cannot send', async (t) => {
+    const { page, event } = await openList(t, [ASHA, NGANGA]);
+    await page.waitForFunction((phone) => JSON.stringify(localStorage).includes(phone), ASHA.phone);
+    const isApi = ({ pathname }) => !pathname.startsWith('/app');
+    await page.route(isApi, (route) => route.fulfill({ contentType: 'text/html', body: 'Log in to the Wi-Fi' }));
+    await page.clock.install({ time: Date.now() + 3 * 3_600_000 });
+    await page.reload();
+
+    await see(page, 'Offline. Updated 3 hours ago.');
+    await tap(page, 'Select');
+    await tap(page, /^Asha/, 'checkbox');
+    await see(page, 'Sending needs a connection.');
+    assert.equal(await page.getByRole('button', { name: 'Invite' }).isDisabled(), true);
+
+    await page.goto(`/app/events/${event.id}`);
+    await see(page, 'This is not saved on this device yet.');
+    await page.unroute(isApi);
+    await page.getByRole('button', { name: 'Invited: 2' }).waitFor();
+  });
+});

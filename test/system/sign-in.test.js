@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { assertAccessible, fill, needsBrowser, openApp, see, tap } from '../support/browser.js';
+import { startServer } from '../support/server.js';
+
+const PRACTICE_CODE = '123456';
+
+async function askForCode(page, typedPhone) {
+  await fill(page, 'Phone number', typedPhone);
+  await tap(page, 'Send code');
+}
+
+const seeTitle = (page, name) => page.getByRole('heading', { name, level: 1 }).waitFor();
+
+describe('signing in and starting up', needsBrowser, () => {
+  let server;
+  before(async () => (server = await startServer()));
+  after(() => server.stop());
+
+  test('acceptance 1: first event', async (t) => {
+    const page = await openApp(t, server);
+    await seeTitle(page, 'Sign in');
+    await assertAccessible(page);
+    await askForCode(page, '0712 100 001');
+    await see(page, '+255 712 100 001');
+    await assertAccessible(page);
+    await fill(page, '6-digit code', PRACTICE_CODE);
+
+    await tap(page, 'Continue');
+    await see(page, 'Your name is needed.');
+    await fill(page, 'Your name', 'Amina');
+    await tap(page, 'Continue');
+    await see(page, 'No events yet');
+    await assertAccessible(page);
+
+    await tap(page, 'Create event');
+    await fill(page, 'Event title', 'Amina and Juma');
+    await fill(page, 'Couple or host names', 'Amina & Juma');
+    await assertAccessible(page);
+    await tap(page, 'Create event');
+
+    for (const count of ['Invited: 0', 'Delivered: 0', 'Failed: 0', 'Checked in: 0', 'Contributions total: TZS 0']) {
+      await page.getByRole('button', { name: count }).waitFor();
+    }
+    assert.equal(await page.getByRole('tab').count(), 1);
+    await page.getByRole('tab', { name: 'Wedding', selected: true }).waitFor();
+    await see(page, 'Practice mode: no SMS is sent');
+    await assertAccessible(page);
+  });
+
+  test('a wrong code counts down the tries, and a new code starts afresh', async (t) => {
+    const page = await openApp(t, server);
+    await askForCode(page, '0712 100 002');
+    for (const [attempt, left] of ['4 tries', '3 tries', '2 tries', '1 try', 'No tries'].entries()) {
+      await fill(page, '6-digit code', `00000${attempt}`);
+      await see(page, `That code is wrong. ${left} left.`);
+    }
+    await fill(page, '6-digit code', PRACTICE_CODE);
+    await see(page, /too many/i);
+
+    await tap(page, 'Send a new code');
+    await see(page, 'A new code is on its way.');
+    await fill(page, '6-digit code', '123 456');
+    await seeTitle(page, 'What is your name?');
+  });
+
+  test('a code that is no longer live says that it has expired', async (t) => {
+    const page = await openApp(t, server);
+    await askForCode(page, '0712 100 003');
+    await seeTitle(page, 'Enter your code');
+    await server.signIn('+255712100003', 'Elsewhere');
+    await fill(page, '6-digit code', PRACTICE_CODE);
+    await see(page, /expired/);
+  });
+
+  test('a bad number or no network is explained, and the number stays for the next try', async (t) => {
+    const page = await openApp(t, server);
+    await askForCode(page, '0712 100 00');
+    await see(page, 'This phone number is too short.');
+
+    await tap(page, /^Country code/);
+    await page.getByRole('searchbox').fill('ken');
+    await assertAccessible(page);
+    await tap(page, /Kenya/, 'radio');
+    await page.context().setOffline(true);
+    await askForCode(page, '0712 100 004');
+    await see(page, 'Karibu could not be reached.');
+
+    await page.context().setOffline(false);
+    await tap(page, 'Send code');
+    await see(page, '+254 712 100004');
+    await tap(page, 'Change number');
+    assert.equal(await page.getByRole('textbox').inputValue(), '0712 100 004');
+  });
+
+  test('a 401 returns to sign-in and leaves no list on the device', async (t) => {
+    const host = await server.signIn('+255712100005', 'Neema');
+    const event = await host.ok.post('/events', { title: 'Private party', hostNames: 'Neema' });
+    const page = await openApp(t, server, { token: host.token, path: `/events/${event.id}` });
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Private party'));
+
+    await host.ok.delete('/auth/token');
+    await see(page, 'You were signed out.');
+    await page.waitForFunction(() => localStorage.length === 0);
+
+    await askForCode(page, '0712 100 005');
+    await fill(page, '6-digit code', PRACTICE_CODE);
+    await seeTitle(page, 'Private party');
+  });
+
+  test('the app opens on the last event, or on the switcher once that is gone', async (t) => {
+    const host = await server.signIn('+255712100006', 'Zawadi');
+    await host.ok.post('/events', { title: 'First wedding', hostNames: 'A & B' });
+    const second = await host.ok.post('/events', { title: 'Second wedding', hostNames: 'C & D' });
+    await host.ok.patch('/me', { lastEventId: second.id });
+    const page = await openApp(t, server, { token: host.token });
+    await seeTitle(page, 'Second wedding');
+
+    await tap(page, 'Switch event');
+    const remembered = page.waitForResponse((response) => response.request().method() === 'PATCH');
+    await tap(page, /First wedding.*Owner/);
+    const { lastEventId } = await (await remembered).json();
+    await page.goto('/app/');
+    await seeTitle(page, 'First wedding');
+
+    await host.ok.delete(`/events/${lastEventId}`);
+    await page.goto('/app/');
+    await seeTitle(page, 'Your events');
+    await page.getByRole('button', { name: /Second wedding/ }).waitFor();
+  });
+});
