@@ -21,13 +21,14 @@ function useAfterPause(text) {
  * A send as the host puts it together. The text is written and checked here at every key, with no network, and the
  * server is asked who would get it only once it could be sent. `guests` is the day's list by id, and is not empty.
  */
-export function useSendDraft({ event, day, kind, guests, withSelection }) {
+export function useSendDraft({ event, day, kind, guests, audience }) {
+  const withSelection = audience === 'selected';
   const [selection] = useState(useGuestSelection(day.id));
   const counts = useAudiences(day.id).data?.[kind];
   const [draft, setDraft] = useState({
     ...defaultWording(kind, event),
     text: '',
-    audience: withSelection ? 'selected' : AUDIENCES[kind][0],
+    audience: withSelection || AUDIENCES[kind].includes(audience) ? audience : AUDIENCES[kind][0],
   });
 
   const wording = wordingOf(draft);

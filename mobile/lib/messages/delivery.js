@@ -7,7 +7,7 @@ export const STATUSES = ['failed', 'queued', 'sent', 'delivered'];
 
 export const KIND_NAMES = { invite: 'invitation', reminder: 'reminder' };
 
-const TEMPLATE_NAMES = { invite: 'Invitation', reminder: 'Reminder', update: 'Change of plan' };
+export const TEMPLATE_NAMES = { invite: 'Invitation', reminder: 'Reminder', update: 'Change of plan' };
 
 /** A failure after which the SMS may still have reached the phone. */
 export const mayHaveArrived = ({ status, errorCode }) => status === 'failed' && errorCode === 'unknown';

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { phone } from '@karibu/rules/fields.js';
+import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useSaveGuest } from '@/hooks/useGuests';
+import { usePractice } from '@/hooks/useHealth';
+import { useSaveForm } from '@/hooks/useSaveForm';
+
+/** Corrects the number of a not-reached `row`, and calls `onFixed(guest)`. */
+export const FixNumberSheet = ({ event, day, row, onFixed, onClose }) => {
+  const saveGuest = useSaveGuest(day.id);
+  const newNumber = phone({ country: event.country, practice: usePractice() }).refine(
+    (number) => number !== row.phone,
+    'This is the same number. To try it again, use Resend.',
+  );
+  const { control, busy, submit } = useSaveForm({
+    schema: z.object({ phone: newNumber }),
+    defaultValues: { phone: row.phone },
+    save: (fields) => saveGuest.mutateAsync({ id: row.guestId, ...fields }),
+    onSaved: onFixed,
+  });
+  return (
+    <Sheet open title={`Fix the number of ${row.name}`} onClose={onClose}>
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone number"
+        inputMode="tel"
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+      <Notice tone="warn">
+        A new number makes a new card. The old link and door code stop working, so this guest needs a new invitation.
+      </Notice>
+      <FormError control={control} />
+      <Button label="Save number" busy={busy} onPress={submit} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { PLACEHOLDERS } from '@karibu/rules/templates.js';
+import { Chip } from '@/components/ui/Chips';
+import { TextBox } from '@/components/ui/TextField';
+import { insertPlaceholder } from '@/lib/messages/wording';
+
+const NAMES = { '{link}': 'card link', '{code}': 'door code' };
+const nameOf = (placeholder) => NAMES[placeholder] ?? placeholder.slice(1, -1);
+
+/** The host's own text, with the placeholders to tap in at the caret. */
+export const OwnWordsBox = ({ text, error, onChange }) => {
+  const input = useRef(null);
+  const selected = useRef({ start: text.length, end: text.length });
+  // The caret is steered only just after a tap: keyboards that compose words misbehave under a controlled one.
+  const [steered, setSteered] = useState();
+
+  const insert = (placeholder) => {
+    const next = insertPlaceholder(text, selected.current, placeholder);
+    selected.current = { start: next.caret, end: next.caret };
+    onChange(next.text);
+    setSteered(selected.current);
+    input.current.focus();
+  };
+  const type = (typed) => {
+    setSteered(undefined);
+    onChange(typed);
+  };
+  const follow = ({ nativeEvent }) => {
+    selected.current = nativeEvent.selection;
+    setSteered(undefined);
+  };
+  return (
+    <View className="gap-2">
+      <TextBox
+        ref={input}
+        multiline
+        rows={4}
+        label="Your message"
+        hint="Tap a detail to put it in. The card link and door code are added if you leave them out."
+        value={text}
+        error={error}
+        selection={steered}
+        onChangeText={type}
+        onSelectionChange={follow}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        className="-mx-gutter"
+        contentContainerClassName="gap-2 px-gutter"
+      >
+        {PLACEHOLDERS.map((placeholder) => (
+          <Chip
+            key={placeholder}
+            icon="add"
+            label={nameOf(placeholder)}
+            aria-label={`Insert ${nameOf(placeholder)}`}
+            onPress={() => insert(placeholder)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
