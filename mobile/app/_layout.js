@@ -6,10 +6,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DoorSync } from '@/components/door/DoorSync';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
 import { useUser, useUserRefresh } from '@/hooks/useUser';
 import { watchConnection } from '@/lib/connection-watch';
+import { registerOfflineShell } from '@/lib/offline-shell';
 import { queryClient } from '@/lib/query-client';
 import { restoreSession, useSession } from '@/lib/session';
 
@@ -44,6 +46,7 @@ const RootLayout = () => {
   useFonts(ICON_FONT);
   useEffect(() => void restoreSession(), []);
   useEffect(watchConnection, []);
+  useEffect(registerOfflineShell, []);
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
@@ -51,6 +54,7 @@ const RootLayout = () => {
         <View className="flex-1 bg-hairline">
           <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-ground">
             {restored && <Routes />}
+            <DoorSync />
             <ToastHost />
           </View>
         </View>

@@ -16,6 +16,7 @@ export const COLORS = {
   'good-soft': '#dcfce7',
   warn: '#92400e', // amber-800
   'warn-soft': '#fef3c7',
+  caution: '#fbbf24', // amber-400
   bad: '#b91c1c', // red-700
   'bad-soft': '#fee2e2',
   info: '#075985', // sky-800

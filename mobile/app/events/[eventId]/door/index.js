@@ -1,0 +1,39 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { DoorFrame } from '@/components/door/DoorFrame';
+import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { useDoor } from '@/hooks/useDoor';
+import { useGate } from '@/hooks/useGate';
+import { chooseDay } from '@/lib/door/choose-day';
+import { dayPath } from '@/lib/routes';
+
+/** Finds the day whose door to open, without waiting for the network when one is saved. */
+const ChooseDoorScreen = () => {
+  const { eventId } = useLocalSearchParams();
+  const door = useDoor();
+  const gate = useGate(eventId);
+  const { days, last, daysQuery } = gate;
+
+  if (daysQuery.error?.status === 404) return <Redirect href="/events" />;
+  const dayId = days && last !== undefined && chooseDay(days, last, door.now());
+  if (dayId) return <Redirect href={dayPath({ eventId, id: dayId }, 'door')} />;
+
+  const noDays = (
+    <EmptyState icon="calendar-outline" title="No day to scan for" message="Ask the host to give you a day.">
+      <Button label="Look again" icon="refresh" busy={daysQuery.isFetching} onPress={daysQuery.refetch} />
+    </EmptyState>
+  );
+  return (
+    <DoorFrame title="Door" eventId={eventId} gate={gate}>
+      {() => (
+        <QueryState query={daysQuery} skeleton={<CardsSkeleton />} empty={noDays}>
+          {() => <CardsSkeleton />}
+        </QueryState>
+      )}
+    </DoorFrame>
+  );
+};
+
+export default ChooseDoorScreen;

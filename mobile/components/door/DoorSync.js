@@ -1,0 +1,22 @@
+import { usePathname } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBacklog, useDoorSync } from '@/hooks/useDoor';
+import { useUser } from '@/hooks/useUser';
+import { DoorNotices } from './DoorNotices';
+
+const SignedInSync = () => {
+  useDoorSync();
+  const { notices } = useBacklog();
+  const { bottom } = useSafeAreaInsets();
+  const isAtDoor = usePathname().endsWith('/door');
+  if (isAtDoor || notices.length === 0) return null;
+  return (
+    <View role="region" aria-label="Door notices" className="bg-warn-soft" style={{ paddingBottom: bottom }}>
+      <DoorNotices />
+    </View>
+  );
+};
+
+/** Syncs the user's check-ins under every screen, and shows their notices where Scanner home is not there to. */
+export const DoorSync = () => (useUser() ? <SignedInSync /> : null);

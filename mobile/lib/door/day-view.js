@@ -1,0 +1,29 @@
+import { afterOperations } from './queue.js';
+import { tally } from './roster.js';
+
+/** A day as its door sees it: the server's roster with this device's own `operations` on top. */
+export function viewOfDay({ roster, details, ...status }, operations) {
+  if (!roster) return status;
+
+  const operationsByGuest = new Map();
+  for (const operation of operations) {
+    operationsByGuest.set(operation.guestId, [...(operationsByGuest.get(operation.guestId) ?? []), operation]);
+  }
+  const current = (guest) => guest && afterOperations(guest, operationsByGuest.get(guest.id) ?? []);
+
+  const counts = { ...roster.counts };
+  for (const guest of [...operationsByGuest.keys()].map(roster.byId).filter(Boolean)) {
+    tally(counts, guest, -1);
+    tally(counts, current(guest), 1);
+  }
+
+  return {
+    ...status,
+    ...details,
+    counts,
+    search: roster.search,
+    byId: (id) => current(roster.byId(id)),
+    byToken: (qrToken) => current(roster.byToken(qrToken)),
+    byCode: (code) => current(roster.byCode(code)),
+  };
+}

@@ -1,0 +1,130 @@
+import { memoryStorage } from '@/testing/door/memory-storage';
+import { cardOf, DAY, guestNumber, hanging, refusal, rosterAnswer, scriptedPhone } from '@/testing/door/scripted-door';
+import { cardFor, createDesk } from './desk';
+import { describeCard } from './wording';
+
+const { dayId } = DAY;
+const [asha, juma] = [guestNumber(1, { name: 'Asha' }), guestNumber(2, { name: 'Juma', partySize: 4 })];
+const accepts = ({ body }) => ({ status: 200, body: { ...asha, checkedInAt: body.scannedAt, checkedInCount: 2 } });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function atTheDoor({ guests = [asha, juma], storage } = {}) {
+  const phone = scriptedPhone(storage);
+  const door = guests ? await phone.startWith(guests) : await phone.restart();
+  let shown = null;
+  const desk = createDesk({ door, dayId, deviceNow: () => phone.time, onShow: (next) => (shown = next) });
+  function card() {
+    const day = door.view(dayId);
+    const found = shown && cardFor(shown, day);
+    return found && { ...describeCard(found, { ...day, now: door.now() }), name: found.guest?.name };
+  }
+  async function pass(milliseconds) {
+    phone.time += milliseconds;
+    await jest.advanceTimersByTimeAsync(milliseconds);
+  }
+  return { phone, door, desk, card, pass };
+}
+
+test('five reports of one code and two taps make one check-in, which stays green while the code is in view', async () => {
+  const { phone, desk, card, pass } = await atTheDoor();
+  phone.answer = accepts;
+  for (let report = 0; report < 15; report += 1) {
+    desk.scan(cardOf(asha));
+    if (report === 4) [1, 1].forEach(desk.admit);
+    await pass(600);
+    expect(card().tone).toBe('go');
+  }
+  expect(card().title).toBe('Checked in');
+  expect(phone.posts()).toHaveLength(1);
+
+  await pass(3_000);
+  desk.scan(cardOf(asha));
+  expect(card()).toMatchObject({ tone: 'caution', title: 'Already checked in at 17:42' });
+});
+
+test('the next code waits for a green card, and then replaces it without a tap', async () => {
+  const { phone, desk, card, pass } = await atTheDoor();
+  phone.answer = accepts;
+  desk.scan(cardOf(asha));
+  desk.scan(cardOf(juma));
+  expect(card().name).toBe('Asha');
+
+  await desk.admit(2);
+  desk.scan(cardOf(juma));
+  expect(card()).toMatchObject({ name: 'Asha', title: 'Checked in' });
+  await pass(900);
+  desk.scan(cardOf(asha));
+  desk.scan(cardOf(juma));
+  expect(card()).toMatchObject({ name: 'Juma', title: 'On the list' });
+});
+
+test('with every request hanging, the verdict is at once and the check-in is queued after a second', async () => {
+  const { phone, door, desk, card, pass } = await atTheDoor();
+  phone.answer = hanging;
+  desk.scan(cardOf(asha));
+  expect(card().title).toBe('On the list');
+  desk.admit(2);
+  await pass(1_000);
+  expect(card().title).toBe('Checked in, will sync');
+  expect(door.backlog().waiting).toBe(1);
+});
+
+test('a 409 turns the card amber, with the date when it was not today', async () => {
+  const { phone, desk, card } = await atTheDoor();
+  const guest = { ...asha, checkedInAt: '2027-06-11T20:50:00.000Z', checkedInCount: 2 };
+  phone.answer = () => refusal(409, 'already_checked_in', { guest });
+  desk.scan(cardOf(asha));
+  await desk.admit(2);
+  expect(card()).toMatchObject({ tone: 'caution', title: 'Already checked in at 23:50 on Fri 11 Jun' });
+});
+
+test('only a check-in made with a card tells the server which card it was', async () => {
+  const { phone, desk } = await atTheDoor();
+  phone.answer = () => refusal(422, 'card_replaced');
+  desk.scan(cardOf(asha));
+  await desk.admit(2);
+  desk.pick(juma.id);
+  await desk.admit(2);
+  expect(phone.posts().map(({ body }) => body.qrToken)).toEqual([asha.qrToken, undefined]);
+});
+
+describe('a token that the roster lacks', () => {
+  test.each([
+    ['is green when the guest was just added', () => rosterAnswer([asha, juma]), { tone: 'go', name: 'Juma' }],
+    ['is red when the server does not know it either', () => rosterAnswer([asha]), { title: 'Invalid code' }],
+    ['names the saved list after a second', hanging, { detail: 'Not on the list saved at 17:42. Ask the host.' }],
+  ])('%s', async (_, answer, expected) => {
+    const { phone, desk, card, pass } = await atTheDoor({ guests: [asha] });
+    phone.answer = answer;
+    desk.scan(cardOf(juma));
+    expect(card().tone).toBe('neutral');
+    await pass(1_000);
+    expect(card()).toMatchObject(expected);
+  });
+});
+
+test('with no roster saved, nothing is red', async () => {
+  const { desk, card, pass } = await atTheDoor({ guests: null });
+  for (const text of [cardOf(asha), 'hello']) {
+    desk.scan(text);
+    await pass(1_000);
+    expect(card()).toMatchObject({ tone: 'neutral', title: 'Cannot check this card yet' });
+  }
+});
+
+test('a check-in that cannot be written says so, and is confirmed only by the server', async () => {
+  const storage = memoryStorage({ refuses: (key) => key.includes('/queue/') });
+  const { phone, door, desk, card, pass } = await atTheDoor({ storage });
+  desk.scan(cardOf(asha));
+  desk.admit(2);
+  await pass(1_000);
+  expect(card()).toMatchObject({ tone: 'caution', title: 'Not saved on this phone' });
+  expect(door.backlog()).toMatchObject({ waiting: 1, unsaved: 1 });
+
+  phone.answer = accepts;
+  await door.drain();
+  expect(card().title).toBe('Checked in');
+  expect(door.backlog()).toMatchObject({ waiting: 0, unsaved: 0 });
+});

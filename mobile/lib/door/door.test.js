@@ -1,0 +1,188 @@
+import { doorCode } from '@karibu/rules/door-code.js';
+import { memoryStorage } from '@/testing/door/memory-storage';
+import { DAY, guestNumber, noSignal, refusal, rosterAnswer, scriptedPhone } from '@/testing/door/scripted-door';
+
+const { dayId } = DAY;
+const [asha, juma] = [guestNumber(1, { name: 'Asha' }), guestNumber(2, { name: 'Juma', partySize: 4 })];
+const crowd = (size, fields) => Array.from({ length: size }, (_, index) => guestNumber(index, fields));
+const changes = (guests, fields) => rosterAnswer(guests, { full: false, ...fields });
+const checkedIn = (guest, checkedInCount) => ({ ...guest, checkedInAt: '2027-06-12T14:00:00.000Z', checkedInCount });
+
+async function admitAndDrain(door, guest, count = guest.partySize) {
+  const admission = await door.admit(dayId, { guest, count });
+  await door.drain();
+  return admission;
+}
+
+describe('the queue', () => {
+  test.each([
+    ["a portal's page", { status: 200, body: '<html>Wi-Fi</html>' }],
+    ["a proxy's 403", { status: 403, body: '<html>Blocked</html>' }],
+    ["a proxy's JSON 404", { status: 404, body: { code: 404, message: 'No route' } }],
+    ['an expired token', refusal(401, 'not_signed_in')],
+    ['a 429', refusal(429, 'too_often')],
+    ['a 503', refusal(503, 'unavailable')],
+  ])('%s ends no check-in and wipes no roster', async (_, answer) => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([asha]);
+    phone.answer = () => answer;
+    await admitAndDrain(door, asha);
+    await door.refresh(dayId);
+
+    expect(door.backlog()).toMatchObject({ waiting: 1, notices: [] });
+    expect(door.view(dayId)).toMatchObject({ phase: 'ready', isInTouch: false, counts: { guestsIn: 1 } });
+  });
+
+  test('keeps its order when the clock jumps back, and across a restart', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([juma]);
+    await admitAndDrain(door, juma, 1);
+    phone.time -= 3_600_000;
+    await admitAndDrain(door, door.view(dayId).byId(juma.id), 2);
+
+    phone.requests.length = 0;
+    phone.answer = () => ({ status: 200, body: checkedIn(juma, 3) });
+    await (await phone.restart()).drain();
+    expect(phone.posts().map(({ path }) => path)).toEqual(['/guests/guest2/checkin', '/guests/guest2/checkin/more']);
+  });
+
+  test('a party that shrank meanwhile is checked in whole', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([juma]);
+    phone.answer = ({ body }) =>
+      body.count ? refusal(422, 'count_above_party') : { status: 200, body: checkedIn(juma, 2) };
+    await admitAndDrain(door, juma);
+
+    const [first, second] = phone.posts();
+    expect(second.body).toEqual({ ...first.body, count: undefined });
+    expect(door.backlog()).toMatchObject({ waiting: 0, notices: [] });
+  });
+
+  test('two tabs keep both their check-ins, and each can take in the other’s', async () => {
+    const phone = scriptedPhone();
+    const [first, second] = [await phone.startWith([asha, juma]), await phone.restart()];
+    await Promise.all([admitAndDrain(first, asha), admitAndDrain(second, juma)]);
+    await first.reload();
+    expect(first.view(dayId).counts).toMatchObject({ guestsIn: 2, peopleIn: 6 });
+  });
+
+  test('a roster that was asked for before a check-in does not take it back', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([asha]);
+    const slowRoster = new Promise((asked) => (phone.answer = () => new Promise(asked)));
+    const refreshed = door.refresh(dayId);
+    const answerRoster = await slowRoster;
+
+    phone.answer = () => ({ status: 200, body: checkedIn(asha, 2) });
+    await admitAndDrain(door, asha);
+    answerRoster(rosterAnswer([asha]));
+    await refreshed;
+
+    expect(door.view(dayId).byId(asha.id).checkedInCount).toBe(2);
+    expect((await phone.restart()).view(dayId).byId(asha.id).checkedInCount).toBe(2);
+  });
+});
+
+describe('the clock', () => {
+  test('a phone that is three hours slow records the true door time, after an offline restart too', async () => {
+    const phone = scriptedPhone();
+    phone.time -= 3 * 3_600_000;
+    await phone.startWith([asha]);
+    phone.time += 600_000;
+    await admitAndDrain(await phone.restart(), asha);
+    expect(phone.posts()[0].body.scannedAt).toBe('2027-06-12T14:52:00.000Z');
+  });
+
+  test('a slow answer does not move a clock that is right', async () => {
+    const phone = scriptedPhone();
+    const door = phone.start();
+    phone.answer = () => {
+      phone.time += 40_000;
+      return rosterAnswer([asha]);
+    };
+    await door.refresh(dayId);
+    expect(door.now()).toBe('2027-06-12T14:42:40.000Z');
+  });
+});
+
+describe('the saved roster', () => {
+  const overTwoMegabytes = (_, value) => new Blob([value]).size > 2_000_000;
+
+  test.each([
+    [4, 2_000],
+    [1, 10_000],
+  ])('%i days of %i long names load from storage that refuses values over 2 MB', async (days, size) => {
+    const phone = scriptedPhone(memoryStorage({ refuses: overTwoMegabytes }));
+    const dayIds = [dayId, 'day2', 'day3', 'day4'].slice(0, days);
+    const guests = crowd(size, { name: '𝒜'.repeat(100) });
+    const door = phone.start();
+    for (const id of dayIds) {
+      phone.answer = () => rosterAnswer(guests, { dayId: id });
+      await door.refresh(id);
+    }
+    phone.answer = noSignal;
+    await admitAndDrain(door, guests.at(-1));
+
+    const restarted = await phone.restart();
+    await Promise.all(dayIds.map(restarted.open));
+    expect(dayIds.map((id) => restarted.view(id).counts.guests)).toEqual(dayIds.map(() => size));
+    expect(restarted.backlog().waiting).toBe(1);
+  });
+
+  test('a check-in and its sync write as much for 10,000 guests as for 100', async () => {
+    async function bytesWritten(size) {
+      let bytes = 0;
+      const phone = scriptedPhone(memoryStorage({ refuses: (_, value) => void (bytes += value.length) }));
+      const door = await phone.startWith(crowd(size));
+      const guest = guestNumber(7);
+      bytes = 0;
+      phone.answer = ({ body }) => (body ? { status: 200, body: checkedIn(guest, 2) } : changes([checkedIn(guest, 2)]));
+      await admitAndDrain(door, guest);
+      await door.refresh(dayId);
+      expect((await phone.storage.getAllKeys()).filter((key) => key.includes('/queue/'))).toEqual([]);
+      return bytes;
+    }
+    expect(await bytesWritten(10_000)).toBeLessThan((await bytesWritten(100)) + 200);
+  });
+
+  test('changes, removals and replaced cards survive restarts, before and after they are folded in', async () => {
+    const phone = scriptedPhone();
+    const guests = crowd(400);
+    let door = await phone.startWith(guests);
+    const replaced = { ...guests[1], name: 'Zawadi', qrToken: 'replaced'.padEnd(22, '_') };
+    const arrivals = guests.slice(2).map((guest) => checkedIn(guest, 1));
+
+    for (const answer of [changes([replaced], { removedIds: ['guest0'] }), changes([]), changes(arrivals)]) {
+      phone.answer = () => answer;
+      await door.refresh(dayId);
+      door = await phone.restart();
+      const day = door.view(dayId);
+      expect([day.byId('guest0'), day.byToken(guests[1].qrToken)]).toEqual([undefined, undefined]);
+      expect(day.byCode(doorCode(replaced.qrToken)).name).toBe('Zawadi');
+      expect(day.search('zawadi')).toEqual(['guest1']);
+    }
+    expect(door.view(dayId).counts).toEqual({ guests: 399, people: 798, guestsIn: 398, peopleIn: 398 });
+    expect((await phone.storage.getAllKeys()).filter((key) => key.includes('/rosters/'))).toHaveLength(2);
+  });
+
+  test('a save that fails is reported, and the roster before it is still whole', async () => {
+    let isFull = false;
+    const phone = scriptedPhone(memoryStorage({ refuses: (key) => isFull && key.endsWith('/head') }));
+    const door = await phone.startWith([asha]);
+    isFull = true;
+    phone.answer = () => rosterAnswer([asha, juma]);
+    await door.refresh(dayId);
+
+    expect(door.view(dayId)).toMatchObject({ saveFailed: true, counts: { guests: 2 } });
+    expect((await phone.restart()).view(dayId).counts.guests).toBe(1);
+  });
+
+  test('a tab whose snapshot another tab replaced still leaves a whole roster', async () => {
+    const phone = scriptedPhone();
+    const first = await phone.startWith([asha]);
+    await phone.startWith([asha]);
+    phone.answer = () => changes([juma]);
+    await first.refresh(dayId);
+    expect((await phone.restart()).view(dayId).counts.guests).toBe(2);
+  });
+});

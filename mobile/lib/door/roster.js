@@ -1,0 +1,79 @@
+import { doorCode } from '@karibu/rules/door-code.js';
+import { createSearch } from '@karibu/rules/name-search.js';
+
+const FIELDS = ['id', 'name', 'partySize', 'qrToken', 'checkedInAt', 'checkedInCount'];
+
+export const toRow = (guest) => FIELDS.map((field) => guest[field]);
+
+export const fromRow = ([id, name, partySize, qrToken, checkedInAt, checkedInCount]) => ({
+  id,
+  name,
+  partySize,
+  qrToken,
+  checkedInAt,
+  checkedInCount,
+});
+
+/** Adds a guest to `counts`, or with a `sign` of -1 takes them out. */
+export function tally(counts, guest, sign) {
+  counts.guests += sign;
+  counts.people += sign * guest.partySize;
+  counts.guestsIn += guest.checkedInAt ? sign : 0;
+  counts.peopleIn += sign * guest.checkedInCount;
+}
+
+/** One day's guests as the server last told them, indexed so that no lookup or change walks the list. */
+export function createRoster(guests) {
+  const [byId, byToken, byCode] = [new Map(), new Map(), new Map()];
+  const counts = { guests: 0, people: 0, guestsIn: 0, peopleIn: 0 };
+  let searchNames = null;
+  let lastSearch = null;
+
+  function unindex(guest) {
+    const code = doorCode(guest.qrToken);
+    // Within one set of changes, a code that this guest gave up may already be someone else's.
+    if (byCode.get(code) === guest) byCode.delete(code);
+    byToken.delete(guest.qrToken);
+    tally(counts, guest, -1);
+  }
+
+  /** Whether anything changed. */
+  function put(guest) {
+    const old = byId.get(guest.id);
+    if (old && FIELDS.every((field) => old[field] === guest[field])) return false;
+    if (old) unindex(old);
+    if (old?.name !== guest.name) searchNames = null;
+    byId.set(guest.id, guest);
+    byToken.set(guest.qrToken, guest);
+    byCode.set(doorCode(guest.qrToken), guest);
+    tally(counts, guest, 1);
+    return true;
+  }
+
+  /** Whether the guest was there. */
+  function remove(id) {
+    if (!byId.has(id)) return false;
+    unindex(byId.get(id));
+    searchNames = null;
+    return byId.delete(id);
+  }
+
+  guests.forEach(put);
+
+  return {
+    counts,
+    put,
+    remove,
+    all: () => [...byId.values()],
+    byId: (id) => byId.get(id),
+    byToken: (qrToken) => byToken.get(qrToken),
+    byCode: (code) => byCode.get(code),
+    /** The ids of the guests that `query` finds. Check-ins leave the name index, and the last answer, standing. */
+    search(query) {
+      if (searchNames && lastSearch.query === query) return lastSearch.ids;
+      searchNames ??= createSearch([...byId.values()].map(({ id, name }) => ({ id, name })));
+      lastSearch = { query, ids: searchNames(query).map(({ id }) => id) };
+      return lastSearch.ids;
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { keysUnder } from './records.js';
+import { createRoster, fromRow, toRow } from './roster.js';
+
+// Android cannot read back a value over 2 MB. This many of the longest names come to half of that.
+const ROWS_PER_PIECE = 2_000;
+const MOST_CHANGES = 300;
+
+/**
+ * A roster in storage: a snapshot in pieces, and a head that names them and holds the changes since.
+ * The head is written last, so a kill at any moment leaves a whole roster, and most saves write nothing else.
+ */
+export function createSavedRoster({ storage, key, newId }) {
+  const headKey = `${key}/head`;
+  const changedIds = new Set();
+  let pieceKeys = null;
+
+  const readHead = async () => JSON.parse(await storage.getItem(headKey));
+
+  async function removeAllBut(keptKeys) {
+    const keys = await keysUnder(storage, key);
+    await storage.multiRemove(keys.filter((found) => !keptKeys.includes(found)));
+  }
+
+  function cutIntoPieces(roster) {
+    const rows = roster.all().map(toRow);
+    const snapshot = newId();
+    return Array.from({ length: Math.ceil(rows.length / ROWS_PER_PIECE) }, (_, index) => [
+      `${key}/${snapshot}-${index}`,
+      JSON.stringify(rows.slice(index * ROWS_PER_PIECE, (index + 1) * ROWS_PER_PIECE)),
+    ]);
+  }
+
+  async function writeSnapshot(details, roster) {
+    const pieces = cutIntoPieces(roster);
+    const keys = pieces.map(([pieceKey]) => pieceKey);
+    pieceKeys = null;
+    changedIds.clear();
+    try {
+      for (const [pieceKey, rows] of pieces) await storage.setItem(pieceKey, rows);
+      await storage.setItem(headKey, JSON.stringify({ details, pieceKeys: keys, rows: [], removedIds: [] }));
+    } catch (error) {
+      // Half a snapshot would take the room that check-ins need.
+      await storage.multiRemove(keys);
+      throw error;
+    }
+    pieceKeys = keys;
+    await removeAllBut([headKey, ...keys]);
+  }
+
+  function writeChanges(details, roster) {
+    const ids = [...changedIds];
+    const rows = ids.map(roster.byId).filter(Boolean).map(toRow);
+    const removedIds = ids.filter((id) => !roster.byId(id));
+    return storage.setItem(headKey, JSON.stringify({ details, pieceKeys, rows, removedIds }));
+  }
+
+  return {
+    /** `{details, roster}`, or null when no whole roster is saved. */
+    async load() {
+      const head = await readHead();
+      const pieces = await Promise.all(head?.pieceKeys.map((pieceKey) => storage.getItem(pieceKey)) ?? []);
+      if (!head || pieces.includes(null)) return null;
+
+      const roster = createRoster(pieces.flatMap((piece) => JSON.parse(piece)).map(fromRow));
+      head.removedIds.forEach(roster.remove);
+      head.rows.map(fromRow).forEach(roster.put);
+      for (const id of [...head.removedIds, ...head.rows.map(([id]) => id)]) changedIds.add(id);
+      pieceKeys = head.pieceKeys;
+      return { details: head.details, roster };
+    },
+
+    /** `ids` are the guests that changed since the last save, or null when the whole list is new. */
+    async save(details, roster, ids) {
+      if (!ids) return writeSnapshot(details, roster);
+      for (const id of ids) changedIds.add(id);
+      // Another tab may have put a snapshot of its own in the place of ours.
+      const hasOurPieces = pieceKeys && pieceKeys.join() === (await readHead())?.pieceKeys.join();
+      const write = hasOurPieces && changedIds.size <= MOST_CHANGES ? writeChanges : writeSnapshot;
+      return write(details, roster);
+    },
+
+    remove: () => removeAllBut([]),
+  };
+}

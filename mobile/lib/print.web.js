@@ -1,0 +1,12 @@
+/** Opens the browser's print dialog on a page of HTML. expo-print would print the app's own screen instead. */
+export async function printPage(html) {
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, title: 'Page to print', hidden: true });
+  frame.sandbox = 'allow-same-origin allow-modals';
+  // Phones' browsers read the frame while their dialog is open, so it stays until the next print.
+  document.querySelector(`iframe[title="${frame.title}"]`)?.remove();
+  await new Promise((resolve) => {
+    frame.addEventListener('load', resolve);
+    document.body.append(frame);
+  });
+  frame.contentWindow.print();
+}

@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+/** Adds a service worker to the web build in `webDir`, so that the app starts with no network. */
+export async function writeServiceWorker(webDir) {
+  const { warnings } = await generateSW({
+    globDirectory: webDir,
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    // A name with a hash in it cannot be stale, so the copy that the page just fetched will do.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    navigateFallback: 'index.html',
+    swDest: join(webDir, 'service-worker.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    cleanupOutdatedCaches: true,
+    // A new release takes over once it is whole, but reloads nothing: the open page runs on until its next start.
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+  // A file left out here would only be missed at a gate.
+  if (warnings.length > 0) throw new Error(`The offline copy of the app is incomplete: ${warnings.join(' ')}`);
+}
