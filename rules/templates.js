@@ -52,7 +52,8 @@ function customWording(text, words) {
   const own = plainSms(text)
     .trim()
     .replace(/\{link\}(?=[\p{L}\p{N}{])/gu, '{link} ');
-  return [own, !own.includes('{code}') && words.code, !own.includes('{link}') && '{link}'].filter(Boolean).join(' ');
+  const lacking = [!own.includes('{code}') && words.code, !own.includes('{link}') && '{link}'].filter(Boolean);
+  return `${own}\n${lacking.join(' ')}`.trim();
 }
 
 function sharedValues({ hostNames, timeZone }, day, language) {

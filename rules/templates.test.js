@@ -61,7 +61,7 @@ test("the host's own label is not bent into the sentence", () => {
 
 test('01:00 in Dar es Salaam is told on its own date', () => {
   const { body } = render({ text: '{date} {time}', day: { startsAt: '2027-06-11T22:00:00Z' } });
-  assert.match(body, /^Sat 12 Jun 01:00 /);
+  assert.match(body, /^Sat 12 Jun 01:00\n/);
 });
 
 test("a built-in template drops the guest's name before it gives up", () => {
@@ -76,10 +76,10 @@ test("a built-in template drops the guest's name before it gives up", () => {
 });
 
 test('custom text gets the code and the link only where it lacks them', () => {
-  assert.equal(render({ text: 'Karibu! ' }).body, `Karibu! Door code ${CODE} ${LINK}`);
-  assert.equal(render({ text: 'Karibu!', language: 'sw' }).body, `Karibu! Namba ${CODE} ${LINK}`);
-  assert.equal(render({ text: 'Say {code}' }).body, `Say ${CODE} ${LINK}`);
-  assert.equal(render({ text: 'See {link}' }).body, `See ${LINK} Door code ${CODE}`);
+  assert.equal(render({ text: 'Karibu! ' }).body, `Karibu!\nDoor code ${CODE} ${LINK}`);
+  assert.equal(render({ text: 'Karibu!', language: 'sw' }).body, `Karibu!\nNamba ${CODE} ${LINK}`);
+  assert.equal(render({ text: 'Say {code}' }).body, `Say ${CODE}\n${LINK}`);
+  assert.equal(render({ text: 'See {link}' }).body, `See ${LINK}\nDoor code ${CODE}`);
   assert.equal(render({ text: '{link}{code}' }).body, `${LINK} ${CODE}`);
 });
 
@@ -101,7 +101,7 @@ test('names with accents, curly quotes and invisible characters keep a 200-chara
 
 test('values are never expanded again', () => {
   assert.match(render({ templateId: 'invite', name: '{venue} $&' }).body, /^Dear \{venue\} \$&, you/);
-  assert.match(render({ text: '{venue}!', day: { venue: '{name}' } }).body, /^\{name\}! /);
+  assert.match(render({ text: '{venue}!', day: { venue: '{name}' } }).body, /^\{name\}!\n/);
 });
 
 test('unknown placeholders are named once each', () => {

@@ -8,6 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useSaveGuest } from '@/hooks/useGuests';
 import { usePractice } from '@/hooks/useHealth';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { Addressee } from './Addressee';
 
 /** Corrects the number of a not-reached `row`, and calls `onFixed(guest)`. */
 export const FixNumberSheet = ({ event, day, row, onFixed, onClose }) => {
@@ -23,7 +24,8 @@ export const FixNumberSheet = ({ event, day, row, onFixed, onClose }) => {
     onSaved: onFixed,
   });
   return (
-    <Sheet open title={`Fix the number of ${row.name}`} onClose={onClose}>
+    <Sheet open title="Fix number" onClose={onClose}>
+      <Addressee name={row.name} />
       <TextField
         control={control}
         name="phone"

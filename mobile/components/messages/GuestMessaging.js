@@ -66,7 +66,6 @@ const Reminders = ({ event, guest, online, onSend }) => {
   const { remindersToday, lastReminder, optedOutAt } = guest;
   const stopped = Boolean(optedOutAt) || remindersToday >= LIMITS.remindersPerDay;
   const failed = lastReminder?.status === 'failed';
-  const request = failed ? { resend: true } : { wording: defaultWording('reminder', event) };
   return (
     <Card icon="notifications" title="Reminders">
       <View className="flex-row items-center gap-3">
@@ -84,12 +83,20 @@ const Reminders = ({ event, guest, online, onSend }) => {
       </View>
       {note && (stopped ? <Notice tone="warn">{note}</Notice> : <Text className="text-sm text-label">{note}</Text>)}
       {failed && <Text className="text-sm text-bad">The last reminder failed. {lastReminder.error}</Text>}
+      {failed && (
+        <Button
+          label="Resend reminder"
+          icon="refresh"
+          disabled={!allowed || !online}
+          onPress={() => onSend({ kind: 'reminder', resend: true })}
+        />
+      )}
       <Button
-        label={failed ? 'Resend reminder' : 'Send reminder'}
+        label="Send reminder"
         icon="notifications-outline"
         variant="secondary"
         disabled={!allowed || !online}
-        onPress={() => onSend({ kind: 'reminder', ...request })}
+        onPress={() => onSend({ kind: 'reminder', wording: defaultWording('reminder', event) })}
       />
     </Card>
   );

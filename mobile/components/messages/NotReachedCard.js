@@ -13,7 +13,7 @@ export const NotReachedCard = ({ eventId, dayId }) => {
   if (rows.length === 0) return null;
 
   const tone = TONES[rows[0].status === 'failed' ? 'bad' : 'warn'];
-  const causes = groupNotReached(rows).map((group) => `${formatCount(group.rows.length)} ${group.summary}`);
+  const causes = groupNotReached(rows).map((group) => `${group.title}: ${formatCount(group.rows.length)}`);
   return (
     <Pressable
       role="button"

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { PLACEHOLDERS } from '@karibu/rules/templates.js';
 import { Chip } from '@/components/ui/Chips';
 import { TextBox } from '@/components/ui/TextField';
@@ -16,7 +16,9 @@ export const OwnWordsBox = ({ text, error, onChange }) => {
   const [steered, setSteered] = useState();
 
   const insert = (placeholder) => {
-    const next = insertPlaceholder(text, selected.current, placeholder);
+    // A browser does not report the caret after a paste, but can be asked for it. A phone can only report it.
+    const { selectionStart: start = selected.current.start, selectionEnd: end = selected.current.end } = input.current;
+    const next = insertPlaceholder(text, { start, end }, placeholder);
     selected.current = { start: next.caret, end: next.caret };
     onChange(next.text);
     setSteered(selected.current);
@@ -44,23 +46,17 @@ export const OwnWordsBox = ({ text, error, onChange }) => {
         onChangeText={type}
         onSelectionChange={follow}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        className="-mx-gutter"
-        contentContainerClassName="gap-2 px-gutter"
-      >
+      <View className="flex-row flex-wrap gap-1.5">
         {PLACEHOLDERS.map((placeholder) => (
           <Chip
             key={placeholder}
-            icon="add"
+
             label={nameOf(placeholder)}
             aria-label={`Insert ${nameOf(placeholder)}`}
             onPress={() => insert(placeholder)}
           />
         ))}
-      </ScrollView>
+      </View>
     </View>
   );
 };

@@ -16,6 +16,7 @@ const FILTER_NAMES = { failed: 'Failed', queued: 'Queued', sent: 'Sent', deliver
 
 function standing({ counts, messages }) {
   const open = messages.filter((message) => message.open).length;
+  if (messages.length === 0) return 'These guests have since been deleted, with their messages.';
   if (counts.queued > 0) return 'Sending. You can leave this screen: it carries on.';
   if (open > 0) return `${countOf(open, 'guest')} not reached.`;
   if (counts.sent > 0) return 'Waiting for delivery reports. A phone that is off reports when it is back.';

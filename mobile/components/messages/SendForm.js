@@ -12,7 +12,7 @@ import { useUnfinishedSend } from '@/hooks/useStoredSend';
 import { costLine } from '@/lib/messages/delivery';
 import { progressPath } from '@/lib/messages/paths';
 import { dayPath } from '@/lib/routes';
-import { countOf } from '@/lib/words';
+import { countOf, formatCount } from '@/lib/words';
 import { AudiencePicker } from './AudiencePicker';
 import { LastReminded } from './LastReminded';
 import { MessageComposer } from './MessageComposer';
@@ -28,11 +28,16 @@ function obstacle({ problem, unwritten, nobodySelected, error, current, preview 
   if (unwritten) return 'Write your message first.';
   if (problem) return 'Correct the message first.';
   if (nobodySelected) return 'Nobody is selected. Choose another audience.';
-  if (error) return 'The guests could not be counted.';
+  if (error) return error.message;
   if (!current) return 'Counting…';
   if (preview.guestIds.length > 0) return null;
-  return preview.skipped.length > 0 ? 'Everyone here would be skipped.' : 'Nobody is in this audience.';
+  return preview.skipped.length > 0
+    ? 'Everyone here would be skipped. The reasons are under the message.'
+    : 'Nobody is in this audience.';
 }
+
+const totals = (preview) =>
+  costLine(preview) + (preview.skipped.length > 0 ? ` · ${formatCount(preview.skipped.length)} skipped` : '');
 
 const MissingDetails = ({ day }) => {
   const missing = missingDetails(day);
@@ -63,8 +68,9 @@ export const SendForm = ({ frame, event, day, kind, guests, audience }) => {
   const footer = (
     <>
       <Text aria-live="polite" className={`text-center text-sm ${blockedBy ? 'text-label' : 'font-semibold text-ink'}`}>
-        {blockedBy ?? costLine(preview)}
+        {blockedBy ?? totals(preview)}
       </Text>
+      {error && <Button small variant="secondary" label="Try again" onPress={send.retry} />}
       <Button
         label={count ? `Send to ${countOf(count, 'guest')}` : 'Send'}
         icon="send"
@@ -83,14 +89,9 @@ export const SendForm = ({ frame, event, day, kind, guests, audience }) => {
         value={draft.audience}
         onChange={(next) => change({ audience: next })}
       />
-      {error && (
-        <Notice tone="bad" action={<Button small variant="secondary" label="Try again" onPress={send.retry} />}>
-          {error.message}
-        </Notice>
-      )}
+      <MessageComposer kind={kind} draft={draft} sample={send.sample} problem={send.problem} onChange={change} />
       {preview && <SkippedGuests dayId={day.id} skipped={preview.skipped} />}
       {preview && kind === 'reminder' && <LastReminded event={event} preview={preview} />}
-      <MessageComposer kind={kind} draft={draft} sample={send.sample} problem={send.problem} onChange={change} />
       <UnsavedChanges when={draft.text.trim() !== ''} />
       <SendSheet event={event} day={day} request={confirming} onSent={setSent} onClose={() => setConfirming(null)} />
     </Screen>

@@ -11,6 +11,7 @@ import { useSendConfirmation } from '@/hooks/useSendConfirmation';
 import { costLine, KIND_NAMES } from '@/lib/messages/delivery';
 import { dayPath } from '@/lib/routes';
 import { countOf } from '@/lib/words';
+import { Addressee } from './Addressee';
 import { LastReminded } from './LastReminded';
 import { NightNotice } from './NightNotice';
 import { SkippedGuests } from './SkippedGuests';
@@ -23,7 +24,7 @@ export const toastQueued = () => toast('The SMS is on its way.');
 
 function question({ kind, resend, name }, count) {
   const verb = resend ? 'Resend' : 'Send';
-  if (name) return `${verb} the ${KIND_NAMES[kind]} to ${name}?`;
+  if (name) return `${verb} the ${KIND_NAMES[kind]}?`;
   return count ? `${verb} ${countOf(count, KIND_NAMES[kind])}?` : `${verb} ${KIND_NAMES[kind]}s`;
 }
 
@@ -32,7 +33,7 @@ const doubt = ({ inDoubt, guestIds }) =>
     ? 'The last one may already have arrived. If it did, this guest gets it twice and you pay for both.'
     : `For ${inDoubt} of these guests, the last one may already have arrived. They could get it twice.`;
 
-const Details = ({ event, day, kind, preview }) => (
+const Details = ({ event, day, request, preview }) => (
   <>
     {preview.sample && (
       <View className="gap-2">
@@ -43,7 +44,7 @@ const Details = ({ event, day, kind, preview }) => (
       </View>
     )}
     {preview.inDoubt > 0 && <Notice tone="warn">{doubt(preview)}</Notice>}
-    {kind === 'reminder' && <LastReminded event={event} preview={preview} />}
+    {request.kind === 'reminder' && !request.resend && <LastReminded event={event} preview={preview} />}
     <SkippedGuests dayId={day.id} skipped={preview.skipped} />
     {preview.sample && <NightNotice event={event} />}
   </>
@@ -51,7 +52,7 @@ const Details = ({ event, day, kind, preview }) => (
 
 const Confirmation = ({ event, day, request, onSent, onClose }) => {
   const online = useOnline();
-  const { name, ...rest } = request;
+  const { name, note, ...rest } = request;
   const { preview, dealtWith, blocked, busy, interrupted, error, confirm } = useSendConfirmation({
     event,
     day,
@@ -65,7 +66,9 @@ const Confirmation = ({ event, day, request, onSent, onClose }) => {
   };
   return (
     <Sheet open title={question(request, count)} onClose={onClose}>
-      {preview && <Details event={event} day={day} kind={request.kind} preview={preview} />}
+      {name && <Addressee name={name} />}
+      {note && <Notice tone="good">{note}</Notice>}
+      {preview && <Details event={event} day={day} request={request} preview={preview} />}
       {!preview && !dealtWith && !error && online && (
         <Skeleton className="gap-3">
           <Bone className="h-24 rounded-2xl" />
@@ -98,7 +101,7 @@ const Confirmation = ({ event, day, request, onSent, onClose }) => {
 
 /**
  * The one confirmation that every send and resend passes. It is open while there is a `request`:
- * `{kind, guestIds | filter, wording?, resend?, name?}`, with the guest's `name` when it is for one.
+ * `{kind, guestIds | filter, wording?, resend?, name?, note?}`, with the guest's `name` when it is for one.
  * `onSent` gets the outcome, also when the sheet was closed meanwhile, but not once its screen is gone.
  */
 export const SendSheet = ({ request, onSent, onClose, ...workspace }) => {

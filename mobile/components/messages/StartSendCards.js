@@ -21,7 +21,7 @@ export const StartSendCards = ({ day, summary }) => {
         <DeliveryLegend counts={summary} />
         {summary.notSent + summary.failed > 0 && (
           <Button
-            label="Send invitations"
+            label={summary.notSent > 0 ? 'Send invitations' : 'Resend failed'}
             icon="send"
             variant={summary.notSent > 0 ? 'primary' : 'secondary'}
             onPress={() => router.push(sendPath(day, 'invite') + (summary.notSent > 0 ? '' : '&audience=failed'))}

@@ -2,20 +2,10 @@ import { certainlyFailed, mayHaveArrived } from './delivery';
 
 // `resendKind` marks the groups that can be resent all at once, since none of their messages arrived.
 const GROUPS = [
-  {
-    title: 'Invitation failed',
-    summary: 'without an invitation',
-    resendKind: 'invite',
-    holds: (row) => certainlyFailed(row) && row.kind === 'invite',
-  },
-  {
-    title: 'Reminder failed',
-    summary: 'missed a reminder',
-    resendKind: 'reminder',
-    holds: (row) => certainlyFailed(row) && row.kind === 'reminder',
-  },
-  { title: 'May have arrived', summary: 'in doubt', holds: mayHaveArrived },
-  { title: 'No report after an hour', summary: 'with no report', holds: (row) => row.status !== 'failed' },
+  { title: 'Invitation failed', resendKind: 'invite', holds: (row) => certainlyFailed(row) && row.kind === 'invite' },
+  { title: 'Reminder failed', resendKind: 'reminder', holds: (row) => certainlyFailed(row) && row.kind === 'reminder' },
+  { title: 'May have arrived', holds: mayHaveArrived },
+  { title: 'No report after an hour', holds: (row) => row.status !== 'failed' },
 ];
 
 /** The server's not-reached rows in groups that call for the same remedy, leaving out empty ones. */

@@ -20,7 +20,12 @@ const NotReachedScreen = () => {
 
   const offerInvitation = ({ id, name }) => {
     setFixing(null);
-    setRequest({ kind: 'invite', guestIds: [id], name });
+    setRequest({
+      kind: 'invite',
+      guestIds: [id],
+      name,
+      note: 'The number is saved. The new card has not been sent yet.',
+    });
   };
   const showSent = ({ queued, batchIds }) => (queued > 1 ? router.push(progressPath(day, batchIds)) : toastQueued());
   const empty = (
