@@ -1,1 +1,1 @@
-export const DAY_ICONS = { wedding: 'heart', kitchen_party: 'restaurant', send_off: 'flower', other: 'sparkles' };
+export const DAY_ICONS = { wedding: 'heart', kitchen_party: 'restaurant', send_off: 'rose', other: 'sparkles' };

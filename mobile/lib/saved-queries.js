@@ -8,6 +8,7 @@ let open = null;
 
 /** Loads the lists that this user last saw, and keeps saving them for when there is no network. */
 export async function openSavedQueries(userId) {
+  open?.stop();
   const key = `karibu.cache.${userId}`;
   const persister = createAsyncStoragePersister({
     key,

@@ -15,9 +15,8 @@ describe('events, days and the dashboard', needsBrowser, () => {
   });
   after(() => server.stop());
 
-  async function openDashboard(t, { guests = 0, changes, ...device } = {}) {
-    const wedding = await createWedding(host, { guests });
-    if (changes) await host.ok.patch(`/days/${wedding.day.id}`, changes);
+  async function openDashboard(t, { guests, day, ...device } = {}) {
+    const wedding = await createWedding(host, { guests, day });
     const page = await openApp(t, server, { token: host.token, path: `/events/${wedding.event.id}`, ...device });
     const storedDays = () => host.ok.get(`/events/${wedding.event.id}/days`);
     return { ...wedding, page, storedDays };
@@ -60,9 +59,9 @@ describe('events, days and the dashboard', needsBrowser, () => {
     { month: '10', from: 'Mon 11 Oct', to: 'Sunday 31 October', stored: '2027-10-30T22:00:00.000Z' },
   ]) {
     test(`01:00 in Dar es Salaam on ${to} stays 01:00 for an editor in London`, async (t) => {
-      const changes = { startsAt: `2027-${month}-11T01:00:00+03:00` };
-      const { page, storedDays } = await openDashboard(t, { changes, timezoneId: 'Europe/London' });
-      await see(page, `${from} 2027 01:00`);
+      const day = { startsAt: `2027-${month}-11T01:00:00+03:00` };
+      const { page, storedDays } = await openDashboard(t, { day, timezoneId: 'Europe/London' });
+      await see(page, `${from} 2027, 01:00`);
       await tap(page, 'Edit day');
       await tap(page, `Date: ${from} 2027`);
       await tap(page, `${to} 2027`, 'radio');
@@ -70,7 +69,7 @@ describe('events, days and the dashboard', needsBrowser, () => {
       await tap(page, 'Save day');
 
       const shown = to.replace(/([A-Z]\w\w)\w+/g, '$1');
-      await see(page, `${shown} 2027 01:00`);
+      await see(page, `${shown} 2027, 01:00`);
       assert.equal((await storedDays())[0].startsAt, stored);
       await tap(page, 'Edit day');
       await seeButton(page, `Date: ${shown} 2027`);

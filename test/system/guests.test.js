@@ -25,15 +25,13 @@ describe('the guest list', needsBrowser, () => {
   after(() => server.stop());
 
   async function openList(t, people) {
-    const { event, day } = await createWedding(host, { guests: 0 });
-    const guests = [];
-    for (const guest of people) guests.push(await host.ok.post(`/days/${day.id}/guests`, guest));
+    const { event, day, guests } = await createWedding(host, { guests: people });
     const page = await openApp(t, server, { token: host.token, path: `/events/${event.id}/days/${day.id}/guests` });
     return { page, event, day, guests, stored: () => host.ok.get(`/days/${day.id}/guests`) };
   }
 
   test('acceptance 2: separate guest lists', async (t) => {
-    const { event } = await createWedding(host, { guests: 0 });
+    const { event } = await createWedding(host);
     await host.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
     const page = await openApp(t, server, { token: host.token, path: `/events/${event.id}` });
     await tap(page, 'Kitchen party', 'tab');

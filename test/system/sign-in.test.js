@@ -56,7 +56,7 @@ describe('signing in and starting up', needsBrowser, () => {
       await see(page, `That code is wrong. ${left} left.`);
     }
     await fill(page, '6-digit code', PRACTICE_CODE);
-    await see(page, /too many/i);
+    await see(page, 'Ask for a new code.');
 
     await tap(page, 'Send a new code');
     await see(page, 'A new code is on its way.');

@@ -26,13 +26,13 @@ export const DayCard = ({ event, day, summary }) => {
       title={day.label}
       action={<IconButton icon="create-outline" color="heading" label="Edit day" onPress={edit} className="-mr-2" />}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Fact
-          className="flex-1"
+          className="grow"
           label={day.startsAt ? countdown(daysLeft) : 'When'}
-          value={day.startsAt ? formatLocal(day.startsAt, event.timeZone, "EEE d MMM yyyy'\n'HH:mm") : 'No date yet'}
+          value={day.startsAt ? formatLocal(day.startsAt, event.timeZone, 'EEE d MMM yyyy, HH:mm') : 'No date yet'}
         />
-        <Fact className="flex-1" label="Where" value={day.venue || 'No venue yet'} />
+        <Fact className="max-w-full grow" label="Where" value={day.venue || 'No venue yet'} />
       </View>
       {summary && <NextStep day={day} {...nextStep(day, summary, daysLeft)} />}
     </Card>

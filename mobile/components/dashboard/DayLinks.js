@@ -1,36 +1,36 @@
 import { router } from 'expo-router';
+import { Pressable, Text, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { dayPath, eventPath } from '@/lib/routes';
 
-const OF_THE_DAY = [
-  { path: 'guests', icon: 'people-outline', title: 'Guests', subtitle: 'Add, find and edit' },
-  {
-    path: 'invitations',
-    icon: 'paper-plane-outline',
-    title: 'Invitations',
-    subtitle: 'Invite, remind and follow delivery',
-  },
-  { path: 'door', icon: 'qr-code-outline', title: 'Scanner', subtitle: 'Check guests in at the door' },
-  { path: 'door-log', icon: 'list-outline', title: 'Door log', subtitle: 'Who came in, and a list to print' },
-  { path: 'contributions', icon: 'gift-outline', title: 'Contributions', subtitle: 'Gifts and pledges' },
-];
+const Shortcut = ({ label, icon, href }) => (
+  <Pressable
+    role="button"
+    onPress={() => router.push(href)}
+    className="flex-1 items-center gap-1 rounded-xl border border-petal bg-blush py-2.5 active:opacity-70"
+  >
+    <Icon name={icon} size={24} color="heading" />
+    <Text className="text-center text-sm font-semibold text-heading">{label}</Text>
+  </Pressable>
+);
 
-const OF_THE_EVENT = [
-  { path: 'team', icon: 'shield-checkmark-outline', title: 'Team', subtitle: 'Editors and door scanners' },
-  { path: 'edit', icon: 'create-outline', title: 'Edit event', subtitle: 'Names, language and card image' },
-];
+const LinkRow = ({ href, ...row }) => <ListRow {...row} onPress={() => router.push(href)} />;
 
-const Links = ({ links, hrefOf }) => (
-  <RowGroup>
-    {links.map(({ path, ...row }) => (
-      <ListRow key={path} {...row} aria-label={row.title} onPress={() => router.push(hrefOf(path))} />
-    ))}
-  </RowGroup>
+/** Where hosts go most, in reach without scrolling. */
+export const DayShortcuts = ({ day }) => (
+  <View className="flex-row gap-2.5">
+    <Shortcut label="Guests" icon="people-outline" href={dayPath(day, 'guests')} />
+    <Shortcut label="Invitations" icon="paper-plane-outline" href={dayPath(day, 'invitations')} />
+    <Shortcut label="Scanner" icon="qr-code-outline" href={dayPath(day, 'door')} />
+  </View>
 );
 
 export const DayLinks = ({ day }) => (
-  <>
-    <Links links={OF_THE_DAY} hrefOf={(path) => dayPath(day, path)} />
-    <Links links={OF_THE_EVENT} hrefOf={(path) => eventPath(day.eventId, path)} />
-  </>
+  <RowGroup>
+    <LinkRow title="Contributions" icon="gift-outline" href={dayPath(day, 'contributions')} />
+    <LinkRow title="Door log" icon="list-outline" href={dayPath(day, 'door-log')} />
+    <LinkRow title="Team" icon="shield-checkmark-outline" href={eventPath(day.eventId, 'team')} />
+    <LinkRow title="Edit event" icon="create-outline" href={eventPath(day.eventId, 'edit')} />
+  </RowGroup>
 );

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, NavigationIndependentTree, useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { DAY_ICONS } from '@/constants/day-icons';
 import { OuterFocusContext } from '@/hooks/useApiQuery';
+import { useStripScroll } from '@/hooks/useStripScroll';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };
@@ -24,20 +25,15 @@ const Tab = ({ icon, label, active, className, ...props }) => (
 
 // The navigator's own bar cannot scroll, and an event may have twenty days.
 const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
-  const strip = useRef(null);
-  const offsets = useRef({});
-  const reveal = (dayId) => strip.current?.scrollTo({ x: (offsets.current[dayId] ?? 0) - 60 });
-  useEffect(() => {
-    navigation.navigate(chosenId);
-    reveal(chosenId);
-  }, [navigation, chosenId]);
+  const [strip, onLayoutOf] = useStripScroll(chosenId);
+  useEffect(() => navigation.navigate(chosenId), [navigation, chosenId]);
 
   return (
     <View
       className="flex-row rounded-t-[15px] border border-b-0 border-hairline bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
-      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+      <ScrollView ref={strip} horizontal contentContainerClassName="grow">
         <View role="tablist" aria-label="Days" className="grow flex-row">
           {days.map(({ id, type, label }) => (
             <Tab
@@ -49,10 +45,7 @@ const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
               label={label}
               className="min-w-[72px] grow"
               onPress={() => onChoose(id)}
-              onLayout={({ nativeEvent }) => {
-                offsets.current[id] = nativeEvent.layout.x;
-                if (id === chosenId) reveal(id);
-              }}
+              onLayout={onLayoutOf(id)}
             />
           ))}
         </View>

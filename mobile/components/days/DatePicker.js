@@ -10,7 +10,8 @@ import { Sheet } from '@/components/ui/Sheet';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const THEME = { weekVerticalMargin: 1 };
-const EDGE_TO_EDGE = { paddingLeft: 0, paddingRight: 0 };
+// As tall as six weeks, so that the month arrows stay under the thumb.
+const FRAME = { paddingLeft: 0, paddingRight: 0, minHeight: 348 };
 
 // The calendar's own header and days are too small for a thumb, and screen readers take the header for a slider.
 const MonthBar = ({ month, addMonth }) => (
@@ -65,7 +66,7 @@ export const DatePicker = ({ value, today, onChange, ...button }) => {
           firstDay={1}
           hideExtraDays
           theme={THEME}
-          style={EDGE_TO_EDGE}
+          style={FRAME}
           customHeader={MonthBar}
           dayComponent={DayCell}
           markedDates={{ [today]: { today: true }, [value]: { selected: true } }}

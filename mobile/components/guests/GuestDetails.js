@@ -6,11 +6,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { countOf } from '@/lib/words';
 import { GuestEditor } from './GuestEditor';
 
-/** Who the guest is, edited in place. `fixNumber` opens it on the phone field. */
-export const GuestDetails = ({ event, guest, fixNumber }) => {
-  const [editing, setEditing] = useState(fixNumber);
-  if (editing)
-    return <GuestEditor event={event} guest={guest} focus={fixNumber && 'phone'} onClose={() => setEditing(false)} />;
+/** Who the guest is, edited in place. */
+export const GuestDetails = ({ event, guest }) => {
+  const [editing, setEditing] = useState(false);
+  if (editing) return <GuestEditor event={event} guest={guest} onClose={() => setEditing(false)} />;
   return (
     <Card
       icon="person"

@@ -13,7 +13,7 @@ import { usePractice } from '@/hooks/useHealth';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { GuestFields } from './GuestFields';
 
-export const GuestEditor = ({ event, guest, focus, onClose }) => {
+export const GuestEditor = ({ event, guest, onClose }) => {
   const phoneOptions = { country: event.country, practice: usePractice() };
   const saveGuest = useSaveGuest(guest.dayId);
   const [newPhone, setNewPhone] = useState(null);
@@ -41,7 +41,7 @@ export const GuestEditor = ({ event, guest, focus, onClose }) => {
 
   return (
     <Card icon="person" title="Edit guest">
-      <GuestFields form={form} focus={focus} onSubmit={saveOrAsk} />
+      <GuestFields form={form} onSubmit={saveOrAsk} />
       <FormError control={form.control} />
       <View className="flex-row gap-2.5">
         <Button label="Cancel" variant="secondary" disabled={form.busy} onPress={onClose} />

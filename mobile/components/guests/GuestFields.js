@@ -42,8 +42,7 @@ const PartySizeField = ({ control }) => {
   );
 };
 
-/** The fields of a guest. The cursor starts in the one named by `focus`. */
-export const GuestFields = ({ form: { control, setFocus }, focus, onSubmit }) => (
+export const GuestFields = ({ form: { control, setFocus }, autoFocus, onSubmit }) => (
   <>
     <TextField
       control={control}
@@ -52,7 +51,7 @@ export const GuestFields = ({ form: { control, setFocus }, focus, onSubmit }) =>
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}
-      autoFocus={focus === 'name'}
+      autoFocus={autoFocus}
       enterKeyHint="next"
       onSubmitEditing={() => setFocus('phone')}
     />
@@ -63,7 +62,6 @@ export const GuestFields = ({ form: { control, setFocus }, focus, onSubmit }) =>
       hint="For a number from abroad, start with + and its country code."
       inputMode="tel"
       autoComplete="off"
-      autoFocus={focus === 'phone'}
       onSubmitEditing={onSubmit}
     />
     <PartySizeField control={control} />

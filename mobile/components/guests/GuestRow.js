@@ -22,14 +22,14 @@ const Row = ({ guest, selected, onPress }) => (
       <Text numberOfLines={2} className="text-base font-medium text-ink">
         {guest.name}
       </Text>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-3">
         <Text className="text-sm text-label">{formatPhone(guest.phone)}</Text>
         <Text className="text-sm text-label">{countOf(guest.partySize, 'person', 'people')}</Text>
       </View>
     </View>
     <View className="items-end gap-1">
       <View>
-        <DeliveryPill status={guest.inviteStatus} />
+        <DeliveryPill status={guest.inviteStatus} errorCode={guest.inviteErrorCode} />
       </View>
       {guest.checkedInAt && (
         <View>

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Counts, CountsSkeleton } from '@/components/dashboard/Counts';
 import { DayCard } from '@/components/dashboard/DayCard';
-import { DayLinks } from '@/components/dashboard/DayLinks';
+import { DayLinks, DayShortcuts } from '@/components/dashboard/DayLinks';
 import { DayTabs } from '@/components/dashboard/DayTabs';
 import { CardImageRetry } from '@/components/events/CardImageRetry';
 import { NotReachedCard } from '@/components/messages/NotReachedCard';
@@ -50,6 +50,7 @@ const DashboardScreen = () => {
           <CardImageRetry event={event} />
           <UnfinishedSendCard eventId={event.id} dayId={day.id} />
           <DayCard event={event} day={day} summary={summary.data} />
+          <DayShortcuts day={day} />
           <NotReachedCard eventId={event.id} dayId={day.id} />
           <QueryState query={summary} skeleton={<CountsSkeleton />}>
             {(figures) => <Counts day={day} summary={figures} />}

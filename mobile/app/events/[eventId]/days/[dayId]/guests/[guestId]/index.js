@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { GuestDoorCard } from '@/components/door/GuestDoorCard';
 import { DeleteGuestButton } from '@/components/guests/DeleteGuestButton';
 import { GuestDetails } from '@/components/guests/GuestDetails';
 import { GuestMessaging } from '@/components/messages/GuestMessaging';
@@ -13,7 +14,7 @@ import { dayPath, goBack } from '@/lib/routes';
 
 const GuestScreen = () => {
   const { event, day } = useWorkspace();
-  const { guestId, edit } = useLocalSearchParams();
+  const { guestId } = useLocalSearchParams();
   const guests = useGuests(day.id);
   const guest = guests.data?.find(({ id }) => id === guestId);
   const list = dayPath(day, 'guests');
@@ -33,8 +34,9 @@ const GuestScreen = () => {
         {() =>
           guest ? (
             <>
-              <GuestDetails event={event} guest={guest} fixNumber={edit === 'phone'} />
+              <GuestDetails event={event} guest={guest} />
               <GuestMessaging event={event} day={day} guest={guest} />
+              <GuestDoorCard event={event} guest={guest} />
               <DeleteGuestButton guest={guest} onDeleted={() => goBack(list)} />
             </>
           ) : (

@@ -42,10 +42,17 @@ const NewGuestScreen = () => {
       saveLabel="Save guest"
       onSave={save(false)}
       extraAction={
-        <Button label="Save and add another" variant="quiet" small disabled={form.busy} onPress={save(true)} />
+        <Button
+          label="Save and add another"
+          variant="secondary"
+          className="flex-1"
+          small
+          disabled={form.busy}
+          onPress={save(true)}
+        />
       }
     >
-      <GuestFields form={form} focus="name" onSubmit={save(false)} />
+      <GuestFields form={form} autoFocus onSubmit={save(false)} />
     </FormScreen>
   );
 };
