@@ -4,13 +4,16 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useDeleteAccount } from '@/hooks/useDeletion';
+import { useBacklog } from '@/hooks/useDoor';
 import { useEvents } from '@/hooks/useEvents';
 import { useUser } from '@/hooks/useUser';
+import { countOf } from '@/lib/words';
 
 export const DeleteAccountButton = () => {
   const [open, setOpen] = useState(false);
   const user = useUser();
   const owned = useEvents().data?.filter(({ role }) => role === 'owner') ?? [];
+  const { waiting } = useBacklog();
   const { mutateAsync } = useDeleteAccount();
   if (!user) return null;
   return (
@@ -31,6 +34,7 @@ export const DeleteAccountButton = () => {
             First hand over or delete what you own: {owned.map(({ title }) => title).join(', ')}.
           </Notice>
         )}
+        {waiting > 0 && <Notice tone="warn">{countOf(waiting, 'check-in')} not synced yet will be lost.</Notice>}
       </ConfirmSheet>
     </>
   );

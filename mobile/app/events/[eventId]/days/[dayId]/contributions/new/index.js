@@ -1,0 +1,1 @@
+export { ContributionForm as default } from '@/components/contributions/ContributionForm';

@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import { LimitedAccessNotice, NoContacts } from '@/components/imports/ContactAccess';
+import { ContactList } from '@/components/imports/ContactList';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { toast } from '@/components/ui/Toast';
+import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
+import { useContacts } from '@/hooks/useContacts';
+import { useImportGuests } from '@/hooks/useImportGuests';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { dayPath, goBack } from '@/lib/routes';
+import { countOf } from '@/lib/words';
+
+const MOST_NAMED = 3;
+
+const LeftOut = ({ added, rejected, guests }) => (
+  <Notice tone="warn">
+    {[
+      `${countOf(added, 'guest')} added, ${rejected.length} left out.`,
+      ...rejected.slice(0, MOST_NAMED).map(({ line, message }) => `${guests[line - 1].name}: ${message}`),
+    ].join('\n')}
+  </Notice>
+);
+
+const ContactsScreen = () => {
+  const { event, day } = useWorkspace();
+  const guestList = dayPath(day, 'guests');
+  const { query, choices } = useContacts(event, day.id);
+  const [chosen, setChosen] = useState(new Map());
+  const { mutate, isPending, error, data: result, variables } = useImportGuests(day.id);
+  const add = () => mutate({ guests: [...chosen.values()] }, { onSuccess: () => setChosen(new Map()) });
+
+  const isComplete = result?.rejected.length === 0 && chosen.size === 0;
+  useEffect(() => {
+    if (!isComplete) return;
+    goBack(guestList);
+    toast(`${countOf(result.added, 'guest')} added`);
+  }, [isComplete, result, guestList]);
+
+  const footer = choices.length > 0 && (
+    <>
+      {error && <Notice tone="bad">{error.message}</Notice>}
+      {result?.rejected.length > 0 && <LeftOut {...result} guests={variables.guests} />}
+      <Button
+        label={chosen.size > 0 ? `Add ${countOf(chosen.size, 'guest')}` : 'Add guests'}
+        disabled={chosen.size === 0}
+        busy={isPending}
+        onPress={add}
+      />
+    </>
+  );
+  return (
+    <Screen title="From contacts" subtitle={day.label} back={guestList} scroll={choices.length === 0} footer={footer}>
+      <QueryState query={query}>
+        {({ access }) =>
+          choices.length === 0 ? (
+            <NoContacts access={access} day={day} />
+          ) : (
+            <>
+              {access === 'limited' && <LimitedAccessNotice day={day} />}
+              <ContactList choices={choices} chosen={chosen} onChange={isPending ? () => {} : setChosen} />
+            </>
+          )
+        }
+      </QueryState>
+      <UnsavedChanges when={chosen.size > 0} />
+    </Screen>
+  );
+};
+
+export default ContactsScreen;

@@ -1,0 +1,41 @@
+import { memberSchema } from '@karibu/rules/schemas.js';
+import { RoleFields } from '@/components/team/RoleFields';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { TextField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toast';
+import { usePractice } from '@/hooks/useHealth';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useInviteMember } from '@/hooks/useTeam';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { startingDayIds, withScannerDays } from '@/lib/members';
+import { eventPath, goBack } from '@/lib/routes';
+
+const InviteMemberScreen = () => {
+  const { event, days } = useWorkspace();
+  const team = eventPath(event.id, 'team');
+  const { mutateAsync } = useInviteMember(event.id);
+  const form = useSaveForm({
+    schema: memberSchema({ country: event.country, practice: usePractice() }),
+    defaultValues: { phone: '', role: 'editor', dayIds: startingDayIds(days) },
+    save: (fields) => mutateAsync(withScannerDays(fields)),
+    onSaved: () => {
+      goBack(team);
+      toast('Invited to the team');
+    },
+  });
+  return (
+    <FormScreen form={form} saveLabel="Invite" title="Invite a member" subtitle={event.title} back={team}>
+      <TextField
+        control={form.control}
+        name="phone"
+        label="Phone number"
+        hint="The number that they will sign in with."
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <RoleFields control={form.control} days={days} />
+    </FormScreen>
+  );
+};
+
+export default InviteMemberScreen;

@@ -1,0 +1,36 @@
+import { formatPhone } from '@karibu/rules/phone.js';
+import { profileSchema } from '@karibu/rules/schemas.js';
+import { Button } from '@/components/ui/Button';
+import { Card, Fact } from '@/components/ui/Card';
+import { FormError } from '@/components/ui/Field';
+import { TextField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toast';
+import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useUpdateUser } from '@/hooks/useUser';
+
+export const NameCard = ({ user }) => {
+  const { control, busy, submit, formState } = useSaveForm({
+    schema: profileSchema,
+    defaultValues: { displayName: user.displayName },
+    save: useUpdateUser().mutateAsync,
+    onSaved: () => toast('Name saved'),
+  });
+  return (
+    <Card icon="person" title="You">
+      <Fact label="Phone number" value={formatPhone(user.phone)} />
+      <TextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        hint="Your teams see it. Guests do not."
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <FormError control={control} />
+      {formState.isDirty && <Button label="Save name" small busy={busy} onPress={submit} />}
+      <UnsavedChanges when={formState.isDirty} />
+    </Card>
+  );
+};

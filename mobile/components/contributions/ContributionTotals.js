@@ -1,0 +1,29 @@
+import { Text, View } from 'react-native';
+import { formatMoney } from '@karibu/rules/amount.js';
+import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
+import { Card, Fact } from '@/components/ui/Card';
+import { countOf } from '@/lib/words';
+
+/** `totals` is the summary's `contributions`, once it has loaded. */
+export const ContributionTotals = ({ totals, entries }) => {
+  if (!totals) return <CardsSkeleton cards={1} />;
+  const { currency, total, received, pledged } = totals;
+  const foreign = entries.filter((entry) => entry.amount && entry.currency !== currency).length;
+  return (
+    <Card>
+      <View role="group" aria-label="Total">
+        <Text className="text-xs font-semibold text-label">Total</Text>
+        <Text className="text-3xl font-bold text-heading">{formatMoney(total, currency)}</Text>
+      </View>
+      <View className="flex-row gap-3">
+        <Fact className="flex-1" label="Received" value={formatMoney(received, currency)} />
+        <Fact className="flex-1" label="Pledged" value={formatMoney(pledged, currency)} />
+      </View>
+      {foreign > 0 && (
+        <Text className="text-xs text-label">
+          Not counted: {countOf(foreign, 'entry in another currency', 'entries in other currencies')}.
+        </Text>
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { createSearch } from '@karibu/rules/name-search.js';
+import { formatPhone } from '@karibu/rules/phone.js';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { TextField } from '@/components/ui/TextField';
+
+const MOST_SUGGESTIONS = 3;
+
+/** Who gave: any name, or one of `guests`, who are suggested as the name is typed. */
+export const ContributorField = ({ form: { control, setValue }, guests }) => {
+  const { field: guestId, fieldState } = useController({ control, name: 'guestId' });
+  const name = useWatch({ control, name: 'contributorName' });
+  const search = useMemo(() => createSearch(guests ?? []), [guests]);
+
+  function link(guest) {
+    guestId.onChange(guest.id);
+    setValue('contributorName', guest.name, { shouldValidate: true });
+  }
+
+  if (guestId.value) {
+    return (
+      <Field label="From" error={fieldState.error?.message}>
+        <RowGroup>
+          <ListRow
+            icon="person-circle"
+            title={name}
+            subtitle="On the guest list"
+            right={
+              <IconButton icon="close" color="label" label="Unlink the guest" onPress={() => guestId.onChange(null)} />
+            }
+          />
+        </RowGroup>
+      </Field>
+    );
+  }
+  const suggestions = name.trim() ? search(name).slice(0, MOST_SUGGESTIONS) : [];
+  return (
+    <View className="gap-2">
+      <TextField
+        control={control}
+        name="contributorName"
+        label="From"
+        hint={
+          suggestions.length > 0 ? 'Tap a guest to link them, or keep the name as typed.' : 'A guest, or anyone else.'
+        }
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {suggestions.length > 0 && (
+        <RowGroup>
+          {suggestions.map((guest) => (
+            <ListRow
+              key={guest.id}
+              icon="person-circle-outline"
+              title={guest.name}
+              subtitle={formatPhone(guest.phone)}
+              onPress={() => link(guest)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </View>
+  );
+};

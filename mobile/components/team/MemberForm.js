@@ -1,0 +1,79 @@
+import { formatPhone } from '@karibu/rules/phone.js';
+import { memberSchema } from '@karibu/rules/schemas.js';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmSheet';
+import { FormError } from '@/components/ui/Field';
+import { Screen } from '@/components/ui/Screen';
+import { toast } from '@/components/ui/Toast';
+import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useChangeMember, useRemoveMember } from '@/hooks/useTeam';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { memberName, startingDayIds, withScannerDays } from '@/lib/members';
+import { eventPath, goBack } from '@/lib/routes';
+import { RoleFields } from './RoleFields';
+
+const HandOverButton = ({ event, member }) => {
+  const { mutateAsync } = useChangeMember(member);
+  return (
+    <ConfirmButton
+      label="Make owner"
+      icon="key-outline"
+      title={`Hand the event over to ${memberName(member)}?`}
+      message={`You become an editor of ${event.title}. Only they can then change the team, delete the event or hand it back.`}
+      confirmLabel="Hand over"
+      onConfirm={() => mutateAsync({ role: 'owner' }).then(() => toast('You are now an editor'))}
+    />
+  );
+};
+
+const RemoveButton = ({ event, member }) => {
+  const { mutateAsync } = useRemoveMember(member);
+  const loss =
+    member.status === 'pending'
+      ? `Their invitation to ${event.title} is withdrawn.`
+      : `They lose access to ${event.title} at once. What they recorded stays, but check-ins still waiting on their phone will not sync.`;
+  return (
+    <ConfirmButton
+      label="Remove from team"
+      icon="person-remove-outline"
+      destructive
+      title={`Remove ${memberName(member)}?`}
+      message={loss}
+      onConfirm={() => mutateAsync().then(() => toast('Removed from the team'))}
+    />
+  );
+};
+
+/** The owner's screen for one member: their role and days, handing over, and removing them. */
+export const MemberForm = ({ member }) => {
+  const { event, days } = useWorkspace();
+  const team = eventPath(event.id, 'team');
+  const { mutateAsync } = useChangeMember(member);
+  const { control, busy, submit, formState } = useSaveForm({
+    schema: memberSchema({ practice: true }),
+    defaultValues: { phone: member.phone, role: member.role, dayIds: startingDayIds(days, member.dayIds) },
+    save: ({ role, dayIds }) => mutateAsync(withScannerDays({ role, dayIds })),
+    onSaved: () => {
+      goBack(team);
+      toast('Role saved');
+    },
+  });
+  return (
+    <Screen
+      title={memberName(member)}
+      subtitle={member.status === 'pending' ? 'Invited, not joined yet' : formatPhone(member.phone)}
+      back={team}
+    >
+      <Card>
+        <RoleFields control={control} days={days} />
+        <FormError control={control} />
+        <Button label="Save" busy={busy} onPress={submit} />
+      </Card>
+      {member.status === 'active' && <HandOverButton event={event} member={member} />}
+      <RemoveButton event={event} member={member} />
+      <UnsavedChanges when={formState.isDirty} />
+    </Screen>
+  );
+};

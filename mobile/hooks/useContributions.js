@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+import { dropFromList, keys, putInList, refreshDay } from '@/lib/query-client';
+import { useLiveQuery } from './useApiQuery';
+
+const POLL_MS = 10_000;
+
+const listKey = (dayId) => keys.day(dayId, 'contributions');
+const newestFirst = (entries) => [...entries].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+
+export const useContributions = (dayId) =>
+  useLiveQuery(listKey(dayId), `/days/${dayId}/contributions`, { select: newestFirst, refetchInterval: POLL_MS });
+
+/** Takes the entry's fields, with `id` to change one that exists. */
+export const useSaveContribution = (dayId) =>
+  useMutation({
+    mutationFn: ({ id, ...fields }) =>
+      id ? api.patch(`/contributions/${id}`, fields) : api.post(`/days/${dayId}/contributions`, fields),
+    onSuccess: (entry) => {
+      putInList(listKey(dayId), entry);
+      refreshDay(dayId);
+    },
+  });
+
+export const useDeleteContribution = ({ id, dayId }) =>
+  useMutation({
+    mutationFn: () => api.delete(`/contributions/${id}`),
+    onSuccess: () => {
+      dropFromList(listKey(dayId), id);
+      refreshDay(dayId);
+    },
+  });
