@@ -5,10 +5,8 @@ import { OperatorError } from '../operator-error.js';
 export const VERSION_TABLE = 'schema_version';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
-/** The migrations, run on `tx`, which then holds the lock that makes other starting processes wait. */
-export async function migrationsOn(tx) {
-  await tx.run("select pg_advisory_xact_lock(hashtextextended('karibu migrations', 0))");
-  const postgrator = new Postgrator({
+const postgratorOn = (tx) =>
+  new Postgrator({
     driver: 'pg',
     migrationPattern: `${fileURLToPath(new URL('migrations', import.meta.url)).replaceAll('\\', '/')}/*.sql`,
     schemaTable: `public.${VERSION_TABLE}`,
@@ -17,8 +15,16 @@ export async function migrationsOn(tx) {
     execQuery: tx.script,
     execSqlScript: tx.script,
   });
+
+/** The number of the last migration that this database has had, or 0. */
+export const schemaVersion = (tx) => postgratorOn(tx).getDatabaseVersion();
+
+/** The migrations, run on `tx`, which then holds the lock that makes other starting processes wait. */
+export async function migrationsOn(tx) {
+  await tx.run("select pg_advisory_xact_lock(hashtextextended('karibu migrations', 0))");
+  const postgrator = postgratorOn(tx);
   return {
-    current: await postgrator.getDatabaseVersion(),
+    current: await schemaVersion(tx),
     latest: await postgrator.getMaxVersion(),
     migrateTo: (version) => postgrator.migrate(String(version)).catch(explainMissingRights),
   };

@@ -1,0 +1,79 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { compose } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { migrationsOn } from '../db/migrate.js';
+import { OperatorError } from '../operator-error.js';
+import { RESULTS } from '../sms/results.js';
+import { describeContents, FORMAT_VERSION, tablesInOrder } from './format.js';
+import { withStoredDatabase } from './stored-database.js';
+
+/** The lines of `file`, each with its `text` and its parsed `value`. */
+async function* linesIn(file) {
+  try {
+    for await (const text of createInterface({ input: compose(createReadStream(file), createGunzip()) })) {
+      yield { text, value: JSON.parse(text) };
+    }
+  } catch (error) {
+    throw new OperatorError(`${file} cannot be read as a Karibu backup: ${error.message}`);
+  }
+}
+
+async function prepareEmptyDatabase(tx, heading, migrations) {
+  if (heading.karibuBackup > FORMAT_VERSION || heading.schemaVersion > migrations.latest) {
+    throw new OperatorError('This backup was written by a newer karibu. Upgrade karibu first.');
+  }
+  if (migrations.current > 0 && (await tx.value('select exists (select from users) or exists (select from events)'))) {
+    throw new OperatorError('This database already has data. Restore into a new DATA_DIR or an empty database.');
+  }
+  if (migrations.current > heading.schemaVersion) {
+    throw new OperatorError(
+      'This backup is older than this database. Restore into one that karibu has not yet served.',
+    );
+  }
+  await migrations.migrateTo(heading.schemaVersion);
+}
+
+async function load(tx, lines) {
+  const tables = await tablesInOrder(tx);
+  // The rows already hold what triggers would add, such as the places that reminders take.
+  for (const { sql } of tables)
+    await tx.script(`alter table ${sql.name} disable trigger user; delete from ${sql.name}`);
+
+  for await (const { text, value } of lines) {
+    const { sql } = tables.find(({ name }) => name === value.table);
+    // The database reads the text itself, since JavaScript would round a long amount.
+    await tx.run(
+      `insert into ${sql.name} (${sql.columns})
+       select ${sql.columns} from json_populate_recordset(null::${sql.name}, $1::json -> 'rows')`,
+      [text],
+    );
+  }
+
+  for (const { name, counters, sql } of tables) {
+    await tx.script(`alter table ${sql.name} enable trigger user`);
+    for (const counter of counters) {
+      await tx.run(`select setval(pg_get_serial_sequence($1, $2), max(${counter})) from ${sql.name}`, [name, counter]);
+    }
+  }
+}
+
+/** Loads a backup into an empty database, wholly or not at all → a line for the operator. */
+export async function restore(settings, log, file) {
+  const lines = linesIn(file);
+  const heading = (await lines.next()).value?.value;
+  if (!heading?.karibuBackup) throw new OperatorError(`${file} is not a Karibu backup.`);
+
+  return withStoredDatabase(settings, log, { mustExist: false }, async (tx) => {
+    const migrations = await migrationsOn(tx);
+    await prepareEmptyDatabase(tx, heading, migrations);
+    await load(tx, lines);
+    await migrations.migrateTo(migrations.latest);
+
+    // What was queued when the backup was made may have gone out since.
+    const { outcome, error } = RESULTS.unknown;
+    const queued = await tx.run('update messages set outcome = $1, error = $2 where outcome < $1', [outcome, error]);
+    const restored = `Restored ${await describeContents(tx)}, as of ${heading.createdAt}.`;
+    return queued ? `${restored} Messages that were queued (${queued}) now show as unknown.` : restored;
+  });
+}

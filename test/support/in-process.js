@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { after, before, describe } from 'node:test';
+import { signIn } from '../../server/accounts/sign-in.js';
+import { startKaribu } from '../../server/karibu.js';
+import { createLog } from '../../server/log.js';
+import { readSettings } from '../../server/settings.js';
+import { RESULTS } from '../../server/sms/results.js';
+import { createClient, newPhone } from './client.js';
+import { needsPostgres, startPostgres } from './postgres.js';
+
+const throughInject =
+  (app, remoteAddress) =>
+  async ({ method, path, headers, payload }) => {
+    const response = await app.inject({ method, url: path, headers, payload, remoteAddress });
+    return { status: response.statusCode, headers: response.headers, text: response.body, bytes: response.rawPayload };
+  };
+
+/** A gateway that keeps what it is given in `sent`, and delivers at once unless `answers` has a result for the phone. */
+function scriptedGateway() {
+  const [sent, answers] = [[], new Map()];
+  async function send(sms) {
+    sent.push(sms);
+    return answers.get(sms.to) ?? (sms.to.startsWith('+000') ? RESULTS.networkRefused : RESULTS.delivered);
+  }
+  const sendSignInCode = async (sms) => ((await send(sms)).error ? answers.get(sms.to) : RESULTS.sent);
+  return { sent, answers, open: () => ({ send, sendSignInCode, close() {} }) };
+}
+
+// The server does not check its own answers, so every test does: nothing missing, and nothing that is not described.
+function holdToSchemas(app, mismatches) {
+  app.addHook('onSend', async (request, reply, payload) => {
+    const schema = request.routeOptions.schema?.response?.[reply.statusCode];
+    if (reply.statusCode !== 200 || !schema || request.method === 'HEAD') return;
+    try {
+      assert.deepEqual(schema.parse(JSON.parse(payload)), JSON.parse(payload));
+    } catch (error) {
+      mismatches.push(`${request.method} ${request.routeOptions.url}: ${error.message}`);
+    }
+  });
+}
+
+/** Karibu in this process, called through `inject`, over a scripted gateway. */
+export async function startInProcess(env) {
+  const { open, ...gateway } = scriptedGateway();
+  const [logged, mismatches] = [[], []];
+  const log = createLog({ write: (line) => logged.push(line) });
+  const { app, db, outbox, stop } = await startKaribu({ settings: readSettings(env), log, openGateway: open });
+  holdToSchemas(app, mismatches);
+  const transport = throughInject(app);
+
+  return {
+    app,
+    db,
+    outbox,
+    gateway,
+    logged,
+    stranger: createClient(transport),
+    strangerAt: (address) => createClient(throughInject(app, address)),
+    clientFor: (session) => createClient(transport, session),
+    async signIn(phone = newPhone(), displayName = 'Neema Host') {
+      const { token } = await db.transaction((tx) => signIn(tx, phone));
+      const user = await createClient(transport, { token }).ok.patch('/me', { displayName });
+      return createClient(transport, { token, user });
+    },
+    /** Sets the database's clock to `instant`, from where it runs on. */
+    travelTo: (instant) =>
+      db.script(`create or replace function clock() returns timestamptz language sql stable
+        return statement_timestamp() + make_interval(secs => ${(new Date(instant) - Date.now()) / 1000})`),
+    async travelBy(interval) {
+      await this.travelTo(await db.value('select clock() + $1::interval', [interval]));
+    },
+    async stop() {
+      await stop();
+      assert.deepEqual(mismatches, []);
+    },
+  };
+}
+
+let postgres;
+
+/** The settings of a new, empty database on a PostgreSQL server that this process shares. */
+export const newPostgresDatabase = async () => ({
+  DATABASE_URL: await (await (postgres ??= startPostgres())).createDatabase(),
+});
+
+const ENGINES = [
+  ['embedded', {}, () => ({ DATA_DIR: ':memory:' })],
+  ['PostgreSQL', needsPostgres, newPostgresDatabase],
+];
+
+/** Runs the tests that `define(karibu)` declares on each engine. `karibu` is filled in before the first of them. */
+export function onBothEngines(title, define, env) {
+  for (const [engine, options, database] of ENGINES) {
+    describe(`${title} (${engine})`, options, () => {
+      const karibu = {};
+      before(async () => Object.assign(karibu, await startInProcess({ ...env, ...(await database()) })));
+      after(() => karibu.stop());
+      define(karibu);
+    });
+  }
+}
+
+/** Settings under which the server is live, for use with the scripted gateway. */
+export const LIVE = {
+  KANNEL_URL: 'http://127.0.0.1:13013/cgi-bin/sendsms?username=karibu&password=secret&from=Karibu',
+  PUBLIC_URL: 'https://karibu.example',
+  SMS_OWNERS: '*',
+};

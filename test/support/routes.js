@@ -1,0 +1,111 @@
+import { newPhone } from './client.js';
+import { picture, upload } from './photos.js';
+
+const png = await picture().png().toBuffer();
+const cardKey = ({ guests }) => guests[0].cardUrl.split('/').pop();
+const reminder = { kind: 'reminder', filter: 'all', templateId: 'custom', text: 'Karibu {name}', language: 'sw' };
+const guest = { name: 'Upendo Swai', phone: '0714000001', partySize: 2, notes: 'Cousin' };
+const day = { type: 'send_off', label: 'Send-off', startsAt: '2027-06-10T15:00:00Z', venue: 'Hall', cardMessage: 'Hi' };
+const event = {
+  title: 'A',
+  hostNames: 'B',
+  timeZone: 'Africa/Dar_es_Salaam',
+  country: 'TZ',
+  currency: 'TZS',
+  language: 'sw',
+};
+const gift = (cast) => ({
+  kind: 'cash',
+  guestId: cast.guests[0].id,
+  contributorName: 'A',
+  amount: 5,
+  currency: 'TZS',
+  note: 'B',
+});
+const scan = (cast, index) => ({
+  opId: 'op',
+  count: 1,
+  scannedAt: '2027-01-01T00:00:00Z',
+  qrToken: cast.guests[index].qrToken,
+});
+
+/**
+ * Every route → `[who may call it, (cast) => [path parameters, body]]`, for a `fullWedding()`.
+ * A body names every field that the route takes.
+ */
+export const ROUTES = {
+  'GET /health': ['anyone'],
+  'POST /auth/code': ['anyone', () => [[], { phone: newPhone() }]],
+  'POST /auth/verify': ['anyone', (cast) => [[], { phone: cast.phoneWithCode, code: '123456' }]],
+  'GET /c/{key}': ['anyone', (cast) => [[cardKey(cast)]]],
+  'POST /c/{key}/opened': ['anyone', (cast) => [[cardKey(cast)]]],
+  'POST /c/{key}/stop': ['anyone', (cast) => [[cardKey(cast)]]],
+  'POST /c/{key}/resume': ['anyone', (cast) => [[cardKey(cast)]]],
+  'GET /media/{key}': ['anyone', (cast) => [[cast.cardImageKey]]],
+  'GET /sms-reports/{id}/{secret}': ['anyone', () => [['message', 'secret?type=1']]],
+
+  'DELETE /auth/token': ['users'],
+  'GET /me': ['users'],
+  'PATCH /me': ['users', () => [[], { displayName: 'Pendo', lastEventId: null }]],
+  'DELETE /me': ['usersButOwner'],
+  'GET /me/invitations': ['users'],
+  'GET /events': ['users'],
+  'POST /events': ['users', () => [[], event]],
+  'POST /members/{id}/accept': ['invited', (cast) => [[cast.invitation.id]]],
+  'POST /members/{id}/decline': ['invited', (cast) => [[cast.invitation.id]]],
+
+  'DELETE /events/{id}': ['owner', (cast) => [[cast.event.id]]],
+  'POST /events/{id}/restore': ['owner', (cast) => [[cast.event.id]]],
+  'PATCH /events/{id}/members/{memberId}': [
+    'owner',
+    (cast) => [[cast.event.id, cast.invitation.id], { role: 'scanner', dayIds: [cast.day.id] }],
+  ],
+  'DELETE /events/{id}/members/{memberId}': ['owner', (cast) => [[cast.event.id, cast.invitation.id]]],
+
+  'PATCH /events/{id}': ['hosts', (cast) => [[cast.event.id], event]],
+  'POST /events/{id}/card-image': ['hosts', (cast) => [[cast.event.id], upload(png)]],
+  'DELETE /events/{id}/card-image': ['hosts', (cast) => [[cast.event.id]]],
+  'POST /events/{id}/days': ['hosts', (cast) => [[cast.event.id], day]],
+  'GET /events/{id}/members': ['hosts', (cast) => [[cast.event.id]]],
+  'POST /events/{id}/members': [
+    'hosts',
+    (cast) => [[cast.event.id], { phone: newPhone(), role: 'scanner', dayIds: [cast.day.id] }],
+  ],
+  'PATCH /days/{id}': ['hosts', (cast) => [[cast.day.id], day]],
+  'DELETE /days/{id}': ['hostsUnseen', (cast) => [[cast.emptyDay.id]]],
+  ...Object.fromEntries(
+    ['summary', 'guests', 'audiences', 'not-reached', 'batches', 'door-log', 'contributions'].map((list) => [
+      `GET /days/{id}/${list}`,
+      ['hosts', (cast) => [[cast.day.id]]],
+    ]),
+  ),
+  'POST /days/{id}/guests': ['hosts', (cast) => [[cast.day.id], guest]],
+  'POST /days/{id}/guests/import': ['hosts', (cast) => [[cast.day.id], { text: 'Juma 0715000001', guests: undefined }]],
+  'POST /days/{id}/messages/preview': ['hosts', (cast) => [[cast.day.id], reminder]],
+  'POST /days/{id}/messages': [
+    'hosts',
+    (cast) => [[cast.day.id], { ...reminder, filter: undefined, guestIds: [cast.guests[1].id] }],
+  ],
+  'POST /days/{id}/contributions': ['hosts', (cast) => [[cast.day.id], gift(cast)]],
+  'PATCH /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id], guest]],
+  'DELETE /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],
+  'POST /guests/{id}/card': ['hosts', (cast) => [[cast.guests[0].id]]],
+  'GET /guests/{id}/messages': ['hosts', (cast) => [[cast.guests[0].id]]],
+  'DELETE /guests/{id}/checkin': ['hosts', (cast) => [[cast.guests[1].id]]],
+  'GET /batches/{id}': ['hostsUnseen', (cast) => [[cast.batch.id]]],
+  'PATCH /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id], gift(cast)]],
+  'DELETE /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id]]],
+
+  'GET /events/{id}/days': ['team', (cast) => [[cast.event.id]]],
+  'GET /days/{id}/scan-roster': ['team', (cast) => [[cast.day.id]]],
+  'POST /guests/{id}/checkin': ['team', (cast) => [[cast.guests[0].id], scan(cast, 0)]],
+  'POST /guests/{id}/checkin/more': ['team', (cast) => [[cast.guests[1].id], scan(cast, 1)]],
+};
+
+/** The request for `route` in `cast` → `{method, path, body}`. */
+export function requestFor(route, cast, replaceParameter = (value) => value) {
+  const [method, pattern] = route.split(' ');
+  const [parameters, body] = ROUTES[route][1]?.(cast) ?? [[]];
+  const values = parameters.map(replaceParameter);
+  return { method, path: pattern.replace(/\{\w+\}/g, () => values.shift()), body };
+}
