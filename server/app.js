@@ -13,6 +13,7 @@ import { doorRoutes } from './door/routes.js';
 import { eventRoutes } from './events/routes.js';
 import { guestRoutes } from './guests/routes.js';
 import { setBrowserRules } from './http/browser-rules.js';
+import { closePromptly } from './http/closing.js';
 import { answerError } from './http/errors.js';
 import { describeRoutes } from './http/open-api.js';
 import { checkIdsInPath, described } from './http/route.js';
@@ -75,6 +76,7 @@ export async function buildApp({ settings, db, outbox, log }) {
     done();
   });
   acceptEmptyJson(app);
+  closePromptly(app);
 
   await setBrowserRules(app);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

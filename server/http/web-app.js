@@ -12,23 +12,25 @@ async function serveBuild(app) {
   await app.register(fastifyStatic, {
     root: WEB_BUILD,
     cacheControl: false,
-    suppressWarning: true,
     setHeaders: (response, path) =>
       response.setHeader('cache-control', NAMED_BY_CONTENT.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
   });
 
   // Screens have addresses of their own, and a reload must open the app there. A missing file is no screen.
   app.setNotFoundHandler((request, reply) => {
-    if (!existsSync(join(WEB_BUILD, 'index.html'))) {
-      throw new Refusal(404, 'not_found', 'The web app has not been built. Run npm start in the checkout.');
-    }
     if (request.method !== 'GET' || /^[^?]*\.\w+(\?|$)/.test(request.url)) throw notFound('file');
     return reply.code(200).sendFile('index.html');
+  });
+}
+
+async function explainMissingBuild(app) {
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'not_found', 'The web app has not been built. Start the server with npm start.');
   });
 }
 
 /** The app's web build, under /app/. */
 export async function webApp(app) {
   for (const path of ['/', '/app']) app.get(path, hidden, (_request, reply) => reply.redirect('/app/'));
-  await app.register(serveBuild, { prefix: '/app' });
+  await app.register(existsSync(join(WEB_BUILD, 'index.html')) ? serveBuild : explainMissingBuild, { prefix: '/app' });
 }
