@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, it } from 'node:test';
+import pg from 'pg';
+import { needsPostgres, queryOnce, startPostgres } from '../support/postgres.js';
+import { assertRefused } from '../support/refusals.js';
+import { runKaribu, startServer } from '../support/server.js';
+import { eventually } from '../support/waiting.js';
+import { createWedding, order, settledBatch } from '../support/wedding.js';
+
+describe('two processes on one PostgreSQL', needsPostgres, () => {
+  let postgres, env, servers, owner, gates;
+  before(async () => {
+    postgres = await startPostgres();
+    env = { DATABASE_URL: await postgres.createDatabase() };
+    servers = await Promise.all([startServer({ env }), startServer({ env })]);
+    owner = await servers[0].signIn();
+    gates = servers.map((server) => server.clientFor(owner));
+  });
+  after(() => Promise.all(servers.map((server) => server.stop())));
+
+  const race = (count, call) => Promise.all(Array.from({ length: count }, (_, index) => call(gates[index % 2], index)));
+  const countOf = (answers, status) => answers.filter((answer) => answer.status === status).length;
+
+  it('start at once on an empty database', async () => {
+    for (const server of servers) assert.equal((await server.stranger.get('/health')).status, 200);
+  });
+
+  it('let one of 50 racers check a guest in, and no party pass its size', async () => {
+    const { day, guests } = await createWedding(owner, {
+      guests: [{ name: 'Asha', phone: '0712000001', partySize: 6 }],
+    });
+    const checkIn = `/guests/${guests[0].id}/checkin`;
+    const first = await race(50, (gate, index) => gate.post(checkIn, { opId: `in${index}`, count: 1 }));
+    assert.deepEqual([countOf(first, 200), countOf(first, 409)], [1, 49]);
+    assert.equal(new Set(first.map(({ body }) => body.checkedInAt)).size, 1);
+
+    assert.equal(countOf(await race(20, (gate) => gate.post(`${checkIn}/more`, { opId: 'same', count: 1 })), 200), 20);
+    assert.equal(countOf(await race(50, (gate) => gate.post(`${checkIn}/more`, { count: 1 })), 200), 4);
+    assert.equal((await owner.ok.get(`/days/${day.id}/summary`)).peopleIn, 6);
+  });
+
+  it('send a change that commits after a later one', async (t) => {
+    const { day, guests } = await createWedding(owner, { guests: 2 });
+    const poll = ({ cursor }) => gates[1].ok.get(`/days/${day.id}/scan-roster?since=${cursor}`);
+    const whole = await poll({ cursor: '' });
+    const slow = new pg.Client(env.DATABASE_URL);
+    await slow.connect();
+    t.after(() => slow.end());
+
+    await slow.query('begin');
+    await slow.query("update guests set name = 'Late' where id = $1", [guests[0].id]);
+    await owner.ok.post(`/guests/${guests[1].id}/checkin`);
+    const meanwhile = await poll(whole);
+    assert.deepEqual(
+      meanwhile.guests.map(({ id }) => id),
+      [guests[1].id],
+    );
+    await slow.query('commit');
+    assert.deepEqual(
+      (await poll(meanwhile)).guests.map(({ name }) => name),
+      ['Late'],
+    );
+  });
+
+  it('keep a polling roster whole under concurrent writes', async () => {
+    const { day, guests } = await createWedding(owner, { guests: 240 });
+    const mirror = new Map();
+    let cursor = '';
+    async function poll() {
+      const changes = await gates[mirror.size % 2].ok.get(`/days/${day.id}/scan-roster?since=${cursor}`);
+      assert.equal(changes.full, cursor === '');
+      for (const guest of changes.guests) mirror.set(guest.id, guest);
+      for (const id of changes.removedIds) mirror.delete(id);
+      cursor = changes.cursor;
+    }
+    const writes = [
+      (gate, { id }) => gate.ok.post(`/guests/${id}/checkin`),
+      (gate, { id }) => gate.ok.patch(`/guests/${id}`, { name: `Renamed ${id}` }),
+      (gate, { id }) => gate.ok.delete(`/guests/${id}`),
+      (gate, { id }) => gate.ok.post(`/guests/${id}/card`),
+      (gate, { phone }) => gate.ok.post(`/days/${day.id}/guests`, { name: 'New', phone: phone.replace('712', '713') }),
+    ];
+
+    await poll();
+    let isWriting = true;
+    const writing = race(8, async (gate) => {
+      while (guests.length > 0) await writes[guests.length % writes.length](gate, guests.pop());
+    }).finally(() => (isWriting = false));
+    while (isWriting) await poll();
+    await writing;
+    await poll();
+    const truth = await owner.ok.get(`/days/${day.id}/scan-roster`);
+    assert.deepEqual(mirror, new Map(truth.guests.map((guest) => [guest.id, guest])));
+  });
+
+  it('answer 503 while PostgreSQL is down, recover by themselves, and log nothing private', async () => {
+    const { day, guests } = await createWedding(owner, { guests: 500 });
+    const { batchId } = await owner.ok.post(`/days/${day.id}/messages`, order('invite', 'not_sent'));
+    await postgres.stop('immediate');
+    const checkIn = () => owner.post(`/guests/${guests[0].id}/checkin`, { opId: 'retried' });
+    const cardPath = new URL(guests[0].cardUrl).pathname;
+    for (const refused of [
+      checkIn,
+      () => owner.get(cardPath),
+      () => owner.get('/health'),
+      () => owner.get('/sms-reports/message/reportsecret?type=1'),
+      () => owner.post('/auth/verify', { phone: guests[0].phone, code: '654321' }),
+    ]) {
+      await assertRefused(refused(), 503, 'unavailable');
+    }
+
+    await postgres.start();
+    await eventually(async () => assert.equal((await checkIn()).status, 200));
+    // A claim whose answer was lost in the crash is settled as unknown, which takes 35 s.
+    const { messages } = await eventually(() => settledBatch(owner, batchId, ['queued']), { withinMs: 60_000 });
+    assert.equal(messages.length, 500);
+    assert.ok(messages.filter(({ status }) => status === 'failed').length <= 16);
+
+    const logs = servers.map((server) => server.output()).join('');
+    assert.match(logs, /\/c\/:key/);
+    for (const secret of [owner.token, cardPath, 'reportsecret', '654321', guests[0].phone.slice(4)]) {
+      assert.ok(!logs.includes(secret), secret);
+    }
+  });
+
+  it('refuse a database that a newer release has migrated', async () => {
+    await queryOnce(env.DATABASE_URL, 'insert into schema_version (version) values (999)');
+    assert.match((await runKaribu([], env)).output, /newer karibu/);
+  });
+});
