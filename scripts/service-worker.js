@@ -6,7 +6,7 @@ export async function writeServiceWorker(webDir) {
   const { warnings } = await generateSW({
     globDirectory: webDir,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', 'service-worker.js'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     // A name with a hash in it cannot be stale, so the copy that the page just fetched will do.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

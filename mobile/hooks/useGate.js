@@ -6,20 +6,27 @@ import { useDoor } from './useDoor';
 import { useEvent, useRememberEvent } from './useEvents';
 
 /**
- * `{event, days, last, daysQuery}` for the door's screens. What the query cache has dropped comes from `last`, the
+ * `{event, isHost, days, last, daysQuery}` for the door's screens. What the query cache has dropped comes from `last`, the
  * record of the gate that was last open here. That is undefined while it loads, and null when there is none.
  */
 export function useGate(eventId) {
   const door = useDoor();
   const daysQuery = useDays(eventId);
-  const event = useEvent(eventId).data;
+  const cachedEvent = useEvent(eventId).data;
   const { data: last } = useQuery({
     queryKey: keys.event(eventId, 'last-gate'),
     queryFn: async () => (await door.gates.load()).find(({ id }) => id === eventId) ?? null,
     networkMode: 'always',
     gcTime: 0,
   });
-  return { event: event ?? last?.event, days: daysQuery.data ?? last?.days, last, daysQuery };
+  const event = cachedEvent ?? last?.event;
+  return {
+    event,
+    isHost: Boolean(event) && event.role !== 'scanner',
+    days: daysQuery.data ?? last?.days,
+    last,
+    daysQuery,
+  };
 }
 
 /** Makes this the gate that the app opens on, and saves a scanner's other days so that they can switch offline. */

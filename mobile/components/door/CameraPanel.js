@@ -62,7 +62,7 @@ const Camera = ({ isOn, onScan, onFailure, ...props }) => {
   );
 };
 
-export const CameraPanel = ({ isShown, isOn, onScan, onSearch }) => {
+export const CameraPanel = ({ isShown, isOn, isDimmed, onScan, onSearch }) => {
   const canDecode = useDecoder();
   const { permission, ask } = useCameraAccess(isOn);
   const [hasFailed, setFailed] = useState(false);
@@ -92,7 +92,11 @@ export const CameraPanel = ({ isShown, isOn, onScan, onSearch }) => {
       {permission && (
         <Camera isOn={isOn} enableTorch={hasTorch} onScan={canDecode && onScan} onFailure={() => setFailed(true)} />
       )}
-      <Viewfinder hint={canDecode ? "Point at the guest's QR code" : 'Getting the scanner ready…'} />
+      {isDimmed ? (
+        <View className="flex-1 bg-black/50" />
+      ) : (
+        <Viewfinder hint={canDecode ? "Point at the guest's QR code" : 'Getting the scanner ready…'} />
+      )}
       <IconButton
         role="switch"
         label="Torch"

@@ -32,6 +32,7 @@ export const DoorDesk = ({ dayId, day, isActive }) => {
         <CameraPanel
           isShown={way === 'camera'}
           isOn={isActive && way === 'camera'}
+          isDimmed={Boolean(card)}
           onScan={desk.scan}
           onSearch={() => choose('name')}
         />

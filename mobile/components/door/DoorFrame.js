@@ -1,25 +1,21 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { DoorMenu } from './DoorMenu';
 import { DoorNotices } from './DoorNotices';
 
-/** The top bar, menu and notices around the door. `children` is called with whether the menu covers it. */
-export const DoorFrame = ({ title, eventId, dayId, gate: { event, days }, children }) => {
-  const [isMenuOpen, setMenuOpen] = useState(false);
-  const isHost = Boolean(event && dayId) && event.role !== 'scanner';
-  return (
-    <Screen
-      title={title}
-      subtitle={event?.title}
-      back={isHost}
-      banners={false}
-      scroll={false}
-      actions={<IconButton icon="menu" label="Menu" onPress={() => setMenuOpen(true)} />}
-    >
-      <DoorNotices />
-      {children(isMenuOpen)}
-      <DoorMenu open={isMenuOpen} onClose={() => setMenuOpen(false)} {...{ eventId, dayId, days, isHost }} />
-    </Screen>
-  );
-};
+/** The top bar and the notices around the door. `params` are the address's: the event, and the day once known. */
+export const DoorFrame = ({ title, params, gate, children }) => (
+  <Screen
+    title={title}
+    subtitle={gate.event?.title}
+    back={gate.isHost}
+    banners={false}
+    scroll={false}
+    actions={
+      <IconButton icon="menu" label="Menu" onPress={() => router.push({ pathname: '/events/door-menu', params })} />
+    }
+  >
+    <DoorNotices />
+    {children}
+  </Screen>
+);

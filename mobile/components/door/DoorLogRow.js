@@ -1,3 +1,4 @@
+import { Text } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { doorTime, peopleOf } from '@/lib/door/wording';
@@ -13,8 +14,14 @@ const ACTIONS = {
 export const DoorLogRow = ({ entry: { name, action, count, at, byName }, place, onPress }) => (
   <ListRow
     title={name}
-    subtitle={[doorTime(at, place), peopleOf(count), byName && `by ${byName}`].filter(Boolean).join(' · ')}
+    subtitle={`${doorTime(at, place)} · ${peopleOf(count)}`}
     right={<Pill {...ACTIONS[action]} />}
     onPress={onPress}
-  />
+  >
+    {Boolean(byName) && (
+      <Text numberOfLines={1} className="text-xs text-label">
+        By {byName}
+      </Text>
+    )}
+  </ListRow>
 );

@@ -7,48 +7,46 @@ import { describeStatus, peopleOf } from '@/lib/door/wording';
 import { countOf, formatCount } from '@/lib/words';
 
 const TICK_MS = 2_000;
+const ROW = 'flex-row flex-wrap items-center justify-between gap-x-3';
 
-const Counter = ({ guests, guestsIn, people, peopleIn }) => (
-  <View>
-    <Text className="text-base font-medium text-ink">
-      <Text className="text-3xl font-bold text-heading">{formatCount(guestsIn)}</Text> of {countOf(guests, 'guest')} in
-    </Text>
-    <Text className="text-sm text-label">
-      {formatCount(peopleIn)} of {peopleOf(people)}
-    </Text>
+const Part = ({ tone, icon, text }) => (
+  <View className="max-w-full flex-row items-center gap-1">
+    <Icon name={icon} size={15} color={TONES[tone].color} />
+    <Text className={`shrink text-xs font-medium ${TONES[tone].text}`}>{text}</Text>
   </View>
 );
 
-const StatusLine = ({ day }) => {
-  // "Synced just now" has to lapse even when nothing else changes.
-  useNow(TICK_MS);
-  const parts = describeStatus(day, useBacklog(), useDoor().now());
-  return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
-      {parts.map(({ tone, icon, text }, index) => (
-        <View key={index} className="max-w-full flex-row items-center gap-1">
-          <Icon name={icon} size={15} color={TONES[tone].color} />
-          <Text className={`shrink text-xs font-medium ${TONES[tone].text}`}>{text}</Text>
-        </View>
-      ))}
-    </View>
-  );
-};
-
 /** The counter, and whether this phone can be trusted without a signal. */
 export const DoorStatus = ({ day }) => {
+  // "Synced just now" has to lapse even when nothing else changes.
+  useNow(TICK_MS);
+  const { list, sync, backlog } = describeStatus(day, useBacklog(), useDoor().now());
   const { counts } = day;
+  const share = counts?.guests ? counts.guestsIn / counts.guests : 0;
   return (
     <View className="bg-surface">
-      <View className="gap-1.5 px-gutter py-2">
-        {counts && <Counter {...counts} />}
-        <StatusLine day={day} />
+      <View className="gap-0.5 px-gutter py-2">
+        {counts && (
+          <Text className="text-base font-medium text-ink">
+            <Text className="text-3xl font-bold text-heading">{formatCount(counts.guestsIn)}</Text> of{' '}
+            {countOf(counts.guests, 'guest')} in
+          </Text>
+        )}
+        <View className={ROW}>
+          {counts && (
+            <Text className="text-sm text-label">
+              {formatCount(counts.peopleIn)} of {peopleOf(counts.people)}
+            </Text>
+          )}
+          {backlog && <Part {...backlog} />}
+        </View>
+        <View className={ROW}>
+          <Part {...list} />
+          {sync && <Part {...sync} />}
+        </View>
       </View>
       <View aria-hidden className="h-1 bg-petal">
-        <View
-          className="h-1 bg-brand"
-          style={{ width: `${counts?.guests ? (100 * counts.guestsIn) / counts.guests : 0}%` }}
-        />
+        <View className="h-1 bg-brand" style={{ width: `${100 * share}%` }} />
       </View>
     </View>
   );

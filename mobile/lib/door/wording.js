@@ -97,6 +97,9 @@ function describeBacklog({ waiting, unsaved }) {
   return waiting > 0 && { tone: 'warn', icon: 'time-outline', text: `${countOf(waiting, 'check-in')} waiting` };
 }
 
-/** The parts of the status line, each `{tone, icon, text}`. */
-export const describeStatus = (day, backlog, now) =>
-  [describeList(day), describeSync(day, now), describeBacklog(backlog)].filter(Boolean);
+/** The parts of the status line, each `{tone, icon, text}` where there is something to say. */
+export const describeStatus = (day, backlog, now) => ({
+  list: describeList(day),
+  sync: describeSync(day, now),
+  backlog: describeBacklog(backlog),
+});

@@ -26,12 +26,10 @@ const ChooseDoorScreen = () => {
     </EmptyState>
   );
   return (
-    <DoorFrame title="Door" eventId={eventId} gate={gate}>
-      {() => (
-        <QueryState query={daysQuery} skeleton={<CardsSkeleton />} empty={noDays}>
-          {() => <CardsSkeleton />}
-        </QueryState>
-      )}
+    <DoorFrame title="Door" params={{ eventId }} gate={gate}>
+      <QueryState query={daysQuery} skeleton={<CardsSkeleton />} empty={noDays}>
+        {() => <CardsSkeleton />}
+      </QueryState>
     </DoorFrame>
   );
 };

@@ -29,17 +29,15 @@ const ScannerHome = () => {
 
   const title = day.label ?? gate.days?.find(({ id }) => id === dayId)?.label ?? 'Door';
   return (
-    <DoorFrame {...{ title, eventId, dayId, gate }}>
-      {(isCovered) =>
-        day.phase === 'gone' ? (
-          <Gone />
-        ) : (
-          <>
-            <DoorStatus day={day} />
-            <DoorDesk key={dayId} dayId={dayId} day={day} isActive={isInView && !isCovered} />
-          </>
-        )
-      }
+    <DoorFrame title={title} params={{ eventId, dayId }} gate={gate}>
+      {day.phase === 'gone' ? (
+        <Gone />
+      ) : (
+        <>
+          <DoorStatus day={day} />
+          <DoorDesk key={dayId} dayId={dayId} day={day} isActive={isInView} />
+        </>
+      )}
     </DoorFrame>
   );
 };

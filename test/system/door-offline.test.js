@@ -1,0 +1,290 @@
+// Scanner home when the network, the phone or the sign-in lets it down.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { holdUp } from '../support/camera.js';
+import {
+  checkIn,
+  openAs,
+  openGate,
+  prepareWedding,
+  restart,
+  savedForOffline,
+  scan,
+  seeResult,
+  shareVenue,
+  typeCode,
+} from '../support/gate.js';
+import { eventually } from '../support/waiting.js';
+
+const venue = shareVenue();
+const ROSTER = '**/days/*/scan-roster*';
+const CHECK_IN = '**/guests/*/checkin';
+
+const setOffline = (page, isOffline) => page.context().setOffline(isOffline);
+const storedText = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+const seeArrived = (stored, counts) =>
+  eventually(async () =>
+    assert.deepEqual(
+      (await stored()).map(({ checkedInCount }) => checkedInCount),
+      counts,
+    ),
+  );
+
+/** A gate that has been online once, and now has no network. */
+async function openOfflineGate(t, user, options) {
+  const page = await openGate(t, venue, user, { serviceWorkers: 'allow', ...options });
+  await savedForOffline(page);
+  // Only the service worker may serve the app from here on.
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await setOffline(page, true);
+  return page;
+}
+
+async function signIn(page, { user }) {
+  await fill(page, 'Phone number', user.phone);
+  await page.keyboard.press('Enter');
+  await page.getByRole('textbox', { name: /code/i }).fill('123456');
+}
+
+test('acceptance 11: Offline check-in', needsBrowser, async (t) => {
+  const { event, guests, owner, scanner, stored } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await setOffline(page, true);
+  await checkIn(page, guests[0]);
+  await checkIn(page, guests[1]);
+  await seeResult(page, 'green', 'Checked in, will sync');
+  await see(page, '2 check-ins waiting');
+  await seeArrived(stored, [0, 0, 0]);
+
+  await setOffline(page, false);
+  await seeNo(page, 'waiting');
+  await seeArrived(stored, [1, 2, 0]);
+  const dashboard = await openAs(t, venue, owner, { path: `/events/${event.id}` });
+  await dashboard.getByLabel(/^Checked in: 2\b/).waitFor();
+});
+
+test('it starts cold with no network, and no query cache, into a door that scans', needsBrowser, async (t) => {
+  const { guests, kitchenGuest, scanner } = await prepareWedding(venue.server);
+  const first = await openOfflineGate(t, scanner);
+  await first.context().addInitScript((key) => localStorage.removeItem(key), `karibu.cache.${scanner.user.id}`);
+  const page = await restart(first);
+  await see(page, 'Ready offline, 3 guests');
+  await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === 'loaded'));
+
+  await checkIn(page, guests[0]);
+  await scan(page, kitchenGuest);
+  await seeResult(page, 'red', 'Invited to Kitchen party');
+  await scan(page, { ...guests[1], qrToken: 'x'.repeat(22) });
+  await seeResult(page, 'red', /^Not on the list saved at \d\d:\d\d\. Ask the host\.$/);
+});
+
+test('with no roster saved it says so, is never red, and turns green once it has one', needsBrowser, async (t) => {
+  const { guests, scanner } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await page.route(ROSTER, (route) => route.abort());
+  await page.addInitScript(() =>
+    Object.keys(localStorage).forEach((key) => /rosters/.test(key) && localStorage.removeItem(key)),
+  );
+  await page.reload();
+  await see(page, 'No guest list saved on this phone');
+
+  await holdUp(page, 'hello');
+  await see(page, 'Cannot check this card yet');
+  await typeCode(page, guests[0]);
+  await see(page, 'Cannot check this card yet');
+  await assertAccessible(page);
+  await page.unroute(ROSTER);
+  await seeResult(page, 'green', guests[0].name);
+});
+
+test('of three offline check-ins, one deleted meanwhile, two sync and one is named', needsBrowser, async (t) => {
+  const { guests, owner, scanner, stored } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await setOffline(page, true);
+  // The device's clock stands still, so all three fall within one second.
+  await page.clock.setFixedTime(Date.now());
+  for (const guest of guests) await checkIn(page, guest, typeCode);
+  await owner.ok.delete(`/guests/${guests[1].id}`);
+
+  await setOffline(page, false);
+  await seeArrived(stored, [1, 4]);
+  await seeNo(page, 'waiting');
+  await page.reload();
+  await see(page, 'was not recorded. They are no longer on the list');
+  await assertAccessible(page);
+  await tap(page, `Dismiss the notice about ${guests[1].name}`);
+  await page.reload();
+  await see(page, '2 of 2 guests in');
+  await seeNo(page, guests[1].name);
+});
+
+test('two pending check-ins outlive two kills, and arrive once with their door times', needsBrowser, async (t) => {
+  const { day, guests, owner, scanner, stored } = await prepareWedding(venue.server);
+  let page = await openOfflineGate(t, scanner);
+  await checkIn(page, guests[0]);
+  await checkIn(page, guests[1]);
+  const doorClosedAt = Date.now();
+  for (let kill = 0; kill < 2; kill += 1) {
+    page = await restart(page);
+    await see(page, '2 check-ins waiting');
+  }
+  await scan(page, guests[0]);
+  await seeResult(page, 'amber', 'Already checked in');
+
+  await setOffline(page, false);
+  await seeArrived(stored, [1, 2, 0]);
+  const log = await owner.ok.get(`/days/${day.id}/door-log`);
+  assert.deepEqual(
+    log.map(({ action, at }) => [action, Date.parse(at) <= doorClosedAt]),
+    Array(2).fill(['checked_in', true]),
+  );
+});
+
+test('a check-in that the server saved as the app was killed is replayed with no notice', needsBrowser, async (t) => {
+  const { day, guests, owner, scanner, stored } = await prepareWedding(venue.server);
+  const first = await openGate(t, venue, scanner);
+  await first.route(CHECK_IN, (route) => void route.fetch().catch(() => {}));
+  await checkIn(first, guests[0]);
+  await seeArrived(stored, [1, 0, 0]);
+
+  const replayed = first.context().waitForEvent('response', (response) => response.url().endsWith('/checkin'));
+  const page = await restart(first);
+  assert.equal((await replayed).ok(), true);
+  await see(page, '1 of 3 guests in');
+  await seeNo(page, 'waiting');
+  assert.equal(await page.getByText('another device').count(), 0);
+  assert.equal((await owner.ok.get(`/days/${day.id}/door-log`)).length, 1);
+});
+
+test('when every request hangs, guests are checked in with no spinner and no sign-out', needsBrowser, async (t) => {
+  const { guests, scanner } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    () => {},
+  );
+  await page.reload();
+  await checkIn(page, guests[0]);
+  await checkIn(page, guests[1]);
+  await seeResult(page, 'green', 'Checked in, will sync');
+  await see(page, '2 check-ins waiting');
+  await see(page, /^Last synced/);
+  assert.equal(await page.getByRole('progressbar').count(), 0);
+});
+
+test('the queue drains away from the door, while the browser claims to be offline', needsBrowser, async (t) => {
+  const { event, day, guests, owner, stored } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, owner, { path: `/events/${event.id}/days/${day.id}/door` });
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.route(CHECK_IN, (route) => route.abort());
+  await checkIn(page, guests[0]);
+  await page.goto(`/app/events/${event.id}/days/${day.id}/send?kind=invite`);
+  await page.unroute(CHECK_IN);
+
+  await seeArrived(stored, [1, 0, 0]);
+  await page.getByRole('button', { name: /^Send/, disabled: false }).waitFor();
+});
+
+test('a check-in that storage refuses is shown as such, and still syncs', needsBrowser, async (t) => {
+  const { guests, scanner, stored } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await setOffline(page, true);
+  await page.evaluate(function fillStorage() {
+    for (let [size, index] = [1 << 20, 0]; size >= 1; index += 1) {
+      try {
+        localStorage.setItem(`filler${index}`, 'x'.repeat(size));
+      } catch {
+        size >>= 1;
+      }
+    }
+  });
+  await typeCode(page, guests[0]);
+  await tap(page, 'Check in');
+  await seeResult(page, 'amber', 'Not saved on this phone');
+  await see(page, '1 check-in not saved');
+
+  await setOffline(page, false);
+  await seeResult(page, 'green', /^Checked in$/);
+  await seeArrived(stored, [1, 0, 0]);
+});
+
+test('after the token expires, the queue waits for its own user and no other', needsBrowser, async (t) => {
+  const { guests, scanner, addScanner, stored } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await setOffline(page, true);
+  await checkIn(page, guests[0]);
+  await scanner.ok.delete('/auth/token');
+  await holdUp(page, null);
+  await setOffline(page, false);
+
+  await signIn(page, await addScanner());
+  await see(page, '0 of 3 guests in');
+  await page.waitForResponse(/scan-roster/);
+  assert.equal(await page.getByText('waiting').count(), 0);
+  await seeArrived(stored, [0, 0, 0]);
+  await tap(page, 'Menu');
+  await tap(page, 'Sign out');
+  await tap(page.getByRole('dialog'), 'Sign out');
+
+  await signIn(page, scanner);
+  await see(page, '1 of 3 guests in');
+  await seeArrived(stored, [1, 0, 0]);
+  assert.equal((await stored())[0].checkedInBy, scanner.user.id);
+});
+
+test('signing out warns of waiting check-ins, keeps them, and takes the roster away', needsBrowser, async (t) => {
+  const { guests, scanner, stored } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await setOffline(page, true);
+  await checkIn(page, guests[0], typeCode);
+  await tap(page, 'Menu');
+  await tap(page, 'Sign out');
+  await see(page, '1 check-in not synced yet');
+  await assertAccessible(page);
+  await tap(page, 'Sign out anyway');
+  await eventually(async () => assert.doesNotMatch(await storedText(page), /Wanjir/));
+
+  await setOffline(page, false);
+  await signIn(page, scanner);
+  await seeArrived(stored, [1, 0, 0]);
+});
+
+test("a removed scanner's rosters are wiped at the next contact, and the notice stays", needsBrowser, async (t) => {
+  const { event, day, kitchen, guests, owner, addScanner } = await prepareWedding(venue.server);
+  const scanner = await addScanner({ dayIds: [day.id, kitchen.id] });
+  const page = await openGate(t, venue, scanner);
+  await eventually(async () => assert.match(await storedText(page), /Rehema/));
+  await setOffline(page, true);
+  await checkIn(page, guests[0]);
+  await owner.ok.delete(`/events/${event.id}/members/${scanner.member.id}`);
+
+  await setOffline(page, false);
+  await see(page, 'This door is no longer yours');
+  await see(page, 'was not recorded');
+  await eventually(async () => assert.doesNotMatch(await storedText(page), /Wanjir|Rehema/));
+  await page.goto('/app/');
+  await see(page, 'No events yet');
+  await see(page, guests[0].name);
+});
+
+test('two gates that both admit the middle party agree on 3 guests and 7 people', needsBrowser, async (t) => {
+  const { event, day, guests, owner, scanner, addScanner } = await prepareWedding(venue.server);
+  const [north, south] = [await openGate(t, venue, scanner), await openGate(t, venue, await addScanner())];
+  await setOffline(south, true);
+  for (const guest of [guests[0], guests[1]]) await checkIn(north, guest);
+  for (const guest of [guests[1], guests[2]]) await checkIn(south, guest);
+  await seeNo(north, 'waiting');
+  await setOffline(south, false);
+
+  await see(south, /^Already checked in at \d\d:\d\d on another device/);
+  for (const page of [north, south]) await Promise.all([see(page, '3 of 3 guests in'), see(page, '7 of 7 people')]);
+  const { checkedIn, peopleIn } = await owner.ok.get(`/days/${day.id}/summary`);
+  assert.deepEqual([checkedIn, peopleIn], [3, 7]);
+
+  const log = await openAs(t, venue, owner, { path: `/events/${event.id}/days/${day.id}/door-log` });
+  await tap(log, 'Duplicates, 1', 'radio');
+  await log.getByRole('button', { name: /Juma Ng’ang’a.*Duplicate/ }).waitFor();
+  await assertAccessible(log);
+});

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { root } from '../../scripts/run.js';
+import { writeServiceWorker } from '../../scripts/service-worker.js';
+import { launchBrowser, needsBrowser, see, tap } from '../support/browser.js';
+import { openGate, prepareWedding, restart, savedForOffline, scan, seeResult, setHidden } from '../support/gate.js';
+import { scratchFolder } from '../support/machine.js';
+import { startServer } from '../support/server.js';
+
+/** A copy of Karibu whose web build can be changed while other tests use the real one. */
+function installCopy() {
+  const folder = scratchFolder();
+  for (const part of ['package.json', 'bin', 'server', 'rules', 'web']) {
+    cpSync(join(root, part), join(folder, part), { recursive: true });
+  }
+  symlinkSync(join(root, 'node_modules'), join(folder, 'node_modules'), 'junction');
+  return folder;
+}
+
+async function release(web, name) {
+  const page = join(web, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('<body', `<body data-release="${name}"`));
+  await writeServiceWorker(web);
+}
+
+test('a new release arrives without interrupting a scan, and runs at the next start', needsBrowser, async (t) => {
+  const folder = installCopy();
+  const [server, browser] = [await startServer({ command: join(folder, 'bin/karibu.js') }), await launchBrowser()];
+  try {
+    await t.test('at an open gate', async (t) => {
+      const { guests, scanner } = await prepareWedding(server);
+      const page = await openGate(t, { server, browser }, scanner, { serviceWorkers: 'allow' });
+      await savedForOffline(page);
+      await scan(page, guests[0]);
+      await seeResult(page, 'green', guests[0].name);
+
+      await release(join(folder, 'web'), 'second');
+      await page.evaluate(() => (navigator.serviceWorker.oncontrollerchange = () => (window.hasNewWorker = true)));
+      await setHidden(page, false);
+      await page.waitForFunction(() => window.hasNewWorker);
+      await page.context().setOffline(true);
+      await tap(page, 'Check in');
+      await see(page, 'Checked in, will sync');
+      assert.equal(await page.locator('body').getAttribute('data-release'), null);
+
+      const restarted = await restart(page);
+      await see(restarted, '1 check-in waiting');
+      assert.equal(await restarted.locator('body').getAttribute('data-release'), 'second');
+    });
+  } finally {
+    await Promise.all([browser.close(), server.stop()]);
+  }
+});
