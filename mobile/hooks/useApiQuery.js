@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { api } from '@/lib/api';
 
-/** A GET whose answer is saved on the device, for when there is no network. `options` are `useQuery`'s. */
-export const useApiQuery = (queryKey, path, options) =>
+/** A GET whose answer is saved on the device, for when there is no network. `options` are `useQuery`'s, and `timeout`. */
+export const useApiQuery = (queryKey, path, { timeout, ...options } = {}) =>
   useQuery({
     queryKey,
-    queryFn: ({ signal }) => api.get(path, { signal }),
+    queryFn: ({ signal }) => api.get(path, { signal, timeout }),
     meta: { saved: true },
     gcTime: Infinity,
     ...options,

@@ -4,8 +4,11 @@ import { dropFromList, keys, putInList, refreshDay } from '@/lib/query-client';
 import { useLiveQuery } from './useApiQuery';
 
 const DELIVERY_POLL_MS = 2_000;
+const POLL_MS_A_GUEST = 2;
 const QUIET_POLL_MS = 30_000;
 const REPORT_WAIT_MS = 2 * 60_000;
+// Thousands of guests take this long over a poor signal.
+const LIST_TIMEOUT_MS = 60_000;
 
 const isOnItsWay = (status, at) =>
   status === 'queued' || (status === 'sent' && Date.now() - Date.parse(at) < REPORT_WAIT_MS);
@@ -13,10 +16,15 @@ const isOnItsWay = (status, at) =>
 const awaitsDelivery = ({ inviteStatus, lastMessageAt, lastReminder }) =>
   isOnItsWay(inviteStatus, lastMessageAt) || isOnItsWay(lastReminder?.status, lastReminder?.at);
 
+// A long list costs more of the host's data, so it is read less often.
+const pollInterval = (guests = []) =>
+  guests.some(awaitsDelivery) ? Math.max(DELIVERY_POLL_MS, guests.length * POLL_MS_A_GUEST) : QUIET_POLL_MS;
+
 /** The day's guests, following delivery while anything is queued or lately sent. */
 export const useGuests = (dayId) =>
   useLiveQuery(keys.day(dayId, 'guests'), `/days/${dayId}/guests`, {
-    refetchInterval: ({ state }) => (state.data?.some(awaitsDelivery) ? DELIVERY_POLL_MS : QUIET_POLL_MS),
+    timeout: LIST_TIMEOUT_MS,
+    refetchInterval: ({ state }) => pollInterval(state.data),
   });
 
 /** Shows a guest that the server just answered with, and refreshes the rest of their day. */

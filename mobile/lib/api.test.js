@@ -15,7 +15,7 @@ afterEach(() => endSession());
 
 test('a phone asks the configured server, with its token and a time limit', async () => {
   const network = answerWith(() => ({ status: 200, data: [{ id: 'e1' }] }));
-  expect(await api.get('/events')).toEqual([{ id: 'e1' }]);
+  expect(await api.get('/events', { timeout: undefined })).toEqual([{ id: 'e1' }]);
   const [{ baseURL, headers, timeout }] = network.mock.lastCall;
   expect([baseURL, headers.Authorization]).toEqual(['https://karibu.test', 'Bearer first']);
   expect(timeout).toBeGreaterThan(0);

@@ -7,13 +7,14 @@ export const HOME_COUNTRY = 'TZ';
 
 // Where most hosts are, so these need no search.
 const LISTED_FIRST = ['TZ', 'KE', 'UG', 'RW'];
+const alphabet = new Intl.Collator('en');
 const rank = (code) => (LISTED_FIRST.includes(code) ? LISTED_FIRST.indexOf(code) : LISTED_FIRST.length);
 
 /** Picker options for each country whose phone numbers can be read and whose clocks are known. */
 export const COUNTRY_OPTIONS = getCountries()
   .filter((code) => countries[code] && getCountry(code))
   .map((code) => ({ value: code, label: countries[code].name, detail: `+${getCountryCallingCode(code)}` }))
-  .sort((a, b) => rank(a.value) - rank(b.value) || a.label.localeCompare(b.label));
+  .sort((a, b) => rank(a.value) - rank(b.value) || alphabet.compare(a.label, b.label));
 
 /** `Africa/Dar_es_Salaam` → "Dar es Salaam". */
 export const zoneName = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
