@@ -1,0 +1,70 @@
+import { act, fireEventAsync, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { Linking, Share } from 'react-native';
+import { endSession, startSession } from '@/lib/session';
+import { answerWith } from '@/testing/fake-network';
+
+const USER = { id: 'u1', displayName: 'Amina', lastEventId: 'e1' };
+const EVENT = { id: 'e1', role: 'owner', hostNames: 'Amina & Juma', language: 'sw', timeZone: 'Africa/Dar_es_Salaam' };
+const DAY = { id: 'd1', eventId: 'e1', type: 'wedding', label: 'Wedding', startsAt: null, venue: 'Mlimani' };
+
+const guest = (name) => ({ id: name, name, phone: '+255712000002', cardUrl: `https://karibu.test/c/${name}` });
+const row = (name, status, error = null) => ({
+  ...guest(name),
+  guestId: name,
+  kind: 'invite',
+  status,
+  error,
+  at: '2027-06-01T06:00:00Z',
+});
+
+const ANSWERS = {
+  '/health': { status: 'ok', sms: 'kannel' },
+  '/me': USER,
+  '/events': [EVENT],
+  '/events/e1/days': [DAY],
+  '/days/d1/guests': [{ ...guest('Asha'), doorCode: '048213' }],
+  '/days/d1/not-reached': [
+    row('Asha', 'failed', 'The network refused this number.'),
+    row('Omari', 'sent'),
+    row('Pendo', 'queued'),
+  ],
+  '/days/d1/messages/preview': { guestIds: ['Omari'], skipped: [], segments: 1, sample: { body: 'Kumbusho' } },
+};
+
+const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+
+let network;
+beforeEach(async () => {
+  network = answerWith(({ url }) => ({ status: 200, data: ANSWERS[url] ?? [] }));
+  await startSession({ token: 'secret', user: USER });
+  renderRouter('./app', { initialUrl: '/events/e1/days/d1/not-reached' });
+});
+afterEach(() => act(() => endSession()));
+
+test("Call opens the phone's dialler", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await press('Call: Asha');
+  expect(openURL).toHaveBeenCalledWith('tel:+255712000002');
+});
+
+test("Share card hands the phone's share sheet the invitation, with the guest's own link and door code", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await press('Share card: Asha');
+  expect(share).toHaveBeenCalledWith({
+    message: 'Mpendwa Asha, unaalikwa kwenye Harusi ya Amina & Juma, Mlimani. Namba 048213 https://karibu.test/c/Asha',
+  });
+});
+
+test('an invitation with no report is followed by a reminder, and one still waiting by nothing', async () => {
+  await screen.findByText('No report after an hour (2)');
+  expect(screen.getByRole('button', { name: 'Resend: Pendo' })).toBeDisabled();
+  await press('Remind: Omari');
+  const previewed = () => network.mock.calls.find(([{ url }]) => url.endsWith('/preview'))?.[0].data;
+  await waitFor(() => expect(previewed()).toBeDefined());
+  expect(JSON.parse(previewed())).toEqual({
+    kind: 'reminder',
+    guestIds: ['Omari'],
+    templateId: 'reminder',
+    language: 'sw',
+  });
+});

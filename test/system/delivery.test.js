@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { after, before, describe, test } from 'node:test';
+import { assertAccessible, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/hosting.js';
+import { freePort } from '../support/machine.js';
+import { startServer } from '../support/server.js';
+import { createWedding, order, settledBatch } from '../support/wedding.js';
+
+const [ACCEPTS, REFUSES, BREAKS] = [202, 403, 500];
+const DELIVERED = 1;
+
+/** Stands in for Kannel, so that a test chooses each number's answer and when its report comes. */
+async function startGateway() {
+  const [answers, received] = [new Map(), []];
+  const http = createServer((request, response) => {
+    const sms = Object.fromEntries(new URL(request.url, 'http://localhost').searchParams);
+    received.push(sms);
+    response.writeHead(answers.get(sms.to) ?? ACCEPTS).end('0: Accepted for delivery');
+  }).listen(0, '127.0.0.1');
+  await once(http, 'listening');
+  const lastTo = (phone) => received.findLast(({ to }) => to === phone);
+  return {
+    url: `http://127.0.0.1:${http.address().port}/cgi-bin/sendsms?username=karibu&password=test&from=Karibu`,
+    answers,
+    received,
+    lastTo,
+    report: (phone, type) => fetch(lastTo(phone)['dlr-url'].replace('%d', type)),
+    stop: () => http.close(),
+  };
+}
+
+describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
+  let gateway, server, host;
+  before(async () => {
+    gateway = await startGateway();
+    const PORT = await freePort();
+    server = await startServer({
+      env: { PORT, PUBLIC_URL: `http://localhost:${PORT}`, KANNEL_URL: gateway.url, SMS_OWNERS: '*' },
+      codeFor: (phone) => /\d{6}/.exec(gateway.lastTo(phone).text)[0],
+    });
+    host = await server.signIn();
+  });
+  after(async () => {
+    await server.stop();
+    gateway.stop();
+  });
+
+  const open = (t, day, screen) => openDayScreen(t, { server, host, day, screen });
+
+  /** Sends to `guests` while the gateway gives each the answer of the same place in `answers` → the batch. */
+  async function sendAnswered(day, kind, guests, answers, wording) {
+    answers.forEach((answer, index) => gateway.answers.set(guests[index].phone, answer));
+    const { batchId } = await host.ok.post(`/days/${day.id}/messages`, order(kind, guests, wording));
+    const batch = await settledBatch(host, batchId, ['queued']);
+    gateway.answers.clear();
+    gateway.received.length = 0;
+    return batch;
+  }
+
+  test('acceptance 4: invite delivery', async (t) => {
+    const { day, guests } = await createWedding(host, { guests: 3 });
+    const page = await open(t, day, 'invitations');
+    await see(page, '3 not sent');
+    await tap(page, 'Send invitations');
+    await page.getByRole('radio', { name: 'Not yet sent, 3', checked: true }).waitFor();
+    await sendWith(page, 'Send to 3 guests', 'Send 3 invitations?');
+    for (const { name } of guests) await seeButton(page, `${name} Sent, no report yet`);
+
+    for (const [index, { name, phone }] of guests.entries()) {
+      await gateway.report(phone, DELIVERED);
+      await seeButton(page, `${name} Delivered`);
+      await see(page, `${index + 1} of 3 delivered`);
+    }
+    await tap(page, 'Back');
+    await see(page, '3 of 3 guests reached');
+    await seeNo(page, 'Practice mode');
+  });
+
+  test('"Resend failed" leaves out what may have arrived, and resending that says so', async (t) => {
+    const { day, guests } = await createWedding(host, { guests: 3 });
+    const [refused, inDoubt] = guests;
+    const batch = await sendAnswered(day, 'invite', guests, [REFUSES, BREAKS]);
+    const page = await open(t, day, 'send?kind=invite&audience=failed');
+    await see(page, 'The last one may already have arrived. You can resend it from Not reached.');
+    await seeButton(page, 'Send to 1 guest');
+
+    await page.goto(`/app/events/${day.eventId}/days/${day.id}/progress?batches=${batch.id}`);
+    await see(page, 'May have arrived');
+    await sendWith(page, 'Resend failed (1)', 'Resend 1 invitation?');
+    await seeButton(page, `${refused.name} Sent, no report yet`);
+    assert.deepEqual(
+      gateway.received.map(({ to }) => to),
+      [refused.phone],
+    );
+
+    await page.goto(`/app/events/${day.eventId}`);
+    await tap(page, '1 guest not reached May have arrived: 1');
+    await seeButton(page, `Call: ${inDoubt.name}`);
+    await assertAccessible(page);
+    await tap(page, `Resend: ${inDoubt.name}`);
+    const sheet = await confirmation(page, 'Resend the invitation?');
+    await see(sheet, 'The last one may already have arrived.');
+    await assertAccessible(page);
+    await tap(sheet, 'Send now');
+    await see(page, 'Nothing to put right');
+    assert.deepEqual(await batchSizes(host, day), [3, 1, 1]);
+  });
+
+  test('failed reminders are resent in the same words, but not to a guest whom a teammate just resent', async (t) => {
+    const { day, guests } = await createWedding(host, { guests: 3 });
+    await sendAnswered(day, 'invite', guests, []);
+    await sendAnswered(day, 'reminder', guests, [REFUSES, REFUSES, REFUSES], { templateId: 'custom', text: 'Rain!' });
+    const page = await open(t, day, 'not-reached');
+    await tap(page, 'Resend all: Reminder failed');
+    await confirmation(page, 'Resend 3 reminders?');
+
+    await sendAnswered(day, 'reminder', [guests[0]], []);
+    await tap(await confirmation(page, 'Resend 2 reminders?'), 'Send now');
+    await page.getByRole('radio', { name: 'Sent, 2' }).waitFor();
+    assert.deepEqual(
+      gateway.received.map(({ to, text }) => [to, text.split('\n')[0]]).sort(),
+      guests.slice(1).map(({ phone }) => [phone, 'Rain!']),
+    );
+  });
+});

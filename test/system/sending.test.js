@@ -1,0 +1,254 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/hosting.js';
+import { startServer } from '../support/server.js';
+import { addGuests, createWedding, sendAndSettle } from '../support/wedding.js';
+
+const REFUSED = 'The network refused this number.';
+const failing = (name, digit) => ({ name, phone: `+0001234${digit}` });
+
+describe('invitations and reminders', needsBrowser, () => {
+  let server, host;
+  before(async () => {
+    server = await startServer({ env: { SMS_PRICE: '22 TZS' } });
+    host = await server.signIn();
+  });
+  after(() => server.stop());
+
+  const open = (t, day, screen, device) => openDayScreen(t, { server, host, day, screen, ...device });
+  const messagesOf = (guest) => host.ok.get(`/guests/${guest.id}/messages`);
+  async function invited(guests) {
+    const wedding = await createWedding(host, { guests });
+    await sendAndSettle(host, wedding.day, 'invite', 'not_sent');
+    return wedding;
+  }
+
+  test('acceptance 5: failed invite', async (t) => {
+    const { day, guests } = await createWedding(host, { guests: [failing('Rehema Kileo', 1)] });
+    const page = await open(t, day, 'invitations');
+    await tap(page, 'Send invitations');
+    await sendWith(page, 'Send to 1 guest', 'Send 1 invitation?');
+    await seeButton(page, 'Resend failed (1)', { disabled: false });
+    await assertAccessible(page);
+
+    await tap(page, `Rehema Kileo ${REFUSED} Failed`);
+    await sendWith(page, 'Resend invitation', 'Resend the invitation?');
+    await page.getByRole('listitem').nth(1).waitFor();
+    await see(page, REFUSED);
+    await assertAccessible(page);
+    assert.equal((await messagesOf(guests[0])).length, 2);
+  });
+
+  test('acceptance 6: reminder limit', async (t) => {
+    const { day, guests } = await invited(2);
+    const [asha] = guests;
+    for (let sent = 0; sent < 2; sent += 1) await sendAndSettle(host, day, 'reminder', [asha]);
+    const page = await open(t, day, `guests/${asha.id}`);
+    await see(page, '2 of 3 reminders today');
+    await sendWith(page, 'Send reminder', 'Send the reminder?');
+    await see(page, '3 of 3 reminders today');
+    await see(page, /The limit is 3 reminders a day\. It lifts at midnight at the venue, in \d+ \w+\./);
+    await seeButton(page, 'Send reminder', { disabled: true });
+
+    await tap(page, 'Back');
+    await tap(page, /^Select/);
+    await tap(page, /^Asha Mushi/, 'checkbox');
+    await tap(page, 'Remind');
+    await see(page, 'Reached the limit of 3 reminders today.');
+    await seeButton(page, 'Send', { disabled: true });
+
+    await tap(page, 'Everyone invited, 1', 'radio');
+    await see(page, '1 segment · TZS 22 · 1 skipped');
+    await see(page, /Last reminded/);
+    await assertAccessible(page);
+    await sendWith(page, 'Send to 1 guest', 'Send 1 reminder?');
+    assert.equal((await messagesOf(asha)).length, 4);
+  });
+
+  test('a host whose teammate took the last reminder meanwhile is told of the limit', async (t) => {
+    const { day, guests } = await invited(2);
+    for (let sent = 0; sent < 2; sent += 1) await sendAndSettle(host, day, 'reminder', [guests[0]]);
+    const page = await open(t, day, 'send?kind=reminder');
+    await tap(page, 'Send to 2 guests');
+    const sheet = await confirmation(page, 'Send 2 reminders?');
+    await sendAndSettle(host, day, 'reminder', [guests[0]]);
+    await tap(sheet, 'Send now');
+    await see(page, '1 of 1 delivered');
+    await see(page, '1 guest skipped');
+    await see(page, 'Reached the limit of 3 reminders today.');
+  });
+
+  test('700 guests go behind one confirmation, and those that fail are fixed and resent', async (t) => {
+    const { day } = await createWedding(host, { guests: [failing('First Wrong', 1)] });
+    await addGuests(host, day, 697);
+    const guests = await addGuests(host, day, [failing('Second Wrong', 2), failing('Third Wrong', 3)]);
+    const page = await open(t, day, 'send?kind=invite');
+    await tap(page, 'Kiswahili', 'radio');
+    await see(page, '1,400 segments · TZS 30,800');
+    await sendWith(page, 'Send to 700 guests', 'Send 700 invitations?');
+    await see(page, '697 of 700 delivered');
+    await sendWith(page, 'Resend failed (3)', 'Resend 3 invitations?');
+    await see(page, '3 guests not reached.');
+
+    await tap(page, 'Not reached');
+    await tap(page, 'Fix number: First Wrong');
+    await see(page, 'A new number makes a new card.');
+    await assertAccessible(page);
+    for (const [typed, refusal] of [
+      ['+00012341', 'This is the same number.'],
+      ['0754 000 00', 'too short'],
+      ['0712 000 001', 'Already on this list'],
+    ]) {
+      await fill(page, 'Phone number', typed);
+      await page.keyboard.press('Enter');
+      await see(page, refusal);
+    }
+    await page.keyboard.press('Escape');
+    for (const [index, name] of ['First Wrong', 'Second Wrong', 'Third Wrong'].entries()) {
+      await tap(page, `Fix number: ${name}`);
+      await fill(page, 'Phone number', `0754 000 00${index}`);
+      await sendWith(page, 'Save number', 'Send the invitation?');
+    }
+    await see(page, 'Nothing to put right');
+    await tap(page, 'See invitations');
+    await see(page, '700 of 700 guests reached');
+    await assertAccessible(page);
+
+    await tap(page, /^Invitation to 500 guests/);
+    await see(page, 'Every failure here has since been dealt with.');
+    await seeNo(page, /Resend failed/);
+    assert.deepEqual(await batchSizes(host, day), [500, 200, 3, 1, 1, 1]);
+    assert.match((await messagesOf(guests[0]))[0].body, /^Mpendwa First Wrong/);
+  });
+
+  test('own words take placeholders at the caret, and are sent as previewed', async (t) => {
+    const { day, guests } = await createWedding(host, {
+      guests: [{ name: 'Ng’ang’a {venue} $&', phone: '0712000001' }],
+    });
+    const page = await open(t, day, 'send?kind=invite');
+    await tap(page, 'Own words', 'radio');
+    await seeButton(page, 'Send', { disabled: true });
+    await fill(page, 'Your message', 'Habari {nmae}');
+    await see(page, 'Karibu cannot fill in {nmae}.');
+
+    await fill(page, 'Your message', 'Habari, karibu');
+    await tap(page, 'Insert venue');
+    await page.keyboard.press('Home');
+    for (let letter = 0; letter < 'Habari'.length; letter += 1) await page.keyboard.press('ArrowRight');
+    await tap(page, 'Insert name');
+    await page.keyboard.type('!');
+    const body = `Habari Ng'ang'a {venue} $&!, karibu Msasani Beach Hall\nDoor code ${guests[0].doorCode} ${guests[0].cardUrl}`;
+    await see(page, body);
+    await see(page, `${body.length + 2} of 160 characters · 1 segment`);
+    await assertAccessible(page);
+
+    await tap(page, 'Back');
+    await tap(page, 'Keep editing');
+    await sendWith(page, 'Send to 1 guest', 'Send 1 invitation?');
+    await see(page, '1 of 1 delivered');
+    assert.equal((await messagesOf(guests[0]))[0].body, body);
+  });
+
+  test('a text that is too long is blocked in the app, before the server is asked', async (t) => {
+    const { day } = await createWedding(host, { guests: 2 });
+    const page = await open(t, day, 'send?kind=invite');
+    const asked = [];
+    page.on('request', (request) => asked.push(request.postData() ?? ''));
+    await tap(page, 'Own words', 'radio');
+    await fill(page, 'Your message', `${'a'.repeat(305)}€`);
+    await see(page, 'Too long: an SMS holds at most 306 characters');
+    await seeButton(page, 'Send', { disabled: true });
+
+    await fill(page, 'Your message', `${'a'.repeat(100)}🎉`);
+    await see(page, 'Too long: an SMS holds at most 134 characters');
+    await see(page, 'With 🎉 in it, a segment holds 70 characters');
+
+    await fill(page, 'Your message', 'b'.repeat(200));
+    await seeButton(page, 'Send to 2 guests', { disabled: false });
+    assert.deepEqual(
+      asked.filter((body) => body.includes('aaaa')),
+      [],
+    );
+  });
+
+  test('Send is disabled offline, says why, and comes back', async (t) => {
+    const { day } = await createWedding(host, { guests: 2 });
+    const page = await open(t, day, 'send?kind=invite');
+    await seeButton(page, 'Send to 2 guests', { disabled: false });
+    await page.context().setOffline(true);
+    await see(page, 'You are offline. Sending needs a connection.');
+    await tap(page, 'Kiswahili', 'radio');
+    await see(page, /^Mpendwa /);
+    await seeButton(page, 'Send to 2 guests', { disabled: true });
+
+    await page.context().setOffline(false);
+    await sendWith(page, 'Send to 2 guests', 'Send 2 invitations?');
+    await see(page, '2 of 2 delivered');
+  });
+
+  test("the night notice follows the venue's clocks, not the host's", async (t) => {
+    const { day } = await createWedding(host, { guests: 1 });
+    const page = await open(t, day, 'invitations', { timezoneId: 'America/New_York' });
+    await page.clock.setSystemTime('2027-06-01T19:30:00Z');
+    await tap(page, 'Send invitations');
+    await tap(page, 'Send to 1 guest');
+    await see(await confirmation(page, 'Send 1 invitation?'), /It is 22:3\d at the venue/);
+    await tap(page, 'Cancel');
+    await see(page, /It is 22:3\d at the venue/);
+
+    await tap(page, 'Back');
+    await page.clock.setSystemTime('2027-06-02T06:00:00Z');
+    await tap(page, 'Send invitations');
+    await seeButton(page, 'Send to 1 guest');
+    await seeNo(page, /at the venue/);
+  });
+
+  test('01:00 in Dar es Salaam is 01:00 in the preview, the SMS and the card, for an editor in London', async (t) => {
+    const { day, guests } = await createWedding(host, { guests: 1, day: { startsAt: '2027-06-11T22:00:00Z' } });
+    const page = await open(t, day, 'send?kind=invite', { timezoneId: 'Europe/London' });
+    await see(page, 'Sat 12 Jun at 01:00');
+    await sendWith(page, 'Send to 1 guest', 'Send 1 invitation?');
+    await tap(page, /^Asha Mushi/);
+    await see(page.getByRole('listitem'), 'Sat 12 Jun at 01:00');
+
+    const opening = page.context().waitForEvent('page');
+    await tap(page, guests[0].cardUrl, 'link');
+    const card = await opening;
+    await see(card, 'Saturday 12 June 2027');
+    await see(card, '01:00');
+    await card.waitForLoadState('networkidle');
+    assert.equal((await host.ok.get(`/days/${day.id}/guests`))[0].cardOpenedAt, null);
+  });
+
+  test('a day without a date or venue says so, and can still send', async (t) => {
+    const { day } = await createWedding(host, { guests: 1, day: { startsAt: null, venue: '' } });
+    const page = await open(t, day, 'send?kind=invite');
+    await see(page, 'This day has no date or venue yet');
+    await seeButton(page, 'Send to 1 guest', { disabled: false });
+    await see(page, 'Wedding of Neema and Baraka. Door code');
+    await tap(page, 'Add the date and venue');
+    await seeButton(page, 'Save day');
+  });
+
+  test("a guest's page follows what they do on their card, and shares it", async (t) => {
+    const { day, guests } = await invited(1);
+    const [{ id, cardUrl, doorCode }] = guests;
+    const page = await open(t, day, `guests/${id}`, { permissions: ['clipboard-read', 'clipboard-write'] });
+    await see(page, 'Card not opened');
+    await tap(page, 'Share card');
+    await see(page, 'Invitation copied.');
+    assert.ok((await page.evaluate(() => navigator.clipboard.readText())).endsWith(`${doorCode} ${cardUrl}`));
+
+    for (const action of ['opened', 'stop']) await fetch(`${cardUrl}/${action}`, { method: 'POST' });
+    await page.reload();
+    await see(page, /^Card opened \d/);
+    await see(page, /^Stopped reminders on/);
+    await seeButton(page, 'Send reminder', { disabled: true });
+
+    await host.ok.post(`/guests/${id}/card`, {});
+    await page.reload();
+    await see(page, 'for an earlier card, which no longer works');
+    assert.equal(await page.getByRole('link').count(), 0);
+  });
+});
