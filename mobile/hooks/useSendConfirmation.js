@@ -29,7 +29,8 @@ export function useSendConfirmation({ event, day, request, onSent }) {
   const wanted = stillWanted(request, ofKind);
   const known = notReached.isFetchedAfterMount && notReached.data !== undefined;
   const dealtWith = known && !held && wanted.guestIds?.length === 0;
-  const query = useSendPreview({ event, day, request: wanted }, { enabled: known && !dealtWith && !held });
+  const version = request.filter === 'failed' ? ofKind.length : null;
+  const query = useSendPreview({ event, day, request: wanted, version }, { enabled: known && !dealtWith && !held });
 
   const recipients = new Set(query.data?.guestIds);
   const inDoubt = ofKind.filter((row) => recipients.has(row.guestId) && (mayHaveArrived(row) || row.status === 'sent'));

@@ -38,6 +38,7 @@ beforeEach(async () => {
   network = answerWith(({ url }) => ({ status: 200, data: ANSWERS[url] ?? [] }));
   await startSession({ token: 'secret', user: USER });
   renderRouter('./app', { initialUrl: '/events/e1/days/d1/not-reached' });
+  await screen.findByText('Asha');
 });
 afterEach(() => act(() => endSession()));
 
