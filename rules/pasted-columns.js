@@ -4,12 +4,15 @@ const SEPARATORS = ['\t', ';', '|', ','];
 
 // The first match decides, so "Table number" is no phone and "Number of guests" no name.
 const ROLES = [
-  ['unused', /\b(table|meza|age|umri|room|seat|amount|kiasi|notes?|e-?mail|by)\b/i],
-  ['namePart', /\b(first|middle|last|given|family|sur) ?name\b/i],
+  ['unused', /\b(table|meza|age|umri|room|seat|amount|kiasi|notes?|e-?mail|by|id|card (no|number)|namba ya kadi)\b/i],
+  ['nameFirst', /\b(first|given) ?name\b|jina la kwanza/i],
+  ['nameMiddle', /\bmiddle ?name\b|jina la kati/i],
+  ['nameLast', /\b(last|family|sur) ?name\b|jina la (mwisho|ukoo)/i],
   ['name', /\b(names?|jina|majina)\b|^(guest|mgeni)$/i],
   ['size', /\b(size|people|persons|pax|seats|guests|count|qty|idadi|watu|wageni)\b|^party ?(size)?$/i],
   ['phone', /phone|\b(tel|mobile|simu|contacts?|whatsapp|number|namba)\b/i],
 ];
+const ROW_NUMBER = /^\d{1,5}\.?$/;
 const MAY_BE_SIZE = /^(\d\d?|single|double)$/i;
 
 const unquoted = (cell) => cell.trim().replace(/^"(.*)"$/, '$1');
@@ -40,13 +43,14 @@ export function guestColumns(row, { separator, roles }) {
   const cells = splitRow(row, separator);
   if (cells.slice(roles.length).some((cell) => cell.trim())) return row;
 
+  // "Number" or "Namba" over the first column counts the rows.
+  if (roles[0] !== 'size' && ROW_NUMBER.test(unquoted(cells[0]))) cells[0] = '';
+
   const under = (role) => cells.filter((cell, index) => roles[index] === role && cell.trim());
-  // A small number under a heading that we do not know may be the party size, unless it numbers the rows.
-  const unknownSizes = cells.filter(
-    (cell, index) => index > 0 && roles[index] === 'unknown' && MAY_BE_SIZE.test(unquoted(cell)),
-  );
+  // A small number under a heading that we do not know may be the party size.
+  const unknownSizes = under('unknown').filter((cell) => MAY_BE_SIZE.test(unquoted(cell)));
   return [
-    `"${under('namePart').map(unquoted).join(' ')}"`,
+    `"${['nameFirst', 'nameMiddle', 'nameLast'].flatMap(under).map(unquoted).join(' ')}"`,
     ...under('name'),
     ...under('phone'),
     ...(roles.includes('size') ? under('size') : unknownSizes),

@@ -32,6 +32,7 @@ const tidy = (line) =>
     .replace(/(?![\u200c\u200d])\p{Cf}/gu, '')
     .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
     .replace(/\u2212/g, '-')
+    .replace(/\*\*/g, '')
     .replace(/[^\S\t]+/g, ' ')
     .replace(/([\t,;])[\t,; ]{2,}/g, '$1 ')
     .trim();

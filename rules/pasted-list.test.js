@@ -126,7 +126,8 @@ describe('under headings', () => {
   for (const [what, text, partySize] of [
     ['other columns are passed over', 'S/N,Name,Side,Phone,Guests,Notes\n7,Asha Mushi,Bride,0712000001,2,"a, b"', 2],
     ['a table number is no party size', 'Jina\tNamba ya simu\tMeza\nAsha Mushi\t0712000001\t5', 1],
-    ['first and last names are joined', 'First name;Surname;Mobile\nAsha;Mushi;0712000001', 1],
+    ['first and last names are joined', 'Surname;First name;Mobile\nMushi;Asha;0712000001', 1],
+    ['a row or card number is no party size', 'Namba,Jina,Card no,Simu\n3,Asha Mushi,4,0712000001', 1],
     ['the party size may come first', 'Party size,Name,Phone\n3,Asha Mushi,0712000001', 3],
     ['a heading that is not known may be the party size', 'Name,Phone,Heads\nAsha Mushi,0712000001,3', 3],
   ]) {

@@ -50,6 +50,8 @@ export const typedGuestSchema = z.object({
   notes: paragraph('The notes', LIMITS.notes).optional(),
 });
 
+export const ALREADY_LISTED = 'Already on this list';
+
 /** `phoneOptions` is `{country, practice}`. */
 export const guestSchema = (phoneOptions) => typedGuestSchema.extend({ phone: phone(phoneOptions) });
 

@@ -1,8 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { api } from '@/lib/api';
 import { refreshDay } from '@/lib/query-client';
+import { useGuests } from './useGuests';
 
 const IMPORT_TIMEOUT_MS = 60_000;
+
+/** The set of numbers that a day's list has already. */
+export function useListedPhones(dayId) {
+  const guests = useGuests(dayId).data;
+  return useMemo(() => new Set(guests?.map(({ phone }) => phone)), [guests]);
+}
 
 /** Takes `{text}` or `{guests}` → `{added, rejected: [{line, message}]}`. */
 export const useImportGuests = (dayId) =>

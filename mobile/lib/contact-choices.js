@@ -1,10 +1,10 @@
 import { readPhone } from '@karibu/rules/phone.js';
-import { typedGuestSchema } from '@karibu/rules/schemas.js';
+import { ALREADY_LISTED, typedGuestSchema } from '@karibu/rules/schemas.js';
 
 function whySkipped(read, usable, listedPhones) {
   if (read.length === 0) return 'No phone number';
   if (usable.length === 0) return read[0].error;
-  return usable.every(({ phone }) => listedPhones.has(phone)) ? 'Already on this list' : null;
+  return usable.every(({ phone }) => listedPhones.has(phone)) ? ALREADY_LISTED : null;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { currencies } from 'countries-list/currencies';
+import { useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { formatAmount } from '@karibu/rules/amount.js';
 import { CONTRIBUTION_KINDS, contributionSchema, needsAmount } from '@karibu/rules/contribution.js';
@@ -17,7 +18,14 @@ import { DeleteContributionButton } from './DeleteContributionButton';
 import { KINDS } from './kinds';
 
 const KIND_OPTIONS = CONTRIBUTION_KINDS.map((value) => ({ value, ...KINDS[value] }));
-const CURRENCY_OPTIONS = Object.entries(currencies).map(([value, { name }]) => ({ value, label: name, detail: value }));
+const OFTEN_GIVEN = ['TZS', 'KES', 'UGX', 'USD', 'EUR', 'GBP'];
+
+const currencyOptions = (...own) =>
+  [...new Set([...own, ...OFTEN_GIVEN, ...Object.keys(currencies)])].map((code) => ({
+    value: code,
+    label: currencies[code]?.name ?? code,
+    detail: code,
+  }));
 
 const typedValues = ({ kind = 'cash', guestId = null, contributorName = '', amount, currency, note = '' }) => ({
   kind,
@@ -45,6 +53,7 @@ export const ContributionForm = ({ entry }) => {
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
   const { field: currency } = useController({ control, name: 'currency' });
+  const currencyChoices = useMemo(() => currencyOptions(event.currency, currency.value), [event, currency.value]);
 
   return (
     <FormScreen
@@ -65,7 +74,7 @@ export const ContributionForm = ({ entry }) => {
       <Picker
         label="Currency"
         hint={currency.value !== event.currency && `Only amounts in ${event.currency} count towards the total.`}
-        options={CURRENCY_OPTIONS}
+        options={currencyChoices}
         describe={({ value, label }) => `${value} · ${label}`}
         value={currency.value}
         onChange={currency.onChange}

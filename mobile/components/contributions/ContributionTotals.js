@@ -4,6 +4,8 @@ import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Card, Fact } from '@/components/ui/Card';
 import { countOf } from '@/lib/words';
 
+const LONGEST_LARGE_TOTAL = 9;
+
 /** `totals` is the summary's `contributions`, once it has loaded. */
 export const ContributionTotals = ({ totals, entries }) => {
   if (!totals) return <CardsSkeleton cards={1} />;
@@ -13,11 +15,13 @@ export const ContributionTotals = ({ totals, entries }) => {
     <Card>
       <View role="group" aria-label="Total">
         <Text className="text-xs font-semibold text-label">Total</Text>
-        <Text className="text-3xl font-bold text-heading">{formatMoney(total, currency)}</Text>
+        <Text className={`font-bold text-heading ${total.length > LONGEST_LARGE_TOTAL ? 'text-xl' : 'text-3xl'}`}>
+          {formatMoney(total, currency)}
+        </Text>
       </View>
-      <View className="flex-row gap-3">
-        <Fact className="flex-1" label="Received" value={formatMoney(received, currency)} />
-        <Fact className="flex-1" label="Pledged" value={formatMoney(pledged, currency)} />
+      <View className="flex-row flex-wrap gap-3">
+        <Fact className="grow" label="Received" value={formatMoney(received, currency)} />
+        <Fact className="grow" label="Pledged" value={formatMoney(pledged, currency)} />
       </View>
       {foreign > 0 && (
         <Text className="text-xs text-label">

@@ -1,0 +1,30 @@
+import { after, before } from 'node:test';
+import { needsBrowser, openApp, tap } from './browser.js';
+import { newPhone } from './client.js';
+import { startServer } from './server.js';
+import { createWedding } from './wedding.js';
+
+/**
+ * One server for a file of browser tests → `host(t, options)`, which signs in a new owner with a wedding of
+ * `guests` guests → `{server, owner, event, day, guests, open}`. `open(path, client)` opens the app, as the owner by default.
+ */
+export function sharedServer() {
+  let server;
+  before(async () => {
+    if (!needsBrowser.skip) server = await startServer();
+  });
+  after(() => server?.stop());
+
+  return async function host(t, { guests = 0 } = {}) {
+    const owner = await server.signIn(newPhone(), 'Neema Mushi');
+    const wedding = await createWedding(owner, { guests });
+    const open = (path, { token } = owner) => openApp(t, server, { token, path });
+    return { server, owner, open, ...wedding };
+  };
+}
+
+/** Answers the question that is up with its button `label`. */
+export const confirm = (page, label) => tap(page.getByRole('dialog'), label);
+
+/** The app's address of a day's screen. */
+export const dayScreen = (day, screen) => `/events/${day.eventId}/days/${day.id}/${screen}`;

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { confirm, dayScreen, sharedServer } from '../support/host.js';
+
+const host = sharedServer();
+const photo = () =>
+  sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+
+async function choosePhoto(page, buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a photo')]);
+  await chooser.setFiles({ name: 'card.png', mimeType: 'image/png', buffer });
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+}
+
+test('an event is saved when its card image fails, and a retry puts the image on the card', needsBrowser, async (t) => {
+  const { open, owner } = await host(t);
+  const page = await open('/events/new');
+  await fill(page, 'Event title', 'Harusi ya Rehema');
+  await fill(page, 'Couple or host names', 'Rehema & Ali');
+  await choosePhoto(page, await photo());
+  await assertAccessible(page);
+
+  await page.route('**/card-image', (route) => route.abort(), { times: 1 });
+  await tap(page, 'Create event');
+  await see(page, 'The card image was not uploaded');
+  const event = (await owner.ok.get('/events')).find(({ title }) => title === 'Harusi ya Rehema');
+  assert.equal(event.cardImageKey, null);
+  await tap(page, 'Try again');
+  await seeNo(page, 'The card image was not uploaded');
+
+  const [day] = await owner.ok.get(`/events/${event.id}/days`);
+  const { cardUrl } = await owner.ok.post(`/days/${day.id}/guests`, { name: 'Asha', phone: '0712000001' });
+  const card = await page.context().newPage();
+  await card.goto(new URL(cardUrl).pathname);
+  await card.waitForFunction(() => document.querySelector('img[src*="/media/"]')?.naturalWidth > 0);
+
+  await tap(page, 'Edit event');
+  await tap(page, 'Remove photo');
+  await tap(page, /^Save/);
+  await page.getByRole('button', { name: 'Switch event' }).waitFor();
+  await card.reload();
+  assert.equal(await card.locator('img[src*="/media/"]').count(), 0);
+});
+
+test('a file that is no photo is refused, and another is asked for', needsBrowser, async (t) => {
+  const { open, event } = await host(t);
+  const page = await open(`/events/${event.id}/edit`);
+  await choosePhoto(page, Buffer.from('not a picture'));
+  await tap(page, /^Save/);
+  await tap(page, 'Choose another photo');
+  await choosePhoto(page, await photo());
+  await tap(page, /^Save/);
+  await page.getByRole('button', { name: 'Switch event' }).waitFor();
+  await seeNo(page, 'The card image was not uploaded');
+});
+
+test('an empty day is deleted, and a day with guests or the last day is not', needsBrowser, async (t) => {
+  const { open, owner, event, day } = await host(t);
+  const party = await owner.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
+  const guest = await owner.ok.post(`/days/${party.id}/guests`, { name: 'Asha', phone: '0712000001' });
+  const page = await open(`/events/${event.id}?day=${party.id}`);
+  await tap(page, 'Edit day');
+  await tap(page, 'Delete day');
+  await see(page, 'Delete Kitchen party?');
+  await confirm(page, 'Delete day');
+  await see(page.getByRole('alert'), /guests/);
+
+  await owner.ok.delete(`/guests/${guest.id}`);
+  await confirm(page, 'Delete day');
+  await page.getByRole('tab', { name: 'Wedding' }).waitFor();
+  assert.equal(await page.getByRole('tab').count(), 1);
+
+  await page.goto(`/app${dayScreen(day, 'edit')}`);
+  await see(page, 'only day cannot be deleted');
+});
+
+test('an event is deleted, which ends its cards, and is restored with its guests', needsBrowser, async (t) => {
+  const { open, event, guests } = await host(t, { guests: 1 });
+  const page = await open(`/events/${event.id}`);
+  const cardStatus = async () => (await page.request.get(new URL(guests[0].cardUrl).pathname)).status();
+  await tap(page, 'Edit event');
+  await fill(page, 'Event title', 'Half typed');
+  await tap(page, 'Delete event');
+  await see(page, `Delete ${event.title}?`);
+  await confirm(page, 'Delete event');
+  await see(page, 'No events yet');
+  await see(page, 'Erased for good on');
+  await assertAccessible(page);
+  assert.equal(await cardStatus(), 404);
+
+  await tap(page, `Restore ${event.title}`);
+  await seeNo(page, 'Recently deleted');
+  await page.getByRole('button', { name: event.title }).click();
+  await tap(page, 'Guests');
+  await see(page, guests[0].name);
+  assert.equal(await cardStatus(), 200);
+});

@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, fill, needsBrowser, see, tap } from '../support/browser.js';
+import { confirm, sharedServer } from '../support/host.js';
+
+const host = sharedServer();
+
+test('a host changes their name and default event, and signs out', needsBrowser, async (t) => {
+  const { open, owner, event } = await host(t);
+  await owner.ok.post('/events', { title: 'Send-off ya Rehema', hostNames: 'Rehema' });
+  const page = await open(`/events/${event.id}`);
+  await tap(page, 'Settings');
+
+  await fill(page, 'Your name', ' ');
+  await tap(page, 'Save name');
+  await see(page, 'Your name is needed.');
+  await assertAccessible(page);
+  await fill(page, 'Your name', 'Mama Neema');
+  await tap(page, 'Save name');
+  await see(page, 'Name saved');
+  assert.equal((await owner.ok.get('/me')).displayName, 'Mama Neema');
+
+  await tap(page, /^Default event/);
+  await tap(page, /^Send-off ya Rehema/, 'radio');
+  await see(page, 'Default event saved');
+  await page.goto('/app/');
+  await page.getByRole('heading', { name: 'Send-off ya Rehema' }).waitFor();
+
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
+  await confirm(page, 'Sign out');
+  await page.waitForURL('**/sign-in');
+  assert.equal((await owner.get('/me')).status, 401);
+});
+
+test('an account is deleted only once it owns no event, and leaves nothing on the device', needsBrowser, async (t) => {
+  const { open, owner, event } = await host(t);
+  const page = await open('/settings');
+  const question = page.getByRole('dialog');
+  await tap(page, 'Delete account');
+  await see(question, `First hand over or delete what you own: ${event.title}.`);
+  assert.ok(await question.getByRole('button', { name: 'Delete account' }).isDisabled());
+  await assertAccessible(page);
+
+  await owner.ok.delete(`/events/${event.id}`);
+  await page.reload();
+  await tap(page, 'Delete account');
+  await tap(question, 'Delete account');
+  await page.waitForURL('**/sign-in');
+  assert.equal((await owner.get('/me')).status, 401);
+  await page.waitForFunction(() => !JSON.stringify({ ...localStorage }).includes('Neema'));
+});
