@@ -45,7 +45,7 @@ export const LimitedAccessNotice = ({ day }) => (
         />
       }
     >
-      Your phone shares only some contacts with Karibu.
+      Only some contacts are shared.
     </Notice>
   </View>
 );

@@ -22,7 +22,7 @@ export const ContactSheet = ({ choice, onChoose, onClose }) => {
   });
   return (
     <Sheet open title={choice.name ? 'Check this guest' : 'Who is this?'} onClose={onClose}>
-      <TextField control={control} name="name" label="Name" autoCapitalize="words" autoFocus={!choice.name} />
+      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <ChoiceField
         control={control}
         name="phone"
