@@ -8,15 +8,6 @@ const REPORTS_WANTED = 1 + 2 + 8 + 16;
 const AHEAD_OF_THE_QUEUE = 3;
 const UCS2 = 2;
 
-/** What each type of Kannel's delivery reports means. */
-export const KANNEL_REPORTS = new Map([
-  ['1', RESULTS.delivered],
-  ['2', RESULTS.undelivered],
-  ['34', RESULTS.undelivered],
-  ['16', RESULTS.networkRefused],
-  ...['4', '8', '32'].map((type) => [type, RESULTS.sent]),
-]);
-
 class NeverConnected extends Error {}
 
 // Only a failure to connect proves that Kannel did not get the request, so it is marked where it happens.
@@ -27,19 +18,22 @@ function markingConnector() {
 }
 
 function readAnswer(status, text) {
-  if (status >= 200 && status < 300) return text.startsWith('3:') ? RESULTS.held : RESULTS.sent;
-  return status < 500 || status === 503 ? RESULTS.gatewayRefused : RESULTS.unknown;
+  // Kannel accepts with 202 alone. A 200 comes from something else at that address, such as its admin port.
+  if (status === 202) return text.startsWith('3:') ? RESULTS.held : RESULTS.sent;
+  return (status >= 300 && status < 500) || status === 503 ? RESULTS.gatewayRefused : RESULTS.unknown;
 }
 
 /** The gateway for `settings.kannelUrl`, in the shape that the outbox opens. */
 export const kannelGateway = (settings) => (_record, log) => {
   const { origin, pathname, searchParams } = new URL(settings.kannelUrl);
+  // Typed as from=+255…, the plus reads as a space.
+  const account = { ...Object.fromEntries(searchParams), from: searchParams.get('from').replace(/^ /, '+') };
   // Idle connections are dropped early: one that Kannel closes just as we use it would make a message unknown.
   const pool = new Pool(origin, { connect: markingConnector(), keepAliveTimeout: 1_000, keepAliveMaxTimeout: 1_000 });
 
   async function submit({ to, text, validityMinutes }, extra) {
     const query = new URLSearchParams({
-      ...Object.fromEntries(searchParams),
+      ...account,
       to,
       text,
       charset: 'UTF-8',
@@ -56,7 +50,7 @@ export const kannelGateway = (settings) => (_record, log) => {
       });
       const result = readAnswer(statusCode, await body.text());
       if (result.error) log.warn({ status: statusCode }, 'Kannel did not accept a message');
-      return result;
+      return { ...result, answered: true };
     } catch (err) {
       log.warn({ err }, 'Kannel did not answer');
       if (err instanceof NeverConnected) return RESULTS.unreachable;
@@ -68,7 +62,7 @@ export const kannelGateway = (settings) => (_record, log) => {
     send: (sms) =>
       submit(sms, {
         'dlr-mask': REPORTS_WANTED,
-        'dlr-url': `${settings.publicUrl}/sms-reports/${sms.id}/${sms.secret}?type=%d`,
+        'dlr-url': `${settings.publicUrl}/sms-reports/${sms.id}/${sms.secret}?type=%d&reason=%A`,
       }),
     sendSignInCode: (sms) => submit(sms, { priority: AHEAD_OF_THE_QUEUE }),
     close: () => pool.close(),

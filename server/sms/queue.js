@@ -1,4 +1,5 @@
 // The outbox's statements. They run past row-level security, and any number of processes may run them at once.
+import { RECORD_RESULTS } from './recorder.js';
 import { ANSWER_WITHIN_MS, RESULTS, VALIDITY_MINUTES } from './results.js';
 
 const WHY_OUTDATED = `case
@@ -6,25 +7,30 @@ const WHY_OUTDATED = `case
   when (select card_version <> m.card_version from guests where id = m.guest_id)
     then 'The number or the card changed before this was sent.'
   when m.kind <> 'reminder' then null
-  when exists (select from opt_outs o where (o.day_id, o.phone) = (m.day_id, m.phone))
+  when (select true from opt_outs o where (o.day_id, o.phone) = (m.day_id, m.phone))
     then 'The guest stopped reminders before this was sent.'
   when m.created_at < clock() - interval '6 hours' then 'This reminder waited over 6 hours, so it was not sent.'
 end`;
 
 // A process still in practice mode must not take the messages of a database that has gone live under it.
-const CLAIM = `
-  with next as materialized (
+// With the limit hidden in a subquery, one plan serves every call, and it walks the index instead of sorting the queue.
+const RECORD_AND_CLAIM = `
+  with ${RECORD_RESULTS}, next as materialized (
     select m.id, ${WHY_OUTDATED} as outdated from messages m
-    where m.outcome = 'waiting' and (select has_had_gateway from sms_mode) = $2
-    order by m.position limit $1 for no key update of m skip locked
+    where m.outcome = 'waiting' and (select has_had_gateway from sms_mode) = $3
+    order by m.position limit (select $2::int) for no key update of m skip locked
   )
   update messages m set outcome = case when outdated is null then 'claimed' else 'cancelled' end::outcome,
     error = outdated, claimed_at = clock(), report_secret = replace(gen_random_uuid()::text, '-', '')
-  from next where m.id = next.id
+  from next where m.id = next.id and m.id = any (array(select id from next))
   returning m.id, m.report_secret as secret, m.outcome, m.kind, m.phone, m.body, iso(m.claimed_at) as claimed_at`;
 
-/** Takes up to `most` of the oldest waiting messages. Those that come back `cancelled` are not to be sent. */
-export const claim = (db, most, practice) => db.rows(CLAIM, [most, !practice]);
+/**
+ * In one commit, stores `results` and takes up to `room` of the oldest waiting messages.
+ * Those that come back `cancelled` are not to be sent.
+ */
+export const recordAndClaim = (db, { results, room, practice }) =>
+  db.rows(RECORD_AND_CLAIM, [JSON.stringify(results), room, !practice]);
 
 const cancelWhere = (condition) => `
   update messages m set outcome = 'cancelled', error = ${WHY_OUTDATED}

@@ -1,32 +1,43 @@
-// Outcomes are ranked, and a message only moves up. Locking in the order of ids keeps two processes from deadlock.
-const RECORD = `
-  with told as (
-    select distinct on (id, secret) *
-    from json_to_recordset($1) as given (id text, secret text, outcome outcome, error text)
-    order by id, secret, outcome desc
-  ), risen as (
-    select m.id, told.outcome, told.error from told join messages m on m.id = told.id
-    where m.report_secret = told.secret and m.outcome < told.outcome
-    order by m.id for no key update of m
-  )
-  update messages m set outcome = risen.outcome, error = risen.error from risen where m.id = risen.id`;
+import { setTimeout as pause } from 'node:timers/promises';
+
+const REST_IN_A_FLOOD_MS = 25;
 
 /**
- * The one way in for gateway answers and delivery reports → `record({id, secret}, result)`, which resolves once it
- * is stored. Whatever comes during a write shares the next one, so a flood of reports holds one connection.
+ * The `with` clauses that store the results in `$1`, for gateway answers and delivery reports alike. Outcomes are
+ * ranked, and a message only moves up. Locking in the order of ids keeps two writers from deadlock.
+ */
+export const RECORD_RESULTS = `
+  risen as materialized (
+    select told.* from (
+      select distinct on (id, secret) *
+      from json_to_recordset($1) as given (id text, secret text, outcome outcome, error text)
+      order by id, secret, outcome desc
+    ) told cross join lateral (
+      select from messages m where m.id = told.id and m.report_secret = told.secret and m.outcome < told.outcome
+      for no key update
+    ) locked
+  ), recorded as (
+    update messages m set outcome = risen.outcome, error = risen.error from risen
+    where m.id = risen.id and m.id = any (array(select id from risen))
+  )`;
+
+/**
+ * The way in for delivery reports → `record({id, secret}, result)`, which resolves once it is stored. Whatever comes
+ * during a write shares the next one, so a flood of reports holds one connection, and that only now and then.
  */
 export function createRecorder(db) {
   let gathering;
-  let lastWrite = Promise.resolve();
+  let ready = Promise.resolve();
 
   function startGathering() {
     const entries = [];
-    const write = () => {
+    const stored = ready.then(() => {
       gathering = undefined;
-      return db.run(RECORD, [JSON.stringify(entries)]);
-    };
-    lastWrite = lastWrite.then(write, write);
-    return { entries, stored: lastWrite };
+      return db.run(`with ${RECORD_RESULTS} select`, [JSON.stringify(entries)]);
+    });
+    const rest = () => entries.length > 1 && pause(REST_IN_A_FLOOD_MS);
+    ready = stored.then(rest, rest);
+    return { entries, stored };
   }
 
   return ({ id, secret }, result) => {

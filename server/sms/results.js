@@ -7,6 +7,8 @@ export const RESULTS = {
   delivered: { outcome: 'delivered' },
   undelivered: failure('undelivered', 'It did not arrive. The phone may be off, or the number out of use.'),
   networkRefused: failure('rejected', 'The network refused this number.'),
+  networkRefusedMessage: failure('rejected', 'The network refused this message. Tell whoever runs this server.'),
+  notPassedOn: failure('rejected', 'The SMS gateway could not pass this on to the network in time. Nothing was sent.'),
   gatewayRefused: failure('rejected', 'The SMS gateway refused this message. Tell whoever runs this server.'),
   unreachable: failure('unreachable', 'The SMS gateway could not be reached. Nothing was sent.'),
   unknown: failure('unknown', 'We could not tell whether this was sent. It may have arrived.'),

@@ -1,17 +1,17 @@
 import { z } from 'zod';
 import { described } from '../http/route.js';
-import { KANNEL_REPORTS } from './kannel.js';
+import { readReport } from './kannel-reports.js';
 
 export async function reportRoutes(app) {
   app.get(
     '/sms-reports/:id/:secret',
     described("Take one of Kannel's delivery reports", {
-      querystring: z.object({ type: z.string() }),
+      querystring: z.object({ type: z.string(), reason: z.string().default('') }),
       answer: z.object({}),
     }),
     // Kannel repeats a report until it gets a 200, so one that changes nothing gets a 200 too.
     async (request) => {
-      const result = KANNEL_REPORTS.get(request.query.type);
+      const result = readReport(request.query);
       if (result) await app.outbox.record(request.params, result);
       return {};
     },
