@@ -1,0 +1,38 @@
+import { after, before, beforeEach } from 'node:test';
+import { startGatewayStandIn, untilLength } from './gateway-stand-in.js';
+import { queueBatch, startLiveKaribu, stopClock } from './live.js';
+import { createWedding, settledBatch } from './wedding.js';
+
+/** Gives the enclosing suite a Karibu behind the gateway stand-in → `{gateway, karibu, host}` and shortcuts. */
+export function standInSuite() {
+  const suite = {
+    /** A wedding whose guests' invitations were accepted. */
+    async invitedWedding(guests = 1) {
+      suite.gateway.onCall = (call) => call.accept();
+      const wedding = await createWedding(suite.host, { guests });
+      const batchId = await queueBatch(suite.host, wedding.day, 'invite', 'not_sent');
+      await settledBatch(suite.host, batchId, ['queued']);
+      return wedding;
+    },
+
+    /** Queues one message → `{batchId, call}`, with its call at the gateway and unanswered. */
+    async sendOne(day, kind, to) {
+      const held = suite.gateway.holdCalls();
+      const batchId = await queueBatch(suite.host, day, kind, to);
+      await untilLength(held, 1);
+      return { batchId, call: held[0] };
+    },
+
+    firstGuest: async (day) => (await suite.host.ok.get(`/days/${day.id}/guests`))[0],
+    moveClock: (interval) => suite.karibu.db.script(stopClock(interval)),
+  };
+
+  before(async () => {
+    suite.gateway = await startGatewayStandIn();
+    suite.karibu = await startLiveKaribu(suite.gateway);
+    suite.host = await suite.karibu.signIn();
+  });
+  beforeEach(() => suite.moveClock());
+  after(() => suite.gateway.stop().then(suite.karibu.stop));
+  return suite;
+}

@@ -1,0 +1,185 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { TEMPLATE_IDS } from '../../rules/templates.js';
+import { newPhone } from '../support/client.js';
+import { needsKannel, shippedValue, startKannel } from '../support/kannel.js';
+import { outcomeOf, queueBatch, startLiveServer, untilOutcomes } from '../support/live.js';
+import { phoneThatIs } from '../support/smsc.js';
+import { eventually } from '../support/waiting.js';
+import { createWedding, order, sendAndSettle } from '../support/wedding.js';
+
+const GSM_ALPHABET = [
+  '@£$¥èéùìòÇ\nØøÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !"#¤%&\'()*+,-./0123456789:;<=>?',
+  '¡ABCDEFGHIJKLMNOPQRSTUVWXYZÄÖÑÜ§¿abcdefghijklmnopqrstuvwxyzäöñüà',
+].join('');
+
+describe('through a real Kannel', needsKannel, () => {
+  let kannel, server, host;
+  before(async () => {
+    kannel = await startKannel();
+    server = await startLiveServer(kannel);
+    host = await server.signIn();
+  });
+  after(() => Promise.all([server.stop(), kannel.stop()]));
+
+  async function weddingOfOne(fate, name = 'Asha Mushi') {
+    const { day, guests } = await createWedding(host, { guests: [{ name, phone: phoneThatIs(fate) }] });
+    return { day, guest: guests[0] };
+  }
+
+  async function invite(fate, outcome, text) {
+    const { day, guest } = await weddingOfOne(fate);
+    const batchId = await queueBatch(host, day, 'invite', 'not_sent', text && { templateId: 'custom', text });
+    const [message] = await untilOutcomes(host, batchId, [outcome]);
+    return { day, guest, message, batchId };
+  }
+
+  async function assertArrivesAsPreviewed({ day, guest }, kind, extra) {
+    const { sample } = await host.ok.post(`/days/${day.id}/messages/preview`, order(kind, [guest], extra));
+    const earlier = kannel.network.segmentsTo(guest.phone).length;
+    const { messages } = await sendAndSettle(host, day, kind, [guest], extra);
+    assert.deepEqual(messages.map(outcomeOf), ['delivered']);
+    await eventually(() => assert.equal(kannel.textsTo(guest.phone).at(-1), sample.body));
+    const segments = kannel.network.segmentsTo(guest.phone).slice(earlier);
+    assert.equal(segments.length, sample.segments);
+    return { body: sample.body, segments };
+  }
+
+  const assertOwnWordsArrive = async (text, name) =>
+    assertArrivesAsPreviewed(await weddingOfOne('delivered', name), 'invite', { templateId: 'custom', text });
+
+  describe('outcomes', () => {
+    test('an invitation turns sent, then delivered when the report comes', async () => {
+      const releaseReceipts = kannel.network.holdReceipts();
+      const { day, batchId } = await invite('delivered', 'sent');
+      releaseReceipts();
+      await untilOutcomes(host, batchId, ['delivered']);
+      const [guest] = await host.ok.get(`/days/${day.id}/guests`);
+      assert.equal(guest.inviteStatus, 'delivered');
+      assert.equal(kannel.network.segmentsTo(guest.phone)[0].from, 'Karibu');
+    });
+
+    test('one that does not arrive says so', async () => {
+      const { message } = await invite('undelivered', 'undelivered');
+      assert.match(message.error, /did not arrive/);
+    });
+
+    test('a refused number is named as the cause, in one part or two', async () => {
+      for (const text of ['Karibu', 'Karibu '.repeat(30)]) {
+        const { message } = await invite('refused', 'rejected', text);
+        assert.equal(message.error, 'The network refused this number.');
+      }
+    });
+
+    test('a refusal for another reason does not blame the number', async () => {
+      const { message } = await invite('outOfCredit', 'rejected', 'Karibu');
+      assert.match(message.error, /^The network refused this message\./);
+    });
+
+    test('a throttled message goes out later, once', async () => {
+      const { guest } = await invite('throttledOnce', 'delivered', 'Karibu');
+      assert.equal(kannel.textsTo(guest.phone).length, 1);
+    });
+
+    test('a message with no report stays sent', async () => {
+      const { guest, batchId } = await invite('unreported', 'sent');
+      await invite('delivered', 'delivered');
+      assert.equal(kannel.textsTo(guest.phone).length, 1);
+      await untilOutcomes(host, batchId, ['sent'], { withinMs: 0 });
+    });
+
+    test('a refused second part fails the message, though the first is delivered, and it can be resent', async () => {
+      const { day, guest, batchId } = await invite('secondPartRefused', 'rejected', 'Karibu '.repeat(30));
+      await invite('delivered', 'delivered');
+      await untilOutcomes(host, batchId, ['rejected'], { withinMs: 0 });
+      assert.equal(kannel.network.segmentsTo(guest.phone).length, 1);
+
+      const resent = await sendAndSettle(host, day, 'invite', 'failed', { templateId: 'custom', text: 'Karibu' });
+      assert.equal(resent.counts.delivered, 1);
+    });
+
+    test('the network is told how long each kind of message is worth delivering', async () => {
+      const start = Date.now();
+      const { day, guest } = await invite('delivered', 'delivered', 'Karibu');
+      await sendAndSettle(host, day, 'reminder', 'all');
+      const { user } = await server.signIn();
+      const segments = [guest, user].flatMap(({ phone }) => kannel.network.segmentsTo(phone));
+      const minutes = segments.map(({ validUntil }) => Math.round((validUntil - start) / 600_000) * 10);
+      assert.deepEqual(minutes, [48 * 60, 6 * 60, 10]);
+    });
+
+    test("a guest's reply is not answered", async () => {
+      const phone = newPhone();
+      await kannel.network.reply(phone, 'Asante');
+      await invite('delivered', 'delivered');
+      assert.deepEqual(kannel.textsTo(phone), []);
+    });
+  });
+
+  describe('the text that reaches the network', () => {
+    for (const language of ['en', 'sw']) {
+      test(`is the previewed one for every template in ${language}`, async () => {
+        const extra = (templateId) => ({ templateId, language, text: '{name}, {day} {date} {time} @ {venue}' });
+        let wedding;
+        for (const templateId of TEMPLATE_IDS.invite) {
+          wedding = await weddingOfOne('delivered');
+          await assertArrivesAsPreviewed(wedding, 'invite', extra(templateId));
+        }
+        for (const templateId of TEMPLATE_IDS.reminder) {
+          await assertArrivesAsPreviewed(wedding, 'reminder', extra(templateId));
+        }
+      });
+    }
+
+    test('keeps every character of the GSM alphabet and its extension', async () => {
+      const text = `${GSM_ALPHABET} ^ } { \\ [ ~ ] | €`;
+      const { body, segments } = await assertOwnWordsArrive(text);
+      assert.ok(body.startsWith(text));
+      assert.equal(segments[0].encoding, 'gsm');
+    });
+
+    test('keeps a € that falls on the border of two parts', async () => {
+      const { segments } = await assertOwnWordsArrive(`${'a'.repeat(152)}€`);
+      assert.equal(segments[1].text[0], '€');
+    });
+
+    test('is whole at the longest length allowed', async () => {
+      const { body: shortest } = await assertOwnWordsArrive('a');
+      const { body } = await assertOwnWordsArrive('a'.repeat(306 - shortest.length + 1));
+      assert.equal(body.length, 306);
+    });
+
+    test('goes as Unicode where it must, with an emoji on the border of two parts', async () => {
+      const { body, segments } = await assertOwnWordsArrive(`مرحبا ${'a'.repeat(60)}🎉`);
+      assert.ok(body.includes('🎉'));
+      assert.equal(segments[0].encoding, 'ucs2');
+    });
+
+    test('has plain forms of names that would have cost a third part', async () => {
+      const text = `{name} ${'a'.repeat(193)}`;
+      for (const [name, plain] of [
+        ['Wanjirũ', 'Wanjiru'],
+        ['Ng’ang’a', "Ng'ang'a"],
+        ['Ash\u200Ca', 'Asha'],
+      ]) {
+        const { body, segments } = await assertOwnWordsArrive(text, name);
+        assert.ok(body.startsWith(`${plain} a`));
+        assert.equal(segments.length, 2);
+      }
+    });
+
+    test('has a name that looks like a placeholder or a query as it was written', async () => {
+      const name = '{venue} $& %d +1&to=2';
+      const { body } = await assertOwnWordsArrive('Dear {name}', name);
+      assert.ok(body.startsWith(`Dear ${name}`));
+    });
+  });
+
+  test("Kannel's logs keep no code, card link or password", async () => {
+    const { guest } = await invite('delivered', 'delivered');
+    const [code] = kannel.textsTo(host.user.phone);
+    for (const secret of [code, guest.cardUrl.slice(-12), shippedValue('password')]) {
+      assert.ok(!kannel.logs().includes(secret), secret);
+    }
+  });
+});

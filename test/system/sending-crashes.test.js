@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { openDatabase } from '../../server/db/database.js';
+import { createLog } from '../../server/log.js';
+import { startGatewayStandIn, untilLength } from '../support/gateway-stand-in.js';
+import { needsKannel, startKannel } from '../support/kannel.js';
+import { outcomeOf, queueBatch, startLiveServer, stopClock, untilOutcomes } from '../support/live.js';
+import { scratchFolder } from '../support/machine.js';
+import { needsPostgres, queryOnce, startPostgres } from '../support/postgres.js';
+import { eventually } from '../support/waiting.js';
+import { createWedding, settledBatch } from '../support/wedding.js';
+
+/** Has `part` stopped when the test ends. */
+async function during(t, part) {
+  const { stop } = await part;
+  t.after(() => stop('SIGKILL'));
+  return part;
+}
+
+/**
+ * A way to Kannel that stalls after `count` messages, so that a kill finds the batch at a known point. Of the 8 then
+ * under way, every other one has reached Kannel. Each of `stalled` lets one go on, and `flow()` lets later ones pass.
+ */
+async function stallingRelay(kannel, count) {
+  const relay = await startGatewayStandIn();
+  const stalled = [];
+  const forward = (call) => fetch(`${kannel.url.split('?')[0]}?${call.searchParams}`);
+  async function pass(call, kannelsAnswer) {
+    const answer = kannelsAnswer ?? (await forward(call));
+    call.answer(answer.status, await answer.text());
+  }
+  relay.onCode = pass;
+  relay.onCall = async (call) => {
+    if (relay.calls.length <= count) return pass(call);
+    const kannelsAnswer = relay.calls.length % 2 ? await forward(call) : undefined;
+    stalled.push(() => pass(call, kannelsAnswer));
+  };
+  const url = `${new URL(relay.url).origin}/cgi-bin/sendsms${new URL(kannel.url).search}`;
+  return { ...relay, url, stalled, flow: () => (relay.onCall = pass) };
+}
+
+/** Of 500, the 4 that never reached Kannel are shown as unknown, and each of the others arrived once. */
+async function assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests }) {
+  const { messages } = await eventually(
+    async () => {
+      const batch = await host.ok.get(`/batches/${batchId}`);
+      assert.deepEqual(batch.counts, { queued: 0, sent: 0, delivered: 496, failed: 4 });
+      return batch;
+    },
+    { withinMs: 90_000, everyMs: 250 },
+  );
+  assert.deepEqual(
+    guests.map(({ phone }, index) => [outcomeOf(messages[index]), kannel.textsTo(phone).length]),
+    messages.map(({ status }) => (status === 'failed' ? ['unknown', 0] : ['delivered', 1])),
+  );
+  const shown = await host.ok.get(`/days/${guests[0].dayId}/not-reached`);
+  assert.deepEqual(shown.map(outcomeOf), Array(4).fill('unknown'));
+}
+
+async function onFolder(dataDir, script) {
+  const db = await openDatabase({ dataDir }, createLog());
+  await db.script(script);
+  await db.close();
+}
+
+// A restart has 45 s to settle what was under way. The sweep takes up to 2 of them.
+const after43Seconds = () => stopClock('43 seconds', new Date());
+
+describe('SIGKILL in the middle of 500', needsKannel, () => {
+  test('on the embedded database', async (t) => {
+    const kannel = await during(t, startKannel());
+    const relay = await during(t, stallingRelay(kannel, 200));
+    const server = await during(t, startLiveServer(relay, { DATA_DIR: scratchFolder() }));
+    const host = await server.signIn();
+    const { day, guests } = await createWedding(host, { guests: 500 });
+    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    await untilLength(relay.stalled, 8);
+
+    await server.stop('SIGKILL');
+    await onFolder(server.env.DATA_DIR, after43Seconds());
+    relay.flow();
+    await during(t, startLiveServer(relay, server.env));
+    await assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests });
+  });
+
+  test('on PostgreSQL, where a second process carries on', needsPostgres, async (t) => {
+    const [kannel, postgres] = [await during(t, startKannel()), await startPostgres()];
+    t.after(() => postgres.stop());
+    const DATABASE_URL = await postgres.createDatabase();
+    const relays = [await during(t, stallingRelay(kannel, 100)), await during(t, stallingRelay(kannel, 100))];
+    const survivor = await during(t, startLiveServer(relays[0], { DATABASE_URL }));
+    const victim = await during(t, startLiveServer(relays[1], { DATABASE_URL, PUBLIC_URL: survivor.env.PUBLIC_URL }));
+    const host = await survivor.signIn();
+    const { day, guests } = await createWedding(host, { guests: 500 });
+    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    for (const relay of relays) await untilLength(relay.stalled, 8);
+
+    await victim.stop('SIGKILL');
+    relays[0].flow();
+    await Promise.all(relays[0].stalled.map((goOn) => goOn()));
+    await queryOnce(DATABASE_URL, after43Seconds());
+    await assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests });
+  });
+});
+
+test('SIGTERM finishes the sends under way, and leaves the rest for the next start', async (t) => {
+  const gateway = await during(t, startGatewayStandIn());
+  const server = await during(t, startLiveServer(gateway, { DATA_DIR: scratchFolder() }));
+  const host = await server.signIn();
+  const { day, guests } = await createWedding(host, { guests: 20 });
+  const held = gateway.holdCalls();
+  const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+  await untilLength(held, 8);
+
+  const exited = server.stop('SIGTERM');
+  await eventually(() => assert.rejects(server.stranger.get('/health')));
+  held.forEach((call) => call.accept());
+  assert.equal(await exited, 0);
+  assert.equal(gateway.calls.length, 8);
+
+  gateway.onCall = (call) => call.accept();
+  await during(t, startLiveServer(gateway, server.env));
+  await untilOutcomes(host, batchId, Array(20).fill('sent'));
+  assert.deepEqual(
+    gateway.calls.map((call) => call.to).sort(),
+    guests.map((guest) => guest.phone),
+  );
+});
+
+test('answers that come while PostgreSQL is down are stored when it is back', needsPostgres, async (t) => {
+  const [gateway, postgres] = [await during(t, startGatewayStandIn()), await startPostgres()];
+  t.after(() => postgres.stop());
+  const server = await during(t, startLiveServer(gateway, { DATABASE_URL: await postgres.createDatabase() }));
+  const host = await server.signIn();
+  const { day } = await createWedding(host, { guests: 20 });
+  const held = gateway.holdCalls();
+  const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+  await untilLength(held, 8);
+
+  await postgres.stop();
+  gateway.onCall = (call) => call.accept();
+  held.forEach((call) => call.accept());
+  await assert.rejects(held[0].report(1), /unavailable/);
+  await postgres.start();
+
+  assert.equal((await settledBatch(host, batchId, ['queued'])).counts.sent, 20);
+  assert.equal(gateway.calls.length, 20);
+});
