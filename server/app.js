@@ -79,7 +79,8 @@ export async function buildApp({ settings, db, outbox, log }) {
   closePromptly(app);
 
   await setBrowserRules(app);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  // Brotli saves little on lists of random tokens, and holds tens of megabytes while it tries.
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await describeRoutes(app);
 
   for (const routes of OPEN_ROUTES) app.register(routes);
