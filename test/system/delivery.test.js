@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, before, describe, test } from 'node:test';
 import { assertAccessible, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/hosting.js';
+import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/sending.js';
 import { freePort } from '../support/machine.js';
 import { startServer } from '../support/server.js';
 import { createWedding, order, settledBatch } from '../support/wedding.js';

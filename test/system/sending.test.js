@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/hosting.js';
+import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/sending.js';
 import { startServer } from '../support/server.js';
 import { addGuests, createWedding, sendAndSettle } from '../support/wedding.js';
 

@@ -37,7 +37,7 @@ export const OwnWordsBox = ({ text, error, onChange }) => {
       <TextBox
         ref={input}
         multiline
-        rows={4}
+        rows={6}
         label="Your message"
         hint="Tap a detail to put it in. The card link and door code are added if you leave them out."
         value={text}
