@@ -4,7 +4,6 @@ import { existsSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSyn
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
 import { root, run } from './run.js';
-import { writeServiceWorker } from './service-worker.js';
 
 const NOT_INPUT = /^(node_modules|dist|android|ios|testing|\..*)$|\.test\.js$/;
 const mobile = join(root, 'mobile');
@@ -35,6 +34,8 @@ async function build(inputsHash) {
     // `npm pack` prints the tarball's name on stdout, and scripts read it there.
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  // Workbox takes a second to load, which a start with nothing to build should not pay.
+  const { writeServiceWorker } = await import('./service-worker.js');
   await writeServiceWorker(draft);
   writeFileSync(join(draft, STAMP), inputsHash);
   rmSync(web, { recursive: true, force: true });

@@ -13,7 +13,7 @@ const UNREACHABLE = {
  * Why a request failed. `refused` is true when Karibu itself said no, with its `status`, `code`, `field` and `body`.
  * It is false for no network, a time-out, or a page from a proxy or a Wi-Fi portal: the request may have arrived.
  */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(refusal) {
     const { code, message, field } = refusal?.data ?? UNREACHABLE;
     super(message);

@@ -5,7 +5,7 @@ const byInvitation = (status, label, icon) => ({
   matches: (guest) => guest.inviteStatus === status,
 });
 
-export const GUEST_FILTERS = [
+const GUEST_FILTERS = [
   { value: 'all', label: 'All', icon: 'people-outline', matches: () => true },
   byInvitation('not_sent', 'Not sent', 'mail-outline'),
   byInvitation('failed', 'Failed', 'alert-circle-outline'),

@@ -93,11 +93,25 @@ describe('events, days and the dashboard', needsBrowser, () => {
     await fill(page, 'Venue', 'Half typed');
     await page.evaluate(() => history.back());
     await tap(page, 'Keep editing');
+    await page.waitForURL(/\/edit$/);
     assert.equal(await page.getByRole('textbox', { name: 'Venue' }).inputValue(), 'Half typed');
     await tap(page, 'Back');
+    await tap(page, 'Keep editing');
+    await page.evaluate(() => history.back());
     await tap(page, 'Discard');
     await seeChosenDay(page, 'Wedding');
+    await page.waitForURL(`/app/events/${day.eventId}`);
     assert.equal((await storedDays())[0].venue, day.venue);
+  });
+
+  test('a form that was reloaded still asks, and then goes back to its own day', async (t) => {
+    const { page, event } = await openDashboard(t);
+    const { id } = await host.ok.post(`/events/${event.id}/days`, { type: 'send_off' });
+    await page.goto(`/app/events/${event.id}/days/${id}/edit`);
+    await fill(page, 'Venue', 'Half typed');
+    await tap(page, 'Back');
+    await tap(page, 'Discard');
+    await seeChosenDay(page, 'Send-off');
   });
 
   test('the country sets the currency, and one with several zones asks which', async (t) => {

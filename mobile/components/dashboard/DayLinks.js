@@ -8,7 +8,7 @@ const Shortcut = ({ label, icon, href }) => (
   <Pressable
     role="button"
     onPress={() => router.push(href)}
-    className="flex-1 items-center gap-1 rounded-xl border border-petal bg-blush py-2.5 active:opacity-70"
+    className="flex-1 items-center gap-1 rounded-xl border border-line bg-surface py-2.5 active:opacity-70"
   >
     <Icon name={icon} size={24} color="heading" />
     <Text className="text-center text-sm font-semibold text-heading">{label}</Text>

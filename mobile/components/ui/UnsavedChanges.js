@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLeavePageQuestion } from '@/hooks/useLeavePageQuestion';
+import { useBrowserHold } from '@/hooks/useBrowserHold';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before the screen is left `when` it holds something unsaved, as in `when={form.formState.isDirty}`. */
@@ -8,7 +8,7 @@ export const UnsavedChanges = ({ when }) => {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
-  useLeavePageQuestion(when);
+  useBrowserHold(when, leaving);
   return (
     <ConfirmSheet
       open={Boolean(leaving)}
