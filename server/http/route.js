@@ -20,6 +20,10 @@ export function checkIdsInPath({ url, schema }) {
 export const listOf = (item, most, message) =>
   z.preprocess((list) => (Array.isArray(list) ? list.slice(0, most + 1) : list), z.array(item).max(most, message));
 
+export const withIdempotencyKey = z.looseObject({
+  'idempotency-key': z.string().max(255, 'A key is at most 255 characters.').optional(),
+});
+
 /** Sends text that is JSON already. */
 export const sendJson = (reply, text) => reply.type('application/json; charset=utf-8').send(text);
 

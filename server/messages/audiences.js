@@ -20,7 +20,7 @@ const CANDIDATES = `
     g.card_opened_at is not null as has_opened, g.checked_in_at is not null as has_arrived,
     ${INVITE_STATUS} as invite_status, invitation.outcome as invite_outcome,
     status_of(reminder.outcome) as reminder_status, reminder.outcome as reminder_outcome,
-    iso(reminder.created_at) as reminded_at, ${remindersToday('$2')} as reminders_today,
+    ${remindersToday('$2')} as reminders_today,
     ${OPTED_OUT_AT} is not null as has_opted_out`;
 const JOINS = `${JOIN_INVITATION} ${JOIN_REMINDER}`;
 

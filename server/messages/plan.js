@@ -1,4 +1,4 @@
-import { createRenderer, missingDetails } from '../../rules/templates.js';
+import { createRenderer } from '../../rules/templates.js';
 import { cardLinkBase } from '../guests/cards.js';
 import { Refusal } from '../refusal.js';
 import { everyoneOn, FILTERS, namedOn, reasonToSkip } from './audiences.js';
@@ -38,31 +38,5 @@ export async function planSend(tx, day, order, settings) {
       messages.push({ guestId, phone, cardVersion, body: sms.body, segments: sms.segments, units: sms.units });
     else skipped.push({ guestId, reason: reason ?? 'too_long' });
   }
-  return { chosen, messages, skipped, language };
-}
-
-function costOf(segments, { amount, currency }) {
-  const [whole, fraction = ''] = amount.split('.');
-  const digits = String(BigInt(whole + fraction) * BigInt(segments)).padStart(fraction.length + 1, '0');
-  const point = digits.length - fraction.length;
-  return { amount: `${digits.slice(0, point)}.${digits.slice(point)}`.replace(/\.?0*$/, ''), currency };
-}
-
-const isLonger = (a, b) => (a.segments - b.segments || a.units - b.units) > 0;
-
-export function previewOf({ chosen, messages, skipped }, day, { smsPrice }) {
-  const segments = messages.reduce((sum, message) => sum + message.segments, 0);
-  const longest = messages.reduce((best, message) => (isLonger(message, best) ? message : best), messages[0]);
-  return {
-    guestIds: messages.map((message) => message.guestId),
-    skipped,
-    segments,
-    cost: smsPrice ? costOf(segments, smsPrice) : null,
-    missing: missingDetails(day),
-    sample: longest ? { guestId: longest.guestId, body: longest.body, segments: longest.segments } : null,
-    lastRemindedAt: chosen.reduce(
-      (latest, { remindedAt }) => (remindedAt > (latest ?? '') ? remindedAt : latest),
-      null,
-    ),
-  };
+  return { messages, skipped, language };
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { language } from '../../rules/schemas.js';
 import { hosted, hostedForChange } from '../access.js';
-import { countsOf, described, time } from '../http/route.js';
+import { countsOf, described, time, withIdempotencyKey } from '../http/route.js';
 import { countAudiences } from './audiences.js';
 import { ErrorCode, Status } from './delivery.js';
 import { listBatches, listMessages, listNotReached, readBatch } from './history.js';
 import { Kind, orderSchema, readOrder } from './order.js';
-import { planSend, previewOf } from './plan.js';
+import { previewSend } from './preview.js';
 import { NOBODY_LEFT, sendBatch } from './send.js';
 
 const Skipped = z.array(z.object({ guestId: z.string(), reason: z.enum(Object.keys(NOBODY_LEFT)) }));
@@ -53,15 +53,13 @@ export async function messageRoutes(app) {
   app.post(
     '/days/:id/messages/preview',
     described('Show what a send would do', { body: orderSchema, answer: Preview }),
-    reading('day', async (tx, day, { body }) =>
-      previewOf(await planSend(tx, day, readOrder(body), settings), day, settings),
-    ),
+    reading('day', (tx, day, { body }) => previewSend(tx, day, readOrder(body), settings)),
   );
 
   app.post(
     '/days/:id/messages',
     described('Queue invitations or reminders', {
-      headers: z.looseObject({ 'idempotency-key': z.string().max(255, 'A key is at most 255 characters.').optional() }),
+      headers: withIdempotencyKey,
       body: orderSchema,
       answer: z.object({ batchId: z.string(), queued: z.int(), skipped: Skipped }),
     }),
