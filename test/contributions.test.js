@@ -29,6 +29,14 @@ onBothEngines('contributions', (karibu) => {
     });
   });
 
+  it('counts a gift once when it is saved again after a lost answer', async () => {
+    const save = (amount) =>
+      owner.post(list, { kind: 'cash', amount, contributorName: 'Juma' }, { 'idempotency-key': 'k' });
+    const [first, second] = await Promise.all([save('50,000'), save(50_000)]);
+    await assertRefused(save('60,000'), 422, 'key_reused');
+    assert.deepEqual([second.body, await owner.ok.get(list)], [first.body, [first.body]]);
+  });
+
   it('needs an amount above 0 for money, after a change of kind too', async () => {
     for (const amount of [undefined, 0, -5, '50.000']) {
       assert.equal((await assertRefused(add({ kind: 'cash', amount }), 422, 'invalid')).field, 'amount');

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { contributionSchema } from '../../rules/contribution.js';
-import { invalid, parseOrRefuse } from '../refusal.js';
-import { newId } from '../secrets.js';
+import { invalid, parseOrRefuse, Refusal } from '../refusal.js';
+import { newId, sha256 } from '../secrets.js';
 
 const CONTRIBUTIONS = `
   select c.id, c.day_id, c.guest_id,
@@ -20,17 +21,25 @@ async function storable(tx, dayId, entry) {
   if (guestId && !guestName) throw invalid("That guest is not on this day's list.", 'guestId');
   // An entry under its guest's own name follows when that name is corrected.
   const ownName = contributorName && contributorName !== guestName ? contributorName : null;
-  return [guestId, ownName, kind, amount, currency, note];
+  return [guestId ?? null, ownName, kind, amount, currency, note];
 }
 
-export async function addContribution(tx, day, given) {
-  const id = newId();
+/** A `key` fixes the entry's id, so trying again after a lost answer cannot count a gift twice. */
+export async function addContribution(tx, day, given, key) {
+  const id = key ? sha256(`${day.id} ${key}`).toString('hex').slice(0, 16) : newId();
   const currency = await tx.value('select currency from events where id = $1', [day.eventId]);
+  const values = await storable(tx, day.id, { currency, ...given });
+  const first = await readContribution(tx, id);
+  if (first && !isDeepStrictEqual(await storable(tx, day.id, first), values)) {
+    throw new Refusal(422, 'key_reused', 'This entry was saved at the first try. Open it in the list to change it.');
+  }
+  if (first) return first;
+
   await tx.run(
     `insert into contributions
        (id, event_id, day_id, recorded_by, guest_id, contributor_name, kind, amount, currency, note)
      values ($1, $2, $3, my_id(), $4, $5, $6, $7, $8, $9)`,
-    [id, day.eventId, day.id, ...(await storable(tx, day.id, { currency, ...given }))],
+    [id, day.eventId, day.id, ...values],
   );
   return readContribution(tx, id);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CONTRIBUTION_KINDS, typedContributionSchema } from '../../rules/contribution.js';
 import { hosted, hostedForChange } from '../access.js';
-import { described, sendNothing, time } from '../http/route.js';
+import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addContribution, changeContribution, listContributions } from './contributions.js';
 
 const Contribution = z.object({
@@ -26,10 +26,19 @@ export async function contributionRoutes(app) {
 
   app.post(
     '/days/:id/contributions',
-    described('Record a contribution', { body: typedContributionSchema, answer: Contribution }),
+    described('Record a contribution', {
+      headers: withIdempotencyKey,
+      body: typedContributionSchema,
+      answer: Contribution,
+    }),
     (request) =>
       request.asUser(async (tx) =>
-        addContribution(tx, await hostedForChange(tx, 'day', request.params.id), request.body),
+        addContribution(
+          tx,
+          await hostedForChange(tx, 'day', request.params.id),
+          request.body,
+          request.headers['idempotency-key'],
+        ),
       ),
   );
 

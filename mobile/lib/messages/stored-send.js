@@ -1,17 +1,14 @@
 // A send is on the device, with a key for each of its batches, before the first of them goes. The server answers a
 // repeated key without queueing anything, so a send can be tried again, even after a restart, and nobody gets it twice.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomBytes } from 'expo-crypto';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { api } from '@/lib/api';
+import { randomId } from '@/lib/random-id';
 
 const FINAL_STATUSES = [403, 404, 422];
 
 // One place for each user and day, so that nothing new is sent past a send whose outcome is in doubt.
 const placeOf = ({ userId, dayId }) => `karibu.send.${userId}.${dayId}`;
-
-// randomUUID() is missing from browsers on plain HTTP.
-const randomKey = () => Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 /** Whether trying again would only bring the same refusal. */
 export const isFinal = (error) => Boolean(error.refused) && FINAL_STATUSES.includes(error.status);
@@ -20,9 +17,9 @@ export const isFinal = (error) => Boolean(error.refused) && FINAL_STATUSES.inclu
 export function createSend({ userId, dayId, kind, wording, guestIds }) {
   const batches = [];
   for (let start = 0; start < guestIds.length; start += LIMITS.batchSize) {
-    batches.push({ key: randomKey(), guestIds: guestIds.slice(start, start + LIMITS.batchSize) });
+    batches.push({ key: randomId(), guestIds: guestIds.slice(start, start + LIMITS.batchSize) });
   }
-  return { id: randomKey(), userId, dayId, kind, wording, batches, createdAt: new Date().toISOString() };
+  return { id: randomId(), userId, dayId, kind, wording, batches, createdAt: new Date().toISOString() };
 }
 
 /** The send that this user left unfinished on this day, or null. */
