@@ -1,13 +1,13 @@
 import { LIMITS } from '../../rules/limits.js';
-import { readPastedList, splitLines } from '../../rules/pasted-list.js';
-import { guestSchema } from '../../rules/schemas.js';
+import { isEmptyLine, readPastedList, splitLines } from '../../rules/pasted-list.js';
+import { ALREADY_LISTED, guestSchema } from '../../rules/schemas.js';
 import { overLimit } from '../refusal.js';
 import { insertGuests, LIST_IS_FULL, roomOnList } from './guests.js';
 
 export const TOO_MANY_ROWS = `An import takes at most ${LIMITS.importRows.toLocaleString('en-US')} rows. Split the list.`;
 
 function readText(text, phoneOptions) {
-  if (splitLines(text).filter((line) => line.trim()).length > LIMITS.importRows) throw overLimit(TOO_MANY_ROWS);
+  if (splitLines(text).filter((line) => !isEmptyLine(line)).length > LIMITS.importRows) throw overLimit(TOO_MANY_ROWS);
   return readPastedList(text, phoneOptions);
 }
 
@@ -39,7 +39,7 @@ export async function saveImport(tx, day, read) {
   const [accepted, rejected] = [[], [...read.rejected]];
 
   for (const { line, ...guest } of read.guests) {
-    if (phones.has(guest.phone)) rejected.push({ line, message: 'Already on this list' });
+    if (phones.has(guest.phone)) rejected.push({ line, message: ALREADY_LISTED });
     else if (accepted.length >= room) rejected.push({ line, message: LIST_IS_FULL });
     else {
       phones.add(guest.phone);

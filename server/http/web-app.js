@@ -9,6 +9,8 @@ const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 const hidden = { schema: { hide: true } };
 
 async function serveBuild(app) {
+  // The API's no-store would outrank the header set below.
+  app.addHook('onRequest', async (_request, reply) => void reply.removeHeader('cache-control'));
   await app.register(fastifyStatic, {
     root: WEB_BUILD,
     cacheControl: false,
