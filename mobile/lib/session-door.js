@@ -28,4 +28,4 @@ export function doorOf({ token, user }) {
   return latest?.door;
 }
 
-useSession.subscribe((session, before) => before.token && !session.token && doorOf(before).forgetLists());
+useSession.subscribe((session, before) => before.token && !session.token && doorOf(before).forgetRosters());

@@ -55,8 +55,9 @@ export async function openGate(t, venue, user, options) {
   return page;
 }
 
-/** Waits until the service worker has the whole app. */
-export const savedForOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+/** Waits until the service worker has the whole app, and the event's days are on the device. */
+export const savedForOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller && JSON.stringify(localStorage).includes('startsAt'));
 
 /** Closes the app without warning and starts it again → the new page. */
 export async function restart(page) {

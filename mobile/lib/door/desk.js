@@ -47,6 +47,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
 
   const card = () => shown && cardFor(shown, door.view(dayId));
   const isRecent = (time, span) => Math.abs(deviceNow() - time) < span;
+  const isConfirming = () => shown?.admission && (card().stage === 'posting' || isRecent(confirmedAt, CONFIRMATION_MS));
 
   function show(next) {
     shown = next;
@@ -61,7 +62,6 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
   async function present(subject) {
     const ownTurn = (turn += 1);
     const needsLookUp = isMiss(cardFor(subject, door.view(dayId)));
-    confirmedAt = -Infinity;
     show({ ...subject, turn, lookUp: needsLookUp ? 'running' : null });
     if (!needsLookUp) return;
     // The guest may have been added a moment ago.
@@ -75,7 +75,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
     } else if (card()?.kind === 'admit') {
       // Swapping the card now could put the volunteer's tap on someone else.
       if (!shown.isNextWaiting) amend(turn, { isNextWaiting: true });
-    } else if (card()?.stage !== 'posting' && !isRecent(confirmedAt, CONFIRMATION_MS)) {
+    } else if (!isConfirming()) {
       lastSeenAt.set(text, deviceNow());
       present({ judge: (day) => scanVerdict(text, day), hasCard: true, text });
     }

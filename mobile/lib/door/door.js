@@ -97,17 +97,14 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     if (state.isInTouch) askedAt.set(dayId, deviceNow());
   }
 
+  const rosterKeys = () => keysUnder(storage, `${prefix}/rosters`);
+
   /** Refreshes the days that no open screen follows: those with synced check-ins, and saved ones now and then. */
   const catchUp = oneAtATime(async () => {
-    const savedDayIds = (await keysUnder(storage, `${prefix}/rosters`)).map((key) => key.split('/').at(-2));
+    const savedDayIds = (await rosterKeys()).map((key) => key.split('/').at(-2));
     const dueDayIds = savedDayIds.filter((dayId) => !(Math.abs(deviceNow() - askedAt.get(dayId)) < RECHECK_MS));
     for (const dayId of new Set([...queue.settled().map(({ dayId }) => dayId), ...dueDayIds])) await refresh(dayId);
   });
-
-  async function forgetLists() {
-    for (const folder of ['rosters', 'gates'])
-      await storage.multiRemove(await keysUnder(storage, `${prefix}/${folder}`));
-  }
 
   return {
     view,
@@ -115,7 +112,7 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     drain,
     refresh,
     catchUp,
-    /** For each event, the day that was last open here and the days to choose from. */
+    /** For each event, the day that was last open here: `{id, dayId, openedAt}`. */
     gates: createRecords(storage, `${prefix}/gates`),
     now: clock.now,
     backlog: () => backlog,
@@ -124,7 +121,7 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     reload: load,
     dismiss: (noticeId) => notices.dismiss(noticeId).then(publish),
     /** Guests' names leave the device with their user. Waiting check-ins and notices stay for the next sign-in. */
-    forgetLists,
+    forgetRosters: async () => storage.multiRemove(await rosterKeys()),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

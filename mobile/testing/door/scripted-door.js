@@ -1,6 +1,7 @@
 import { qrPayload } from '@karibu/rules/qr-payload.js';
-import { api, http } from '@/lib/api';
+import { api } from '@/lib/api';
 import { createDoor } from '@/lib/door/door';
+import { answerWith } from '../fake-network';
 import { memoryStorage } from './memory-storage';
 
 export const DAY = { eventId: 'event1', dayId: 'wedding1', label: 'Wedding', timeZone: 'Africa/Dar_es_Salaam' };
@@ -67,11 +68,11 @@ export function scriptedPhone(storage = memoryStorage()) {
       return door;
     },
   };
-  http.defaults.adapter = async ({ method, url, data }) => {
+  answerWith(async ({ method, url, data }) => {
     const request = { method, path: url, body: data && JSON.parse(data) };
     phone.requests.push(request);
     const { status, body } = await phone.answer(request);
     return { status, data: body };
-  };
+  });
   return phone;
 }

@@ -4,20 +4,17 @@ import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
-import { useDoor } from '@/hooks/useDoor';
-import { useGate } from '@/hooks/useGate';
-import { chooseDay } from '@/lib/door/choose-day';
+import { useDayToOpen, useGate } from '@/hooks/useGate';
 import { dayPath } from '@/lib/routes';
 
 /** Finds the day whose door to open, without waiting for the network when one is saved. */
 const ChooseDoorScreen = () => {
   const { eventId } = useLocalSearchParams();
-  const door = useDoor();
   const gate = useGate(eventId);
-  const { days, last, daysQuery } = gate;
+  const { days, daysQuery } = gate;
+  const dayId = useDayToOpen(eventId, days);
 
   if (daysQuery.error?.status === 404) return <Redirect href="/events" />;
-  const dayId = days && last !== undefined && chooseDay(days, last, door.now());
   if (dayId) return <Redirect href={dayPath({ eventId, id: dayId }, 'door')} />;
 
   const noDays = (

@@ -1,0 +1,117 @@
+// Scanner home on a phone: what a browser cannot show. The camera, haptics and wake lock are stand-ins.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import * as Haptics from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import { printAsync } from 'expo-print';
+import { act, fireEvent, fireEventAsync, renderRouter, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { printPage } from '@/lib/print';
+import { endSession, startSession } from '@/lib/session';
+import { answerWith, cutNetwork } from '../fake-network';
+import { cardOf, DAY, guestNumber, rosterAnswer } from './scripted-door';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-camera', () => {
+  const { createPermissionHook } = jest.requireActual('expo-modules-core');
+  const system = { getMethod: jest.fn(), requestMethod: jest.fn() };
+  return { system, CameraView: 'CameraView', useCameraPermissions: createPermissionHook(system) };
+});
+
+const { system } = jest.requireMock('expo-camera');
+const { eventId, dayId } = DAY;
+const USER = { id: 'u1', phone: '+255712000001', displayName: 'Amina', lastEventId: eventId };
+const asha = guestNumber(1, { name: 'Asha Mushi' });
+const juma = guestNumber(2, { name: 'Juma Said', checkedInAt: '2027-06-12T14:00:00.000Z', checkedInCount: 2 });
+const ANSWERS = {
+  '/health': { status: 'ok', sms: 'kannel' },
+  '/me': USER,
+  '/events': [{ id: eventId, title: 'Our wedding', role: 'scanner' }],
+  [`/events/${eventId}/days`]: [{ id: dayId, eventId, label: 'Wedding' }],
+  [`/days/${dayId}/scan-roster`]: rosterAnswer([asha, juma]).body,
+  [`/guests/${asha.id}/checkin`]: { ...asha, checkedInAt: '2027-06-12T14:42:00.000Z', checkedInCount: 2 },
+};
+
+const connect = () => answerWith(({ url }) => ({ status: 200, data: ANSWERS[url.split('?')[0]] }));
+const camera = () => screen.UNSAFE_getByType('CameraView');
+const scan = (data) => act(async () => camera().props.onBarcodeScanned({ data }));
+const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
+
+let sessions = 0;
+async function openDoor(permission = { status: 'granted', granted: true }) {
+  system.getMethod.mockResolvedValue({ status: 'undetermined', granted: false, canAskAgain: true });
+  system.requestMethod.mockResolvedValue(permission);
+  connect();
+  await startSession({ token: `token${(sessions += 1)}`, user: USER });
+  renderRouter('./app');
+  await screen.findByText('Ready offline, 2 guests');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+afterEach(async () => {
+  await act(() => endSession());
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});
+
+test('green, amber and red each vibrate in their own way, and the screen stays awake', async () => {
+  await openDoor();
+  await scan(cardOf(asha));
+  expect(Haptics.impactAsync.mock.calls).toEqual([['heavy']]);
+  await press('Close result');
+  await scan(cardOf(juma));
+  await scan('hello');
+  expect(Haptics.notificationAsync.mock.calls).toEqual([['warning'], ['error']]);
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('the torch button lights the torch', async () => {
+  await openDoor();
+  expect(camera().props.enableTorch).toBe(false);
+  await press('Torch', 'switch');
+  expect(camera().props.enableTorch).toBe(true);
+});
+
+test('the camera is asked for once, and a refusal for good leads to Settings', async () => {
+  await openDoor({ status: 'denied', granted: false, canAskAgain: false });
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(system.requestMethod).toHaveBeenCalledTimes(1);
+});
+
+test('a camera that does not start says so, and can be tried again', async () => {
+  await openDoor();
+  await act(async () => camera().props.onMountError({ message: 'In use' }));
+  await press('Try again');
+  await scan(cardOf(asha));
+  await screen.findByText('On the list');
+});
+
+test('the queue drains when the server answers, though netinfo says nothing of it', async () => {
+  await openDoor();
+  await act(async () => {
+    cutNetwork();
+    NetInfo.addEventListener.mock.calls.forEach(([listener]) => listener({ type: 'none', isConnected: false }));
+  });
+  await scan(cardOf(asha));
+  fireEvent.press(screen.getByRole('button', { name: 'Check in' }));
+  await screen.findByText('Checked in, will sync', {}, { timeout: 2_000 });
+  expect(screen.getByText('1 check-in waiting')).toBeTruthy();
+
+  connect();
+  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  expect(screen.queryByText('1 check-in waiting')).toBeNull();
+  expect(screen.getByText('Checked in')).toBeTruthy();
+});
+
+test("closing the system's print dialog is no failure", async () => {
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' }).mockRejectedValueOnce(new Error('No printer'));
+  await expect(printPage('<p>List</p>')).resolves.toBeUndefined();
+  await expect(printPage('<p>List</p>')).rejects.toThrow('No printer');
+});
