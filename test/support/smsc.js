@@ -26,6 +26,7 @@ function readSegment(pdu) {
     from: pdu.source_addr,
     text: pdu.short_message.message,
     encoding: pdu.data_coding === smpp.ENCODING.UCS2 ? 'ucs2' : 'gsm',
+    priority: pdu.priority_flag,
     validUntil: pdu.validity_period,
     reference,
     part,

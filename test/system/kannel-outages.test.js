@@ -70,18 +70,19 @@ describe('when a part is down', { ...needsKannel, ...needsPostgres }, () => {
     });
 
     test('our server down while reports come: they arrive once it is back', async () => {
-      const guests = ['delivered', 'undelivered'].map((fate) => ({ name: 'Asha', phone: phoneThatIs(fate) }));
+      const fates = [...Array(19).fill('delivered'), 'undelivered'];
+      const guests = fates.map((fate) => ({ name: 'Asha', phone: phoneThatIs(fate) }));
       const { day } = await createWedding(host, { guests });
       const releaseReceipts = kannel.network.holdReceipts();
       const batchId = await queueBatch(host, day, 'invite', 'not_sent');
-      await kannel.statusShows(/DLR: 2 queued/);
+      await kannel.statusShows(/DLR: 20 queued/);
 
       await server.stop();
       releaseReceipts();
       await kannel.statusShows(/DLR: 0 queued/);
       await eventually(() => assert.match(kannel.logs(), /Couldn't fetch <.*type=1&/));
       server = await startLiveServer(kannel, server.env);
-      await untilOutcomes(host, batchId, ['delivered', 'undelivered']);
+      await untilOutcomes(host, batchId, fates);
     });
 
     test('a wrong password in KANNEL_URL is a refusal, and stays out of the log', async () => {
@@ -120,6 +121,8 @@ describe('when a part is down', { ...needsKannel, ...needsPostgres }, () => {
     const { user } = await server.signIn();
     const place = kannel.network.segments.findIndex((segment) => segment.to === user.phone);
     assert.ok(place < 500, `the code was segment ${place} of 1,000`);
+    // Kannel sends the newest first, so only this keeps a code ahead of a batch that is still coming in.
+    assert.equal(kannel.network.segments[place].priority, 3);
   });
 });
 
