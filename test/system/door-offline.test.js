@@ -286,3 +286,19 @@ test('two gates that both admit the middle party agree on 3 guests and 7 people'
   await log.getByRole('button', { name: /Juma Ng’ang’a.*Duplicate/ }).waitFor();
   await assertAccessible(log);
 });
+
+test('several notices share one row, and each is dismissed by itself', needsBrowser, async (t) => {
+  const { guests, owner, scanner } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner);
+  await setOffline(page, true);
+  for (const guest of guests) await checkIn(page, guest, typeCode);
+  await owner.ok.post(`/guests/${guests[0].id}/card`);
+  for (const guest of guests.slice(1)) await owner.ok.post(`/guests/${guest.id}/checkin`);
+  await setOffline(page, false);
+
+  await page.getByRole('button', { name: /3 check-ins to look at/ }).click();
+  await see(page.getByRole('dialog'), 'This card has been replaced');
+  await assertAccessible(page);
+  await tap(page, `Dismiss the notice about ${guests[1].name}`);
+  await see(page, `${guests[0].name}, ${guests[2].name}`);
+});

@@ -2,6 +2,7 @@ import { Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/tones';
 import { useBacklog, useDoor } from '@/hooks/useDoor';
+import { useIsKeyboardShown } from '@/hooks/useIsKeyboardShown';
 import { useNow } from '@/hooks/useNow';
 import { describeStatus, peopleOf } from '@/lib/door/wording';
 import { countOf, formatCount } from '@/lib/words';
@@ -21,6 +22,9 @@ export const DoorStatus = ({ day }) => {
   // "Synced just now" has to lapse even when nothing else changes.
   useNow(TICK_MS);
   const { list, sync, backlog } = describeStatus(day, useBacklog(), useDoor().now());
+  // A small phone has room for the keyboard and the names found, but not for this too.
+  if (useIsKeyboardShown()) return null;
+
   const { counts } = day;
   const share = counts?.guests ? counts.guestsIn / counts.guests : 0;
   return (

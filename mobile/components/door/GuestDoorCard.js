@@ -9,7 +9,7 @@ import { doorTime, peopleOf } from '@/lib/door/wording';
 function arrival({ checkedInAt, checkedInCount, partySize }, place) {
   if (!checkedInAt) return 'Not arrived';
   const time = `Checked in at ${doorTime(checkedInAt, place)}`;
-  return partySize > 1 ? `${time}, ${checkedInCount} of ${partySize} in` : time;
+  return partySize > 1 ? `${time}\n${checkedInCount} of ${partySize} in` : time;
 }
 
 /** A guest's door code and check-in, for a host. */

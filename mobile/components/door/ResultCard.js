@@ -22,7 +22,10 @@ const LONG_NAME = 40;
 
 const Guest = ({ guest, look }) => (
   <View className="gap-0.5">
-    <Text className={`font-bold ${guest.name.length > LONG_NAME ? 'text-xl' : 'text-3xl'} ${look.text}`}>
+    <Text
+      numberOfLines={3}
+      className={`font-bold ${guest.name.length > LONG_NAME ? 'text-xl' : 'text-3xl'} ${look.text}`}
+    >
       {guest.name}
     </Text>
     <Text className={`text-xl font-medium ${look.text}`}>{partyLine(guest)}</Text>
