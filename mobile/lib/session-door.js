@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomBytes } from 'expo-crypto';
 import { api } from './api';
 import { createDoor } from './door/door';
+import { randomId } from './random-id';
 import { useSession } from './session';
 
 let latest = null;
-
-const newId = () => Array.from(getRandomBytes(12), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 /** One user's check-ins must never go out under the next user's token, nor a late roster be saved after they left. */
 const onlyDuring =
@@ -22,7 +20,13 @@ const onlyDuring =
 export function doorOf({ token, user }) {
   if (token && token !== latest?.token) {
     const ownApi = { get: onlyDuring(token, api.get), post: onlyDuring(token, api.post) };
-    const door = createDoor({ userId: user.id, storage: AsyncStorage, api: ownApi, deviceNow: Date.now, newId });
+    const door = createDoor({
+      userId: user.id,
+      storage: AsyncStorage,
+      api: ownApi,
+      deviceNow: Date.now,
+      newId: randomId,
+    });
     latest = { token, door };
   }
   return latest?.door;
