@@ -1,5 +1,3 @@
-import splitSms from 'split-sms';
-
 // The GSM 03.38 alphabet. Its extension characters cost two units each.
 const BASIC = String.raw`\n\r -Z_a-z£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà`;
 const EXTENSION = String.raw`\f^{}\\[~\]|€`;
@@ -45,17 +43,27 @@ export function plainSms(text) {
 export const smsRoom = (encoding, segments) =>
   segments === 1 ? ROOM[encoding].alone : ROOM[encoding].joined * segments;
 
+// A character of two units cannot be split between segments, so one may go with a unit to spare.
+function pack(text, encoding, unitsOf) {
+  const { alone, joined } = ROOM[encoding];
+  let [units, segments, free] = [0, 0, 0];
+  for (const character of text) {
+    const size = unitsOf(character);
+    if (size > free) [segments, free] = [segments + 1, joined];
+    free -= size;
+    units += size;
+  }
+  return { encoding, units, segments: units <= alone ? 1 : segments };
+}
+
 /** How the network carries this exact text → `{encoding: 'gsm' | 'ucs2', units, segments}`. */
 export function measureSms(text) {
   if (!BEYOND_BASIC.test(text)) {
     const units = text.length;
     return { encoding: 'gsm', units, segments: units <= ROOM.gsm.alone ? 1 : Math.ceil(units / ROOM.gsm.joined) };
   }
-  // A character of two units cannot be split between segments, so these texts need the real split.
-  const { characterSet, bytes, parts } = splitSms.split(text, { summary: true });
-  return characterSet === splitSms.GSM
-    ? { encoding: 'gsm', units: bytes, segments: parts.length }
-    : { encoding: 'ucs2', units: bytes / 2, segments: parts.length };
+  if (BEYOND_GSM.test(text)) return pack(text, 'ucs2', (character) => character.length);
+  return pack(text, 'gsm', (character) => (BEYOND_BASIC.test(character) ? 2 : 1));
 }
 
 /** The distinct characters that keep `text` out of the GSM alphabet. */

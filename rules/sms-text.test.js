@@ -71,3 +71,10 @@ test('every accented Latin letter folds into the GSM alphabet', () => {
     if (/^[A-Za-z]\p{M}+$/u.test(letter.normalize('NFD'))) assert.equal(measureSms(plainSms(letter)).encoding, 'gsm');
   }
 });
+
+test('characters of two units fall into the segments that split-sms gives them', () => {
+  const run = (wide) => fc.tuple(fc.nat(80), fc.constantFrom(...wide)).map(([count, last]) => 'a'.repeat(count) + last);
+  const texts = fc.constantFrom(['€', '[]'], ['🎉', '€', 'ũ']).chain((wide) => fc.array(run(wide), { minLength: 1 }));
+  const agrees = (runs) => measureSms(runs.join('')).segments === splitSms.split(runs.join('')).parts.length;
+  fc.assert(fc.property(texts, agrees), { seed: 20270106, numRuns: 2000 });
+});

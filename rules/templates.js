@@ -51,7 +51,7 @@ function customWording(text, words) {
   // A link that runs into the next word would open no card.
   const own = plainSms(text)
     .trim()
-    .replace(/\{link\}(?=[\p{L}\p{N}{])/gu, '{link} ');
+    .replace(/\{link\}(?=\S*[\p{L}\p{N}{])/gu, '{link} ');
   const lacking = [!own.includes('{code}') && words.code, !own.includes('{link}') && '{link}'].filter(Boolean);
   return `${own}\n${lacking.join(' ')}`.trim();
 }
@@ -67,10 +67,13 @@ function sharedValues({ hostNames, timeZone }, day, language) {
 }
 
 const GUEST_VALUES = new Map([
-  ['{name}', ({ name }) => plainSms(name)],
+  ['{name}', ({ name }) => name],
   ['{link}', ({ link }) => link],
   ['{code}', ({ code }) => code],
 ]);
+
+// Placeholders can blow a short text up a hundredfold, for each of 10,000 guests.
+const HOPELESS_LENGTH = 1_500;
 
 /** Fills in what all guests share, once. The wording is cut up before any value goes in, so no value is expanded. */
 function compile(wording, shared) {
@@ -79,7 +82,10 @@ function compile(wording, shared) {
     .map((piece) => GUEST_VALUES.get(piece) ?? plainSms(shared.get(piece) ?? piece));
   return (guest) => {
     let body = '';
-    for (const piece of pieces) body += typeof piece === 'string' ? piece : piece(guest);
+    for (const piece of pieces) {
+      if (body.length > HOPELESS_LENGTH) break;
+      body += typeof piece === 'string' ? piece : piece(guest);
+    }
     const { encoding, units, segments } = measureSms(body);
     return { body, encoding, units, segments, fits: segments <= LIMITS.smsSegments };
   };
@@ -87,14 +93,15 @@ function compile(wording, shared) {
 
 /**
  * Prepares one send → `({name, link, code}) → {body, encoding, units, segments, fits}`.
- * A body that does not fit is returned whole, never cut short.
+ * A body is never cut to fit. One that is several times too long is left unfinished.
  */
 export function createRenderer({ templateId, text, language, event, day }) {
   const words = WORDS[language];
   const shared = sharedValues(event, day, language);
   const wordings = templateId === 'custom' ? [customWording(text, words)] : builtInWordings(templateId, words, day);
   const [preferred, shorter] = wordings.map((wording) => compile(wording, shared));
-  return (guest) => {
+  return ({ name, link, code }) => {
+    const guest = { name: plainSms(name), link, code };
     const sms = preferred(guest);
     return sms.fits || !shorter ? sms : shorter(guest);
   };

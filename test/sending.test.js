@@ -134,10 +134,18 @@ onBothEngines(
       const custom = (text) => send(order('invite', 'not_sent', { templateId: 'custom', text }));
       await assertRefused(custom(`${'a'.repeat(305)}€`), 422, 'too_long');
       await assertRefused(custom('a'.repeat(5000)), 422, 'too_long');
+      await assertRefused(custom(`€${'{venue}'.repeat(142)}`), 422, 'too_long');
       await assertRefused(custom('Hello {nmae}'), 422, 'unknown_placeholder', /\{nmae\}/);
       await assertRefused(custom(' '), 422, 'invalid');
       await assertRefused(send(order('invite', 'all')), 422, 'invalid', /not_sent, failed/);
       assert.deepEqual(karibu.gateway.sent, []);
+    });
+
+    it('keeps the link apart from what follows it', async () => {
+      const { sample } = await preview(
+        order('invite', [guests[0]], { templateId: 'custom', text: '{code} {link}.Karibu' }),
+      );
+      assert.equal(sample.body, `${guests[0].doorCode} ${guests[0].cardUrl} .Karibu`);
     });
 
     it('folds names in the SMS only, and expands nothing that a guest is called', async () => {
