@@ -8,24 +8,30 @@ export const splitLines = (text) => text.split(/\r\n|[\n\r\u0085\u2028\u2029]/);
 export const isEmptyLine = (line) => !/[^\s\p{Cf},;"|]/u.test(line);
 
 /**
- * Reads one guest a line → `{guests: [{line, name, phone, partySize}], rejected: [{line, message}]}`.
- * `phoneOptions` is `{country, practice}`. Repeated numbers are left for the caller to find.
+ * → `readLine(content)`, to be called on each line in turn, since headings govern the lines under them. It answers
+ * `{guest}`, `{error}`, or nothing for an empty line. `phoneOptions` is `{country, practice}`.
  */
-export function readPastedList(text, phoneOptions) {
-  const [guests, rejected] = [[], []];
+export function createLineReader(phoneOptions) {
   let headings = null;
-  splitLines(text).forEach((content, index) => {
-    if (isEmptyLine(content)) return;
-    const line = index + 1;
+  return (content) => {
+    if (isEmptyLine(content)) return undefined;
     const newHeadings = readHeadings(content);
-    if (newHeadings) {
-      headings = newHeadings;
-      rejected.push({ line, message: 'These are column headings, not a guest.' });
-      return;
-    }
-    const { guest, error } = readGuestLine(headings ? guestColumns(content, headings) : content, phoneOptions);
-    if (guest) guests.push({ line, ...guest });
-    else rejected.push({ line, message: error });
+    if (!newHeadings) return readGuestLine(headings ? guestColumns(content, headings) : content, phoneOptions);
+    headings = newHeadings;
+    return { error: 'These are column headings, not a guest.' };
+  };
+}
+
+/** What was read of each line, in order → `{guests: [{line, name, phone, partySize}], rejected: [{line, message}]}`. */
+export function sortReadLines(results) {
+  const [guests, rejected] = [[], []];
+  results.forEach(({ guest, error } = {}, index) => {
+    if (guest) guests.push({ line: index + 1, ...guest });
+    else if (error) rejected.push({ line: index + 1, message: error });
   });
   return { guests, rejected };
 }
+
+/** Reads one guest a line (see `sortReadLines`). Repeated numbers are left for the caller to find. */
+export const readPastedList = (text, phoneOptions) =>
+  sortReadLines(splitLines(text).map(createLineReader(phoneOptions)));

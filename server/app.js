@@ -23,6 +23,8 @@ import { notFound } from './refusal.js';
 import { reportRoutes } from './sms/routes.js';
 import { teamRoutes } from './team/routes.js';
 
+// Reading 2 MB of JSON takes long enough to be felt at the door, so strangers cannot send it.
+const OPEN_BODY_BYTES = 4_096;
 const OPEN_ROUTES = [webApp, healthRoute, signInRoutes, cardPageRoutes, mediaRoutes, reportRoutes];
 const SIGNED_IN_ROUTES = [
   accountRoutes,
@@ -57,7 +59,7 @@ export async function buildApp({ settings, db, outbox, log }) {
   const app = Fastify({
     loggerInstance: log,
     trustProxy: settings.trustProxy,
-    bodyLimit: LIMITS.jsonBytes,
+    bodyLimit: OPEN_BODY_BYTES,
     requestTimeout: 300_000,
     return503OnClosing: false,
     frameworkErrors: answerError,
@@ -86,6 +88,7 @@ export async function buildApp({ settings, db, outbox, log }) {
   for (const routes of OPEN_ROUTES) app.register(routes);
   app.register(async (signedIn) => {
     requireSignIn(signedIn);
+    signedIn.addHook('onRoute', (route) => void (route.bodyLimit = LIMITS.jsonBytes));
     for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes);
   });
   return app;

@@ -64,6 +64,7 @@ onBothEngines('bad input', (karibu) => {
     await assertRefused(post('application/json', '[]'), 422, 'invalid', /JSON object/);
     await assertRefused(post('application/xml', '<a/>'), 422, 'invalid', /application\/json/);
     await assertRefused(post('application/json', `"${'x'.repeat(2 * 1024 * 1024)}"`), 413, 'too_large', /2 MB/);
+    await assertRefused(post('application/json', `"${'x'.repeat(5000)}"`, '/auth/code'), 413, 'too_large', /4 KB/);
     const imageUrl = `/events/${cast.event.id}/card-image`;
     await assertRefused(
       post('multipart/form-data; boundary=x', '--x\r\nbroken', imageUrl),

@@ -3,20 +3,20 @@ import { z } from 'zod';
 import { LIMITS } from '../../rules/limits.js';
 import { hosted, hostedForChange } from '../access.js';
 import { described, sendNothing } from '../http/route.js';
-import { invalid, notFound } from '../refusal.js';
+import { invalid, notFound, Refusal } from '../refusal.js';
 import { newSecret } from '../secrets.js';
 import { toCardJpeg } from './image.js';
 
-const NO_FILE = 'Send the image as multipart/form-data, in the field named file.';
+const noFile = () => {
+  throw invalid('Send the image as multipart/form-data, in the field named file.', 'file');
+};
 
 async function readUpload(request) {
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw error;
-  }
-  throw invalid(NO_FILE, 'file');
+  const part = await request.file().catch(noFile);
+  if (part?.fieldname !== 'file') noFile();
+  const bytes = await part.toBuffer().catch(noFile);
+  if (!part.file.truncated) return bytes;
+  throw new Refusal(413, 'too_large', `An image can be at most ${LIMITS.imageBytes / 2 ** 20} MB.`);
 }
 
 async function removeImage(tx, eventId) {
@@ -25,7 +25,10 @@ async function removeImage(tx, eventId) {
 }
 
 export async function cardImageRoutes(app) {
-  await app.register(multipart, { limits: { fileSize: LIMITS.imageBytes, files: 1, parts: 10 } });
+  await app.register(multipart, {
+    throwFileSizeLimit: false,
+    limits: { fileSize: LIMITS.imageBytes, files: 1, parts: 10 },
+  });
 
   app.post(
     '/events/:id/card-image',

@@ -68,11 +68,13 @@ export async function guestRoutes(app) {
   app.post(
     '/days/:id/guests/import',
     described('Add many guests, from rows or from pasted text', { body: importBody, answer: Imported }),
-    (request) =>
-      request.asUser(async (tx) => {
-        const day = await hostedForChange(tx, 'day', request.params.id);
-        return saveImport(tx, day, readImport(request.body, await phoneOptionsOf(tx, day.eventId, settings)));
-      }),
+    async (request) => {
+      const phoneOptions = await request.asUser(async (tx) =>
+        phoneOptionsOf(tx, (await hosted(tx, 'day', request.params.id)).eventId, settings),
+      );
+      const read = await readImport(request.body, phoneOptions);
+      return request.asUser(async (tx) => saveImport(tx, await hostedForChange(tx, 'day', request.params.id), read));
+    },
   );
 
   app.patch(

@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import { isLoopbackUrl } from '../loopback.js';
 
 /** Tells browsers which sites may call us, and that our pages load nothing from anywhere else. */
@@ -11,7 +11,8 @@ export async function setBrowserRules(app) {
     maxAge: 600,
   });
 
-  await app.register(helmet, {
+  // Fastify's plugin for helmet builds the policy anew for every request.
+  const setHeaders = helmet({
     // The app's development server shows card images from another port.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     strictTransportSecurity: { includeSubDomains: false },
@@ -28,4 +29,5 @@ export async function setBrowserRules(app) {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
 }

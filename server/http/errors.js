@@ -3,7 +3,6 @@ import { ALREADY_LISTED } from '../../rules/schemas.js';
 import { DatabaseUnavailable } from '../db/queries.js';
 import { invalid, keyReused, notFound, Refusal } from '../refusal.js';
 
-const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
 const NOT_AN_OBJECT = 'The body must be a JSON object.';
 
 const BY_CONSTRAINT = {
@@ -15,8 +14,11 @@ const BY_CONSTRAINT = {
 };
 
 const BY_CODE = {
-  FST_ERR_CTP_BODY_TOO_LARGE: new Refusal(413, 'too_large', `A request can be at most ${megabytes(LIMITS.jsonBytes)}.`),
-  FST_REQ_FILE_TOO_LARGE: new Refusal(413, 'too_large', `An image can be at most ${megabytes(LIMITS.imageBytes)}.`),
+  FST_ERR_CTP_BODY_TOO_LARGE: new Refusal(
+    413,
+    'too_large',
+    `A request can be at most ${LIMITS.jsonBytes / 2 ** 20} MB, or 4 KB before sign-in.`,
+  ),
   FST_ERR_CTP_INVALID_JSON_BODY: invalid('The body is not valid JSON.'),
   FST_ERR_CTP_INVALID_MEDIA_TYPE: invalid('Send the body as application/json.'),
   FST_ERR_BAD_URL: notFound('address'),
