@@ -1,9 +1,10 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
-import { compose } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import splitLines from 'split2';
 import { migrationsOn } from '../db/migrate.js';
 import { OperatorError } from '../operator-error.js';
+import { goLive, hasHadGateway } from '../sms/going-live.js';
 import { RESULTS } from '../sms/results.js';
 import { describeContents, FORMAT_VERSION, tablesInOrder } from './format.js';
 import { withStoredDatabase } from './stored-database.js';
@@ -11,7 +12,8 @@ import { withStoredDatabase } from './stored-database.js';
 /** The lines of `file`, each with its `text` and its parsed `value`. */
 async function* linesIn(file) {
   try {
-    for await (const text of createInterface({ input: compose(createReadStream(file), createGunzip()) })) {
+    // An error anywhere in the pipeline is thrown by this loop.
+    for await (const text of pipeline(createReadStream(file), createGunzip(), splitLines(), () => {})) {
       yield { text, value: JSON.parse(text) };
     }
   } catch (error) {
@@ -67,8 +69,11 @@ export async function restore(settings, log, file) {
   return withStoredDatabase(settings, log, { mustExist: false }, async (tx) => {
     const migrations = await migrationsOn(tx);
     await prepareEmptyDatabase(tx, heading, migrations);
+    const wasLive = await hasHadGateway(tx);
     await load(tx, lines);
     await migrations.migrateTo(migrations.latest);
+    // A live server may be running on this database, and must not take up a backup's practice sign-ins and messages.
+    if (wasLive) await goLive(tx);
 
     // What was queued when the backup was made may have gone out since.
     const { outcome, error } = RESULTS.unknown;

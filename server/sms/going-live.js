@@ -11,14 +11,18 @@ const FORGET_PRACTICE = `
   delete from opt_outs;
   update guests set card_opened_at = null where card_opened_at is not null;`;
 
-/** The first start with a gateway clears what practice made up. There is no way back. */
+export const hasHadGateway = (tx) => tx.value('select has_had_gateway from sms_mode for update');
+
+/** Clears what practice made up, the first time only. There is no way back. */
+export async function goLive(tx) {
+  if (!(await hasHadGateway(tx))) await tx.script(FORGET_PRACTICE);
+}
+
 export const settleSmsMode = (db, { practice }) =>
   db.transaction(async (tx) => {
-    const hasHadGateway = await tx.value('select has_had_gateway from sms_mode for update');
-    if (hasHadGateway && practice) {
-      throw new OperatorError(
-        'KANNEL_URL is needed: this database has sent real SMS, and practice mode would report false deliveries.',
-      );
-    }
-    if (!hasHadGateway && !practice) await tx.script(FORGET_PRACTICE);
+    if (!practice) return goLive(tx);
+    if (!(await hasHadGateway(tx))) return;
+    throw new OperatorError(
+      'KANNEL_URL is needed: this database has sent real SMS, and practice mode would report false deliveries.',
+    );
   });

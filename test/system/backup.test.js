@@ -5,7 +5,7 @@ import { before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync } from 'node:zlib';
 import { fullWedding } from '../support/cast.js';
-import { newPostgresDatabase, startInProcess } from '../support/in-process.js';
+import { LIVE, newPostgresDatabase, startInProcess } from '../support/in-process.js';
 import { scratchFolder } from '../support/machine.js';
 import { needsPostgres } from '../support/postgres.js';
 import { runKaribu } from '../support/server.js';
@@ -47,6 +47,7 @@ describe('backup and restore', () => {
     const karibu = await startInProcess(source);
     cast = await fullWedding(karibu);
     await sendAndSettle(cast.owner, cast.day, 'reminder', [cast.guests[0]]);
+    await cast.owner.ok.patch(`/guests/${cast.guests[0].id}`, { notes: 'One\u2028two\nthree \\ "four"' });
     await karibu.outbox.finishSending();
     queuedBatch = (await cast.owner.ok.post(`/days/${cast.party.id}/messages`, order('invite', 'not_sent'))).batchId;
     shown = await everythingShown(karibu, cast);
@@ -80,6 +81,16 @@ describe('backup and restore', () => {
     await expectRun(['backup', second], server, 0, /^Backed up/);
     await assertRestores(t, second, newEmbedded());
     await assertRestores(t, file, await newPostgresDatabase());
+  });
+
+  it('clears practice from a backup that is restored under a live server', needsPostgres, async (t) => {
+    const target = await newPostgresDatabase();
+    const karibu = await startInProcess({ ...target, ...LIVE });
+    t.after(karibu.stop);
+    await expectRun(['restore', file], target, 0, /^Restored/);
+    assert.equal((await karibu.clientFor(cast.owner).get('/me')).status, 401);
+    const owner = await karibu.signIn(cast.owner.user.phone);
+    assert.equal((await sendAndSettle(owner, cast.day, 'invite', 'not_sent')).counts.delivered, 3);
   });
 
   it('overwrites neither a file nor a database, and keeps the file private', async () => {
