@@ -3,6 +3,8 @@ import { OperatorError } from '../operator-error.js';
 import { openPostgres } from './postgres.js';
 import { DatabaseUnavailable, queriesOver, send } from './queries.js';
 
+// Under a stricter default, a send that waited for the event's lock would not see the send before it.
+const BEGIN = 'begin isolation level read committed';
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
@@ -59,10 +61,13 @@ export async function openDatabase(settings, log) {
 
   return {
     ...queriesOver((query) => withClient((client) => send(client, query))),
-    transaction: (work) => inTransaction('begin', work),
+    transaction: (work) => inTransaction(BEGIN, work),
     /** Runs `work` in one transaction that sees and changes only what this user may. */
     asUser: (userId, work) =>
-      inTransaction(`begin; set local role karibu_app; set local karibu.user_id = ${pg.escapeLiteral(userId)}`, work),
+      inTransaction(
+        `${BEGIN}; set local role karibu_app; set local karibu.user_id = ${pg.escapeLiteral(userId)}`,
+        work,
+      ),
     close,
   };
 }

@@ -1,14 +1,20 @@
+import { sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Postgrator from 'postgrator';
 import { OperatorError } from '../operator-error.js';
 
 export const VERSION_TABLE = 'schema_version';
-const INSUFFICIENT_PRIVILEGE = '42501';
+const FOLDER = fileURLToPath(new URL('migrations', import.meta.url));
+
+const ADVICE_BY_CODE = {
+  42501: "DATABASE_URL's user must own the database, and have CREATEROLE or the role karibu_app",
+  '42P07': "DATABASE_URL must name a database of Karibu's own, with no other program's tables",
+};
 
 const postgratorOn = (tx) =>
   new Postgrator({
     driver: 'pg',
-    migrationPattern: `${fileURLToPath(new URL('migrations', import.meta.url)).replaceAll('\\', '/')}/*.sql`,
+    migrationPattern: `${FOLDER.replaceAll(sep, '/').replace(/[[\]{}()*?!+@]/g, '\\$&')}/*.sql`,
     schemaTable: `public.${VERSION_TABLE}`,
     // A checkout on Windows has other line ends, and must not count as a changed migration.
     newline: 'LF',
@@ -26,15 +32,13 @@ export async function migrationsOn(tx) {
   return {
     current: await schemaVersion(tx),
     latest: await postgrator.getMaxVersion(),
-    migrateTo: (version) => postgrator.migrate(String(version)).catch(explainMissingRights),
+    migrateTo: (version) => postgrator.migrate(String(version)).catch(explain),
   };
 }
 
-function explainMissingRights(error) {
-  if (error.code !== INSUFFICIENT_PRIVILEGE) throw error;
-  throw new OperatorError(
-    `DATABASE_URL's user must own the database, and have CREATEROLE or the role karibu_app: ${error.message}`,
-  );
+function explain(error) {
+  const advice = ADVICE_BY_CODE[error.code];
+  throw advice ? new OperatorError(`${advice}: ${error.message}`) : error;
 }
 
 /** Brings the database up to date, wholly or not at all. */

@@ -5,7 +5,8 @@ import { SESSION_FLAGS } from './session-flags.js';
 export async function openPostgres(connectionString, log) {
   const pool = new pg.Pool({
     connectionString,
-    options: SESSION_FLAGS.join(' '),
+    // For statements outside a transaction, which a stricter default would fail when they race.
+    options: [...SESSION_FLAGS, '-c', 'default_transaction_isolation=read\\ committed'].join(' '),
     max: 10,
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 15_000,
@@ -16,7 +17,8 @@ export async function openPostgres(connectionString, log) {
   pool.on('connect', (client) => client.on('error', () => {}));
 
   try {
-    await pool.query('select');
+    const [{ server_encoding: encoding }] = (await pool.query('show server_encoding')).rows;
+    if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and guests' names need UTF8.`);
   } catch (error) {
     await pool.end();
     throw error;

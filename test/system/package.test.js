@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { it } from 'node:test';
 import { promisify } from 'node:util';
@@ -13,7 +13,7 @@ import { createWedding } from '../support/wedding.js';
 const npm = async (cwd, ...args) => (await promisify(execFile)('npm', args, { cwd })).stdout;
 
 it('installs from its tarball with no Expo, and serves the API, a card and the web app', async (t) => {
-  const folder = scratchFolder();
+  const folder = mkdtempSync(join(scratchFolder(), 'harusi [2027] '));
   const [{ filename }] = Object.values(JSON.parse(await npm(root, 'pack', '--json', '--pack-destination', folder)));
   writeFileSync(join(folder, 'package.json'), '{}');
   await npm(folder, 'install', '--prefer-offline', `./${filename}`);

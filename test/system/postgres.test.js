@@ -12,6 +12,11 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
   before(async () => {
     postgres = await startPostgres();
     env = { DATABASE_URL: await postgres.createDatabase() };
+    // An operator's own defaults must change nothing.
+    await queryOnce(
+      env.DATABASE_URL,
+      "alter role karibu set default_transaction_isolation = 'repeatable read'; alter role karibu set datestyle = 'SQL, DMY'",
+    );
     servers = await Promise.all([startServer({ env }), startServer({ env })]);
     owner = await servers[0].signIn();
     gates = servers.map((server) => server.clientFor(owner));
@@ -37,6 +42,13 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
     assert.equal(countOf(await race(20, (gate) => gate.post(`${checkIn}/more`, { opId: 'same', count: 1 })), 200), 20);
     assert.equal(countOf(await race(50, (gate) => gate.post(`${checkIn}/more`, { count: 1 })), 200), 4);
     assert.equal((await owner.ok.get(`/days/${day.id}/summary`)).peopleIn, 6);
+  });
+
+  it('invite nobody twice when hosts send at once', async () => {
+    const { day } = await createWedding(owner, { guests: 300 });
+    assert.equal(day.startsAt, '2027-06-12T13:00:00.000Z');
+    const answers = await race(4, (gate) => gate.post(`/days/${day.id}/messages`, order('invite', 'not_sent')));
+    assert.deepEqual([countOf(answers, 200), countOf(answers, 422)], [1, 3]);
   });
 
   it('send a change that commits after a later one', async (t) => {
@@ -121,6 +133,15 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
     for (const secret of [owner.token, cardPath, 'reportsecret', '654321', guests[0].phone.slice(4)]) {
       assert.ok(!logs.includes(secret), secret);
     }
+  });
+
+  it("refuse a database that is not UTF8, or is another program's", async () => {
+    await queryOnce(postgres.adminUrl, "create database latin encoding 'LATIN1' template template0");
+    const latin = await runKaribu([], { DATABASE_URL: new URL('/latin', env.DATABASE_URL).href });
+    assert.match(latin.output, /^DATABASE_URL .*UTF8.\n$/);
+    const taken = await postgres.createDatabase();
+    await queryOnce(taken, 'create table users ()');
+    assert.match((await runKaribu([], { DATABASE_URL: taken })).output, /^DATABASE_URL .*already exists\n$/);
   });
 
   it('refuse a database that a newer release has migrated', async () => {
