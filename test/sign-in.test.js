@@ -127,11 +127,14 @@ onBothEngines(
       assert.equal((await askCode(karibu.stranger, OPERATOR)).status, 200);
     });
 
-    it('answer 503 while the gateway is down, which locks nobody out', async () => {
+    it('answer 503 while the gateway is down, which locks nobody out and ends no code', async () => {
       const { phone } = (await karibu.signIn()).user;
+      await askCode(karibu.stranger, phone);
+      const arrived = lastCode(karibu, phone);
       karibu.gateway.answers.set(phone, RESULTS.unreachable);
       for (let count = 0; count < 6; count += 1)
         await assertRefused(askCode(karibu.stranger, phone), 503, 'sms_failed');
+      assert.equal((await verify(karibu.stranger, phone, arrived)).status, 200);
       karibu.gateway.answers.clear();
       await askCode(karibu.stranger, phone);
       assert.equal((await verify(karibu.stranger, phone, lastCode(karibu, phone))).status, 200);

@@ -25,14 +25,16 @@ export async function sendCode({ db, settings, outbox }, { phone, address, mayUs
 
   const requestId = await admitCodeRequest(db, settings, { phone, address });
   const code = newSignInCode();
-  await storeCode(db, phone, code, false);
   const { outcome } = await outbox.sendSignInCode({
     to: phone,
     text: `${code} is your Karibu code. It works for ${CODE_MINUTES} minutes. Do not share it.`,
     validityMinutes: CODE_MINUTES,
   });
-  if (outcome === 'sent' || outcome === 'held') return;
-  if (outcome !== 'unknown') await forgiveCodeRequest(db, requestId);
+  const wasAccepted = outcome === 'sent' || outcome === 'held';
+  // A code that certainly never left must not replace one that arrived.
+  if (wasAccepted || outcome === 'unknown') await storeCode(db, phone, code, false);
+  else await forgiveCodeRequest(db, requestId);
+  if (wasAccepted) return;
   throw new Refusal(503, 'sms_failed', 'The code could not be sent just now. Try again in a minute.');
 }
 
