@@ -10,13 +10,14 @@ export const isEmptyLine = (line) => !/[^\s\p{Cf},;"|]/u.test(line);
 /**
  * → `readLine(content)`, to be called on each line in turn, since headings govern the lines under them. It answers
  * `{guest}`, `{error}`, or nothing for an empty line. `phoneOptions` is `{country, practice}`.
+ * A caller that reads the same lines again can give a `readGuest` that remembers them.
  */
-export function createLineReader(phoneOptions) {
+export function createLineReader(phoneOptions, readGuest = readGuestLine) {
   let headings = null;
   return (content) => {
     if (isEmptyLine(content)) return undefined;
     const newHeadings = readHeadings(content);
-    if (!newHeadings) return readGuestLine(headings ? guestColumns(content, headings) : content, phoneOptions);
+    if (!newHeadings) return readGuest(headings ? guestColumns(content, headings) : content, phoneOptions);
     headings = newHeadings;
     return { error: 'These are column headings, not a guest.' };
   };

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { api } from '@/lib/api';
 import { dropFromList, keys, putInList } from '@/lib/query-client';
-import { endSession } from '@/lib/session';
+import { eraseUser } from '@/lib/session';
 import { useLiveQuery } from './useApiQuery';
 
 const DELETED_EVENTS = ['deleted-events'];
@@ -30,5 +30,5 @@ export const useRestoreEvent = (event) =>
     },
   });
 
-export const useDeleteAccount = () =>
-  useMutation({ mutationFn: () => api.delete('/me'), onSuccess: () => endSession() });
+export const useDeleteAccount = (user) =>
+  useMutation({ mutationFn: () => api.delete('/me'), onSuccess: () => eraseUser(user) });

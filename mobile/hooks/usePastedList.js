@@ -1,30 +1,30 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { LIMITS } from '@karibu/rules/limits.js';
-import { isEmptyLine, readPastedList, splitLines } from '@karibu/rules/pasted-list.js';
+import { isEmptyLine, splitLines } from '@karibu/rules/pasted-list.js';
 import { ALREADY_LISTED } from '@karibu/rules/schemas.js';
 import { formatCount } from '@/lib/words';
 import { usePractice } from './useHealth';
 import { useImportGuests, useListedPhones } from './useImportGuests';
+import { usePastedLines } from './usePastedLines';
 
 const TOO_MANY = `Paste at most ${formatCount(LIMITS.importRows)} lines at a time.`;
 
 /** `reasons` holds the server's refusals by the text of their line, so that they follow the line through edits. */
-function preview(text, phoneOptions, listedPhones, reasons) {
-  const lines = splitLines(text);
-  if (lines.filter((line) => !isEmptyLine(line)).length > LIMITS.importRows) {
-    return { ready: [], leftOut: [], problem: TOO_MANY };
+function preview({ text, results }, listedPhones, reasons) {
+  const [lines, taken] = [splitLines(text), new Set(listedPhones)];
+  const [ready, leftOut] = [[], []];
+  for (const [index, { guest, error } = {}] of results.entries()) {
+    if (!guest && !error) continue;
+    const line = index + 1;
+    const message = error ?? (taken.has(guest.phone) ? ALREADY_LISTED : reasons.get(lines[index]));
+    if (guest) taken.add(guest.phone);
+    if (message) leftOut.push({ line, message, text: lines[index] });
+    else ready.push({ line, ...guest });
   }
-  const { guests, rejected } = readPastedList(text, phoneOptions);
-  const [ready, taken] = [[], new Set(listedPhones)];
-  for (const guest of guests) {
-    const message = taken.has(guest.phone) ? ALREADY_LISTED : reasons.get(lines[guest.line - 1]);
-    taken.add(guest.phone);
-    if (message) rejected.push({ line: guest.line, message });
-    else ready.push(guest);
-  }
-  const leftOut = rejected.map((row) => ({ ...row, text: lines[row.line - 1] }));
-  return { ready, leftOut: leftOut.sort((a, b) => a.line - b.line) };
+  return { ready, leftOut };
 }
+
+const isTooLong = (text) => splitLines(text).filter((line) => !isEmptyLine(line)).length > LIMITS.importRows;
 
 /** The paste box: its `text`, who is `ready` and what is `leftOut`. After `add()`, only what was left out stays. */
 export function usePastedList({ country }, dayId) {
@@ -33,11 +33,9 @@ export function usePastedList({ country }, dayId) {
   const [text, setText] = useState('');
   const [last, setLast] = useState({ added: null, leftover: '', reasons: new Map() });
   const { mutate, isPending, error } = useImportGuests(dayId);
-  const settledText = useDeferredValue(text);
-  const read = useMemo(
-    () => preview(settledText, { country, practice }, listedPhones, last.reasons),
-    [settledText, country, practice, listedPhones, last],
-  );
+  const problem = useMemo(() => isTooLong(text) && TOO_MANY, [text]);
+  const read = usePastedLines(problem ? '' : text, { country, practice });
+  const sorted = useMemo(() => preview(read, listedPhones, last.reasons), [read, listedPhones, last]);
 
   function keepLeftovers({ added, rejected }) {
     const lines = splitLines(text);
@@ -48,7 +46,9 @@ export function usePastedList({ country }, dayId) {
   }
 
   return {
-    ...read,
+    ...sorted,
+    problem,
+    isReading: read.isReading,
     text,
     setText,
     added: last.added,

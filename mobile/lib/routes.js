@@ -18,4 +18,7 @@ export function startAt(href) {
 /** The dashboard, on this day's tab. */
 export const dashboardPath = (day) => `${eventPath(day.eventId)}?day=${day.id}`;
 
-export const returnToDay = (day) => router.dismissTo(dashboardPath(day));
+/** `kind` is `invite` or `reminder`. */
+export const sendPath = (day, kind) => dayPath(day, `send?kind=${kind}`);
+
+export const progressPath = (day, batchIds) => dayPath(day, `progress?batches=${batchIds.join()}`);

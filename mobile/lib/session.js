@@ -41,3 +41,11 @@ export async function endSession({ expired = false } = {}) {
   useSession.setState({ token: null, user: null, expired });
   await Promise.all([eraseToken(), AsyncStorage.removeItem(USER_KEY), closeSavedQueries()]);
 }
+
+/** Ends the session of a deleted account, with what a sign-out keeps: waiting check-ins, notices and stored sends. */
+export async function eraseUser({ id }) {
+  await endSession();
+  // Whatever is stored for a user has their id in its key.
+  const stored = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(stored.filter((key) => key.split(/[./]/).includes(id)));
+}

@@ -14,7 +14,7 @@ export const DeleteAccountButton = () => {
   const user = useUser();
   const owned = useEvents().data?.filter(({ role }) => role === 'owner') ?? [];
   const { waiting } = useBacklog();
-  const { mutateAsync } = useDeleteAccount();
+  const { mutateAsync } = useDeleteAccount(user);
   if (!user) return null;
   return (
     <>

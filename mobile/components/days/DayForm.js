@@ -11,13 +11,12 @@ import { useSaveDay } from '@/hooks/useDays';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { blankDay, dayFormSchema, fromDayForm, toDayForm } from '@/lib/day-form';
-import { returnToDay } from '@/lib/routes';
 import { StartFields } from './StartFields';
 
 const TYPES = DAY_TYPES.map((type) => ({ value: type, label: DAY_LABELS[type], icon: DAY_ICONS[type] }));
 
 /** Edits the day of the address, or adds one where it has none. `invited` says that invitations have gone out. */
-export const DayForm = ({ invited, children, ...screen }) => {
+export const DayForm = ({ invited, onSaved, children, ...screen }) => {
   const { event, days, day } = useWorkspace();
   const saveDay = useSaveDay(event.id);
   const form = useSaveForm({
@@ -27,7 +26,7 @@ export const DayForm = ({ invited, children, ...screen }) => {
       saveDay.mutateAsync({ id: day?.id, ...fromDayForm(values, day ? changes : values, event.timeZone) }),
     onSaved: (saved) => {
       toast('Day saved');
-      returnToDay(saved);
+      onSaved(saved);
     },
   });
   const { control } = form;

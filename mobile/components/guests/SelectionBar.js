@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { selectGuests } from '@/hooks/useGuestSelection';
 import { useOnline } from '@/hooks/useOnline';
-import { dayPath } from '@/lib/routes';
+import { sendPath } from '@/lib/routes';
 import { formatCount } from '@/lib/words';
 
 /** Chooses all of the guests `shown`, and sends to the `selection`, which may hold others too. */
@@ -14,7 +14,7 @@ export const SelectionBar = ({ day, shown, selection }) => {
   const disabled = ids.size === 0 || !online;
   const send = (kind) => {
     selectGuests(day.id, [...ids]);
-    router.push(dayPath(day, `send?kind=${kind}&audience=selected`));
+    router.push(`${sendPath(day, kind)}&audience=selected`);
   };
   return (
     <>

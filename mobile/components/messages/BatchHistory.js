@@ -7,7 +7,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { useBatches } from '@/hooks/useMessages';
 import { batchName, momentAt, totalOf } from '@/lib/messages/delivery';
-import { progressPath } from '@/lib/messages/paths';
+import { progressPath } from '@/lib/routes';
 import { countOf } from '@/lib/words';
 import { DeliveryLegend } from './DeliveryBar';
 

@@ -9,8 +9,8 @@ import { useOnline } from '@/hooks/useOnline';
 import { useDiscardSend, useRunSend, useUnfinishedSend } from '@/hooks/useStoredSend';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { KIND_NAMES } from '@/lib/messages/delivery';
-import { progressPath } from '@/lib/messages/paths';
 import { countGuests } from '@/lib/messages/stored-send';
+import { progressPath } from '@/lib/routes';
 import { ago, countOf, formatCount } from '@/lib/words';
 import { NightNotice } from './NightNotice';
 

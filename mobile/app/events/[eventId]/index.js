@@ -26,8 +26,9 @@ const TopActions = () => (
 const DashboardScreen = () => {
   const { event, days } = useWorkspace();
   const params = useLocalSearchParams();
-  const [openedAt] = useState(Date.now);
-  const day = days.find(({ id }) => id === params.day) ?? openingDay(days, event.timeZone, openedAt);
+  // Chosen once, so that moving the day's date does not change the tab.
+  const [openingId] = useState(() => openingDay(days, event.timeZone, Date.now()).id);
+  const day = days.find(({ id }) => id === (params.day ?? openingId)) ?? days[0];
   const summary = useSummary(day.id);
   useRememberEvent(event.id);
 

@@ -2,12 +2,18 @@ import { DayForm } from '@/components/days/DayForm';
 import { DeleteDayButton } from '@/components/days/DeleteDayButton';
 import { useSummary } from '@/hooks/useDays';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { dashboardPath, goBack } from '@/lib/routes';
 
 const EditDayScreen = () => {
   const { day } = useWorkspace();
   const { data: summary } = useSummary(day.id);
   return (
-    <DayForm title="Edit day" saveLabel="Save day" invited={summary?.notSent < summary?.invited}>
+    <DayForm
+      title="Edit day"
+      saveLabel="Save day"
+      onSaved={() => goBack(dashboardPath(day))}
+      invited={summary?.notSent < summary?.invited}
+    >
       <DeleteDayButton day={day} />
     </DayForm>
   );

@@ -9,8 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useNotReached } from '@/hooks/useMessages';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { progressPath } from '@/lib/messages/paths';
-import { dayPath } from '@/lib/routes';
+import { dayPath, progressPath } from '@/lib/routes';
 
 const NotReachedScreen = () => {
   const { event, day } = useWorkspace();

@@ -11,9 +11,8 @@ import { useOnline } from '@/hooks/useOnline';
 import { useLateSkips } from '@/hooks/useStoredSend';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { batchName, momentAt } from '@/lib/messages/delivery';
-import { progressPath } from '@/lib/messages/paths';
 import { wordingOf } from '@/lib/messages/wording';
-import { dayPath } from '@/lib/routes';
+import { dayPath, progressPath } from '@/lib/routes';
 import { formatCount } from '@/lib/words';
 
 const Progress = ({ event, day, batchIds }) => {

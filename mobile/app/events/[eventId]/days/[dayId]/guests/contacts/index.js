@@ -1,16 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { AddChosenButton } from '@/components/imports/AddChosenButton';
 import { LimitedAccessNotice, NoContacts } from '@/components/imports/ContactAccess';
 import { ContactList } from '@/components/imports/ContactList';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
 import { useContacts } from '@/hooks/useContacts';
 import { useImportGuests } from '@/hooks/useImportGuests';
+import { useLeaveOnceAdded } from '@/hooks/useLeaveOnceAdded';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath, goBack } from '@/lib/routes';
+import { dayPath } from '@/lib/routes';
 import { countOf } from '@/lib/words';
 
 const MOST_NAMED = 3;
@@ -33,22 +33,13 @@ const ContactsScreen = () => {
   const add = () => mutate({ guests: [...chosen.values()] }, { onSuccess: () => setChosen(new Map()) });
 
   const isComplete = result?.rejected.length === 0 && chosen.size === 0;
-  useEffect(() => {
-    if (!isComplete) return;
-    goBack(guestList);
-    toast(`${countOf(result.added, 'guest')} added`);
-  }, [isComplete, result, guestList]);
+  useLeaveOnceAdded(guestList, { isComplete, added: result?.added });
 
   const footer = choices.length > 0 && (
     <>
       {error && <Notice tone="bad">{error.message}</Notice>}
       {result?.rejected.length > 0 && <LeftOut {...result} guests={variables.guests} />}
-      <Button
-        label={chosen.size > 0 ? `Add ${countOf(chosen.size, 'guest')}` : 'Add guests'}
-        disabled={chosen.size === 0}
-        busy={isPending}
-        onPress={add}
-      />
+      <AddChosenButton count={chosen.size} busy={isPending} onPress={add} />
     </>
   );
   return (

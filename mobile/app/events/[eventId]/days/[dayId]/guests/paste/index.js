@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
+import { AddChosenButton } from '@/components/imports/AddChosenButton';
 import { PastePreview } from '@/components/imports/PastePreview';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextBox } from '@/components/ui/TextField';
-import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
+import { useLeaveOnceAdded } from '@/hooks/useLeaveOnceAdded';
 import { usePastedList } from '@/hooks/usePastedList';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { dayPath, goBack } from '@/lib/routes';
@@ -16,26 +16,15 @@ const EXAMPLE = 'Asha Mushi, 0712 000 001, 2\nJuma Said, 0754 000 002';
 const PasteScreen = () => {
   const { event, day } = useWorkspace();
   const guestList = dayPath(day, 'guests');
-  const { text, setText, ready, leftOut, problem, added, isComplete, isDirty, busy, error, add } = usePastedList(
-    event,
-    day.id,
-  );
-  useEffect(() => {
-    if (!isComplete) return;
-    goBack(guestList);
-    toast(`${countOf(added, 'guest')} added`);
-  }, [isComplete, added, guestList]);
+  const paste = usePastedList(event, day.id);
+  const { text, setText, ready, leftOut, problem, added, isReading, isDirty, busy, error, add } = paste;
+  useLeaveOnceAdded(guestList, paste);
 
   const action =
     added !== null && !isDirty ? (
       <Button label="Done" onPress={() => goBack(guestList)} />
     ) : (
-      <Button
-        label={ready.length > 0 ? `Add ${countOf(ready.length, 'guest')}` : 'Add guests'}
-        disabled={ready.length === 0}
-        busy={busy}
-        onPress={add}
-      />
+      <AddChosenButton count={ready.length} busy={busy || isReading} onPress={add} />
     );
   const footer = (
     <>

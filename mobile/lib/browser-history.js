@@ -1,0 +1,28 @@
+// Metro puts this in the place of the router's own browser history. That one gives a step back 100 ms, and takes a
+// later arrival for the user's own back button, which on a busy phone rebuilds the screens and loses their drafts.
+import { createMemoryHistory as createRouterHistory } from 'expo-router/build/fork/createMemoryHistory';
+
+// A browser says nothing when it has nowhere to go.
+const LONGEST_STEP_MS = 5_000;
+
+const arrival = () =>
+  new Promise((resolve) => {
+    window.addEventListener('popstate', resolve, { once: true });
+    setTimeout(resolve, LONGEST_STEP_MS);
+  });
+
+export function createMemoryHistory() {
+  const history = createRouterHistory();
+  const { go, listen } = history;
+  let isStepping = false;
+
+  return Object.assign(history, {
+    async go(steps) {
+      const started = go(steps);
+      if (!started) return;
+      isStepping = true;
+      await Promise.all([started, arrival()]).finally(() => (isStepping = false));
+    },
+    listen: (listener) => listen(() => isStepping || listener()),
+  });
+}
