@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 const DAY_MS = 86_400_000;
 const formatters = new Map();
 
-// Numeric parts are all that Hermes can be relied on for, which rules out the zone libraries that ask for offsets.
+// Hermes on iOS has no sound `formatToParts`, which rules out the zone libraries. Formatted numbers can be relied on.
 function formatterFor(timeZone) {
   if (!formatters.has(timeZone)) {
     const fields = ['year', 'month', 'day', 'hour', 'minute', 'second'].map((field) => [field, 'numeric']);
@@ -16,9 +16,11 @@ function formatterFor(timeZone) {
 
 /** A date whose fields read as the clocks in `timeZone` did at `instant`, whatever the device's own zone. */
 export function wallClock(instant, timeZone) {
-  const parts = formatterFor(timeZone).formatToParts(new Date(instant));
-  const { year, month, day, hour, minute, second } = Object.fromEntries(parts.map((p) => [p.type, Number(p.value)]));
-  return new UTCDate(year, month - 1, day, hour % 24, minute, second);
+  const text = formatterFor(timeZone).format(new Date(instant));
+  const [month, day, year, hour, minute, second] = text.match(/\d+/g).map(Number);
+  // An iPhone's own choice of a 12-hour clock can override the one asked for.
+  const hourOfDay = /[ap]m/i.test(text) ? (hour % 12) + (/pm/i.test(text) ? 12 : 0) : hour % 24;
+  return new UTCDate(year, month - 1, day, hourOfDay, minute, second);
 }
 
 /** `instant` in `timeZone`, through a date-fns pattern. */

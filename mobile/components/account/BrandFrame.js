@@ -1,7 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { Image, KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
+import { Image, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
+import { useTypingInView } from '@/hooks/useTypingInView';
 
 const MARK_SIZE = { width: 150, height: 150, margin: -32 };
 
@@ -9,10 +11,10 @@ const MARK_SIZE = { width: 150, height: 150, margin: -32 };
 export const BrandFrame = ({ title, message, children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-surface">
+    <AboveKeyboard className="flex-1 bg-surface">
       <StatusBar style="light" />
       <View className="bg-brand" style={{ height: insets.top }} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ marginBottom: insets.bottom }} {...useTypingInView()}>
         <View role="banner" className="items-center overflow-hidden rounded-b-[28px] bg-brand px-gutter py-10">
           <View className="absolute -bottom-24 -left-16 h-64 w-44 rounded-t-full bg-heading/50" />
           <View className="absolute -bottom-10 -right-20 h-64 w-44 rounded-t-full bg-heading/50" />
@@ -30,6 +32,6 @@ export const BrandFrame = ({ title, message, children }) => {
           {children}
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };

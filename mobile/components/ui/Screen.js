@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTypingInView } from '@/hooks/useTypingInView';
 import { dashboardPath, eventPath, goBack } from '@/lib/routes';
+import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner, PracticeBanner } from './Banners';
 import { IconButton } from './IconButton';
 
@@ -30,7 +32,12 @@ const TopBar = ({ title, subtitle, back, actions }) => (
 
 /** A scrolling column of cards or fields, with gutters. */
 export const ScrollBody = ({ children }) => (
-  <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-gutter p-gutter">
+  <ScrollView
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    contentContainerClassName="grow gap-gutter p-gutter"
+    {...useTypingInView()}
+  >
     {children}
   </ScrollView>
 );
@@ -54,7 +61,7 @@ export const Screen = ({
 }) => {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-surface">
+    <AboveKeyboard className="flex-1 bg-surface">
       <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: bottomInset ? insets.bottom : 0 }}>
         <TopBar back={back} {...bar} />
         {banners && <PracticeBanner />}
@@ -64,6 +71,6 @@ export const Screen = ({
           {footer && <View className="gap-2 border-t border-hairline bg-surface px-gutter py-2.5">{footer}</View>}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };

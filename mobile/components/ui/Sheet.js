@@ -1,11 +1,15 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { KeyboardAvoidingView, Modal, Pressable, Text, View } from 'react-native';
+import { Modal, Pressable, Text, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
 
 const TALL = ['100%'];
 const GAP_ABOVE = 40;
+
+/** iOS does not present a modal while another is leaving, so a sheet that follows a sheet waits this long. */
+export const BETWEEN_SHEETS_MS = 150;
 
 const Surface = ({ style }) => (
   <View style={style}>
@@ -46,7 +50,7 @@ export const Sheet = ({ open, title, onClose, tall = false, children }) => {
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+        <AboveKeyboard className="flex-1 bg-black/50">
           <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="absolute inset-0" />
           <View pointerEvents="box-none" className="w-full max-w-column flex-1 self-center">
             <BottomSheet
@@ -69,7 +73,7 @@ export const Sheet = ({ open, title, onClose, tall = false, children }) => {
               )}
             </BottomSheet>
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </GestureHandlerRootView>
     </Modal>
   );

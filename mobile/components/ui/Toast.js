@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Icon } from './Icon';
 import { TONES } from './tones';
 
@@ -26,18 +27,15 @@ export const ToastHost = () => {
   }, [shown]);
 
   return (
-    <View
-      role="status"
-      pointerEvents="none"
-      className="absolute inset-x-gutter items-center"
-      style={{ bottom: bottom + ABOVE_BOTTOM_BARS }}
-    >
-      {shown && (
-        <View className="max-w-full flex-row items-center gap-2 rounded-xl bg-ink px-4 py-3">
-          <Icon name={TONES[shown.tone].icon} color="surface" />
-          <Text className="shrink text-sm font-medium text-surface">{shown.message}</Text>
-        </View>
-      )}
-    </View>
+    <AboveKeyboard pointerEvents="none" className="absolute inset-0 justify-end">
+      <View role="status" className="mx-gutter items-center" style={{ marginBottom: bottom + ABOVE_BOTTOM_BARS }}>
+        {shown && (
+          <View className="max-w-full flex-row items-center gap-2 rounded-xl bg-ink px-4 py-3">
+            <Icon name={TONES[shown.tone].icon} color="surface" />
+            <Text className="shrink text-sm font-medium text-surface">{shown.message}</Text>
+          </View>
+        )}
+      </View>
+    </AboveKeyboard>
   );
 };

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { BETWEEN_SHEETS_MS } from '@/components/ui/Sheet';
 import { useNotReached } from '@/hooks/useMessages';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { dayPath, progressPath } from '@/lib/routes';
@@ -19,12 +20,8 @@ const NotReachedScreen = () => {
 
   const offerInvitation = ({ id, name }) => {
     setFixing(null);
-    setRequest({
-      kind: 'invite',
-      guestIds: [id],
-      name,
-      note: 'The number is saved. The new card has not been sent yet.',
-    });
+    const note = 'The number is saved. The new card has not been sent yet.';
+    setTimeout(() => setRequest({ kind: 'invite', guestIds: [id], name, note }), BETWEEN_SHEETS_MS);
   };
   const showSent = ({ queued, batchIds }) => (queued > 1 ? router.push(progressPath(day, batchIds)) : toastQueued());
   const empty = (
