@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { contactChoice } from '@/lib/contact-choices';
 import { readContacts } from '@/lib/contacts';
-import { usePractice } from './useHealth';
+import { usePractice } from './usePractice';
 import { useListedPhones } from './useImportGuests';
 
 /** The address book's `query`, and its contacts as `choices` for a day's list. They are never saved or kept. */

@@ -20,12 +20,16 @@ const awaitsDelivery = ({ inviteStatus, lastMessageAt, lastReminder }) =>
 const pollInterval = (guests = []) =>
   guests.some(awaitsDelivery) ? Math.max(DELIVERY_POLL_MS, guests.length * POLL_MS_A_GUEST) : QUIET_POLL_MS;
 
+const useGuestList = (dayId, options) =>
+  useLiveQuery(keys.day(dayId, 'guests'), `/days/${dayId}/guests`, { timeout: LIST_TIMEOUT_MS, ...options });
+
 /** The day's guests, following delivery while anything is queued or lately sent. */
-export const useGuests = (dayId) =>
-  useLiveQuery(keys.day(dayId, 'guests'), `/days/${dayId}/guests`, {
-    timeout: LIST_TIMEOUT_MS,
-    refetchInterval: ({ state }) => pollInterval(state.data),
-  });
+export const useGuests = (dayId) => useGuestList(dayId, { refetchInterval: ({ state }) => pollInterval(state.data) });
+
+const byId = (guests) => new Map(guests.map((guest) => [guest.id, guest]));
+
+/** The day's guests by id. It does not follow delivery, which would fetch the whole list at every beat of a send. */
+export const useGuestsById = (dayId) => useGuestList(dayId, { select: byId });
 
 /** Shows a guest that the server just answered with, and refreshes the rest of their day. */
 export function showSavedGuest(guest) {

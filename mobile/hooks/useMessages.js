@@ -21,12 +21,6 @@ export const useNotReached = (dayId) => useDayList(dayId, 'not-reached');
 export const useGuestMessages = ({ id, dayId }) =>
   useLiveQuery(keys.day(dayId, 'messages', id), `/guests/${id}/messages`, { refetchInterval: LIST_POLL_MS });
 
-const byId = (guests) => new Map(guests.map((guest) => [guest.id, guest]));
-
-/** The day's guests by id. It does not follow delivery, which would fetch the whole list at every beat of a send. */
-export const useGuestsById = (dayId) =>
-  useLiveQuery(keys.day(dayId, 'guests'), `/days/${dayId}/guests`, { select: byId });
-
 /** The batches of one send, as `joinBatches` gives them, with the first of them as `batch`. */
 export const useProgress = (dayId, batchIds) =>
   useQuery({

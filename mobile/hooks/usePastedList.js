@@ -3,7 +3,7 @@ import { LIMITS } from '@karibu/rules/limits.js';
 import { isEmptyLine, splitLines } from '@karibu/rules/pasted-list.js';
 import { ALREADY_LISTED } from '@karibu/rules/schemas.js';
 import { formatCount } from '@/lib/words';
-import { usePractice } from './useHealth';
+import { usePractice } from './usePractice';
 import { useImportGuests, useListedPhones } from './useImportGuests';
 import { usePastedLines } from './usePastedLines';
 

@@ -7,6 +7,8 @@ export const formatCount = (count) => numbers.format(count);
 /** `countOf(1200, 'guest')` → "1,200 guests". */
 export const countOf = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;
 
+export const peopleOf = (count) => countOf(count, 'person', 'people');
+
 /** "5 minutes ago". */
 export const ago = (instant, now) =>
   now - new Date(instant) < 60_000 ? 'less than a minute ago' : `${formatDistanceStrict(instant, now)} ago`;

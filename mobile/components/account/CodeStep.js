@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { usePractice } from '@/hooks/useHealth';
+import { usePractice } from '@/hooks/usePractice';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useRequestCode, useVerifyCode } from '@/hooks/useUser';
 import { countOf } from '@/lib/words';

@@ -5,7 +5,7 @@ import { FormError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Picker } from '@/components/ui/Picker';
 import { TextField } from '@/components/ui/TextField';
-import { usePractice } from '@/hooks/useHealth';
+import { usePractice } from '@/hooks/usePractice';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useRequestCode } from '@/hooks/useUser';
 import { COUNTRY_OPTIONS } from '@/lib/countries';

@@ -4,7 +4,7 @@ import { formatMoney } from '@karibu/rules/amount.js';
 import { Bone, Skeleton } from '@/components/skeletons/Skeleton';
 import { Icon } from '@/components/ui/Icon';
 import { dayPath } from '@/lib/routes';
-import { countOf, formatCount } from '@/lib/words';
+import { formatCount, peopleOf } from '@/lib/words';
 
 const TILE = 'grow basis-[45%] gap-0.5 rounded-xl border border-line bg-surface px-gutter py-3';
 
@@ -29,8 +29,8 @@ export const Counts = ({ day, summary }) => {
   const { invited, people, notSent, queued, sent, delivered, failed, checkedIn, peopleIn, contributions } = summary;
   const guests = (filter) => dayPath(day, `guests?filter=${filter}`);
   const money = (amount) => formatMoney(amount, contributions.currency);
-  const unconfirmed =
-    queued + sent > 0 ? `${formatCount(queued + sent)} on the way` : `${formatCount(notSent)} not sent`;
+  const undelivered =
+    queued + sent > 0 ? `${formatCount(queued + sent)} unconfirmed` : `${formatCount(notSent)} not sent`;
   return (
     <View className="flex-row flex-wrap gap-2.5">
       <Count
@@ -38,7 +38,7 @@ export const Counts = ({ day, summary }) => {
         icon="people"
         color="brand"
         value={formatCount(invited)}
-        detail={countOf(people, 'person', 'people')}
+        detail={peopleOf(people)}
         href={guests('all')}
       />
       <Count
@@ -46,7 +46,7 @@ export const Counts = ({ day, summary }) => {
         icon="checkmark-done"
         color="good"
         value={formatCount(delivered)}
-        detail={unconfirmed}
+        detail={undelivered}
         href={guests('delivered')}
       />
       <Count
@@ -62,7 +62,7 @@ export const Counts = ({ day, summary }) => {
         icon="enter"
         color="info"
         value={formatCount(checkedIn)}
-        detail={countOf(peopleIn, 'person', 'people')}
+        detail={peopleOf(peopleIn)}
         href={guests('checked_in')}
       />
       <Count

@@ -32,7 +32,13 @@ export const StartFields = ({ control, event }) => {
     >
       <View className="flex-row gap-2.5">
         <DatePicker label="Date" className="flex-1" value={date.value} today={today} onChange={chooseDate} />
-        <TimePicker label="Time" className="w-[100px]" value={time.value} onChange={time.onChange} />
+        <TimePicker
+          label="Time"
+          placeholder="--:--"
+          className="w-[100px]"
+          value={time.value}
+          onChange={time.onChange}
+        />
       </View>
     </Field>
   );

@@ -14,8 +14,14 @@ export const EventCard = ({ event, current, onPress }) => (
       <RoundIcon name={event.role === 'scanner' ? 'qr-code' : 'heart'} />
     </View>
     <View className="flex-1 gap-1">
-      <Text className="text-lg font-semibold text-heading">{event.title}</Text>
-      {event.hostNames && <Text className="text-sm text-label">{event.hostNames}</Text>}
+      <Text numberOfLines={3} className="text-lg font-semibold text-heading">
+        {event.title}
+      </Text>
+      {event.hostNames && (
+        <Text numberOfLines={2} className="text-sm text-label">
+          {event.hostNames}
+        </Text>
+      )}
       <View className="mt-1 flex-row flex-wrap gap-2">
         <RolePill role={event.role} />
         {current && <Pill label="Current" icon="checkmark" />}

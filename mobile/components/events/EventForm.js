@@ -2,17 +2,13 @@ import { eventSchema } from '@karibu/rules/schemas.js';
 import { ChoiceField } from '@/components/ui/Chips';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
+import { LANGUAGES } from '@/constants/languages';
 import { useCardImage } from '@/hooks/useCardImage';
 import { useSaveEvent } from '@/hooks/useEvents';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { HOME_COUNTRY, placeIn } from '@/lib/countries';
 import { CardImageField } from './CardImageField';
 import { PlaceFields } from './PlaceFields';
-
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'sw', label: 'Kiswahili' },
-];
 
 /** Edits `event`, or creates one where there is none. */
 export const EventForm = ({ event, onSaved, children, ...screen }) => {

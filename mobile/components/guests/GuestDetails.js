@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { Card, Fact } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { countOf } from '@/lib/words';
+import { peopleOf } from '@/lib/words';
 import { GuestEditor } from './GuestEditor';
 
 /** Who the guest is, edited in place. */
@@ -26,7 +26,7 @@ export const GuestDetails = ({ event, guest }) => {
     >
       <View className="flex-row flex-wrap gap-3">
         <Fact className="grow" label="Phone" value={formatPhone(guest.phone)} />
-        <Fact className="grow" label="Party size" value={countOf(guest.partySize, 'person', 'people')} />
+        <Fact className="grow" label="Party size" value={peopleOf(guest.partySize)} />
       </View>
       {guest.notes !== '' && <Fact label="Notes" value={guest.notes} />}
     </Card>

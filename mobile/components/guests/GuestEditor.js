@@ -9,7 +9,7 @@ import { FormError } from '@/components/ui/Field';
 import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
 import { useSaveGuest } from '@/hooks/useGuests';
-import { usePractice } from '@/hooks/useHealth';
+import { usePractice } from '@/hooks/usePractice';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { GuestFields } from './GuestFields';
 

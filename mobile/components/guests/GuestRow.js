@@ -4,7 +4,7 @@ import { formatPhone } from '@karibu/rules/phone.js';
 import { DeliveryPill } from '@/components/messages/DeliveryPill';
 import { CheckMark } from '@/components/ui/Checkbox';
 import { Pill } from '@/components/ui/Pill';
-import { countOf } from '@/lib/words';
+import { peopleOf } from '@/lib/words';
 
 const arrival = ({ checkedInCount, partySize }) =>
   checkedInCount < partySize ? `${checkedInCount} of ${partySize} in` : 'Checked in';
@@ -24,7 +24,7 @@ const Row = ({ guest, selected, onPress }) => (
       </Text>
       <View className="flex-row flex-wrap gap-x-3">
         <Text className="text-sm text-label">{formatPhone(guest.phone)}</Text>
-        <Text className="text-sm text-label">{countOf(guest.partySize, 'person', 'people')}</Text>
+        <Text className="text-sm text-label">{peopleOf(guest.partySize)}</Text>
       </View>
     </View>
     <View className="items-end gap-1">

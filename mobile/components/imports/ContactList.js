@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { createSearch } from '@karibu/rules/name-search.js';
-import { Divider } from '@/components/ui/ListRow';
+import { List } from '@/components/ui/List';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { ContactRow } from './ContactRow';
 import { ContactSheet } from './ContactSheet';
@@ -25,16 +24,10 @@ export const ContactList = ({ choices, chosen, onChange }) => {
       <View className="border-b border-hairline bg-surface px-gutter py-2">
         <SearchBox label="Search contacts" value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <List
         data={query.trim() ? search(query) : choices}
         extraData={chosen}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Text className="p-6 text-center text-base text-label">No contact matches. Try fewer letters.</Text>
-        }
+        empty="No contact matches. Try fewer letters."
         renderItem={({ item }) => (
           <ContactRow choice={item} chosen={chosen.get(item.id)} onChange={() => toggle(item)} />
         )}

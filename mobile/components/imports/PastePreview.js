@@ -2,7 +2,7 @@ import { Text } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { countOf, formatCount } from '@/lib/words';
+import { countOf, formatCount, peopleOf } from '@/lib/words';
 
 const MOST_SHOWN = 50;
 
@@ -27,11 +27,7 @@ export const PastePreview = ({ ready, leftOut }) => (
     </Rows>
     <Rows title={`${countOf(ready.length, 'guest')} ready`} rows={ready}>
       {({ line, name, phone, partySize }) => (
-        <ListRow
-          key={line}
-          title={name}
-          subtitle={`${formatPhone(phone)} · ${countOf(partySize, 'person', 'people')}`}
-        />
+        <ListRow key={line} title={name} subtitle={`${formatPhone(phone)} · ${peopleOf(partySize)}`} />
       )}
     </Rows>
   </>

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
 import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
+import { Section } from '@/components/ui/Section';
 import { useBatches } from '@/hooks/useMessages';
 import { batchName, momentAt, totalOf } from '@/lib/messages/delivery';
 import { progressPath } from '@/lib/routes';
@@ -17,10 +18,7 @@ const PAGE = 20;
 export const BatchHistory = ({ event, day }) => {
   const [shown, setShown] = useState(PAGE);
   return (
-    <View className="gap-2">
-      <Text role="heading" aria-level={2} className="text-base font-semibold text-heading">
-        History
-      </Text>
+    <Section title="History">
       <QueryState
         query={useBatches(day.id)}
         skeleton={<ListSkeleton rows={2} />}
@@ -46,6 +44,6 @@ export const BatchHistory = ({ event, day }) => {
           </>
         )}
       </QueryState>
-    </View>
+    </Section>
   );
 };

@@ -1,7 +1,7 @@
 import { Pill } from '@/components/ui/Pill';
 import { mayHaveArrived } from '@/lib/messages/delivery';
 
-export const STATUS_LOOKS = {
+const STATUS_LOOKS = {
   not_sent: { label: 'Not sent', icon: 'mail-outline', tone: 'neutral' },
   queued: { label: 'Queued', icon: 'time-outline', tone: 'warn' },
   sent: { label: 'Sent, no report yet', icon: 'checkmark', tone: 'info' },

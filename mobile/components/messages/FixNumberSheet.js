@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useSaveGuest } from '@/hooks/useGuests';
-import { usePractice } from '@/hooks/useHealth';
+import { usePractice } from '@/hooks/usePractice';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { Addressee } from './Addressee';
 

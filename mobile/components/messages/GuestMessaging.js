@@ -12,7 +12,6 @@ import { momentAt } from '@/lib/messages/delivery';
 import { reminderAllowance } from '@/lib/messages/reminder-allowance';
 import { defaultWording } from '@/lib/messages/wording';
 import { DeliveryPill } from './DeliveryPill';
-import { MessageHistory } from './MessageHistory';
 import { SendSheet, toastQueued } from './SendSheet';
 import { shareCard } from './share-card';
 
@@ -102,7 +101,7 @@ const Reminders = ({ event, guest, online, onSend }) => {
   );
 };
 
-/** A guest's invitation, reminders and messages, as cards for a column with gaps. */
+/** A guest's invitation and reminders, as cards for a column with gaps. */
 export const GuestMessaging = ({ event, day, guest }) => {
   const [request, setRequest] = useState(null);
   const onSend = (what) => setRequest({ ...what, guestIds: [guest.id], name: guest.name });
@@ -111,7 +110,7 @@ export const GuestMessaging = ({ event, day, guest }) => {
     <>
       <Invitation {...shared} />
       <Reminders {...shared} />
-      <MessageHistory event={event} guest={guest} />
+
       <SendSheet event={event} day={day} request={request} onSent={toastQueued} onClose={() => setRequest(null)} />
     </>
   );

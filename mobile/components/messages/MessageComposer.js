@@ -5,16 +5,12 @@ import { TEMPLATE_IDS } from '@karibu/rules/templates.js';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
+import { LANGUAGES } from '@/constants/languages';
 import { TEMPLATE_NAMES } from '@/lib/messages/delivery';
 import { costlyCharactersNote } from '@/lib/messages/wording';
 import { countOf, formatCount } from '@/lib/words';
 import { OwnWordsBox } from './OwnWordsBox';
 import { SmsBubble } from './SmsBubble';
-
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'sw', label: 'Kiswahili' },
-];
 
 const Sample = ({ name, body, encoding, units, segments, fits }) => (
   <View className="gap-1.5">

@@ -23,7 +23,13 @@ export const NotReachedCard = ({ eventId, dayId }) => {
       <Icon name={tone.icon} size={28} color={tone.color} />
       <View className="flex-1">
         <Text className={`text-base font-semibold ${tone.text}`}>{countOf(rows.length, 'guest')} not reached</Text>
-        <Text className="text-sm text-ink">{causes.join(' · ')}</Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          {causes.map((cause) => (
+            <Text key={cause} className="text-sm text-ink">
+              {cause}
+            </Text>
+          ))}
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color={tone.color} />
     </Pressable>

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { Linking, Pressable, Text, View } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { List } from '@/components/ui/List';
 import { useGuests } from '@/hooks/useGuests';
 import { useOnline } from '@/hooks/useOnline';
 import { batchName, certainlyFailed, momentAt } from '@/lib/messages/delivery';
@@ -91,11 +91,11 @@ export const NotReachedList = ({ rows, ...props }) => {
   // Matched by card, so that a list that is behind cannot share a door code that has ended.
   const guestOf = ({ cardUrl }) => guests?.find((guest) => guest.cardUrl === cardUrl);
   return (
-    <FlashList
+    <List
+      ItemSeparatorComponent={null}
       data={groupNotReached(rows).flatMap((group) => [{ group }, ...group.rows.map((row) => ({ row }))])}
       keyExtractor={({ group, row }) => group?.title ?? `${row.guestId} ${row.kind}`}
       getItemType={({ group }) => (group ? 'heading' : 'guest')}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: { group, row } }) =>
         group ? (
           <GroupHeading group={group} online={online} onSend={props.onSend} />

@@ -1,18 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { FilterStrip } from '@/components/ui/FilterStrip';
-import { Divider, ListRow } from '@/components/ui/ListRow';
-import { useGuestsById } from '@/hooks/useMessages';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { useGuestsById } from '@/hooks/useGuests';
+import { guestFilter } from '@/lib/guest-filters';
 import { STATUSES, totalOf } from '@/lib/messages/delivery';
 import { dayPath } from '@/lib/routes';
 import { countOf, formatCount } from '@/lib/words';
 import { DeliveryBar } from './DeliveryBar';
-import { DeliveryPill, STATUS_LOOKS } from './DeliveryPill';
+import { DeliveryPill } from './DeliveryPill';
 import { SkippedGuests } from './SkippedGuests';
-
-const FILTER_NAMES = { failed: 'Failed', queued: 'Queued', sent: 'Sent', delivered: 'Delivered' };
 
 function standing({ counts, messages }) {
   const open = messages.filter((message) => message.open).length;
@@ -55,28 +54,21 @@ export const ProgressList = ({ day, progress, skipped }) => {
   const [filter, setFilter] = useState('all');
   const { counts, messages } = progress;
   const filters = [
-    { value: 'all', label: 'All', icon: 'people-outline', count: messages.length },
-    ...STATUSES.map((value) => ({
-      value,
-      label: FILTER_NAMES[value],
-      icon: STATUS_LOOKS[value].icon,
-      count: counts[value],
-    })),
+    { ...guestFilter('all'), count: messages.length },
+    ...STATUSES.map((value) => ({ ...guestFilter(value), count: counts[value] })),
   ];
   return (
-    <FlashList
+    <List
       data={filter === 'all' ? messages : messages.filter(({ status }) => status === filter)}
       extraData={guests}
       keyExtractor={({ guestId }) => guestId}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <>
           <Summary day={day} progress={progress} skipped={skipped} />
           <FilterStrip label="Status" options={filters} value={filter} onChange={setFilter} />
         </>
       }
-      ListEmptyComponent={<Text className="p-8 text-center text-base text-label">Nobody has this status.</Text>}
+      empty="Nobody has this status."
       renderItem={({ item }) => <Row day={day} guest={guests?.get(item.guestId)} message={item} />}
     />
   );

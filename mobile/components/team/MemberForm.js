@@ -1,12 +1,8 @@
 import { formatPhone } from '@karibu/rules/phone.js';
 import { memberSchema } from '@karibu/rules/schemas.js';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
-import { FormError } from '@/components/ui/Field';
-import { Screen } from '@/components/ui/Screen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { toast } from '@/components/ui/Toast';
-import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useChangeMember, useRemoveMember } from '@/hooks/useTeam';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -51,7 +47,7 @@ export const MemberForm = ({ member }) => {
   const { event, days } = useWorkspace();
   const team = eventPath(event.id, 'team');
   const { mutateAsync } = useChangeMember(member);
-  const { control, busy, submit, formState } = useSaveForm({
+  const form = useSaveForm({
     schema: memberSchema({ practice: true }),
     defaultValues: { phone: member.phone, role: member.role, dayIds: startingDayIds(days, member.dayIds) },
     save: ({ role, dayIds }) => mutateAsync(withScannerDays({ role, dayIds })),
@@ -61,19 +57,16 @@ export const MemberForm = ({ member }) => {
     },
   });
   return (
-    <Screen
+    <FormScreen
+      form={form}
+      saveLabel="Save"
       title={memberName(member)}
       subtitle={member.status === 'pending' ? 'Invited, not joined yet' : formatPhone(member.phone)}
       back={team}
     >
-      <Card>
-        <RoleFields control={control} days={days} />
-        <FormError control={control} />
-        <Button label="Save" busy={busy} onPress={submit} />
-      </Card>
+      <RoleFields control={form.control} days={days} />
       {member.status === 'active' && <HandOverButton event={event} member={member} />}
       <RemoveButton event={event} member={member} />
-      <UnsavedChanges when={formState.isDirty} />
-    </Screen>
+    </FormScreen>
   );
 };

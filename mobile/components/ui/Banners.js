@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { usePractice } from '@/hooks/useHealth';
+import { usePractice } from '@/hooks/usePractice';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
 import { ago } from '@/lib/words';

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { createSearch } from '@karibu/rules/name-search.js';
 import { Field } from './Field';
 import { Icon } from './Icon';
-import { Divider } from './ListRow';
+import { List } from './List';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 
@@ -30,15 +29,10 @@ const Options = ({ options, value, onChoose }) => {
   return (
     <View className="flex-1 gap-2">
       <SearchBox label="Search" value={query} onChangeText={setQuery} />
-      <FlashList
+      <List
         data={query.trim() ? search(query).map(({ option }) => option) : options}
         keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Text className="py-6 text-center text-base text-label">Nothing matches. Try fewer letters.</Text>
-        }
+        empty="Nothing matches. Try fewer letters."
         renderItem={({ item }) => (
           <Option {...item} chosen={item.value === value} onPress={() => onChoose(item.value)} />
         )}
@@ -52,7 +46,7 @@ export const PickerButton = ({ label, text, placeholder = 'Choose', icon = 'chev
   <Field label={label} {...field}>
     <Pressable
       role="button"
-      aria-label={`${label}: ${text ?? placeholder}`}
+      aria-label={`${label}: ${text ?? 'Choose'}`}
       onPress={onPress}
       className={`min-h-12 flex-row items-center gap-2 rounded-xl border bg-surface px-3 active:opacity-60 ${field.error ? 'border-bad' : 'border-line'}`}
     >

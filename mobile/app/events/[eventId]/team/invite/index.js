@@ -3,7 +3,7 @@ import { RoleFields } from '@/components/team/RoleFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
-import { usePractice } from '@/hooks/useHealth';
+import { usePractice } from '@/hooks/usePractice';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useInviteMember } from '@/hooks/useTeam';
 import { useWorkspace } from '@/hooks/useWorkspace';

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ContributionRow } from '@/components/contributions/ContributionRow';
 import { ContributionTotals } from '@/components/contributions/ContributionTotals';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Divider } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -39,11 +39,8 @@ const ContributionsScreen = () => {
     >
       <QueryState query={query} empty={empty}>
         {(entries) => (
-          <FlashList
+          <List
             data={entries}
-            keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ItemSeparatorComponent={Divider}
             ListHeaderComponent={
               <View className="border-b border-hairline p-gutter">
                 <ContributionTotals totals={totals} entries={entries} />

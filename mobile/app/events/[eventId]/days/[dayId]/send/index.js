@@ -4,7 +4,7 @@ import { SendForm } from '@/components/messages/SendForm';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useGuestsById } from '@/hooks/useMessages';
+import { useGuestsById } from '@/hooks/useGuests';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
 const TITLES = { invite: 'Send invitations', reminder: 'Send a reminder' };

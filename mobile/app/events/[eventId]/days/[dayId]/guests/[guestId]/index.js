@@ -3,6 +3,7 @@ import { GuestDoorCard } from '@/components/door/GuestDoorCard';
 import { DeleteGuestButton } from '@/components/guests/DeleteGuestButton';
 import { GuestDetails } from '@/components/guests/GuestDetails';
 import { GuestMessaging } from '@/components/messages/GuestMessaging';
+import { MessageHistory } from '@/components/messages/MessageHistory';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -37,6 +38,7 @@ const GuestScreen = () => {
               <GuestDetails event={event} guest={guest} />
               <GuestMessaging event={event} day={day} guest={guest} />
               <GuestDoorCard event={event} guest={guest} />
+              <MessageHistory event={event} guest={guest} />
               <DeleteGuestButton guest={guest} onDeleted={() => goBack(list)} />
             </>
           ) : (

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { toast } from '@/components/ui/Toast';
 import { useSaveGuest } from '@/hooks/useGuests';
-import { usePractice } from '@/hooks/useHealth';
+import { usePractice } from '@/hooks/usePractice';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { dayPath, goBack } from '@/lib/routes';

@@ -1,0 +1,20 @@
+import { FlashList } from '@shopify/flash-list';
+import { Text } from 'react-native';
+import { Divider } from './ListRow';
+
+// The list would otherwise follow its first visible row to wherever a search or a new row puts it.
+const NO_ANCHOR = { disabled: true };
+
+const idOf = ({ id }) => String(id);
+
+/** A long list of rows with an `id`, and lines between them. It says `empty` when it has none. Other props are `FlashList`'s. */
+export const List = ({ empty, ...props }) => (
+  <FlashList
+    keyExtractor={idOf}
+    keyboardShouldPersistTaps="handled"
+    maintainVisibleContentPosition={NO_ANCHOR}
+    ItemSeparatorComponent={Divider}
+    ListEmptyComponent={empty && <Text className="p-6 text-center text-base text-label">{empty}</Text>}
+    {...props}
+  />
+);

@@ -1,0 +1,4 @@
+export const LANGUAGES = [
+  { value: 'en', label: 'English' },
+  { value: 'sw', label: 'Kiswahili' },
+];
