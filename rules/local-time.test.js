@@ -54,3 +54,14 @@ test('the next midnight is the first instant of another date', () => {
     SEEDED,
   );
 });
+
+test('a phone that answers on a 12-hour clock gives the same times', (t) => {
+  const { DateTimeFormat } = Intl;
+  t.mock.method(Intl, 'DateTimeFormat', function (locale, options) {
+    return new DateTimeFormat(locale, { ...options, hourCycle: 'h12' });
+  });
+  for (const time of ['00:05', '01:00', '12:30', '16:30']) {
+    assert.equal(formatLocal(`2027-06-12T${time}:00+03:00`, 'Africa/Kampala', 'd HH:mm'), `12 ${time}`);
+  }
+  assert.equal(Intl.DateTimeFormat.mock.callCount(), 1);
+});

@@ -27,6 +27,9 @@ export function launchBrowser({ camera } = {}) {
   return chromium.launch({ executablePath, args });
 }
 
+/** The app's address of a day's screen. */
+export const dayScreen = (day, screen) => `/events/${day.eventId}/days/${day.id}/${screen}`;
+
 async function signedInStorage(origin, token) {
   const user = await fetch(`${origin}/me`, { headers: { authorization: `Bearer ${token}` } });
   const localStorage = [
@@ -78,8 +81,18 @@ export const see = (scope, text) => scope.getByText(text).filter({ visible: true
 export const seeNo = (scope, text) =>
   scope.getByText(text).filter({ visible: true }).first().waitFor({ state: 'detached' });
 
+/** Waits until the button `name` is there and `disabled`, or not. */
+export const seeButton = (scope, name, { disabled } = {}) =>
+  scope.getByRole('button', { name, exact: true, disabled }).waitFor();
+
+/** Waits for the screen whose title is `name`. */
+export const seeTitle = (page, name) => page.getByRole('heading', { name, level: 1 }).waitFor();
+
 /** Taps the control of this name: all of it if it is a string. */
 export const tap = (scope, name, role = 'button') => scope.getByRole(role, { name, exact: true }).click();
+
+/** Answers the question that is up with its button `label`. */
+export const confirm = (page, label) => tap(page.getByRole('dialog'), label);
 
 /** Types into the text box of this name. */
 export const fill = (scope, name, text) => scope.getByRole('textbox', { name, exact: true }).fill(text);

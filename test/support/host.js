@@ -1,5 +1,5 @@
 import { after, before } from 'node:test';
-import { needsBrowser, openApp, tap } from './browser.js';
+import { needsBrowser, openApp } from './browser.js';
 import { newPhone } from './client.js';
 import { startServer } from './server.js';
 import { createWedding } from './wedding.js';
@@ -22,9 +22,3 @@ export function sharedServer() {
     return { server, owner, open, ...wedding };
   };
 }
-
-/** Answers the question that is up with its button `label`. */
-export const confirm = (page, label) => tap(page.getByRole('dialog'), label);
-
-/** The app's address of a day's screen. */
-export const dayScreen = (day, screen) => `/events/${day.eventId}/days/${day.id}/${screen}`;

@@ -1,9 +1,9 @@
 // A host at the messaging screens.
-import { openApp, tap } from './browser.js';
+import { dayScreen, openApp, tap } from './browser.js';
 
 /** Opens `screen` of a day for `host` → the page. `device` is for `openApp`. */
 export const openDayScreen = (t, { server, host, day, screen, ...device }) =>
-  openApp(t, server, { token: host.token, path: `/events/${day.eventId}/days/${day.id}/${screen}`, ...device });
+  openApp(t, server, { token: host.token, path: dayScreen(day, screen), ...device });
 
 /** Waits for the confirmation that asks `question` → its sheet. */
 export async function confirmation(page, question) {
@@ -21,10 +21,6 @@ export async function sendWith(page, name, question) {
   await tap(await confirmation(page, question), 'Send now');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
-
-/** Waits until the button `name` is there and `disabled`, or not. */
-export const seeButton = (scope, name, { disabled } = {}) =>
-  scope.getByRole('button', { name, exact: true, disabled }).waitFor();
 
 /** How many messages each batch of the day holds, oldest first. */
 export async function batchSizes(host, day) {

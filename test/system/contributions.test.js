@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { confirm, dayScreen, sharedServer } from '../support/host.js';
+import { assertAccessible, confirm, dayScreen, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { sharedServer } from '../support/host.js';
 
 const host = sharedServer();
 const seeTotal = (page, total) => see(page.getByRole('group', { name: 'Total' }), new RegExp(`^TZS ${total}$`));

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, openApp, see, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, fill, needsBrowser, openApp, see, seeButton, seeNo, tap } from '../support/browser.js';
 import { startServer } from '../support/server.js';
 import { createWedding } from '../support/wedding.js';
 
-const seeButton = (page, name) => page.getByRole('button', { name }).waitFor();
 const seeChosenDay = (page, name) => page.getByRole('tab', { name, selected: true }).waitFor();
 
 describe('events, days and the dashboard', needsBrowser, () => {
@@ -104,6 +103,27 @@ describe('events, days and the dashboard', needsBrowser, () => {
     assert.equal((await storedDays())[0].venue, day.venue);
   });
 
+  test('a browser that is slow to step back does not undo the next tap', async (t) => {
+    const { page, event } = await openDashboard(t);
+    await page.evaluate(() => {
+      const go = history.go.bind(history);
+      history.go = (steps) => setTimeout(go, 1_500, steps);
+      window.arrived = new Promise((resolve) => addEventListener('popstate', () => resolve()));
+    });
+    await tap(page, 'Team');
+    await tap(page, 'Invite a member');
+    await tap(page, 'Back');
+    await tap(page, 'Invite a member');
+    await fill(page, 'Phone number', '0712 000 001');
+    await page.evaluate(() => window.arrived);
+    await page.waitForURL('**/team/invite');
+    await tap(page, 'Invite');
+    await page.waitForURL('**/team');
+    await page.goBack();
+    await page.waitForURL(`/app/events/${event.id}`);
+    await seeChosenDay(page, 'Wedding');
+  });
+
   test('a form that was reloaded still asks, and then goes back to its own day', async (t) => {
     const { page, event } = await openDashboard(t);
     const { id } = await host.ok.post(`/events/${event.id}/days`, { type: 'send_off' });
@@ -139,23 +159,23 @@ describe('events, days and the dashboard', needsBrowser, () => {
 
   test('the dashboard follows check-ins, and says how old its figures are when it cannot', async (t) => {
     const { page, guests } = await openDashboard(t, { guests: 3 });
-    await seeButton(page, 'Checked in: 0');
+    await seeButton(page, /^Checked in: 0,/);
     await host.ok.post(`/guests/${guests[0].id}/checkin`, {});
-    await seeButton(page, 'Checked in: 1');
+    await seeButton(page, /^Checked in: 1,/);
 
     await page.context().setOffline(true);
     await see(page, /Offline\. Updated .* ago\./);
     await host.ok.post(`/guests/${guests[1].id}/checkin`, {});
-    await seeButton(page, 'Checked in: 1');
+    await seeButton(page, /^Checked in: 1,/);
 
     await page.context().setOffline(false);
-    await seeButton(page, 'Checked in: 2');
+    await seeButton(page, /^Checked in: 2,/);
     await seeNo(page, 'Offline.');
   });
 
   test('an open dashboard leaves an event that was deleted elsewhere', async (t) => {
     const { page, event } = await openDashboard(t);
-    await seeButton(page, 'Invited: 0');
+    await seeButton(page, /^Invited: 0,/);
     await host.ok.delete(`/events/${event.id}`);
     await page.getByRole('heading', { name: 'Your events' }).waitFor();
   });

@@ -1,61 +1,43 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/sending.js';
+import { assertAccessible, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
+import { startGatewayStandIn } from '../support/gateway-stand-in.js';
+import { batchSizes, confirmation, openDayScreen, sendWith } from '../support/sending.js';
 import { freePort } from '../support/machine.js';
 import { startServer } from '../support/server.js';
 import { createWedding, order, settledBatch } from '../support/wedding.js';
 
-const [ACCEPTS, REFUSES, BREAKS] = [202, 403, 500];
+const [REFUSES, BREAKS] = [403, 500];
 const DELIVERED = 1;
-
-/** Stands in for Kannel, so that a test chooses each number's answer and when its report comes. */
-async function startGateway() {
-  const [answers, received] = [new Map(), []];
-  const http = createServer((request, response) => {
-    const sms = Object.fromEntries(new URL(request.url, 'http://localhost').searchParams);
-    received.push(sms);
-    response.writeHead(answers.get(sms.to) ?? ACCEPTS).end('0: Accepted for delivery');
-  }).listen(0, '127.0.0.1');
-  await once(http, 'listening');
-  const lastTo = (phone) => received.findLast(({ to }) => to === phone);
-  return {
-    url: `http://127.0.0.1:${http.address().port}/cgi-bin/sendsms?username=karibu&password=test&from=Karibu`,
-    answers,
-    received,
-    lastTo,
-    report: (phone, type) => fetch(lastTo(phone)['dlr-url'].replace('%d', type)),
-    stop: () => http.close(),
-  };
-}
 
 describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
   let gateway, server, host;
   before(async () => {
-    gateway = await startGateway();
+    gateway = await startGatewayStandIn();
     const PORT = await freePort();
     server = await startServer({
       env: { PORT, PUBLIC_URL: `http://localhost:${PORT}`, KANNEL_URL: gateway.url, SMS_OWNERS: '*' },
-      codeFor: (phone) => /\d{6}/.exec(gateway.lastTo(phone).text)[0],
+      codeFor: (phone) => /\d{6}/.exec(gateway.textsTo(phone).at(-1))[0],
     });
     host = await server.signIn();
   });
   after(async () => {
     await server.stop();
-    gateway.stop();
+    await gateway.stop();
   });
 
   const open = (t, day, screen) => openDayScreen(t, { server, host, day, screen });
 
   /** Sends to `guests` while the gateway gives each the answer of the same place in `answers` → the batch. */
   async function sendAnswered(day, kind, guests, answers, wording) {
-    answers.forEach((answer, index) => gateway.answers.set(guests[index].phone, answer));
+    gateway.onCall = (call) => {
+      const refusal = answers[guests.findIndex(({ phone }) => phone === call.to)];
+      return refusal ? call.answer(refusal) : call.accept();
+    };
     const { batchId } = await host.ok.post(`/days/${day.id}/messages`, order(kind, guests, wording));
     const batch = await settledBatch(host, batchId, ['queued']);
-    gateway.answers.clear();
-    gateway.received.length = 0;
+    gateway.onCall = (call) => call.accept();
+    gateway.calls.length = 0;
     return batch;
   }
 
@@ -69,7 +51,7 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
     for (const { name } of guests) await seeButton(page, `${name} Sent, no report yet`);
 
     for (const [index, { name, phone }] of guests.entries()) {
-      await gateway.report(phone, DELIVERED);
+      await gateway.calls.findLast(({ to }) => to === phone).report(DELIVERED);
       await seeButton(page, `${name} Delivered`);
       await see(page, `${index + 1} of 3 delivered`);
     }
@@ -91,7 +73,7 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
     await sendWith(page, 'Resend failed (1)', 'Resend 1 invitation?');
     await seeButton(page, `${refused.name} Sent, no report yet`);
     assert.deepEqual(
-      gateway.received.map(({ to }) => to),
+      gateway.calls.map(({ to }) => to),
       [refused.phone],
     );
 
@@ -120,7 +102,7 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
     await tap(await confirmation(page, 'Resend 2 reminders?'), 'Send now');
     await page.getByRole('radio', { name: 'Sent, 2' }).waitFor();
     assert.deepEqual(
-      gateway.received.map(({ to, text }) => [to, text.split('\n')[0]]).sort(),
+      gateway.calls.map(({ to, text }) => [to, text.split('\n')[0]]).sort(),
       guests.slice(1).map(({ phone }) => [phone, 'Rain!']),
     );
   });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, openApp, see, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, dayScreen, fill, needsBrowser, openApp, see, seeNo, tap } from '../support/browser.js';
 import { startServer } from '../support/server.js';
 import { createWedding } from '../support/wedding.js';
 
@@ -26,7 +26,7 @@ describe('the guest list', needsBrowser, () => {
 
   async function openList(t, people) {
     const { event, day, guests } = await createWedding(host, { guests: people });
-    const page = await openApp(t, server, { token: host.token, path: `/events/${event.id}/days/${day.id}/guests` });
+    const page = await openApp(t, server, { token: host.token, path: dayScreen(day, 'guests') });
     return { page, event, day, guests, stored: () => host.ok.get(`/days/${day.id}/guests`) };
   }
 

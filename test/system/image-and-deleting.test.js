@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { confirm, dayScreen, sharedServer } from '../support/host.js';
+import { assertAccessible, confirm, dayScreen, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { sharedServer } from '../support/host.js';
 
 const host = sharedServer();
 const photo = () =>

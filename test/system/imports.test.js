@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, tap } from '../support/browser.js';
-import { dayScreen, sharedServer } from '../support/host.js';
+import { madeUpGuests } from '../../server/demo/guests.js';
+import { assertAccessible, dayScreen, fill, needsBrowser, see, seeButton, tap } from '../support/browser.js';
+import { sharedServer } from '../support/host.js';
 
 const host = sharedServer();
 
@@ -60,3 +61,24 @@ test('in a browser, contacts lead to the other ways to add guests', needsBrowser
   await tap(page, 'Paste a list');
   await page.getByRole('textbox', { name: 'Guest list' }).waitFor();
 });
+
+test(
+  'a long pasted list is previewed whole, follows an edit, and is refused past the limit',
+  needsBrowser,
+  async (t) => {
+    const { open, day } = await host(t);
+    const page = await open(dayScreen(day, 'guests/paste'));
+    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    const list = madeUpGuests(5_000).map(({ name, phone }) => `${name}, ${phone}`);
+    await page.evaluate((text) => navigator.clipboard.writeText(text), list.join('\n'));
+    await page.getByRole('textbox', { name: 'Guest list' }).press('ControlOrMeta+V');
+    await seeButton(page, 'Add 5,000 guests', { disabled: false });
+
+    await page.keyboard.press('Backspace');
+    await see(page, 'Line 5000: This phone number is too short.');
+    await seeButton(page, 'Add 4,999 guests', { disabled: false });
+    await page.keyboard.type('\nA');
+    await see(page, 'Paste at most 5,000 lines at a time.');
+    await seeButton(page, 'Add guests', { disabled: true });
+  },
+);

@@ -1,9 +1,9 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { fill, needsBrowser, openApp, see, tap } from '../support/browser.js';
+import { fill, needsBrowser, openApp, see, seeButton, tap } from '../support/browser.js';
 import { film } from '../support/camera.js';
-import { seeButton, sendWith } from '../support/sending.js';
+import { sendWith } from '../support/sending.js';
 import { scratchFolder } from '../support/machine.js';
 import { startServer } from '../support/server.js';
 

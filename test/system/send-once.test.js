@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/sending.js';
+import { assertAccessible, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
+import { batchSizes, confirmation, openDayScreen, sendWith } from '../support/sending.js';
 import { startServer } from '../support/server.js';
 import { createWedding, sendAndSettle } from '../support/wedding.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { batchSizes, confirmation, openDayScreen, seeButton, sendWith } from '../support/sending.js';
+import { assertAccessible, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
+import { batchSizes, confirmation, openDayScreen, sendWith } from '../support/sending.js';
 import { startServer } from '../support/server.js';
 import { addGuests, createWedding, sendAndSettle } from '../support/wedding.js';
 
@@ -227,8 +227,19 @@ describe('invitations and reminders', needsBrowser, () => {
     await see(page, 'This day has no date or venue yet');
     await seeButton(page, 'Send to 1 guest', { disabled: false });
     await see(page, 'Wedding of Neema and Baraka. Door code');
+  });
+
+  test('adding the missing venue comes back to Send with its draft', async (t) => {
+    const { day } = await createWedding(host, { guests: 1, day: { startsAt: null, venue: '' } });
+    const page = await open(t, day, 'send?kind=invite');
+    await tap(page, 'Own words', 'radio');
+    await fill(page, 'Your message', 'Karibu {venue}');
     await tap(page, 'Add the date and venue');
-    await seeButton(page, 'Save day');
+    await fill(page, 'Venue', 'Mlimani Hall');
+    await tap(page, 'Save day');
+    await see(page, 'Karibu Mlimani Hall');
+    await seeButton(page, 'Add the date');
+    await sendWith(page, 'Send to 1 guest', 'Send 1 invitation?');
   });
 
   test("a guest's page follows what they do on their card, and shares it", async (t) => {

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, tap } from '../support/browser.js';
-import { confirm, sharedServer } from '../support/host.js';
+import { assertAccessible, confirm, dayScreen, fill, needsBrowser, see, tap } from '../support/browser.js';
+import { checkIn, typeCode } from '../support/gate.js';
+import { sharedServer } from '../support/host.js';
+import { confirmation } from '../support/sending.js';
+import { addMember } from '../support/wedding.js';
 
 const host = sharedServer();
 
@@ -49,4 +52,24 @@ test('an account is deleted only once it owns no event, and leaves nothing on th
   await page.waitForURL('**/sign-in');
   assert.equal((await owner.get('/me')).status, 401);
   await page.waitForFunction(() => !JSON.stringify({ ...localStorage }).includes('Neema'));
+});
+
+test('a deleted account takes its waiting check-ins and its stored send off the device', needsBrowser, async (t) => {
+  const { server, open, owner, event, day, guests } = await host(t, { guests: 1 });
+  const editor = await addMember(server, owner, { event, role: 'editor' });
+  const page = await open(dayScreen(day, 'send?kind=invite'), editor);
+  await page.route(/\/(messages|checkin)$/, (route) => route.abort());
+  await tap(page, 'Send to 1 guest');
+  await tap(await confirmation(page, 'Send 1 invitation?'), 'Send now');
+  await tap(page, 'Finish later');
+  await see(page, 'A send is not finished');
+  await page.goto(`/app${dayScreen(day, 'door')}`);
+  await checkIn(page, guests[0], typeCode);
+
+  await page.goto('/app/settings');
+  await tap(page, 'Delete account');
+  await see(page, '1 check-in not synced yet will be lost.');
+  await confirm(page, 'Delete account');
+  await page.waitForURL('**/sign-in');
+  await page.waitForFunction(() => Object.keys(localStorage).every((key) => key === 'door/clock'));
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, openApp, see, tap } from '../support/browser.js';
+import { assertAccessible, fill, needsBrowser, openApp, see, seeTitle, tap } from '../support/browser.js';
 import { startServer } from '../support/server.js';
 
 const PRACTICE_CODE = '123456';
@@ -9,8 +9,6 @@ async function askForCode(page, typedPhone) {
   await fill(page, 'Phone number', typedPhone);
   await tap(page, 'Send code');
 }
-
-const seeTitle = (page, name) => page.getByRole('heading', { name, level: 1 }).waitFor();
 
 describe('signing in and starting up', needsBrowser, () => {
   let server;

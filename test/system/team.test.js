@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
-import { confirm, sharedServer } from '../support/host.js';
+import { assertAccessible, confirm, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { sharedServer } from '../support/host.js';
 
 const host = sharedServer();
 const openMember = (page, name) => page.getByRole('button', { name }).click();
