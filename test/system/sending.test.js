@@ -43,7 +43,7 @@ describe('invitations and reminders', needsBrowser, () => {
   test('acceptance 6: reminder limit', async (t) => {
     const { day, guests } = await invited(2);
     const [asha] = guests;
-    for (let sent = 0; sent < 2; sent += 1) await sendAndSettle(host, day, 'reminder', [asha]);
+    for (const reminded of [guests, [asha]]) await sendAndSettle(host, day, 'reminder', reminded);
     const page = await open(t, day, `guests/${asha.id}`);
     await see(page, '2 of 3 reminders today');
     await sendWith(page, 'Send reminder', 'Send the reminder?');
