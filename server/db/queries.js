@@ -33,9 +33,17 @@ export const send = (client, query) =>
     throw isOutage(error) ? new DatabaseUnavailable(error) : error;
   });
 
-/** SQL for the JSON text of the rows of `select`. Long lists are built by the database, off the event loop. */
-export const jsonArrayOf = (select) =>
-  `(select '[' || coalesce(string_agg(row_to_json(item)::text, ','), '') || ']' from (${select}) item)`;
+// As one string, 10,000 guests would be copied several times over, at twice the size if one name has a curly quote.
+function joinAsJsonArray(rows) {
+  const bytes = Buffer.alloc(
+    rows.reduce((size, [json]) => size + Buffer.byteLength(json) + 1, rows.length ? 1 : 2),
+    ',',
+  );
+  rows.reduce((offset, [json]) => offset + bytes.write(json, offset) + 1, 1);
+  bytes.write('[');
+  bytes.write(']', bytes.length - 1);
+  return bytes;
+}
 
 /** The ways to ask, over `run(query)`. Statements are prepared once a connection, and rows come in camelCase. */
 export function queriesOver(run) {
@@ -47,7 +55,9 @@ export function queriesOver(run) {
     value,
     row: async (text, values) => (await rows(text, values))[0],
     run: async (text, values) => (await prepared(text, values)).rowCount,
-    json: (select, values) => value(`select ${jsonArrayOf(select)}`, values),
+    /** The rows as the bytes of a JSON array. The database encodes them, which keeps long lists off the event loop. */
+    json: async (select, values) =>
+      joinAsJsonArray((await prepared(`select row_to_json(item)::text from (${select}) item`, values)).rows),
     /** Several statements with no values. */
     script: (text) => run(text),
   };

@@ -35,7 +35,7 @@ export async function undoCheckIn(tx, guestId) {
   );
 }
 
-/** The day's door log, newest first, as JSON text. */
+/** The day's door log, newest first, as JSON. */
 export const listDoorLog = (tx, dayId) =>
   tx.json(
     `select l.id::text, l.guest_id as "guestId", (select name from guests where id = l.guest_id), l.action, l.count,

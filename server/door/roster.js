@@ -1,7 +1,6 @@
 // A cursor is the database snapshot that the last answer was read under. Whatever that snapshot could not see is
 // sent next time, whichever order the writes committed in; a time or a sequence number would miss a slow commit.
 import { createHmac } from 'node:crypto';
-import { jsonArrayOf } from '../db/queries.js';
 import { notFound } from '../refusal.js';
 
 const GUESTS = `
@@ -12,7 +11,8 @@ const UNSEEN = 'changed_in >= (select pg_snapshot_xmin($2)) and not pg_visible_i
 
 const rosterWith = (guests, removedIds) => `
   select event_id, id as day_id, label, time_zone, other_days, clock() as server_time,
-    pg_current_snapshot()::text as snapshot, ${jsonArrayOf(guests)} as guests, ${removedIds} as removed_ids
+    pg_current_snapshot()::text as snapshot, ${removedIds} as removed_ids,
+    (select coalesce(string_agg(row_to_json(guest)::text, ','), '') from (${guests}) guest) as guests
   from door_day_details where id = $1`;
 
 const WHOLE = rosterWith(GUESTS, "'{}'::text[]");
@@ -46,6 +46,6 @@ export async function rosterReader(db) {
     // A database that was put back to an earlier state has lost changes that the device still holds.
     if (seen && nextTransaction(seen) > nextTransaction(snapshot)) return read(tx, dayId);
     const head = JSON.stringify({ ...details, cursor: cursorOf(dayId, snapshot), full: !seen });
-    return `${head.slice(0, -1)},"guests":${guests}}`;
+    return `${head.slice(0, -1)},"guests":[${guests}]}`;
   };
 }

@@ -19,7 +19,7 @@ const GUESTS = `
     iso(g.checked_in_at) as "checkedInAt", g.checked_in_by as "checkedInBy", g.checked_in_count as "checkedInCount"
   from guests g ${JOIN_INVITATION} ${JOIN_REMINDER}`;
 
-/** A day's guests in the order added, as JSON text. */
+/** A day's guests in the order added, as JSON. */
 export const listGuests = (tx, day, settings) =>
   tx.json(`${GUESTS} where g.day_id = $1 order by g.position`, [day.id, day.eventId, cardLinkBase(settings)]);
 

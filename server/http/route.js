@@ -24,7 +24,7 @@ export const withIdempotencyKey = z.looseObject({
   'idempotency-key': z.string().max(255, 'A key is at most 255 characters.').optional(),
 });
 
-/** Sends text that is JSON already. */
+/** Sends text or bytes that are JSON already. */
 export const sendJson = (reply, text) => reply.type('application/json; charset=utf-8').send(text);
 
 export const sendNothing = (reply) => reply.code(204).send();
