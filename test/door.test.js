@@ -49,6 +49,15 @@ onBothEngines('the door', (karibu) => {
     assert.deepEqual(await actions(), ['checked_in', 'duplicate']);
   });
 
+  it('logs a used card that the door turned away, and never admits on it', async () => {
+    await checkIn(one);
+    await assertRefused(checkIn(one, { repeat: true }), 409, 'already_checked_in');
+    await owner.ok.delete(`/guests/${one.id}/checkin`);
+    await assertRefused(checkIn(one, { repeat: true }), 409, 'not_checked_in');
+    assert.deepEqual(await actions(), ['refused', 'undone', 'duplicate', 'checked_in']);
+    assert.deepEqual(await owner.ok.get(`/days/${day.id}/guests`), guests);
+  });
+
   it('admits a party in parts, and never more than its size', async () => {
     await assertRefused(more(four, { count: 1 }), 409, 'not_checked_in');
     await assertRefused(checkIn(four, { opId: 'a', count: 5 }), 422, 'count_above_party');

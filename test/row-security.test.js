@@ -110,7 +110,7 @@ onBothEngines('row-level security', (karibu) => {
   });
 
   it("keeps a scanner from checking in another day's guest", async () => {
-    const admit = 'select * from admit($1, false, null, null, null, null)';
+    const admit = "select * from admit($1, 'first', null, null, null, null)";
     assert.deepEqual(await rowsFor(cast.scanner, admit, [cast.partyGuest.id]), []);
     assert.equal((await rowsFor(cast.editor, admit, [cast.partyGuest.id])).length, 1);
   });

@@ -8,10 +8,10 @@ const REFUSALS = {
   count_above_party: [422, 'That is more people than this card admits.'],
 };
 
-/** Checks a guest in, or with `isMore` admits more of their party → the roster guest. */
-export async function admit(request, { isMore }) {
+/** Checks a guest in (`first`), admits `more` of their party, or logs a `repeat` of their card → the roster guest. */
+export async function admit(request, intent) {
   const { opId, count, scannedAt, qrToken } = request.body ?? {};
-  const values = [request.params.id, isMore, opId, count, scannedAt && new Date(scannedAt).toISOString(), qrToken];
+  const values = [request.params.id, intent, opId, count, scannedAt && new Date(scannedAt).toISOString(), qrToken];
   // A refusal is logged too, so it is thrown only after the commit.
   const row = await request.asUser((tx) => tx.row('select * from admit($1, $2, $3, $4, $5, $6)', values));
   if (!row) throw notFound('guest');

@@ -62,14 +62,17 @@ export async function doorRoutes(app) {
 
   app.post(
     '/guests/:id/checkin',
-    described('Check a guest in', { body: admission.partial().nullish(), answer: RosterGuest }),
-    (request) => admit(request, { isMore: false }),
+    described('Check a guest in; with repeat, only log that a used card was shown', {
+      body: admission.extend({ repeat: z.boolean() }).partial().nullish(),
+      answer: RosterGuest,
+    }),
+    (request) => admit(request, request.body?.repeat ? 'repeat' : 'first'),
   );
 
   app.post(
     '/guests/:id/checkin/more',
     described('Admit more of a party that is partly in', { body: admission, answer: RosterGuest }),
-    (request) => admit(request, { isMore: true }),
+    (request) => admit(request, 'more'),
   );
 
   app.delete('/guests/:id/checkin', described('Undo a check-in'), async (request, reply) => {

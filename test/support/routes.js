@@ -98,7 +98,7 @@ export const ROUTES = {
 
   'GET /events/{id}/days': ['team', (cast) => [[cast.event.id]]],
   'GET /days/{id}/scan-roster': ['team', (cast) => [[cast.day.id]]],
-  'POST /guests/{id}/checkin': ['team', (cast) => [[cast.guests[0].id], scan(cast, 0)]],
+  'POST /guests/{id}/checkin': ['team', (cast) => [[cast.guests[0].id], { ...scan(cast, 0), repeat: false }]],
   'POST /guests/{id}/checkin/more': ['team', (cast) => [[cast.guests[1].id], scan(cast, 1)]],
 };
 

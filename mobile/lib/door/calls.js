@@ -13,7 +13,8 @@ export function createCalls(api) {
     const { id, guestId, action, count, scannedAt, qrToken } = operation;
     const path = `/guests/${guestId}/checkin${action === 'more' ? '/more' : ''}`;
     try {
-      const guest = await api.post(path, { opId: id, count, scannedAt, qrToken }, { timeout: SHORT_WAIT_MS });
+      const repeat = action === 'repeat' || undefined;
+      const guest = await api.post(path, { opId: id, count, scannedAt, qrToken, repeat }, { timeout: SHORT_WAIT_MS });
       return guest.id === guestId ? { checkIn: checkInOf(guest) } : null;
     } catch (error) {
       if (!finalRefusal(error)) return null;

@@ -5,6 +5,8 @@ const SERVER_WAIT_MS = 1_000;
 const OUT_OF_VIEW_MS = 3_000;
 // Long enough to read, and for a double tap not to land on the next guest's button.
 const CONFIRMATION_MS = 800;
+// A card that comes back this soon, with no other in between, is still in the same hand.
+const SAME_HAND_MS = 60_000;
 
 /** Whether `promise` settles within the time that a guest can be kept waiting. */
 function comesInTime(promise) {
@@ -44,6 +46,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
   let shown = null;
   let turn = 0;
   let confirmedAt = -Infinity;
+  let lastGuest = null;
 
   const card = () => shown && cardFor(shown, door.view(dayId));
   const isRecent = (time, span) => Math.abs(deviceNow() - time) < span;
@@ -59,10 +62,19 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
     if (shown?.turn === ownTurn) show({ ...shown, ...changes });
   }
 
+  /** A used card may have been forwarded, which the hosts can learn only from the door log. */
+  function reportIfUsed({ kind, guest, outside }, hasCard) {
+    const isSameHand = guest && lastGuest?.id === guest.id && isRecent(lastGuest.at, SAME_HAND_MS);
+    if (hasCard && kind === 'already_in' && outside === 0 && !isSameHand) door.reportRepeat(dayId, guest);
+    lastGuest = guest && { id: guest.id, at: deviceNow() };
+  }
+
   async function present(subject) {
     const ownTurn = (turn += 1);
-    const needsLookUp = isMiss(cardFor(subject, door.view(dayId)));
+    const verdict = cardFor(subject, door.view(dayId));
+    const needsLookUp = isMiss(verdict);
     show({ ...subject, turn, lookUp: needsLookUp ? 'running' : null });
+    reportIfUsed(verdict, subject.hasCard);
     if (!needsLookUp) return;
     // The guest may have been added a moment ago.
     const isAnswered = (await comesInTime(door.refresh(dayId))) && door.view(dayId).isInTouch;

@@ -128,3 +128,22 @@ test('a check-in that cannot be written says so, and is confirmed only by the se
   expect(card().title).toBe('Checked in');
   expect(door.backlog()).toMatchObject({ waiting: 0, unsaved: 0 });
 });
+
+test('a used card reaches the door log once a signal is back, as no waiting check-in and no notice', async () => {
+  const inside = { ...asha, checkedInAt: '2027-06-12T14:00:00.000Z', checkedInCount: 2 };
+  const partlyIn = { ...juma, checkedInAt: inside.checkedInAt, checkedInCount: 1 };
+  const { phone, desk, pass } = await atTheDoor({ guests: [inside, partlyIn] });
+  for (const guest of [partlyIn, inside, inside]) {
+    desk.reset();
+    desk.scan(cardOf(guest));
+    await pass(5_000);
+  }
+
+  const door = await phone.restart();
+  expect(door.backlog().waiting).toBe(0);
+  phone.requests.length = 0;
+  phone.answer = () => refusal(409, 'already_checked_in', { guest: inside });
+  await door.drain();
+  expect(phone.posts()).toMatchObject([{ path: `/guests/${asha.id}/checkin`, body: { repeat: true } }]);
+  expect(door.backlog().notices).toEqual([]);
+});

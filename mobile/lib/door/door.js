@@ -49,7 +49,7 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
   }
 
   async function settle(operation, outcome) {
-    if (outcome.refusal) await notices.raise(operation, outcome);
+    if (outcome.refusal && operation.action !== 'repeat') await notices.raise(operation, outcome);
     await queue.settle(operation, outcome);
     outcomeListeners.get(operation.id)?.(outcome);
     outcomeListeners.delete(operation.id);
@@ -59,7 +59,7 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
   /** Posts what waits, in order, and stops at the first operation that gets no final answer. */
   const drain = oneAtATime(async () => {
     await loaded;
-    for (const operation of queue.waiting()) {
+    for (const operation of queue.unsent()) {
       const outcome = await calls.post(operation);
       if (!outcome) return;
       await settle(operation, outcome);
@@ -88,6 +88,10 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     return { isSaved, outcome };
   }
 
+  /** Tells the door log that the card of a party that is all inside was shown again. */
+  const reportRepeat = (dayId, guest) =>
+    queue.add({ id: newId(), dayId, guestId: guest.id, action: 'repeat', scannedAt: clock.now() }).then(drain);
+
   async function refresh(dayId) {
     const { state, refresh: ask } = day(dayId);
     const hadRoster = Boolean(state.roster);
@@ -109,6 +113,7 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
   return {
     view,
     admit,
+    reportRepeat,
     drain,
     refresh,
     catchUp,

@@ -186,3 +186,23 @@ describe('the saved roster', () => {
     expect((await phone.restart()).view(dayId).counts.guests).toBe(2);
   });
 });
+
+test('a check-in that release 0.1.0 left on a phone is still sent', async () => {
+  const phone = scriptedPhone();
+  await phone.storage.setItem(
+    'door/juma/queue/op1',
+    '{"id":"op1","dayId":"wedding1","guestId":"guest1","name":"Asha","count":2,"action":"checkin","qrToken":"token1","scannedAt":"2027-06-12T14:00:00.000Z","timeZone":"Africa/Dar_es_Salaam","order":1}',
+  );
+  const door = await phone.restart();
+  expect(door.backlog().waiting).toBe(1);
+  phone.answer = () => ({ status: 200, body: guestNumber(1) });
+  await door.drain();
+  expect(phone.posts()).toEqual([
+    {
+      method: 'post',
+      path: '/guests/guest1/checkin',
+      body: { opId: 'op1', count: 2, qrToken: 'token1', scannedAt: '2027-06-12T14:00:00.000Z' },
+    },
+  ]);
+  expect(door.backlog().waiting).toBe(0);
+});

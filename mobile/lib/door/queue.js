@@ -1,13 +1,15 @@
 /**
  * Check-ins made on this device, in order. An operation is
- * `{id, order, dayId, guestId, name, action: 'checkin' | 'more', count, scannedAt, qrToken?, outcome?}`.
- * It stays after its outcome is known, until a roster that includes it is saved; else a restart could forget it.
+ * `{id, order, dayId, guestId, name, action: 'checkin' | 'more' | 'repeat', count, scannedAt, qrToken?, outcome?}`.
+ * A repeat only tells the hosts that a used card was shown, so it does not count as a check-in that waits.
+ * An operation stays after its outcome is known, until a roster that includes it is saved; else a restart could forget it.
  */
 export function createQueue(records) {
   const operations = new Map();
   const unsavedIds = new Set();
   const all = () => [...operations.values()].sort((a, b) => a.order - b.order);
-  const waiting = () => all().filter(({ outcome }) => !outcome);
+  const unsent = () => all().filter(({ outcome }) => !outcome);
+  const waiting = () => unsent().filter(({ action }) => action !== 'repeat');
 
   async function store(operation) {
     operations.set(operation.id, operation);
@@ -17,6 +19,7 @@ export function createQueue(records) {
   }
 
   return {
+    unsent,
     waiting,
     unsaved: () => waiting().filter(({ id }) => unsavedIds.has(id)),
     settled: () => all().filter(({ outcome }) => outcome),
@@ -40,7 +43,7 @@ export const afterOperations = (guest, operations) => operations.reduce(afterOpe
 
 function afterOperation(guest, { action, count, scannedAt, outcome }) {
   if (outcome) return { ...guest, ...outcome.checkIn };
-  if (action === 'checkin' && guest.checkedInAt) return guest;
+  if (action === 'repeat' || (action === 'checkin' && guest.checkedInAt)) return guest;
   return {
     ...guest,
     checkedInAt: guest.checkedInAt ?? scannedAt,

@@ -71,7 +71,8 @@ grant select on removed_guests, door_guests, door_day_details to karibu_app;
 grant select, insert on door_log to karibu_app;
 
 -- Locks the guest, decides, writes and logs. No row comes back when the guest is not at one of the caller's doors.
-create function admit(guest text, is_more boolean, op text, heads int, scanned_at timestamptz, scanned_token text)
+-- `intent` is 'first', 'more', or 'repeat' for a used card that the door turned away, which admits nobody.
+create function admit(guest text, intent text, op text, heads int, scanned_at timestamptz, scanned_token text)
 returns table (
   refusal text, id text, name text, party_size int, qr_token text,
   checked_in_at timestamptz, checked_in_by text, checked_in_count int
@@ -85,7 +86,7 @@ declare
 begin
   select * into g from guests
   where id = guest and exists (select from my_days d where d.id = day_id) for no key update;
-  if not found then
+  if not found or intent not in ('first', 'more', 'repeat') then
     return;
   end if;
 
@@ -94,9 +95,9 @@ begin
     heads := coalesce(heads, g.party_size);
     verdict := case
       when scanned_token <> g.qr_token then 'card_replaced'
-      when is_more and g.checked_in_at is null then 'not_checked_in'
-      when is_more and g.checked_in_count + heads > g.party_size then 'party_complete'
-      when not is_more and g.checked_in_at is not null then 'already_checked_in'
+      when intent <> 'first' and g.checked_in_at is null then 'not_checked_in'
+      when intent = 'more' and g.checked_in_count + heads > g.party_size then 'party_complete'
+      when intent <> 'more' and g.checked_in_at is not null then 'already_checked_in'
       when heads > g.party_size then 'count_above_party'
     end;
 
@@ -112,7 +113,7 @@ begin
       values (g.event_id, g.day_id, guest, case
         when verdict = 'already_checked_in' then 'duplicate'
         when verdict is not null then 'refused'
-        when is_more then 'more'
+        when intent = 'more' then 'more'
         else 'checked_in'
       end, verdict, heads, door_time, my_id(), op);
     end if;

@@ -21,7 +21,7 @@ const FILTERS = [
     value: 'duplicate',
     label: 'Duplicates',
     icon: 'copy-outline',
-    note: 'A duplicate is a card that was checked in twice. It may have been forwarded: open the guest to replace it.',
+    note: 'A duplicate is a card that was shown again. It may have been forwarded: open the guest to replace it.',
   },
   {
     value: 'refused',
