@@ -20,7 +20,7 @@ export function useSaveForm({ schema, save, onSaved, ...options }) {
     } catch ({ field, message }) {
       return form.setError(field in typed ? field : 'root', { message }, { shouldFocus: true });
     }
-    form.reset(typed);
+    form.reset(typed, { keepFieldsRef: true });
     onSaved?.(result);
   });
 

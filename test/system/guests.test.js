@@ -69,6 +69,7 @@ describe('the guest list', needsBrowser, () => {
     await tap(page, 'One more');
     await tap(page, 'Save and add another');
     await see(page, 'Asha is on the list');
+    await page.getByRole('textbox', { name: 'Name' }).and(page.locator(':focus')).waitFor();
 
     await typeGuest(page, 'Juma', '+254 110 000 002');
     await page.context().setOffline(true);

@@ -1,7 +1,7 @@
 import { DefaultEventCard } from '@/components/account/DefaultEventCard';
 import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { NameCard } from '@/components/account/NameCard';
-import { SignOutButton } from '@/components/door/SignOutButton';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/hooks/useUser';
 

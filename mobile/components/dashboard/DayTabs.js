@@ -1,27 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, NavigationIndependentTree, useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Pressable, ScrollView, Text, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { ScrollView, View } from 'react-native';
+import { BarTab } from '@/components/ui/BarTab';
 import { DAY_ICONS } from '@/constants/day-icons';
 import { OuterFocusContext } from '@/hooks/useApiQuery';
 import { useStripScroll } from '@/hooks/useStripScroll';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };
-
-const Tab = ({ icon, label, active, className, ...props }) => (
-  <Pressable
-    aria-label={label}
-    className={`min-h-14 items-center justify-center gap-0.5 px-2 active:opacity-60 ${className}`}
-    {...props}
-  >
-    <Icon name={active ? icon : `${icon}-outline`} size={24} color={active ? 'tab' : 'muted'} />
-    <Text numberOfLines={1} className={`max-w-28 text-xs font-semibold ${active ? 'text-tab' : 'text-muted'}`}>
-      {label}
-    </Text>
-  </Pressable>
-);
 
 // The navigator's own bar cannot scroll, and an event may have twenty days.
 const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
@@ -36,11 +23,9 @@ const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
       <ScrollView ref={strip} horizontal contentContainerClassName="grow">
         <View role="tablist" aria-label="Days" className="grow flex-row">
           {days.map(({ id, type, label }) => (
-            <Tab
+            <BarTab
               key={id}
-              role="tab"
-              aria-selected={id === chosenId}
-              active={id === chosenId}
+              chosen={id === chosenId}
               icon={DAY_ICONS[type]}
               label={label}
               className="min-w-[72px] grow"
@@ -50,13 +35,7 @@ const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
           ))}
         </View>
       </ScrollView>
-      <Tab
-        role="button"
-        icon="add-circle"
-        label="Add day"
-        className="my-1 border-l border-hairline px-3"
-        onPress={onAdd}
-      />
+      <BarTab icon="add-circle" label="Add day" className="my-1 border-l border-hairline px-3" onPress={onAdd} />
     </View>
   );
 };

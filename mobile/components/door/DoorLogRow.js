@@ -1,7 +1,8 @@
 import { Text } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
-import { doorTime, peopleOf } from '@/lib/door/wording';
+import { doorTime } from '@/lib/door/wording';
+import { peopleOf } from '@/lib/words';
 
 const ACTIONS = {
   checked_in: { tone: 'good', icon: 'checkmark', label: 'Checked in' },

@@ -4,8 +4,8 @@ import { TONES } from '@/components/ui/tones';
 import { useBacklog, useDoor } from '@/hooks/useDoor';
 import { useIsKeyboardShown } from '@/hooks/useIsKeyboardShown';
 import { useNow } from '@/hooks/useNow';
-import { describeStatus, peopleOf } from '@/lib/door/wording';
-import { countOf, formatCount } from '@/lib/words';
+import { describeStatus } from '@/lib/door/wording';
+import { countOf, formatCount, peopleOf } from '@/lib/words';
 
 const TICK_MS = 2_000;
 const ROW = 'flex-row flex-wrap items-center justify-between gap-x-3';

@@ -4,7 +4,8 @@ import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
 import { useReplaceCard, useUndoCheckIn } from '@/hooks/useDoorLog';
 import { useNow } from '@/hooks/useNow';
-import { doorTime, peopleOf } from '@/lib/door/wording';
+import { doorTime } from '@/lib/door/wording';
+import { peopleOf } from '@/lib/words';
 
 function arrival({ checkedInAt, checkedInCount, partySize }, place) {
   if (!checkedInAt) return 'Not arrived';

@@ -1,5 +1,5 @@
-import { Pressable, Text, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { View } from 'react-native';
+import { BarTab } from '@/components/ui/BarTab';
 
 const WAYS = [
   { way: 'camera', label: 'Scan', icon: 'scan' },
@@ -15,22 +15,9 @@ export const WayTabs = ({ value, onChange }) => (
       aria-label="Find a guest by"
       className="flex-row rounded-t-[15px] border-x border-t border-hairline bg-surface"
     >
-      {WAYS.map(({ way, label, icon }) => {
-        const chosen = way === value;
-        return (
-          <Pressable
-            key={way}
-            role="tab"
-            aria-label={label}
-            aria-selected={chosen}
-            onPress={() => onChange(way)}
-            className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1.5 active:opacity-60"
-          >
-            <Icon name={chosen ? icon : `${icon}-outline`} size={24} color={chosen ? 'tab' : 'muted'} />
-            <Text className={`text-xs ${chosen ? 'font-bold text-tab' : 'font-medium text-muted'}`}>{label}</Text>
-          </Pressable>
-        );
-      })}
+      {WAYS.map(({ way, ...tab }) => (
+        <BarTab key={way} {...tab} chosen={way === value} className="flex-1" onPress={() => onChange(way)} />
+      ))}
     </View>
   </View>
 );

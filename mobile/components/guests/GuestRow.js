@@ -18,24 +18,27 @@ const Row = ({ guest, selected, onPress }) => (
     className={`flex-row items-center gap-3 border-b border-hairline px-gutter py-2.5 active:bg-neutral-soft ${selected ? 'bg-blush' : 'bg-surface'}`}
   >
     {selected !== undefined && <CheckMark checked={selected} />}
-    <View className="flex-1 gap-0.5">
-      <Text numberOfLines={2} className="text-base font-medium text-ink">
-        {guest.name}
-      </Text>
-      <View className="flex-row flex-wrap gap-x-3">
-        <Text className="text-sm text-label">{formatPhone(guest.phone)}</Text>
-        <Text className="text-sm text-label">{peopleOf(guest.partySize)}</Text>
-      </View>
-    </View>
-    <View className="items-end gap-1">
-      <View>
-        <DeliveryPill status={guest.inviteStatus} errorCode={guest.inviteErrorCode} />
-      </View>
-      {guest.checkedInAt && (
-        <View>
-          <Pill tone="info" icon="enter" label={arrival(guest)} />
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      {/* A wide pill goes under the name, where it would otherwise break the number. */}
+      <View className="grow basis-32 gap-0.5">
+        <Text numberOfLines={2} className="text-base font-medium text-ink">
+          {guest.name}
+        </Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text className="text-sm text-label">{formatPhone(guest.phone)}</Text>
+          <Text className="text-sm text-label">{peopleOf(guest.partySize)}</Text>
         </View>
-      )}
+      </View>
+      <View className="items-end gap-1">
+        <View>
+          <DeliveryPill status={guest.inviteStatus} errorCode={guest.inviteErrorCode} />
+        </View>
+        {guest.checkedInAt && (
+          <View>
+            <Pill tone="info" icon="enter" label={arrival(guest)} />
+          </View>
+        )}
+      </View>
     </View>
   </Pressable>
 );

@@ -1,5 +1,4 @@
-import { countOf } from '@/lib/words';
-import { peopleOf } from './wording.js';
+import { countOf, peopleOf } from '@/lib/words';
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const text = (value) => String(value).replace(/[&<>"]/g, (sign) => ENTITIES[sign]);

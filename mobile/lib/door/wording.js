@@ -2,8 +2,6 @@
 import { formatLocal, localDate } from '@karibu/rules/local-time.js';
 import { countOf } from '@/lib/words';
 
-export const peopleOf = (count) => countOf(count, 'person', 'people');
-
 /** "17:42" at the venue, or "17:42 on Fri 11 Jun" when that is not today there. */
 export function doorTime(instant, { timeZone, now }) {
   const isToday = localDate(instant, timeZone) === localDate(now, timeZone);

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
-import { SignOutButton } from '@/components/door/SignOutButton';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { PendingInvitations } from '@/components/team/PendingInvitations';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';

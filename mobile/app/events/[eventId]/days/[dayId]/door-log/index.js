@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native';
@@ -7,7 +6,7 @@ import { PrintListButton } from '@/components/door/PrintListButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterStrip } from '@/components/ui/FilterStrip';
-import { Divider } from '@/components/ui/ListRow';
+import { List } from '@/components/ui/List';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useDoorLog } from '@/hooks/useDoorLog';
@@ -41,14 +40,11 @@ const Entries = ({ log }) => {
   return (
     <>
       <FilterStrip label="Show" options={options} value={filter} onChange={setFilter} />
-      <FlashList
+      <List
         key={filter}
         data={entriesOf(filter)}
-        keyExtractor={({ id }) => String(id)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Divider}
         ListHeaderComponent={note && <Text className="p-gutter text-sm text-label">{note}</Text>}
-        ListEmptyComponent={<Text className="p-gutter text-center text-base text-label">None so far.</Text>}
+        empty="None so far."
         renderItem={({ item }) => (
           <DoorLogRow entry={item} place={place} onPress={() => router.push(dayPath(day, 'guests', item.guestId))} />
         )}
@@ -66,7 +62,7 @@ const DoorLogScreen = () => {
       title="Nobody has arrived yet"
       message="Check-ins from every gate show here. Print the list beforehand, for when every battery is flat."
     >
-      <Button label="Open the door" icon="scan" onPress={() => router.dismissTo(dayPath(day, 'door'))} />
+      <Button label="Open the scanner" icon="qr-code" onPress={() => router.dismissTo(dayPath(day, 'door'))} />
     </EmptyState>
   );
   return (
