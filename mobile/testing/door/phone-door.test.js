@@ -36,6 +36,7 @@ const ANSWERS = {
   [`/events/${eventId}/days`]: [{ id: dayId, eventId, label: 'Wedding' }],
   [`/days/${dayId}/scan-roster`]: rosterAnswer([asha, juma]).body,
   [`/guests/${asha.id}/checkin`]: { ...asha, checkedInAt: '2027-06-12T14:42:00.000Z', checkedInCount: 2 },
+  [`/guests/${juma.id}/checkin`]: juma,
 };
 
 const connect = () => answerWith(({ url }) => ({ status: 200, data: ANSWERS[url.split('?')[0]] }));
