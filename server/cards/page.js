@@ -11,6 +11,9 @@ const views = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)),
 // A link preview fetches the page but runs no script, so only a person marks a card as opened.
 const script = "var r=new XMLHttpRequest;r.open('POST',document.currentScript.getAttribute('data-opened'));r.send()";
 
+// Grey pixels and one row filter make a smaller file, in a third of the time that trying every filter takes.
+const QR_IMAGE = { margin: 4, scale: 8, rendererOpts: { colorType: 0, filterType: 2 } };
+
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
   'x-robots-tag': 'noindex, nofollow',
@@ -41,7 +44,7 @@ export async function cardPage(card, { basePath, cardPath, isPreview }) {
     dayName: day,
     when: startsAt && `${spokenDate(startsAt, timeZone, language)}, ${spokenTime(startsAt, timeZone, language)}`,
     // A picture with its own white margin: forced dark modes recolour drawn shapes and backgrounds.
-    qrImage: await QRCode.toDataURL(qrPayload(card), { margin: 4, scale: 8 }),
+    qrImage: await QRCode.toDataURL(qrPayload(card), QR_IMAGE),
   });
 }
 

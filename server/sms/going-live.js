@@ -5,6 +5,7 @@ const FORGET_PRACTICE = `
   delete from sessions;
   delete from sign_in_codes;
   delete from code_requests;
+  delete from messages;
   delete from batches;
   delete from send_requests;
   delete from reminder_places;

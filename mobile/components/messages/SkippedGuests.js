@@ -13,7 +13,7 @@ const REASONS = {
   too_long: `Too long for ${LIMITS.smsSegments} segments with their name in it. Shorten the text.`,
   may_have_arrived: 'The last one may already have arrived. You can resend it from Not reached.',
   opted_out: 'Stopped reminders on their card.',
-  not_invited: 'No invitation has gone out to them yet.',
+  not_invited: 'Their invitation has not gone out, or it failed.',
   already_invited: 'Already invited. Only a failed invitation can be resent.',
   not_found: 'No longer on this list.',
 };

@@ -42,7 +42,8 @@ create table messages (
   event_id text not null,
   day_id text not null,
   guest_id text not null,
-  batch_id text not null references batches on delete cascade,
+  -- A reference would be checked once a row and slow every send. A batch only goes with its day, and so its guests.
+  batch_id text not null,
   kind text not null check (kind in ('invite', 'reminder')),
   phone text not null,
   card_version int not null,
@@ -73,6 +74,7 @@ create table send_requests (
 create index on send_requests (event_id);
 
 -- A phone has three places a day on a list. They stand apart from messages, which go when their guest does.
+-- The purge clears them after a few days, so they need no reference to cascade from.
 create table reminder_places (
   event_id text not null,
   day_id text not null,
@@ -80,8 +82,7 @@ create table reminder_places (
   local_date date not null,
   place int not null constraint three_reminders_a_day check (place between 1 and 3),
   message_id text not null,
-  primary key (day_id, phone, local_date, place),
-  foreign key (event_id, day_id) references days (event_id, id) on delete cascade
+  primary key (day_id, phone, local_date, place)
 );
 
 create function take_reminder_places() returns trigger
