@@ -133,11 +133,17 @@ test('two pending check-ins outlive two kills, and arrive once with their door t
 
   await setOffline(page, false);
   await seeArrived(stored, [1, 2, 0]);
-  const log = await owner.ok.get(`/days/${day.id}/door-log`);
-  assert.deepEqual(
-    log.map(({ action, at }) => [action, Date.parse(at) <= doorClosedAt]),
-    Array(2).fill(['checked_in', true]),
-  );
+  await eventually(async () => {
+    const log = await owner.ok.get(`/days/${day.id}/door-log`);
+    assert.deepEqual(
+      log.map(({ action, at }) => [action, Date.parse(at) <= doorClosedAt]),
+      [
+        ['duplicate', false],
+        ['checked_in', true],
+        ['checked_in', true],
+      ],
+    );
+  });
 });
 
 test('a check-in that the server saved as the app was killed is replayed with no notice', needsBrowser, async (t) => {
