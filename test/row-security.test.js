@@ -115,6 +115,12 @@ onBothEngines('row-level security', (karibu) => {
     assert.equal((await rowsFor(cast.editor, admit, [cast.partyGuest.id])).length, 1);
   });
 
+  it('leaves no user or role on the connection after a check-in', async () => {
+    await cast.scanner.ok.post(`/guests/${cast.guests[0].id}/checkin`);
+    const left = await karibu.db.row("select my_id() as user_id, current_user = 'karibu_app' as is_app_role");
+    assert.deepEqual(left, { userId: null, isAppRole: false });
+  });
+
   it('refuses a fourth reminder that is written straight into the table', async () => {
     const copy = (id) =>
       rowsFor(

@@ -12,8 +12,10 @@ const REFUSALS = {
 export async function admit(request, intent) {
   const { opId, count, scannedAt, qrToken } = request.body ?? {};
   const values = [request.params.id, intent, opId, count, scannedAt && new Date(scannedAt).toISOString(), qrToken];
-  // A refusal is logged too, so it is thrown only after the commit.
-  const row = await request.asUser((tx) => tx.row('select * from admit($1, $2, $3, $4, $5, $6)', values));
+  const row = await request.server.db.row('select * from admit_as($1, $2, $3, $4, $5, $6, $7)', [
+    request.userId,
+    ...values,
+  ]);
   if (!row) throw notFound('guest');
 
   const { refusal, ...guest } = row;

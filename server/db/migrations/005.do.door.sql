@@ -70,15 +70,16 @@ create view door_day_details with (security_barrier) as
 grant select on removed_guests, door_guests, door_day_details to karibu_app;
 grant select, insert on door_log to karibu_app;
 
+create type admission as (
+  refusal text, id text, name text, party_size int, qr_token text,
+  checked_in_at timestamptz, checked_in_by text, checked_in_count int
+);
+
 -- Locks the guest, decides, writes and logs. No row comes back when the guest is not at one of the caller's doors.
 -- `intent` is 'first', 'more', or 'repeat' for a used card that the door turned away, which admits nobody.
 create function admit(guest text, intent text, op text, heads int, scanned_at timestamptz, scanned_token text)
-returns table (
-  refusal text, id text, name text, party_size int, qr_token text,
-  checked_in_at timestamptz, checked_in_by text, checked_in_count int
-)
+returns setof admission
 language plpgsql security definer set search_path = public, pg_temp as $$
-#variable_conflict use_column
 declare
   g guests;
   door_time timestamptz := least(scanned_at, clock());
@@ -121,4 +122,13 @@ begin
 
   return query select verdict, g.id, g.name, g.party_size, g.qr_token, g.checked_in_at, g.checked_in_by,
     g.checked_in_count;
+end $$;
+
+-- What asUser() does around admit(), in one statement: a check-in then costs one round trip and not three.
+create function admit_as(
+  user_id text, guest text, intent text, op text, heads int, scanned_at timestamptz, scanned_token text
+) returns setof admission language plpgsql as $$
+begin
+  perform set_config('role', 'karibu_app', true), set_config('karibu.user_id', user_id, true);
+  return query select * from admit(guest, intent, op, heads, scanned_at, scanned_token);
 end $$;
