@@ -45,3 +45,6 @@ function describeProblem(digits, country) {
 
 /** An E.164 number spaced for reading. */
 export const formatPhone = (phone) => parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+
+/** Whether an E.164 number is one of those that exist only to fail in practice mode. */
+export const isPracticeNumber = (phone) => phone.startsWith('+000');

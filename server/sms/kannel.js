@@ -1,4 +1,5 @@
 import { buildConnector, Pool } from 'undici';
+import { isPracticeNumber } from '../../rules/phone.js';
 import { measureSms } from '../../rules/sms-text.js';
 import { ANSWER_WITHIN_MS, RESULTS } from './results.js';
 
@@ -34,7 +35,7 @@ export const kannelGateway = (settings) => (_record, log) => {
 
   async function submit({ to, text, validityMinutes }, extra) {
     // Left on a list from practice mode.
-    if (to.startsWith('+000')) return RESULTS.networkRefused;
+    if (isPracticeNumber(to)) return RESULTS.networkRefused;
     const query = new URLSearchParams({
       ...account,
       to,

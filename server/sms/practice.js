@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { isPracticeNumber } from '../../rules/phone.js';
 import { RESULTS } from './results.js';
 
 const DELIVERED_AFTER_MS = 1_000;
@@ -9,7 +10,7 @@ export function practiceGateway(record, log) {
 
   return {
     async send(sms) {
-      if (sms.to.startsWith('+000')) return RESULTS.networkRefused;
+      if (isPracticeNumber(sms.to)) return RESULTS.networkRefused;
       const report = pause(DELIVERED_AFTER_MS)
         .then(() => record(sms, RESULTS.delivered))
         .catch((err) => log.error({ err }, 'A practice report could not be stored'))
