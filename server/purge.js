@@ -1,8 +1,10 @@
+import { SESSION_IS_LIVE } from './accounts/sessions.js';
+
 export const PURGE_EVERY_MS = 3_600_000;
 
 const STATEMENTS = [
   'delete from events where deleted_at is not null and not can_be_restored(deleted_at)',
-  "delete from sessions where last_used_at < clock() - interval '90 days'",
+  `delete from sessions where not (${SESSION_IS_LIVE})`,
   'delete from sign_in_codes where expires_at < clock()',
   "delete from code_requests where at < clock() - interval '1 day'",
   'delete from reminder_places where local_date < clock()::date - 3',

@@ -1,10 +1,12 @@
 import { Refusal } from '../refusal.js';
 import { newSecret, sha256 } from '../secrets.js';
 
+export const SESSION_IS_LIVE = "last_used_at > clock() - interval '90 days'";
+
 // Use is written down at most once a minute, so that a busy gate does not write for every request.
 const USE_SESSION = `
   with live as (
-    select user_id from sessions where token_hash = $1 and last_used_at > clock() - interval '90 days'
+    select user_id from sessions where token_hash = $1 and ${SESSION_IS_LIVE}
   ), touched as (
     update sessions set last_used_at = clock()
     where token_hash = $1 and last_used_at < clock() - interval '1 minute' and exists (select from live)
