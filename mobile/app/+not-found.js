@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useUser } from '@/hooks/useUser';
-import { startAt } from '@/lib/routes';
+import { useUser } from '@/hooks/account/useUser';
+import { startAt } from '@/lib/shell/routes';
 
 const NotFoundScreen = () => {
   const home = useUser() ? '/' : '/sign-in';

@@ -9,11 +9,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DoorSync } from '@/components/door/DoorSync';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
-import { useUser, useUserRefresh } from '@/hooks/useUser';
-import { watchConnection } from '@/lib/connection-watch';
-import { registerOfflineShell } from '@/lib/offline-shell';
-import { queryClient } from '@/lib/query-client';
-import { restoreSession, useSession } from '@/lib/session';
+import { useUser, useUserRefresh } from '@/hooks/account/useUser';
+import { watchConnection } from '@/lib/remote/connection-watch';
+import { registerOfflineShell } from '@/lib/shell/offline-shell';
+import { queryClient } from '@/lib/remote/query-client';
+import { restoreSession, useSession } from '@/lib/account/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 

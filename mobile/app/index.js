@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Screen } from '@/components/ui/Screen';
-import { useEvents } from '@/hooks/useEvents';
-import { useUser } from '@/hooks/useUser';
-import { eventPath } from '@/lib/routes';
+import { useEvents } from '@/hooks/events/useEvents';
+import { useUser } from '@/hooks/account/useUser';
+import { eventPath } from '@/lib/shell/routes';
 
 const StartScreen = () => {
   const lastEventId = useUser()?.lastEventId;

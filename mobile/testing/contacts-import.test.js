@@ -4,8 +4,8 @@ import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import ContactsScreen from '@/app/events/[eventId]/days/[dayId]/guests/contacts';
-import { WorkspaceContext } from '@/hooks/useWorkspace';
-import { queryClient } from '@/lib/query-client';
+import { WorkspaceContext } from '@/hooks/events/useWorkspace';
+import { queryClient } from '@/lib/remote/query-client';
 import { answerWith } from './fake-network';
 
 jest.mock('expo-contacts', () => ({

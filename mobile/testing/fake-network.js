@@ -1,4 +1,4 @@
-import { http } from '@/lib/api';
+import { http } from '@/lib/remote/api';
 
 /** Answers the API client's requests with `answer(config)` → `{status, data}`. A throw is a failed connection. */
 export function answerWith(answer) {

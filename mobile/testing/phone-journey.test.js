@@ -1,7 +1,7 @@
 import { act, fireEvent, fireEventAsync, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { Modal } from 'react-native';
-import { endSession, startSession } from '@/lib/session';
+import { endSession, startSession } from '@/lib/account/session';
 import { answerWith } from './fake-network';
 
 const USER = { id: 'u1', phone: '+255712000001', displayName: 'Amina', lastEventId: 'e1' };

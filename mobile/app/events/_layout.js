@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
-import { WorkspaceGate } from '@/components/shell/WorkspaceGate';
+import { WorkspaceGuard } from '@/components/shell/WorkspaceGuard';
 
 const guard = ({ route: { name, params }, children }) =>
   name.startsWith('[eventId]') && !name.endsWith('/door/index') ? (
-    <WorkspaceGate eventId={params.eventId} dayId={params.dayId}>
+    <WorkspaceGuard eventId={params.eventId} dayId={params.dayId}>
       {children}
-    </WorkspaceGate>
+    </WorkspaceGuard>
   ) : (
     children
   );

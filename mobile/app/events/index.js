@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useEvents } from '@/hooks/useEvents';
-import { useUser } from '@/hooks/useUser';
-import { eventPath, startAt } from '@/lib/routes';
+import { useEvents } from '@/hooks/events/useEvents';
+import { useUser } from '@/hooks/account/useUser';
+import { eventPath, startAt } from '@/lib/shell/routes';
 
 const CreateButton = () => <Button label="Create event" icon="add" onPress={() => router.push('/events/new')} />;
 

@@ -3,8 +3,8 @@ import { BrandFrame } from '@/components/account/BrandFrame';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useUpdateUser } from '@/hooks/useUser';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useUpdateUser } from '@/hooks/account/useUser';
 
 const ProfileScreen = () => {
   const updateUser = useUpdateUser();

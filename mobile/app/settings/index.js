@@ -3,7 +3,7 @@ import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { NameCard } from '@/components/account/NameCard';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { Screen } from '@/components/ui/Screen';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 
 const SettingsScreen = () => {
   const user = useUser();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { CodeStep } from '@/components/account/CodeStep';
 import { PhoneStep } from '@/components/account/PhoneStep';
-import { HOME_COUNTRY } from '@/lib/countries';
+import { HOME_COUNTRY } from '@/lib/events/countries';
 
 const SignInScreen = () => {
   const [country, setCountry] = useState(HOME_COUNTRY);

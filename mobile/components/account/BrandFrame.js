@@ -3,7 +3,7 @@ import { Image, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
-import { useTypingInView } from '@/hooks/useTypingInView';
+import { useTypingInView } from '@/hooks/forms/useTypingInView';
 
 const MARK_SIZE = { width: 150, height: 150, margin: -32 };
 

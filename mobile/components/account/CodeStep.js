@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { usePractice } from '@/hooks/usePractice';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useRequestCode, useVerifyCode } from '@/hooks/useUser';
+import { usePractice } from '@/hooks/remote/usePractice';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useRequestCode, useVerifyCode } from '@/hooks/account/useUser';
 import { countOf } from '@/lib/words';
 import { BrandFrame } from './BrandFrame';
 

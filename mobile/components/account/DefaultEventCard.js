@@ -4,8 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { Picker } from '@/components/ui/Picker';
 import { QueryState } from '@/components/ui/QueryState';
 import { toast } from '@/components/ui/Toast';
-import { useEvents } from '@/hooks/useEvents';
-import { useUpdateUser } from '@/hooks/useUser';
+import { useEvents } from '@/hooks/events/useEvents';
+import { useUpdateUser } from '@/hooks/account/useUser';
 
 export const DefaultEventCard = ({ user }) => {
   const query = useEvents();

@@ -3,10 +3,9 @@ import { formatPhone } from '@karibu/rules/phone.js';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useDeleteAccount } from '@/hooks/useDeletion';
-import { useBacklog } from '@/hooks/useDoor';
-import { useEvents } from '@/hooks/useEvents';
-import { useUser } from '@/hooks/useUser';
+import { useDeleteAccount, useUser } from '@/hooks/account/useUser';
+import { useBacklog } from '@/hooks/door/useDoor';
+import { useEvents } from '@/hooks/events/useEvents';
 import { countOf } from '@/lib/words';
 
 export const DeleteAccountButton = () => {

@@ -6,8 +6,8 @@ import { FormError } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useUpdateUser } from '@/hooks/useUser';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useUpdateUser } from '@/hooks/account/useUser';
 
 export const NameCard = ({ user }) => {
   const { control, busy, submit, formState } = useSaveForm({

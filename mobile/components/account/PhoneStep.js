@@ -5,11 +5,11 @@ import { FormError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Picker } from '@/components/ui/Picker';
 import { TextField } from '@/components/ui/TextField';
-import { usePractice } from '@/hooks/usePractice';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useRequestCode } from '@/hooks/useUser';
-import { COUNTRY_OPTIONS } from '@/lib/countries';
-import { useSession } from '@/lib/session';
+import { usePractice } from '@/hooks/remote/usePractice';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useRequestCode } from '@/hooks/account/useUser';
+import { COUNTRY_OPTIONS } from '@/lib/events/countries';
+import { useSession } from '@/lib/account/session';
 import { BrandFrame } from './BrandFrame';
 
 /** Asks for a number and has a code sent to it. `typed` is what the form starts with. */

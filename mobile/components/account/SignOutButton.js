@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useBacklog } from '@/hooks/useDoor';
-import { useSignOut } from '@/hooks/useUser';
+import { useBacklog } from '@/hooks/door/useDoor';
+import { useSignOut } from '@/hooks/account/useUser';
 import { countOf } from '@/lib/words';
 
 /** Asks first, since signing in again takes a signal and an SMS, and warns of check-ins that have not synced. */

@@ -1,7 +1,7 @@
 import { formatMoney } from '@karibu/rules/amount.js';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useDeleteContribution } from '@/hooks/useContributions';
+import { useDeleteContribution } from '@/hooks/contributions/useContributions';
 import { KINDS } from './kinds';
 
 export const DeleteContributionButton = ({ entry }) => {

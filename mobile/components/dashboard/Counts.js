@@ -3,7 +3,7 @@ import { Pressable, Text, View } from 'react-native';
 import { formatMoney } from '@karibu/rules/amount.js';
 import { Bone, Skeleton } from '@/components/skeletons/Skeleton';
 import { Icon } from '@/components/ui/Icon';
-import { dayPath } from '@/lib/routes';
+import { dayPath } from '@/lib/shell/routes';
 import { formatCount, peopleOf } from '@/lib/words';
 
 const TILE = 'grow basis-[45%] gap-0.5 rounded-xl border border-line bg-surface px-gutter py-3';

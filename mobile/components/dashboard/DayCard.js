@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { DAY_ICONS } from '@/constants/day-icons';
-import { useNow } from '@/hooks/useNow';
-import { countdown, daysUntil, nextStep } from '@/lib/day-progress';
-import { dayPath } from '@/lib/routes';
+import { useNow } from '@/hooks/ui/useNow';
+import { countdown, daysUntil, nextStep } from '@/lib/days/day-progress';
+import { dayPath } from '@/lib/shell/routes';
 
 const NextStep = ({ day, message, label, icon, path }) => (
   <View className="gap-2.5 border-t border-hairline pt-3">

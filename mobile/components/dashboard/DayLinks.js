@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Pressable, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { dayPath, eventPath } from '@/lib/routes';
+import { dayPath, eventPath } from '@/lib/shell/routes';
 
 const Shortcut = ({ label, icon, href }) => (
   <Pressable

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { BarTab } from '@/components/ui/BarTab';
 import { DAY_ICONS } from '@/constants/day-icons';
-import { OuterFocusContext } from '@/hooks/useApiQuery';
-import { useStripScroll } from '@/hooks/useStripScroll';
+import { OuterFocusContext } from '@/hooks/remote/useApiQuery';
+import { useStripScroll } from '@/hooks/ui/useStripScroll';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };

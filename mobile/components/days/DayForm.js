@@ -7,10 +7,10 @@ import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
 import { DAY_ICONS } from '@/constants/day-icons';
-import { useSaveDay } from '@/hooks/useDays';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { blankDay, dayFormSchema, fromDayForm, toDayForm } from '@/lib/day-form';
+import { useSaveDay } from '@/hooks/days/useDays';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { blankDay, dayFormSchema, fromDayForm, toDayForm } from '@/lib/days/day-form';
 import { StartFields } from './StartFields';
 
 const TYPES = DAY_TYPES.map((type) => ({ value: type, label: DAY_LABELS[type], icon: DAY_ICONS[type] }));

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { Text } from 'react-native';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useDays } from '@/hooks/useDays';
-import { useDeleteDay } from '@/hooks/useDeletion';
-import { eventPath } from '@/lib/routes';
+import { useDays, useDeleteDay } from '@/hooks/days/useDays';
+import { eventPath } from '@/lib/shell/routes';
 
 export const DeleteDayButton = ({ day }) => {
   const { data: days } = useDays(day.eventId);

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { instantAt, localDate } from '@karibu/rules/local-time.js';
 import { spokenDate, spokenTime } from '@karibu/rules/spoken-time.js';
 import { Field } from '@/components/ui/Field';
-import { useNow } from '@/hooks/useNow';
-import { zoneName } from '@/lib/countries';
+import { useNow } from '@/hooks/ui/useNow';
+import { zoneName } from '@/lib/events/countries';
 import { DatePicker } from './DatePicker';
 import { TimePicker } from './TimePicker';
 

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useCameraAccess, useDecoder } from '@/hooks/useCamera';
+import { useCameraAccess, useDecoder } from '@/hooks/door/useCamera';
 import { AllowCameraButton, CAMERA_HELP } from './CameraSettings';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };

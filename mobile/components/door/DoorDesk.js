@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useDesk } from '@/hooks/useDoor';
+import { useDesk } from '@/hooks/door/useDoor';
 import { CameraPanel } from './CameraPanel';
 import { CodePanel } from './CodePanel';
 import { NamePanel } from './NamePanel';

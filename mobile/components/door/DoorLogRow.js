@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
-import { doorTime } from '@/lib/door/wording';
+import { doorTime } from '@/lib/scanner/wording';
 import { peopleOf } from '@/lib/words';
 
 const ACTIONS = {

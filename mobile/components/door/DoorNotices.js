@@ -3,8 +3,8 @@ import { Pressable, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useBacklog, useDoor } from '@/hooks/useDoor';
-import { describeNotice } from '@/lib/door/wording';
+import { useBacklog, useDoor } from '@/hooks/door/useDoor';
+import { describeNotice } from '@/lib/scanner/wording';
 import { countOf } from '@/lib/words';
 
 const DoorNotice = ({ notice, lines }) => {

@@ -1,10 +1,10 @@
 import { Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/tones';
-import { useBacklog, useDoor } from '@/hooks/useDoor';
-import { useIsKeyboardShown } from '@/hooks/useIsKeyboardShown';
-import { useNow } from '@/hooks/useNow';
-import { describeStatus } from '@/lib/door/wording';
+import { useBacklog, useDoor } from '@/hooks/door/useDoor';
+import { useIsKeyboardShown } from '@/hooks/forms/useIsKeyboardShown';
+import { useNow } from '@/hooks/ui/useNow';
+import { describeStatus } from '@/lib/scanner/wording';
 import { countOf, formatCount, peopleOf } from '@/lib/words';
 
 const TICK_MS = 2_000;

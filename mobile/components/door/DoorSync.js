@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBacklog, useDoorSync } from '@/hooks/useDoor';
-import { useUser } from '@/hooks/useUser';
+import { useBacklog, useDoorSync } from '@/hooks/door/useDoor';
+import { useUser } from '@/hooks/account/useUser';
 import { DoorNotices } from './DoorNotices';
 
 const SignedInSync = () => {

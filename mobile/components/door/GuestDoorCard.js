@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { Card, Fact } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useReplaceCard, useUndoCheckIn } from '@/hooks/useDoorLog';
-import { useNow } from '@/hooks/useNow';
-import { doorTime } from '@/lib/door/wording';
+import { useReplaceCard, useUndoCheckIn } from '@/hooks/door/useDoorLog';
+import { useNow } from '@/hooks/ui/useNow';
+import { doorTime } from '@/lib/scanner/wording';
 import { peopleOf } from '@/lib/words';
 
 function arrival({ checkedInAt, checkedInCount, partySize }, place) {

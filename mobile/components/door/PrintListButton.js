@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { formatLocal } from '@karibu/rules/local-time.js';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useGuests } from '@/hooks/useGuests';
-import { printableList } from '@/lib/door/printable-list';
-import { printPage } from '@/lib/print';
+import { useGuests } from '@/hooks/guests/useGuests';
+import { printableList } from '@/lib/scanner/printable-list';
+import { printPage } from '@/lib/scanner/print';
 
 /** Prints the day's list for when every battery is flat. Offline it prints the saved list, which says how old it is. */
 export const PrintListButton = ({ event, day }) => {

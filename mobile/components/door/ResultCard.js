@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useDoor } from '@/hooks/useDoor';
-import { describeCard, partyLine } from '@/lib/door/wording';
+import { useDoor } from '@/hooks/door/useDoor';
+import { describeCard, partyLine } from '@/lib/scanner/wording';
 import { AdmitControls } from './AdmitControls';
 
 const LIGHT_TEXT = { text: 'text-surface', color: 'surface', border: 'border-surface', buttonText: 'text-good' };

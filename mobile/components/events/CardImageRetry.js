@@ -4,8 +4,8 @@ import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { useCardImageFailure } from '@/hooks/useCardImage';
-import { eventPath } from '@/lib/routes';
+import { useCardImageFailure } from '@/hooks/events/useCardImage';
+import { eventPath } from '@/lib/shell/routes';
 
 /** Says that the event was saved without its new image, and offers a retry. Otherwise it draws nothing. */
 export const CardImageRetry = ({ event }) => {

@@ -1,8 +1,8 @@
 import { LIMITS } from '@karibu/rules/limits.js';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useDeleteEvent } from '@/hooks/useDeletion';
-import { startAt } from '@/lib/routes';
+import { useDeleteEvent } from '@/hooks/events/useEvents';
+import { startAt } from '@/lib/shell/routes';
 
 /** Only the owner sees it. */
 export const DeleteEventButton = ({ event }) => {

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useDeletedEvents, useRestoreEvent } from '@/hooks/useDeletion';
+import { useDeletedEvents, useRestoreEvent } from '@/hooks/events/useEvents';
 
 const DeletedEvent = ({ event }) => {
   const { mutate, isPending, error } = useRestoreEvent(event);

@@ -3,10 +3,10 @@ import { ChoiceField } from '@/components/ui/Chips';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { LANGUAGES } from '@/constants/languages';
-import { useCardImage } from '@/hooks/useCardImage';
-import { useSaveEvent } from '@/hooks/useEvents';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { HOME_COUNTRY, placeIn } from '@/lib/countries';
+import { useCardImage } from '@/hooks/events/useCardImage';
+import { useSaveEvent } from '@/hooks/events/useEvents';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { HOME_COUNTRY, placeIn } from '@/lib/events/countries';
 import { CardImageField } from './CardImageField';
 import { PlaceFields } from './PlaceFields';
 

@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { formatLocal } from '@karibu/rules/local-time.js';
 import { Notice } from '@/components/ui/Notice';
 import { Picker } from '@/components/ui/Picker';
-import { useNow } from '@/hooks/useNow';
-import { COUNTRY_OPTIONS, placeIn, zoneName, zonesOf } from '@/lib/countries';
+import { useNow } from '@/hooks/ui/useNow';
+import { COUNTRY_OPTIONS, placeIn, zoneName, zonesOf } from '@/lib/events/countries';
 
 /** The celebration's country, which sets its clocks and currency. `event` is the one being edited, if any. */
 export const PlaceFields = ({ form: { control, setValue }, event }) => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { dayPath } from '@/lib/routes';
+import { dayPath } from '@/lib/shell/routes';
 
 const AddButton = ({ day, className }) => (
   <Button

@@ -1,6 +1,6 @@
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useDeleteGuest } from '@/hooks/useGuests';
+import { useDeleteGuest } from '@/hooks/guests/useGuests';
 
 export const DeleteGuestButton = ({ guest, onDeleted }) => {
   const deleteGuest = useDeleteGuest();

@@ -8,9 +8,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormError } from '@/components/ui/Field';
 import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
-import { useSaveGuest } from '@/hooks/useGuests';
-import { usePractice } from '@/hooks/usePractice';
-import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSaveGuest } from '@/hooks/guests/useGuests';
+import { usePractice } from '@/hooks/remote/usePractice';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { GuestFields } from './GuestFields';
 
 export const GuestEditor = ({ event, guest, onClose }) => {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
-import { dayPath } from '@/lib/routes';
+import { dayPath } from '@/lib/shell/routes';
 import { GuestRow } from './GuestRow';
 
 const openGuest = (guest) => router.push(dayPath({ id: guest.dayId, eventId: guest.eventId }, 'guests', guest.id));

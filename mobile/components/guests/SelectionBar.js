@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { selectGuests } from '@/hooks/useGuestSelection';
-import { useOnline } from '@/hooks/useOnline';
-import { sendPath } from '@/lib/routes';
+import { selectGuests } from '@/hooks/guests/useGuestSelection';
+import { useOnline } from '@/hooks/remote/useOnline';
+import { sendPath } from '@/lib/shell/routes';
 import { formatCount } from '@/lib/words';
 
 /** Chooses all of the guests `shown`, and sends to the `selection`, which may hold others too. */

@@ -3,7 +3,7 @@ import { Linking, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { dayPath } from '@/lib/routes';
+import { dayPath } from '@/lib/shell/routes';
 
 const WHY_NONE = {
   refused: {

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
 
 const numberOption = ({ label, phone, isListed }) => ({
   value: phone,

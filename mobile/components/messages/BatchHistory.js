@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
-import { useBatches } from '@/hooks/useMessages';
+import { useBatches } from '@/hooks/messages/useMessages';
 import { batchName, momentAt, totalOf } from '@/lib/messages/delivery';
-import { progressPath } from '@/lib/routes';
+import { progressPath } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
 import { DeliveryLegend } from './DeliveryBar';
 

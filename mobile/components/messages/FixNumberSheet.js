@@ -5,9 +5,9 @@ import { FormError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useSaveGuest } from '@/hooks/useGuests';
-import { usePractice } from '@/hooks/usePractice';
-import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSaveGuest } from '@/hooks/guests/useGuests';
+import { usePractice } from '@/hooks/remote/usePractice';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { Addressee } from './Addressee';
 
 /** Corrects the number of a not-reached `row`, and calls `onFixed(guest)`. */

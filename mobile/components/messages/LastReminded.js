@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { momentAt } from '@/lib/messages/delivery';
 import { ago } from '@/lib/words';
 

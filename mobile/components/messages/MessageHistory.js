@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
-import { useGuestMessages } from '@/hooks/useMessages';
+import { useGuestMessages } from '@/hooks/messages/useMessages';
 import { hostView, splitAtCardLink } from '@/lib/messages/card-link';
 import { batchName, momentAt } from '@/lib/messages/delivery';
 import { countOf } from '@/lib/words';

@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { nightNotice } from '@/lib/messages/night';
 
 export const NightNotice = ({ event }) => {

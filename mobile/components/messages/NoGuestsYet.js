@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { dayPath } from '@/lib/routes';
+import { dayPath } from '@/lib/shell/routes';
 
 export const NoGuestsYet = ({ day }) => (
   <EmptyState

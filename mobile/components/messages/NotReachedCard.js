@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { Pressable, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/tones';
-import { useNotReached } from '@/hooks/useMessages';
+import { useNotReached } from '@/hooks/messages/useMessages';
 import { groupNotReached } from '@/lib/messages/not-reached';
-import { dayPath } from '@/lib/routes';
+import { dayPath } from '@/lib/shell/routes';
 import { countOf, formatCount } from '@/lib/words';
 
 /** Says how many guests have not been reached, and leads to them. */

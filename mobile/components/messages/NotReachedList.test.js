@@ -1,6 +1,6 @@
 import { act, fireEventAsync, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Share } from 'react-native';
-import { endSession, startSession } from '@/lib/session';
+import { endSession, startSession } from '@/lib/account/session';
 import { answerWith } from '@/testing/fake-network';
 
 const USER = { id: 'u1', displayName: 'Amina', lastEventId: 'e1' };

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { useGuestsById } from '@/hooks/useGuests';
+import { useGuestsById } from '@/hooks/guests/useGuests';
 import { countOf, formatCount } from '@/lib/words';
 
 const [FEW_NAMES, MANY_NAMES] = [3, 200];

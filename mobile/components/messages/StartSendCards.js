@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { sendPath } from '@/lib/routes';
+import { sendPath } from '@/lib/shell/routes';
 import { countOf, formatCount } from '@/lib/words';
 import { DeliveryBar, DeliveryLegend } from './DeliveryBar';
 

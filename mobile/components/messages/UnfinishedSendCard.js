@@ -4,13 +4,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useNow } from '@/hooks/useNow';
-import { useOnline } from '@/hooks/useOnline';
-import { useDiscardSend, useRunSend, useUnfinishedSend } from '@/hooks/useStoredSend';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { useNow } from '@/hooks/ui/useNow';
+import { useOnline } from '@/hooks/remote/useOnline';
+import { useDiscardSend, useRunSend, useUnfinishedSend } from '@/hooks/messages/useStoredSend';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { KIND_NAMES } from '@/lib/messages/delivery';
 import { countGuests } from '@/lib/messages/stored-send';
-import { progressPath } from '@/lib/routes';
+import { progressPath } from '@/lib/shell/routes';
 import { ago, countOf, formatCount } from '@/lib/words';
 import { NightNotice } from './NightNotice';
 

@@ -3,11 +3,11 @@ import { memberSchema } from '@karibu/rules/schemas.js';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { toast } from '@/components/ui/Toast';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useChangeMember, useRemoveMember } from '@/hooks/useTeam';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { memberName, startingDayIds, withScannerDays } from '@/lib/members';
-import { eventPath, goBack } from '@/lib/routes';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useChangeMember, useRemoveMember } from '@/hooks/team/useTeam';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { memberName, startingDayIds, withScannerDays } from '@/lib/team/members';
+import { eventPath, goBack } from '@/lib/shell/routes';
 import { RoleFields } from './RoleFields';
 
 const HandOverButton = ({ event, member }) => {

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { ListRow } from '@/components/ui/ListRow';
-import { memberName } from '@/lib/members';
+import { memberName } from '@/lib/team/members';
 import { RolePill } from './RolePill';
 
 export const MemberRow = ({ member, days, isUser, onPress }) => {

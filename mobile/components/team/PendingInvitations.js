@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useAnswerInvitation, useTeamInvitations } from '@/hooks/useTeam';
+import { useAnswerInvitation, useTeamInvitations } from '@/hooks/team/useTeam';
 
 const INVITED_TO = {
   editor: 'You are invited to help plan this event, as an editor.',

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsKeyboardShown } from '@/hooks/useIsKeyboardShown';
+import { useIsKeyboardShown } from '@/hooks/forms/useIsKeyboardShown';
 
 /** A full-screen view that gives way to the keyboard. The room that its content leaves for the home bar goes under it. */
 export const AboveKeyboard = (props) => (

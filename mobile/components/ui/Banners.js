@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
-import { usePractice } from '@/hooks/usePractice';
-import { useNow } from '@/hooks/useNow';
-import { useOnline } from '@/hooks/useOnline';
+import { usePractice } from '@/hooks/remote/usePractice';
+import { useNow } from '@/hooks/ui/useNow';
+import { useOnline } from '@/hooks/remote/useOnline';
 import { ago } from '@/lib/words';
 import { Icon } from './Icon';
 import { TONES } from './tones';

@@ -1,5 +1,5 @@
 import { Pressable, ScrollView, Text, View } from 'react-native';
-import { useStripScroll } from '@/hooks/useStripScroll';
+import { useStripScroll } from '@/hooks/ui/useStripScroll';
 import { formatCount } from '@/lib/words';
 import { Icon } from './Icon';
 

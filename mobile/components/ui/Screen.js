@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTypingInView } from '@/hooks/useTypingInView';
-import { dashboardPath, eventPath, goBack } from '@/lib/routes';
+import { useTypingInView } from '@/hooks/forms/useTypingInView';
+import { dashboardPath, eventPath, goBack } from '@/lib/shell/routes';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner, PracticeBanner } from './Banners';
 import { IconButton } from './IconButton';

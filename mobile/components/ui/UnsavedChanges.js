@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useBrowserHold } from '@/hooks/useBrowserHold';
+import { useBrowserHold } from '@/hooks/forms/useBrowserHold';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before the screen is left `when` it holds something unsaved, as in `when={form.formState.isDirty}`. */

@@ -1,7 +1,7 @@
 import { memoryStorage } from '@/testing/door/memory-storage';
 import { cardOf, DAY, guestNumber, hanging, refusal, rosterAnswer, scriptedPhone } from '@/testing/door/scripted-door';
 import { cardFor, createDesk } from './desk';
-import { describeCard } from './wording';
+import { describeCard } from '@/lib/scanner/wording';
 
 const { dayId } = DAY;
 const [asha, juma] = [guestNumber(1, { name: 'Asha' }), guestNumber(2, { name: 'Juma', partySize: 4 })];

@@ -2,8 +2,8 @@
 // repeated key without queueing anything, so a send can be tried again, even after a restart, and nobody gets it twice.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LIMITS } from '@karibu/rules/limits.js';
-import { api } from '@/lib/api';
-import { randomId } from '@/lib/random-id';
+import { api } from '@/lib/remote/api';
+import { randomId } from '@/lib/remote/random-id';
 
 const FINAL_STATUSES = [403, 404, 422];
 

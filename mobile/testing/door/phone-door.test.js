@@ -6,8 +6,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { printAsync } from 'expo-print';
 import { act, fireEvent, fireEventAsync, renderRouter, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { printPage } from '@/lib/print';
-import { endSession, startSession } from '@/lib/session';
+import { printPage } from '@/lib/scanner/print';
+import { endSession, startSession } from '@/lib/account/session';
 import { answerWith, cutNetwork } from '../fake-network';
 import { cardOf, DAY, guestNumber, rosterAnswer } from './scripted-door';
 

@@ -1,5 +1,5 @@
 import { qrPayload } from '@karibu/rules/qr-payload.js';
-import { api } from '@/lib/api';
+import { api } from '@/lib/remote/api';
 import { createDoor } from '@/lib/door/door';
 import { answerWith } from '../fake-network';
 import { memoryStorage } from './memory-storage';

@@ -10,11 +10,11 @@ import { UnfinishedSendCard } from '@/components/messages/UnfinishedSendCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { useSummary } from '@/hooks/useDays';
-import { useRememberEvent } from '@/hooks/useEvents';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { openingDay } from '@/lib/day-progress';
-import { eventPath } from '@/lib/routes';
+import { useSummary } from '@/hooks/days/useDays';
+import { useRememberEvent } from '@/hooks/events/useEvents';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { openingDay } from '@/lib/days/day-progress';
+import { eventPath } from '@/lib/shell/routes';
 
 const TopActions = () => (
   <>

@@ -7,9 +7,9 @@ import { ChoiceChips } from '@/components/ui/Chips';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useEvents } from '@/hooks/useEvents';
-import { useGate } from '@/hooks/useGate';
-import { dayPath, eventPath, startAt } from '@/lib/routes';
+import { useEvents } from '@/hooks/events/useEvents';
+import { useGate } from '@/hooks/door/useGate';
+import { dayPath, eventPath, startAt } from '@/lib/shell/routes';
 
 const OtherEvents = ({ eventId }) => {
   const others = useEvents().data?.filter(({ id }) => id !== eventId) ?? [];

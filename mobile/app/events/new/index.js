@@ -1,5 +1,5 @@
 import { EventForm } from '@/components/events/EventForm';
-import { eventPath, startAt } from '@/lib/routes';
+import { eventPath, startAt } from '@/lib/shell/routes';
 
 const NewEventScreen = () => (
   <EventForm title="New event" back="/events" saveLabel="Create event" onSaved={({ id }) => startAt(eventPath(id))} />

@@ -4,8 +4,8 @@ import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
-import { useDayToOpen, useGate } from '@/hooks/useGate';
-import { dayPath } from '@/lib/routes';
+import { useDayToOpen, useGate } from '@/hooks/door/useGate';
+import { dayPath } from '@/lib/shell/routes';
 
 /** Finds the day whose door to open, without waiting for the network when one is saved. */
 const ChooseDoorScreen = () => {

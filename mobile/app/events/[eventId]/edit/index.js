@@ -1,8 +1,8 @@
 import { DeleteEventButton } from '@/components/events/DeleteEventButton';
 import { EventForm } from '@/components/events/EventForm';
 import { toast } from '@/components/ui/Toast';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { eventPath, goBack } from '@/lib/routes';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { eventPath, goBack } from '@/lib/shell/routes';
 
 const EditEventScreen = () => {
   const { event } = useWorkspace();

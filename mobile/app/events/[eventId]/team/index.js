@@ -6,10 +6,10 @@ import { RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useMembers } from '@/hooks/useTeam';
-import { useUser } from '@/hooks/useUser';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { eventPath } from '@/lib/routes';
+import { useMembers } from '@/hooks/team/useTeam';
+import { useUser } from '@/hooks/account/useUser';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { eventPath } from '@/lib/shell/routes';
 
 const Members = ({ members, ...section }) => {
   const { event, days } = useWorkspace();

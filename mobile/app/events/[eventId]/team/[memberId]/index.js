@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { RowGate } from '@/components/shell/RowGate';
+import { RowGuard } from '@/components/shell/RowGuard';
 import { MemberForm } from '@/components/team/MemberForm';
-import { useMembers } from '@/hooks/useTeam';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { eventPath } from '@/lib/routes';
+import { useMembers } from '@/hooks/team/useTeam';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { eventPath } from '@/lib/shell/routes';
 
 const MemberScreen = () => {
   const { event } = useWorkspace();
@@ -12,9 +12,9 @@ const MemberScreen = () => {
   // After a hand-over the user may change nobody, which closes this screen.
   const changeable = query.data?.filter(({ role }) => event.role === 'owner' && role !== 'owner');
   return (
-    <RowGate query={{ ...query, data: changeable }} id={memberId} title="Team" list={eventPath(event.id, 'team')}>
+    <RowGuard query={{ ...query, data: changeable }} id={memberId} title="Team" list={eventPath(event.id, 'team')}>
       {(member) => <MemberForm member={member} />}
-    </RowGate>
+    </RowGuard>
   );
 };
 

@@ -3,12 +3,12 @@ import { RoleFields } from '@/components/team/RoleFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
-import { usePractice } from '@/hooks/usePractice';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useInviteMember } from '@/hooks/useTeam';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { startingDayIds, withScannerDays } from '@/lib/members';
-import { eventPath, goBack } from '@/lib/routes';
+import { usePractice } from '@/hooks/remote/usePractice';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useInviteMember } from '@/hooks/team/useTeam';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { startingDayIds, withScannerDays } from '@/lib/team/members';
+import { eventPath, goBack } from '@/lib/shell/routes';
 
 const InviteMemberScreen = () => {
   const { event, days } = useWorkspace();

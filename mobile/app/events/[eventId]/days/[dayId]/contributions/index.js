@@ -8,10 +8,10 @@ import { List } from '@/components/ui/List';
 import { Divider } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useContributions } from '@/hooks/useContributions';
-import { useSummary } from '@/hooks/useDays';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath } from '@/lib/routes';
+import { useContributions } from '@/hooks/contributions/useContributions';
+import { useSummary } from '@/hooks/days/useDays';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath } from '@/lib/shell/routes';
 
 const ContributionsScreen = () => {
   const { event, day } = useWorkspace();

@@ -9,10 +9,10 @@ import { FilterStrip } from '@/components/ui/FilterStrip';
 import { List } from '@/components/ui/List';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useDoorLog } from '@/hooks/useDoorLog';
-import { useNow } from '@/hooks/useNow';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath } from '@/lib/routes';
+import { useDoorLog } from '@/hooks/door/useDoorLog';
+import { useNow } from '@/hooks/ui/useNow';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath } from '@/lib/shell/routes';
 
 const FILTERS = [
   { value: 'all', label: 'All', icon: 'list-outline' },

@@ -5,9 +5,9 @@ import { DoorFrame } from '@/components/door/DoorFrame';
 import { DoorStatus } from '@/components/door/DoorStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useDoorDay, useIsInForeground } from '@/hooks/useDoor';
-import { useGate, useKeepGate } from '@/hooks/useGate';
-import { startAt } from '@/lib/routes';
+import { useDoorDay, useIsInForeground } from '@/hooks/door/useDoor';
+import { useGate, useKeepGate } from '@/hooks/door/useGate';
+import { startAt } from '@/lib/shell/routes';
 
 const Gone = () => (
   <EmptyState

@@ -1,8 +1,8 @@
 import { DayForm } from '@/components/days/DayForm';
 import { DeleteDayButton } from '@/components/days/DeleteDayButton';
-import { useSummary } from '@/hooks/useDays';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dashboardPath, goBack } from '@/lib/routes';
+import { useSummary } from '@/hooks/days/useDays';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dashboardPath, goBack } from '@/lib/shell/routes';
 
 const EditDayScreen = () => {
   const { day } = useWorkspace();

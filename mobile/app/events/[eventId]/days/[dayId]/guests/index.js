@@ -9,11 +9,11 @@ import { FilterStrip } from '@/components/ui/FilterStrip';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { useBulkSelect } from '@/hooks/useBulkSelect';
-import { useFoundGuests } from '@/hooks/useFoundGuests';
-import { useGuests } from '@/hooks/useGuests';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { guestFilter } from '@/lib/guest-filters';
+import { useBulkSelect } from '@/hooks/guests/useBulkSelect';
+import { useFoundGuests } from '@/hooks/guests/useFoundGuests';
+import { useGuests } from '@/hooks/guests/useGuests';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { guestFilter } from '@/lib/guests/guest-filters';
 
 const NOT_LOADED = [];
 

@@ -6,8 +6,8 @@ import { UnfinishedSendCard } from '@/components/messages/UnfinishedSendCard';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useSummary } from '@/hooks/useDays';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { useSummary } from '@/hooks/days/useDays';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 
 const InvitationsScreen = () => {
   const { event, day } = useWorkspace();

@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { BETWEEN_SHEETS_MS } from '@/components/ui/Sheet';
-import { useNotReached } from '@/hooks/useMessages';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath, progressPath } from '@/lib/routes';
+import { useNotReached } from '@/hooks/messages/useMessages';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath, progressPath } from '@/lib/shell/routes';
 
 const NotReachedScreen = () => {
   const { event, day } = useWorkspace();

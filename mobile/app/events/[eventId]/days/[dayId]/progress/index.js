@@ -6,13 +6,13 @@ import { SendSheet } from '@/components/messages/SendSheet';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useProgress } from '@/hooks/useMessages';
-import { useOnline } from '@/hooks/useOnline';
-import { useLateSkips } from '@/hooks/useStoredSend';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { useProgress } from '@/hooks/messages/useMessages';
+import { useOnline } from '@/hooks/remote/useOnline';
+import { useLateSkips } from '@/hooks/messages/useStoredSend';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { batchName, momentAt } from '@/lib/messages/delivery';
 import { wordingOf } from '@/lib/messages/wording';
-import { dayPath, progressPath } from '@/lib/routes';
+import { dayPath, progressPath } from '@/lib/shell/routes';
 import { formatCount } from '@/lib/words';
 
 const Progress = ({ event, day, batchIds }) => {

@@ -4,8 +4,8 @@ import { SendForm } from '@/components/messages/SendForm';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useGuestsById } from '@/hooks/useGuests';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { useGuestsById } from '@/hooks/guests/useGuests';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 
 const TITLES = { invite: 'Send invitations', reminder: 'Send a reminder' };
 

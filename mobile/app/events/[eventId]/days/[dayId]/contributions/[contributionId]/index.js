@@ -1,18 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ContributionForm } from '@/components/contributions/ContributionForm';
-import { RowGate } from '@/components/shell/RowGate';
-import { useContributions } from '@/hooks/useContributions';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath } from '@/lib/routes';
+import { RowGuard } from '@/components/shell/RowGuard';
+import { useContributions } from '@/hooks/contributions/useContributions';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath } from '@/lib/shell/routes';
 
 const EditContributionScreen = () => {
   const { day } = useWorkspace();
   const { contributionId } = useLocalSearchParams();
   const query = useContributions(day.id);
   return (
-    <RowGate query={query} id={contributionId} title="Edit contribution" list={dayPath(day, 'contributions')}>
+    <RowGuard query={query} id={contributionId} title="Edit contribution" list={dayPath(day, 'contributions')}>
       {(entry) => <ContributionForm entry={entry} />}
-    </RowGate>
+    </RowGuard>
   );
 };
 

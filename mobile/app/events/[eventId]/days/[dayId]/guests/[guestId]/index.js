@@ -9,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useGuests } from '@/hooks/useGuests';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath, goBack } from '@/lib/routes';
+import { useGuests } from '@/hooks/guests/useGuests';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath, goBack } from '@/lib/shell/routes';
 
 const GuestScreen = () => {
   const { event, day } = useWorkspace();

@@ -6,11 +6,11 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
-import { useContacts } from '@/hooks/useContacts';
-import { useImportGuests } from '@/hooks/useImportGuests';
-import { useLeaveOnceAdded } from '@/hooks/useLeaveOnceAdded';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath } from '@/lib/routes';
+import { useContacts } from '@/hooks/imports/useContacts';
+import { useImportGuests } from '@/hooks/imports/useImportGuests';
+import { useLeaveOnceAdded } from '@/hooks/forms/useLeaveOnceAdded';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
 
 const MOST_NAMED = 3;

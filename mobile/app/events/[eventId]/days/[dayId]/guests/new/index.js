@@ -4,11 +4,11 @@ import { GuestFields } from '@/components/guests/GuestFields';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { toast } from '@/components/ui/Toast';
-import { useSaveGuest } from '@/hooks/useGuests';
-import { usePractice } from '@/hooks/usePractice';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath, goBack } from '@/lib/routes';
+import { useSaveGuest } from '@/hooks/guests/useGuests';
+import { usePractice } from '@/hooks/remote/usePractice';
+import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath, goBack } from '@/lib/shell/routes';
 
 const BLANK = { name: '', phone: '', partySize: '1', notes: '' };
 

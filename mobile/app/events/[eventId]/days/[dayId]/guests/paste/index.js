@@ -5,10 +5,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextBox } from '@/components/ui/TextField';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
-import { useLeaveOnceAdded } from '@/hooks/useLeaveOnceAdded';
-import { usePastedList } from '@/hooks/usePastedList';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { dayPath, goBack } from '@/lib/routes';
+import { useLeaveOnceAdded } from '@/hooks/forms/useLeaveOnceAdded';
+import { usePastedList } from '@/hooks/imports/usePastedList';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath, goBack } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
 
 const EXAMPLE = 'Asha Mushi, 0712 000 001, 2\nJuma Said, 0754 000 002';

@@ -1,0 +1,44 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from '@/lib/remote/api';
+import { endSession, eraseUser, keepUser, startSession, useSession } from '@/lib/account/session';
+
+const SIGN_OUT_WAIT_MS = 3_000;
+
+/** The signed-in user, or null. */
+export const useUser = () => useSession((session) => session.user);
+
+/** Brings in what the user changed on another device. */
+export function useUserRefresh() {
+  const userId = useUser()?.id;
+  useQuery({
+    queryKey: ['user', userId],
+    enabled: Boolean(userId),
+    queryFn: async () => {
+      const before = useSession.getState().user;
+      const user = await api.get('/me');
+      // A change made here while the answer was on its way is the newer one.
+      if (useSession.getState().user === before) await keepUser(user);
+      return user;
+    },
+  });
+}
+
+/** Takes `{displayName?, lastEventId?}`. */
+export const useUpdateUser = () =>
+  useMutation({ mutationFn: (changes) => api.patch('/me', changes), onSuccess: keepUser });
+
+export const useRequestCode = () => useMutation({ mutationFn: (phone) => api.post('/auth/code', { phone }) });
+
+/** Takes `{phone, code}`, and signs in. */
+export const useVerifyCode = () =>
+  useMutation({ mutationFn: (attempt) => api.post('/auth/verify', attempt), onSuccess: startSession });
+
+/** Signs out on this device, even when the server cannot be told. */
+export const useSignOut = () =>
+  useMutation({
+    mutationFn: () => api.delete('/auth/token', { timeout: SIGN_OUT_WAIT_MS }).catch(() => {}),
+    onSuccess: () => endSession(),
+  });
+
+export const useDeleteAccount = (user) =>
+  useMutation({ mutationFn: () => api.delete('/me'), onSuccess: () => eraseUser(user) });

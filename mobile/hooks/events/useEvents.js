@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api } from '@/lib/remote/api';
+import { dropFromList, keys, putInList } from '@/lib/remote/query-client';
+import { keepUser, useSession } from '@/lib/account/session';
+import { useApiQuery, useLiveQuery } from '@/hooks/remote/useApiQuery';
+
+const DELETED_EVENTS = ['deleted-events'];
+
+export const useEvents = (options) => useApiQuery(keys.events, '/events', options);
+
+/** Its data is null when the event is not, or no longer, the user's. */
+export const useEvent = (eventId) => useEvents({ select: (events) => events.find(({ id }) => id === eventId) ?? null });
+
+/** Takes the event's fields, with `id` to change one that exists. */
+export const useSaveEvent = () =>
+  useMutation({
+    mutationFn: ({ id, ...fields }) => (id ? api.patch(`/events/${id}`, fields) : api.post('/events', fields)),
+    onSuccess: (event) => putInList(keys.events, event),
+  });
+
+/** Makes this the event that the app opens on: here at once, and on the server when it can be reached. */
+export function useRememberEvent(eventId) {
+  const { mutate } = useMutation({
+    networkMode: 'online',
+    mutationFn: (lastEventId) => api.patch('/me', { lastEventId }),
+    onSuccess: keepUser,
+  });
+  useEffect(() => {
+    const { user } = useSession.getState();
+    if (!eventId || !user || user.lastEventId === eventId) return;
+    keepUser({ ...user, lastEventId: eventId });
+    mutate(eventId);
+  }, [eventId, mutate]);
+}
+
+export const useDeleteEvent = (event) =>
+  useMutation({
+    mutationFn: () => api.delete(`/events/${event.id}`),
+    onSuccess: () => dropFromList(keys.events, event.id),
+  });
+
+/** The events that the user can still restore. */
+export const useDeletedEvents = () => useLiveQuery(DELETED_EVENTS, '/events?deleted=true');
+
+export const useRestoreEvent = (event) =>
+  useMutation({
+    mutationFn: () => api.post(`/events/${event.id}/restore`),
+    onSuccess: (restored) => {
+      putInList(keys.events, restored);
+      dropFromList(DELETED_EVENTS, event.id);
+    },
+  });

@@ -1,0 +1,21 @@
+import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { api } from '@/lib/remote/api';
+import { refreshDay } from '@/lib/remote/query-client';
+import { useGuests } from '@/hooks/guests/useGuests';
+
+const IMPORT_TIMEOUT_MS = 60_000;
+
+/** The set of numbers that a day's list has already. */
+export function useListedPhones(dayId) {
+  const guests = useGuests(dayId).data;
+  return useMemo(() => new Set(guests?.map(({ phone }) => phone)), [guests]);
+}
+
+/** Takes `{text}` or `{guests}` → `{added, rejected: [{line, message}]}`. */
+export const useImportGuests = (dayId) =>
+  useMutation({
+    mutationFn: (list) => api.post(`/days/${dayId}/guests/import`, list, { timeout: IMPORT_TIMEOUT_MS }),
+    // An import whose answer was lost may still have been saved.
+    onSettled: () => refreshDay(dayId),
+  });

@@ -1,0 +1,56 @@
+import { create, isCancel } from 'axios';
+import { SERVER_URL } from '@/config/server';
+import { noteAnswer, noteSilence } from './online';
+import { endSession, useSession } from '@/lib/account/session';
+
+const TIMEOUT_MS = 20_000;
+const UNREACHABLE = {
+  code: 'unreachable',
+  message: 'Karibu could not be reached. Check your connection and try again.',
+};
+
+/**
+ * Why a request failed. `refused` is true when Karibu itself said no, with its `status`, `code`, `field` and `body`.
+ * It is false for no network, a time-out, or a page from a proxy or a Wi-Fi portal: the request may have arrived.
+ */
+class ApiError extends Error {
+  constructor(refusal) {
+    const { code, message, field } = refusal?.data ?? UNREACHABLE;
+    super(message);
+    Object.assign(this, { refused: Boolean(refusal), status: refusal?.status, code, field, body: refusal?.data });
+  }
+}
+
+export const http = create({ baseURL: SERVER_URL, timeout: TIMEOUT_MS, validateStatus: null });
+
+const isSuccess = ({ status, data }) => status === 204 || (status < 300 && typeof data === 'object');
+const isRefusal = ({ status, data }) =>
+  status >= 400 && typeof data?.code === 'string' && typeof data.message === 'string';
+
+async function request(config) {
+  const { token } = useSession.getState();
+  const startedAt = Date.now();
+  const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
+  const response = await http.request({ ...config, headers }).catch((error) => {
+    if (isCancel(error)) throw error;
+  });
+
+  if (!response || !(isSuccess(response) || isRefusal(response))) {
+    noteSilence(startedAt);
+    throw new ApiError();
+  }
+  noteAnswer();
+  if (isSuccess(response)) return response.data;
+
+  // A late refusal of an old token must not end the session that followed it.
+  if (response.status === 401 && token && token === useSession.getState().token) await endSession({ expired: true });
+  throw new ApiError(response);
+}
+
+/** Each call answers the body, or throws an `ApiError`. `config` is axios's: `params`, `headers`, `timeout`, `signal`. */
+export const api = {
+  get: (url, config) => request({ ...config, method: 'get', url }),
+  post: (url, data = {}, config) => request({ ...config, method: 'post', url, data }),
+  patch: (url, data, config) => request({ ...config, method: 'patch', url, data }),
+  delete: (url, config) => request({ ...config, method: 'delete', url }),
+};

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { api } from '@/lib/remote/api';
+import { createDoor } from '@/lib/door/door';
+import { randomId } from '@/lib/remote/random-id';
+import { useSession } from '@/lib/account/session';
+
+let latest = null;
+
+/** One user's check-ins must never go out under the next user's token, nor a late roster be saved after they left. */
+const onlyDuring =
+  (token, call) =>
+  async (...given) => {
+    const isCurrent = () => useSession.getState().token === token;
+    const answer = isCurrent() && (await call(...given));
+    if (!isCurrent()) throw new Error('The session has ended.');
+    return answer;
+  };
+
+/** The door of this session. After sign-out it is still the last one, for screens that are on their way out. */
+export function doorOf({ token, user }) {
+  if (token && token !== latest?.token) {
+    const ownApi = { get: onlyDuring(token, api.get), post: onlyDuring(token, api.post) };
+    const door = createDoor({
+      userId: user.id,
+      storage: AsyncStorage,
+      api: ownApi,
+      deviceNow: Date.now,
+      newId: randomId,
+    });
+    latest = { token, door };
+  }
+  return latest?.door;
+}
+
+useSession.subscribe((session, before) => before.token && !session.token && doorOf(before).forgetRosters());
