@@ -10,3 +10,5 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-secure-store', () => require('./testing/fake-keychain'));
+// Only the native side is a stand-in, so a call that the library has withdrawn fails here too.
+jest.mock('../node_modules/expo-contacts/src/ExpoContactsNext', () => require('./testing/fake-address-book'));

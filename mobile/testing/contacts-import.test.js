@@ -1,19 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import * as Contacts from 'expo-contacts';
 import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import ContactsScreen from '@/app/events/[eventId]/days/[dayId]/guests/contacts';
 import { WorkspaceContext } from '@/hooks/events/useWorkspace';
 import { queryClient } from '@/lib/remote/query-client';
+import Contacts from './fake-address-book';
 import { answerWith } from './fake-network';
-
-jest.mock('expo-contacts', () => ({
-  ...jest.requireActual('expo-contacts'),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getContactsAsync: jest.fn(),
-}));
 
 const GUESTS = '/events/e1/days/d1/guests';
 const WORKSPACE = { event: { id: 'e1', country: 'TZ' }, day: { id: 'd1', eventId: 'e1', label: 'Wedding' } };
@@ -22,13 +15,13 @@ const REFUSED = { status: 'denied', granted: false, accessPrivileges: 'none' };
 
 const numbers = (...texts) => texts.map((number) => ({ label: 'mobile', number }));
 const ADDRESS_BOOK = [
-  { id: '1', name: 'Asha Mushi', phoneNumbers: numbers('\u202d0712 000 001\u202c', '+255712000001') },
-  { id: '2', phoneNumbers: numbers('0712 000 002') },
-  { id: '3', name: '0712 000 003', phoneNumbers: numbers('0712 000 003') },
-  { id: '4', name: 'Bibi Zuhura' },
-  { id: '5', name: 'Juma Said', phoneNumbers: numbers('0712 000 005', '0754 000 005', '+254 110 000 002') },
-  { id: '6', name: 'Salio', phoneNumbers: numbers('*102#') },
-  { id: '7', name: 'Neema', phoneNumbers: numbers('0712 000 007') },
+  { id: '1', fullName: 'Asha Mushi', phones: numbers('\u202d0712 000 001\u202c', '+255712000001') },
+  { id: '2', phones: numbers('0712 000 002') },
+  { id: '3', fullName: '0712 000 003', phones: numbers('0712 000 003') },
+  { id: '4', fullName: 'Bibi Zuhura' },
+  { id: '5', fullName: 'Juma Said', phones: numbers('0712 000 005', '0754 000 005', '+254 110 000 002') },
+  { id: '6', fullName: 'Salio', phones: numbers('*102#') },
+  { id: '7', fullName: 'Neema', phones: numbers('0712 000 007') },
 ];
 
 const importGuests = jest.fn();
@@ -63,7 +56,7 @@ async function press(role, name) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Contacts.getContactsAsync.mockResolvedValue({ data: ADDRESS_BOOK });
+  Contacts.Contact.getAllDetails.mockResolvedValue(ADDRESS_BOOK);
   importGuests.mockImplementation((guests) => ({ added: guests.length, rejected: [] }));
   answerWith(({ url, data }) => ({ status: 200, data: ANSWERS[url](data) }));
 });
@@ -147,7 +140,7 @@ test('refused permission reads nothing, and leaves typing', async () => {
   openContacts(REFUSED);
   await press('button', 'Type a guest');
   expect(screen).toHavePathname(`${GUESTS}/new`);
-  expect(Contacts.getContactsAsync).not.toHaveBeenCalled();
+  expect(Contacts.Contact.getAllDetails).not.toHaveBeenCalled();
 });
 
 test("after a refusal it does not ask again, and leads to the phone's settings", async () => {

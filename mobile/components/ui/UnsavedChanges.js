@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useBrowserHold } from '@/hooks/forms/useBrowserHold';
 import { ConfirmSheet } from './ConfirmSheet';

@@ -1,4 +1,4 @@
-import { Fields, getContactsAsync, getPermissionsAsync, requestPermissionsAsync, SortTypes } from 'expo-contacts';
+import { Contact, ContactField, ContactsSortOrder, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 
 /**
  * The phone's address book → `{access: 'all' | 'limited' | 'refused', contacts: [{id, name, numbers}]}`,
@@ -10,11 +10,13 @@ export async function readContacts() {
   const { granted, accessPrivileges } = known.status === 'undetermined' ? await requestPermissionsAsync() : known;
   if (!granted) return { access: 'refused', contacts: [] };
 
-  const { data } = await getContactsAsync({ fields: [Fields.Name, Fields.PhoneNumbers], sort: SortTypes.FirstName });
-  const contacts = data.map(({ id, name, phoneNumbers = [] }) => ({
+  const entries = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES], {
+    sortOrder: ContactsSortOrder.GivenName,
+  });
+  const contacts = entries.map(({ id, fullName, phones }) => ({
     id,
-    name: name ?? '',
-    numbers: phoneNumbers.map(({ label, number }) => ({ label, text: number ?? '' })),
+    name: fullName ?? '',
+    numbers: (phones ?? []).map(({ label, number }) => ({ label, text: number ?? '' })),
   }));
   return { access: accessPrivileges === 'limited' ? 'limited' : 'all', contacts };
 }

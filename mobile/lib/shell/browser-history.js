@@ -23,6 +23,6 @@ export function createMemoryHistory() {
       isStepping = true;
       await Promise.all([started, arrival()]).finally(() => (isStepping = false));
     },
-    listen: (listener) => listen(() => isStepping || listener()),
+    listen: (listener) => listen.call(history, () => isStepping || listener()),
   });
 }

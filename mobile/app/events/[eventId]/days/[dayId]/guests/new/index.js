@@ -28,7 +28,7 @@ const NewGuestScreen = () => {
       form.setFocus('name');
     },
   });
-  const save = (stay) => () => {
+  const save = (stay) => {
     staying.current = stay;
     form.submit();
   };
@@ -40,7 +40,7 @@ const NewGuestScreen = () => {
       subtitle={day.label}
       back={list}
       saveLabel="Save guest"
-      onSave={save(false)}
+      onSave={() => save(false)}
       extraAction={
         <Button
           label="Save and add another"
@@ -48,11 +48,11 @@ const NewGuestScreen = () => {
           className="flex-1"
           small
           disabled={form.busy}
-          onPress={save(true)}
+          onPress={() => save(true)}
         />
       }
     >
-      <GuestFields form={form} autoFocus onSubmit={save(false)} />
+      <GuestFields form={form} autoFocus onSubmit={() => save(false)} />
     </FormScreen>
   );
 };
