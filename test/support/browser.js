@@ -43,13 +43,14 @@ async function signedInStorage(origin, token) {
  * Opens the app on a new phone-sized device → `{page, problems}`, which collects page errors and requests to other hosts.
  * `token` starts it signed in, `path` is under /app, and other options are those of Playwright's `newContext`.
  */
-export async function openDevice(browser, server, { token, path = '/', problems = [], ...options } = {}) {
+export async function openDevice(browser, server, { token, path = '/', ...options } = {}) {
   const { origin } = new URL(server.url);
   const storageState = token && (await signedInStorage(origin, token));
   const defaults = { viewport: PHONE, baseURL: origin, reducedMotion: 'reduce', serviceWorkers: 'block' };
   const context = await browser.newContext({ ...defaults, storageState, ...options });
   context.setDefaultTimeout(PATIENCE_MS);
 
+  const problems = [];
   context.on('weberror', (thrown) => problems.push(`The page threw ${thrown.error().stack}`));
   context.on('request', (request) => {
     const url = new URL(request.url());
@@ -58,20 +59,6 @@ export async function openDevice(browser, server, { token, path = '/', problems 
   const page = await context.newPage();
   await page.goto(`/app${path}`);
   return { page, problems };
-}
-
-/**
- * `openDevice` for the test `t`, in a browser of its own → the page. The test fails if there were problems.
- * A test of starting offline passes `serviceWorkers: 'allow'`.
- */
-export async function openApp(t, server, { camera, ...options } = {}) {
-  const browser = await launchBrowser({ camera });
-  const problems = [];
-  t.after(async () => {
-    await browser.close();
-    assert.deepEqual(problems, []);
-  });
-  return (await openDevice(browser, server, { ...options, problems })).page;
 }
 
 /** Waits until `text` shows in a page or locator. Screens that are covered keep their text, but hidden. */

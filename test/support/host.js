@@ -1,5 +1,6 @@
 import { after, before } from 'node:test';
-import { needsBrowser, openApp } from './browser.js';
+import { needsBrowser } from './browser.js';
+import { openApp } from './open-app.js';
 import { newPhone } from './client.js';
 import { startServer } from './server.js';
 import { createWedding } from './wedding.js';

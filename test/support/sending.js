@@ -1,5 +1,6 @@
 // A host at the messaging screens.
-import { dayScreen, openApp, tap } from './browser.js';
+import { dayScreen, tap } from './browser.js';
+import { openApp } from './open-app.js';
 
 /** Opens `screen` of a day for `host` → the page. `device` is for `openApp`. */
 export const openDayScreen = (t, { server, host, day, screen, ...device }) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, openApp, see, seeButton, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
+import { openApp } from '../support/open-app.js';
 import { startServer } from '../support/server.js';
 import { createWedding } from '../support/wedding.js';
 

@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatLocal } from '../../rules/local-time.js';
-import { assertAccessible, fill, needsBrowser, openApp, see, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { openApp } from '../support/open-app.js';
 import { camerasRunning, film, holdUp } from '../support/camera.js';
 import {
   checkIn,

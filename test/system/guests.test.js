@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, dayScreen, fill, needsBrowser, openApp, see, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, dayScreen, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { openApp } from '../support/open-app.js';
 import { startServer } from '../support/server.js';
 import { createWedding } from '../support/wedding.js';
 

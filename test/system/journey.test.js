@@ -1,7 +1,8 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { fill, needsBrowser, openApp, see, seeButton, tap } from '../support/browser.js';
+import { fill, needsBrowser, see, seeButton, tap } from '../support/browser.js';
+import { openApp } from '../support/open-app.js';
 import { film } from '../support/camera.js';
 import { sendWith } from '../support/sending.js';
 import { scratchFolder } from '../support/machine.js';
