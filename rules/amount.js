@@ -75,7 +75,7 @@ function digitsOfText(input, currency) {
     .replace(/’/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/(?<=^|[\p{Sc} ])\.(?=\d)/u, '0.');
+    .replace(/(^|[\p{Sc} ])\.(?=\d)/u, (_, before) => `${before}0.`);
   if (/^\D*[-−–] ?\d/.test(text)) return { error: NEGATIVE };
 
   const [, before, figure, after] = SIGNED_FIGURE.exec(text) ?? [];

@@ -10,13 +10,13 @@ const CHAT_STAMP = /^(?:\[[^\]]*\d[:.]\d\d[^\]]*\]|\d+[/.-]\d+[/.-]\d+,? \d+[:.]
 const LABEL = /\b(?:name|jina|phone|tel|mobile|simu|namba)(?: no| number)? ?:|\btel\./giu;
 const BULLET = /^(?:[\s|•·▪◦*>\p{Pd}\p{Extended_Pictographic}]|\ufe0f)+/u;
 const LIST_NUMBER = /^(?:[#(]?\d{1,5}(?:[.)]+(?=\s*[^\d\s]|\s*0\d{8})|\ufe0f?\u20e3)|[1-9]\d{0,4}[.)]+\s|[a-z]\))/u;
-const NUMBER_IN_THOUSANDS = /(?<=^|[\t";])\d{3}(?:,\d{3}){2,3}(?=$|[\t";])/g;
+const NUMBER_IN_THOUSANDS = /(?:^|[\t";])\d{3}(?:,\d{3}){2,3}(?=$|[\t";])/g;
 const QUOTED_NUMBER = /=?["“]([+(\d][\d ().-]*)["”](?!")/g;
 const CELL = /\s*=?["“”]((?:[^"“”]|"")*)["“”] *(?=$|[\t,;|:\p{Pd}]|[+(\d])|((?:(?! \p{Pd}|\p{Pd} )[^\t,;|:])+)/gu;
 const DIGIT_RUN = /[+(]{0,2}\d(?:[\d ()./\p{Pd}]*\d)?\)?/gu;
 const PEOPLE = '(?:people|persons?|pax|guests?|seats?|watu|mtu)';
 const MARKED_SIZE = new RegExp(
-  `(?<=^|\\s)[(\\[]?(?:[x×] ?(\\d\\d?)|(?:watu|mtu|party of) (\\d\\d?)|(\\d\\d?) ?${PEOPLE})[)\\]]?(?=$|\\s)|\\((\\d\\d?)\\)$`,
+  `(?:^|\\s)[(\\[]?(?:[x×] ?(\\d\\d?)|(?:watu|mtu|party of) (\\d\\d?)|(\\d\\d?) ?${PEOPLE})[)\\]]?(?=$|\\s)|\\((\\d\\d?)\\)$`,
   'iu',
 );
 const NAME_PADDING = /^[\s*_~=/.)\p{Pd}]+|(?:[\s*_~=/(✅✔✓☑\p{Pd}]|\ufe0f)+$/gu;
