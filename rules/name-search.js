@@ -1,30 +1,43 @@
-const PLAIN = /^[ -~]*$/;
-// Marks and apostrophes join the letters around them: Ng’ang’a is one word.
-const SILENT = /[\p{M}\p{Cf}'`‘’‛′ʹʻʼ]/gu;
-const SEPARATORS = /[^\p{L}\p{N}]+/u;
-const OWN_LETTERS = { ß: 's', ς: 'σ', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ŋ: 'ng', ɛ: 'e', ɔ: 'o' };
-const OWN_LETTER = new RegExp(`[${Object.keys(OWN_LETTERS).join('')}]`, 'g');
+import { isBlank, isOneSlipFrom, undoubled, wordsOf } from './search-words.js';
+
 const SHORTEST_INNER_MATCH = 3;
+const SHORTEST_SLIP = 4;
+// Said at the door with a name, but seldom written with it on the list.
+const COURTESIES = new Set(
+  `mr mrs ms miss dr dkt prof rev eng bw bwana bi bibi mzee mama baba ndugu dada kaka mhe mch family familia ukoo
+   the of and na ya wa la`.split(/\s+/),
+);
 
-const decomposed = (text) =>
-  text
-    .replace(/´/g, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(OWN_LETTER, (letter) => OWN_LETTERS[letter]);
-
-// A name is heard at the door, not read, so Mohamed must find Mohammed.
-const undoubled = (text) => text.replace(/([a-z])\1+/g, '$1');
-
-function wordsOf(text) {
-  const lower = PLAIN.test(text) ? text.toLowerCase() : decomposed(text);
-  return undoubled(lower.replace(SILENT, '')).split(SEPARATORS).filter(Boolean);
+/** `written` and `heard` have a space around each word. */
+function indexText(text) {
+  const written = ` ${wordsOf(text).join(' ')} `;
+  return { written, heard: undoubled(written) };
 }
 
-function indexEntry(guest) {
-  const words = wordsOf(guest.name);
-  return { guest, spaced: ` ${words.join(' ')}`, joined: words.join('') };
+function indexGuest(guest) {
+  const name = indexText(guest.name);
+  const words = name.heard.trim().split(' ');
+  return { guest, name, words, joined: words.join(''), notes: guest.notes ? indexText(guest.notes) : null };
 }
+
+function termOf(word) {
+  const heard = undoubled(word);
+  return { word, heard, start: ` ${word}`, whole: ` ${heard} `, isNumber: /^\d+$/.test(word) };
+}
+
+// Doubled letters are forgiven in a whole word only, or Anna would find Anastasia.
+const startsWordOf = ({ written, heard }, { start, whole }) =>
+  written.includes(start) || heard.includes(start) || heard.includes(whole);
+
+// Abdulrahman finds Abdul Rahman.
+const joinsWordsOf = ({ words, joined }, { heard }) =>
+  joined.includes(heard) && words.some((word, at) => word + words[at + 1] === heard);
+
+const isInName = (entry, term) => startsWordOf(entry.name, term) || joinsWordsOf(entry, term);
+
+// Table 1 is not table 12.
+const isInNotes = ({ notes }, term) =>
+  notes !== null && (term.isNumber ? notes.written.includes(term.whole) : startsWordOf(notes, term));
 
 /** A test for E.164 numbers that hold these digits, or null when the query is no part of a number. */
 function phoneTest(query) {
@@ -35,29 +48,65 @@ function phoneTest(query) {
   return (phone) => phone.includes(typed) || phone.startsWith(international) || Boolean(national?.test(phone));
 }
 
+function matches(index, terms, holdsDigits) {
+  const [byName, otherwise] = [[], []];
+  for (const entry of index) {
+    const { guest } = entry;
+    if (terms.every((term) => isInName(entry, term))) byName.push(guest);
+    else if (guest.phone && holdsDigits?.(guest.phone)) otherwise.push(guest);
+    else if (entry.notes && terms.every((term) => isInName(entry, term) || isInNotes(entry, term))) {
+      otherwise.push(guest);
+    }
+  }
+  return byName.concat(otherwise);
+}
+
+function nearness(entry, term) {
+  const { heard, isNumber } = term;
+  if (isInName(entry, term)) return 3;
+  if (isNumber) return 0;
+  if (heard.length >= SHORTEST_INNER_MATCH && entry.joined.includes(heard)) return 2;
+  return heard.length >= SHORTEST_SLIP && entry.words.some((word) => isOneSlipFrom(word, heard)) ? 2 : 0;
+}
+
+function nearest(index, terms) {
+  const telling = terms.filter(({ word }) => !COURTESIES.has(word));
+  let [best, found] = [1, []];
+  for (const entry of index) {
+    const score = telling.reduce((sum, term) => sum + nearness(entry, term), 0);
+    if (score > best) [best, found] = [score, []];
+    if (score === best) found.push(entry.guest);
+  }
+  return found;
+}
+
 /**
- * Makes a search over `guests`, by name in any word order, and by phone for those that have one.
- * Guests whose words start with the query's come first, then looser matches; each group keeps the list's order.
+ * Makes a search over `guests`: `(query) → {found, isNear}`. It looks for the starts of words, in any order, in
+ * their names, and in the phones and notes of those that have them. Matches by name come first, in the list's order.
+ * Only when nobody matches does it give the nearest names, with `isNear`, which a screen must then say.
  */
-export function createSearch(guests) {
+export function createNearSearch(guests) {
   let index;
   return (query) => {
-    if (!query.replace(SILENT, '').trim()) return guests;
-    index ??= guests.map(indexEntry);
+    if (isBlank(query)) return { found: guests, isNear: false };
 
-    const terms = wordsOf(query);
+    const terms = wordsOf(query).map(termOf);
     // A name can be all emoji or signs, which leave no word to look for.
-    if (terms.length === 0) return guests.filter(({ name, phone }) => `${name} ${phone ?? ''}`.includes(query.trim()));
-
-    const starts = terms.map((term) => ` ${term}`);
-    const holdsDigits = phoneTest(query);
-    const [close, loose] = [[], []];
-    for (const { guest, spaced, joined } of index) {
-      const isInside = (term, at) =>
-        term.length < SHORTEST_INNER_MATCH ? spaced.includes(starts[at]) : joined.includes(term);
-      if (starts.every((start) => spaced.includes(start))) close.push(guest);
-      else if (terms.every(isInside) || (guest.phone && holdsDigits?.(guest.phone))) loose.push(guest);
+    if (terms.length === 0) {
+      const found = guests.filter(({ name, phone }) => `${name} ${phone ?? ''}`.includes(query.trim()));
+      return { found, isNear: false };
     }
-    return close.concat(loose);
+
+    index ??= guests.map(indexGuest);
+    const found = matches(index, terms, phoneTest(query));
+    if (found.length > 0) return { found, isNear: false };
+    const near = nearest(index, terms);
+    return { found: near, isNear: near.length > 0 };
   };
+}
+
+/** The same search for a chooser, where a near name does no harm: `(query) → found`. */
+export function createSearch(guests) {
+  const search = createNearSearch(guests);
+  return (query) => search(query).found;
 }

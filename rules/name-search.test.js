@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createSearch } from './name-search.js';
+import { createNearSearch, createSearch } from './name-search.js';
 
 const SEED = { seed: 4 };
 const GUESTS = [
@@ -39,8 +39,41 @@ for (const [name, queries] of Object.entries(FOUND_BY)) {
   });
 }
 
-test('a name that starts with the query comes before one that only holds it', () => {
-  assert.deepEqual(namesFor('Asha '), ['Asha Binti Said Mushi', 'Natasha Kimaro']);
+const LIST = [
+  { name: 'Hassan Ally', notes: 'Side: Groom\nMeza: 12' },
+  { name: 'Anna Lyimo', notes: 'Side: Bride\nMeza: 1\nAHADI: 100,000' },
+  { name: 'Anna Ally', notes: '' },
+  { name: 'Anastasia Ally', notes: '' },
+  { name: 'Bridget Kimaro', notes: '' },
+  { name: 'Juma Said', notes: '' },
+  { name: 'Mr Yahaya Mushi', notes: '' },
+  { name: 'Natasha Kimaro', notes: '' },
+];
+
+for (const [query, names, isNear] of [
+  ['anna ally', ['Anna Ally'], false],
+  ['ana aly', ['Anna Ally', 'Anastasia Ally'], false],
+  ['bride', ['Anna Lyimo'], false],
+  ['brid', ['Bridget Kimaro', 'Anna Lyimo'], false],
+  ['ally groom', ['Hassan Ally'], false],
+  ['meza 1', ['Anna Lyimo'], false],
+  ['100000', ['Anna Lyimo'], false],
+  ['Mr Juma', ['Juma Said'], true],
+  ['familia ya kimaro', ['Bridget Kimaro', 'Natasha Kimaro'], true],
+  ['Juma Athumani Said', ['Juma Said'], true],
+  ['asha', ['Natasha Kimaro'], true],
+  ['Natasha Kimarp', ['Natasha Kimaro'], true],
+  ['Lymio', ['Anna Lyimo'], true],
+  ['Mr Zawadi', [], false],
+]) {
+  test(`"${query}" finds ${names.join(' and ') || 'nobody'}${isNear ? ', marked as near' : ''}`, () => {
+    const answer = createNearSearch(LIST)(query);
+    assert.deepEqual([answer.found.map(({ name }) => name), answer.isNear], [names, isNear]);
+  });
+}
+
+test('a name that only holds the query is left out while another starts with it', () => {
+  assert.deepEqual(namesFor('Asha '), ['Asha Binti Said Mushi']);
 });
 
 test('a list without phones, as at the door, is searched by name alone', () => {
