@@ -6,6 +6,7 @@ const PARTS = [
   { status: 'delivered', words: 'delivered', fill: 'bg-good' },
   { status: 'sent', words: 'sent, no report yet', fill: 'bg-info/40' },
   { status: 'failed', words: 'failed', fill: 'bg-bad' },
+  { status: 'unknown', words: 'may have arrived', fill: 'bg-warn' },
   { status: 'queued', words: 'queued', fill: 'bg-warn/30' },
   { status: 'notSent', words: 'not sent', fill: 'bg-hairline' },
 ];

@@ -17,7 +17,10 @@ export const certainlyFailed = (message) => message.status === 'failed' && !mayH
 
 export const batchName = ({ kind, templateId }) => TEMPLATE_NAMES[templateId] ?? TEMPLATE_NAMES[kind];
 
-export const totalOf = (counts) => STATUSES.reduce((total, status) => total + counts[status], 0);
+export const totalOf = (counts) => STATUSES.reduce((total, status) => total + counts[status], counts.unknown ?? 0);
+
+/** A day's summary as a send's counts, in which `failed` leaves out what may have arrived. */
+export const countsOfSummary = (summary) => ({ ...summary, failed: summary.failed - (summary.unknown ?? 0) });
 
 /** "12 Jun, 16:30", by the clocks at the venue. */
 export const momentAt = (instant, { timeZone }) => formatLocal(instant, timeZone, 'd MMM, HH:mm');

@@ -18,7 +18,13 @@ export function startAt(href) {
 /** The dashboard, on this day's tab. */
 export const dashboardPath = (day) => `${eventPath(day.eventId)}?day=${day.id}`;
 
-/** `kind` is `invite` or `reminder`. */
-export const sendPath = (day, kind) => dayPath(day, `send?kind=${kind}`);
+/** The Send form. `kind` is `invite` or `reminder`, and `when` is a planned send's, or `later` for the host to choose. */
+export function sendPath(day, kind, { template, audience, when } = {}) {
+  const chosen = Object.entries({ kind, template, audience, when: when && JSON.stringify(when) });
+  return dayPath(day, `send?${new URLSearchParams(chosen.filter(([, value]) => value))}`);
+}
 
-export const progressPath = (day, batchIds) => dayPath(day, `progress?batches=${batchIds.join()}`);
+/** The Send form, changing a planned send. */
+export const changeSendPath = (day, sendId) => dayPath(day, `send?change=${sendId}`);
+
+export const progressPath = (day, sendId) => dayPath(day, `progress?send=${sendId}`);

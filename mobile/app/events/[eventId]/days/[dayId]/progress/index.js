@@ -65,7 +65,7 @@ const Progress = ({ event, day, batchIds }) => {
 
 const ProgressScreen = () => {
   const { event, day } = useWorkspace();
-  const { batches } = useLocalSearchParams();
+  const { send: batches } = useLocalSearchParams();
   if (!batches) return <Redirect href={dayPath(day, 'invitations')} />;
   return <Progress event={event} day={day} batchIds={String(batches).split(',')} />;
 };
