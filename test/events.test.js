@@ -38,6 +38,21 @@ onBothEngines('events and days', (karibu) => {
     await assertRefused(owner.patch(`/events/${event.id}`, { timeZone: 'EAT' }), 422, 'invalid', /time zone/);
   });
 
+  it('lists each event with its own dated days, earliest first', async () => {
+    const owner = await karibu.signIn();
+    const { event, day } = await createWedding(owner);
+    const startsAt = new Date(Date.parse(day.startsAt) - 86_400_000).toISOString();
+    await owner.ok.post(`/events/${event.id}/days`, { type: 'send_off', startsAt });
+    await owner.ok.post(`/events/${event.id}/days`, { type: 'other' });
+    const undated = await createWedding(owner, { day: { startsAt: null } });
+    const dates = new Map((await owner.ok.get('/events')).map(({ id, dates }) => [id, dates]));
+    assert.deepEqual(dates.get(event.id), [
+      { label: 'Send-off', startsAt },
+      { label: 'Wedding', startsAt: day.startsAt },
+    ]);
+    assert.deepEqual(dates.get(undated.event.id), []);
+  });
+
   it('holds an event to 20 days, even when they are added at once', async () => {
     const owner = await karibu.signIn();
     const { event } = await createWedding(owner);

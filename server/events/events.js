@@ -9,6 +9,7 @@ const DETAILS = `
   e.host_names, (select key from card_images where event_id = e.id) as card_image_key, e.owner_id, e.time_zone,
   e.country, e.currency, e.language, e.created_at, e.deleted_at`;
 const MY_EVENTS = `select mine.id, mine.title, mine.role, ${DETAILS} from my_events mine left join events e using (id)`;
+const DATED_DAYS = 'select event_id, label, starts_at from my_days where starts_at is not null order by starts_at';
 const RESTORABLE = `
   select e.id, e.title, 'owner' as role, ${DETAILS} from events e
   where e.owner_id = my_id() and can_be_restored(e.deleted_at)`;
@@ -17,7 +18,14 @@ export const readEvent = (tx, id) => tx.row(`${MY_EVENTS} where mine.id = $1`, [
 
 export async function listEvents(tx) {
   const events = await tx.rows(`${MY_EVENTS} order by mine.created_at desc`);
-  return events.map(({ id, title, role, ...details }) => ({ id, title, role, ...(role !== 'scanner' && details) }));
+  const dates = new Map(events.map(({ id }) => [id, []]));
+  for (const { eventId, ...day } of await tx.rows(DATED_DAYS)) dates.get(eventId)?.push(day);
+  return events.map(({ id, title, role, ...details }) => ({
+    id,
+    title,
+    role,
+    ...(role !== 'scanner' && { ...details, dates: dates.get(id) }),
+  }));
 }
 
 export const listRestorable = (tx) => tx.rows(`${RESTORABLE} order by e.deleted_at desc`);

@@ -17,13 +17,19 @@ const Event = ScannerEvent.extend({
   createdAt: time,
   deletedAt: time.nullable(),
 });
+const ListedEvent = Event.extend({
+  dates: z
+    .array(z.object({ label: z.string(), startsAt: time }))
+    .optional()
+    .describe('The days that have a date, earliest first. A deleted event has none.'),
+});
 
 export async function eventRoutes(app) {
   app.get(
     '/events',
     described('List my events, or those that I can restore', {
       querystring: z.object({ deleted: z.enum(['true', 'false']).optional() }),
-      answer: z.array(z.union([Event, ScannerEvent])),
+      answer: z.array(z.union([ListedEvent, ScannerEvent])),
     }),
     (request) => request.asUser(request.query.deleted === 'true' ? listRestorable : listEvents),
   );
