@@ -40,17 +40,24 @@ async function request(config) {
     throw new ApiError();
   }
   noteAnswer();
-  if (isSuccess(response)) return response.data;
+  if (isSuccess(response)) return response;
 
   // A late refusal of an old token must not end the session that followed it.
   if (response.status === 401 && token && token === useSession.getState().token) await endSession({ expired: true });
   throw new ApiError(response);
 }
 
+/** The same as `api`, with `headers` on every call. */
+export function apiWith(headers) {
+  const call = async (method, url, data, config) =>
+    (await request({ ...config, method, url, data, headers: { ...headers, ...config?.headers } })).data;
+  return {
+    get: (url, config) => call('get', url, undefined, config),
+    post: (url, data = {}, config) => call('post', url, data, config),
+    patch: (url, data, config) => call('patch', url, data, config),
+    delete: (url, config) => call('delete', url, undefined, config),
+  };
+}
+
 /** Each call answers the body, or throws an `ApiError`. `config` is axios's: `params`, `headers`, `timeout`, `signal`. */
-export const api = {
-  get: (url, config) => request({ ...config, method: 'get', url }),
-  post: (url, data = {}, config) => request({ ...config, method: 'post', url, data }),
-  patch: (url, data, config) => request({ ...config, method: 'patch', url, data }),
-  delete: (url, config) => request({ ...config, method: 'delete', url }),
-};
+export const api = apiWith({});

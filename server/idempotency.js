@@ -1,0 +1,35 @@
+// A request whose answer was lost is sent again with the same Idempotency-Key, and must not do its work twice.
+import { keyReused } from './refusal.js';
+import { sha256 } from './secrets.js';
+
+/**
+ * Runs `work` → its `{status, answer}`, unless the caller has used `key` before: then they get the first answer again.
+ * A refusal that `work` returns is kept too; one that it throws leaves the key unused. `asked` is all that makes two
+ * requests the same, and the key goes with the event `eventId`, which `work` may create.
+ */
+export async function answerOnce(tx, { key, eventId, asked }, work) {
+  if (!key) return work();
+
+  // A retry can overtake its first try, and a new event has no lock of its own yet.
+  await tx.run("select pg_advisory_xact_lock(hashtextextended(my_id() || ' ' || $1, 0))", [key]);
+  const requestHash = sha256(JSON.stringify(asked));
+  const first = await tx.row('select * from send_requests where user_id = my_id() and key = $1', [key]);
+  if (first && !first.requestHash.equals(requestHash)) throw keyReused();
+  if (first) return { status: first.status, answer: first.answer };
+
+  const { status, answer } = await work();
+  await tx.run(
+    'insert into send_requests (user_id, key, event_id, request_hash, status, answer) values (my_id(), $1, $2, $3, $4, $5)',
+    [key, eventId, requestHash, status, JSON.stringify(answer)],
+  );
+  return { status, answer };
+}
+
+/**
+ * `answerOnce` for a route that adds something → what `add` gave at the first try. That should be an id and not a
+ * row, so that no phone number outlives its guest or member here.
+ */
+export async function addOnce(tx, { headers, routeOptions, params, body }, eventId, add) {
+  const request = { key: headers['idempotency-key'], eventId, asked: [routeOptions.url, params.id, body] };
+  return (await answerOnce(tx, request, async () => ({ status: 200, answer: await add() }))).answer;
+}
