@@ -1,16 +1,7 @@
 // The outbox's statements. They run past row-level security, and any number of processes may run them at once.
+import { WHY_OUTDATED } from '../messages/outdated.js';
 import { RECORD_RESULTS } from './recorder.js';
 import { ANSWER_WITHIN_MS, RESULTS, VALIDITY_MINUTES } from './results.js';
-
-const WHY_OUTDATED = `case
-  when (select deleted_at is not null from events where id = m.event_id) then 'The event was deleted before this was sent.'
-  when (select card_version <> m.card_version from guests where id = m.guest_id)
-    then 'The number or the card changed before this was sent.'
-  when m.kind <> 'reminder' then null
-  when (select true from opt_outs o where (o.day_id, o.phone) = (m.day_id, m.phone))
-    then 'The guest stopped reminders before this was sent.'
-  when m.created_at < clock() - interval '6 hours' then 'This reminder waited over 6 hours, so it was not sent.'
-end`;
 
 // A process still in practice mode must not take the messages of a database that has gone live under it.
 // With the limit hidden in a subquery, one plan serves every call, and it walks the index instead of sorting the queue.
