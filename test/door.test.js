@@ -9,7 +9,7 @@ const PARTIES = [1, 2, 4].map((partySize) => ({
   phone: `071200000${partySize}`,
   partySize,
 }));
-const EARLIER = '2026-06-12T13:05:00.000Z';
+const EARLIER = new Date(Date.now() - 3_600_000).toISOString();
 
 onBothEngines('the door', (karibu) => {
   let owner, scanner, event, day, guests, one, two, four;
@@ -46,7 +46,7 @@ onBothEngines('the door', (karibu) => {
     const { checkedInAt } = (await checkIn(one)).body;
     const refusal = await assertRefused(checkIn(one, { scannedAt: EARLIER }), 409, 'already_checked_in');
     assert.equal(refusal.checkedInAt, checkedInAt);
-    assert.deepEqual(await actions(), ['checked_in', 'duplicate']);
+    assert.deepEqual(await actions(), ['duplicate', 'checked_in']);
   });
 
   it('logs a used card that the door turned away, and never admits on it', async () => {
@@ -92,7 +92,7 @@ onBothEngines('the door', (karibu) => {
     const whole = await roster();
     assert.deepEqual(
       [whole.full, whole.guests.length, whole.otherDays],
-      [true, 3, [{ id: party.id, label: 'Kitchen party' }]],
+      [true, 3, [{ id: party.id, label: 'Kitchen party', type: 'kitchen_party' }]],
     );
     await sendAndSettle(owner, day, 'invite', 'not_sent');
     const idle = await roster(whole.cursor);

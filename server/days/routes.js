@@ -15,7 +15,7 @@ const ScannerDay = z.object({
   order: z.int(),
 });
 const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
-const Summary = countsOf('invited people notSent queued sent delivered failed checkedIn peopleIn').extend({
+const Summary = countsOf('invited people notSent queued sent delivered failed checkedIn peopleIn walkIns').extend({
   contributions: z.object({ currency: z.string(), total: z.string(), received: z.string(), pledged: z.string() }),
 });
 

@@ -1,3 +1,4 @@
+import { walkInHeads } from '../door/walk-ins.js';
 import { JOIN_INVITATION } from '../messages/delivery.js';
 
 const COUNTS = `
@@ -7,7 +8,8 @@ const COUNTS = `
     count(*) filter (where status_of(invitation.outcome) = 'sent')::int as sent,
     count(*) filter (where status_of(invitation.outcome) = 'delivered')::int as delivered,
     count(*) filter (where status_of(invitation.outcome) = 'failed')::int as failed,
-    count(g.checked_in_at)::int as checked_in, coalesce(sum(g.checked_in_count), 0)::int as people_in
+    count(g.checked_in_at)::int as checked_in, coalesce(sum(g.checked_in_count), 0)::int as people_in,
+    ${walkInHeads('$1')} as walk_ins
   from guests g ${JOIN_INVITATION} where g.day_id = $1`;
 
 const TOTALS = `

@@ -8,25 +8,37 @@ const REFUSALS = {
   count_above_party: [422, 'That is more people than this card admits.'],
 };
 
-/** Checks a guest in (`first`), admits `more` of their party, or logs a `repeat` of their card → the roster guest. */
-export async function admit(request, intent) {
-  const { opId, count, scannedAt, qrToken } = request.body ?? {};
-  const values = [request.params.id, intent, opId, count, scannedAt && new Date(scannedAt).toISOString(), qrToken];
-  const row = await request.server.db.row('select * from admit_as($1, $2, $3, $4, $5, $6, $7)', [
-    request.userId,
-    ...values,
-  ]);
-  if (!row) throw notFound('guest');
+/** A time that a client wrote, in a form that the database reads whatever its offset. */
+export const inUtc = (instant) => instant && new Date(instant).toISOString();
 
-  const { refusal, ...guest } = row;
-  if (!refusal) return guest;
-  const [status, message] = REFUSALS[refusal];
-  throw new Refusal(status, refusal, message, { checkedInAt: guest.checkedInAt, guest });
+// A gate gives up the check-in of a guest who was deleted, but keeps one for a day that may be given back to it.
+async function missingGuest(request) {
+  const removed = await request.asUser((tx) => tx.row('select from removed_guests where id = $1', [request.params.id]));
+  const { status, body } = notFound('guest');
+  return new Refusal(status, body.code, body.message, removed && { deleted: true });
 }
 
-export async function undoCheckIn(tx, guestId) {
+/** Checks a guest in (`first`), admits `more` of their party, or logs a `repeat` of their card → the roster guest. */
+export async function admit(request, intent) {
+  const { opId, count, scannedAt, qrToken, admitted } = request.body ?? {};
+  const values = [request.userId, request.params.id, intent, opId, count, inUtc(scannedAt), qrToken, admitted];
+  const row = await request.server.db.row('select * from admit_as($1, $2, $3, $4, $5, $6, $7, $8)', values);
+  if (!row) throw await missingGuest(request);
+
+  const { refusal, counted, ...guest } = row;
+  if (!refusal) return guest;
+  const [status, message] = REFUSALS[refusal];
+  throw new Refusal(status, refusal, message, { checkedInAt: guest.checkedInAt, counted, guest });
+}
+
+/** With `expected`, only while that many are inside: a gate may have admitted more since the host was asked. */
+export async function undoCheckIn(tx, guestId, expected) {
   const inside = await tx.value('select checked_in_count from guests where id = $1 for no key update', [guestId]);
   if (!inside) return;
+  if (expected && expected !== inside) {
+    const message = `The number inside has changed to ${inside}. Nothing was undone.`;
+    throw new Refusal(409, 'count_changed', message, { checkedInCount: inside });
+  }
   await tx.run(
     `with cleared as (
        update guests set checked_in_at = null, checked_in_by = null, checked_in_count = 0 where id = $1 returning *
@@ -36,13 +48,3 @@ export async function undoCheckIn(tx, guestId) {
     [guestId, inside],
   );
 }
-
-/** The day's door log, newest first, as JSON. */
-export const listDoorLog = (tx, dayId) =>
-  tx.json(
-    `select l.id::text, l.guest_id as "guestId", (select name from guests where id = l.guest_id), l.action, l.count,
-       iso(l.at) as at, l.by, u.display_name as "byName"
-     from door_log l left join users u on u.id = l.by
-     where l.day_id = $1 order by l.at desc, l.id desc`,
-    [dayId],
-  );

@@ -3,27 +3,32 @@
 import { createHmac } from 'node:crypto';
 import { notFound } from '../refusal.js';
 
-const GUESTS = `
-  select id, name, party_size as "partySize", qr_token as "qrToken", iso(checked_in_at) as "checkedInAt",
-    checked_in_by as "checkedInBy", checked_in_count as "checkedInCount"
-  from door_guests where day_id = $1`;
-const UNSEEN = 'changed_in >= (select pg_snapshot_xmin($2)) and not pg_visible_in_snapshot(changed_in, $2)';
+const UNSEEN = 'changed_in >= (select pg_snapshot_xmin($3)) and not pg_visible_in_snapshot(changed_in, $3)';
 
-const rosterWith = (guests, removedIds) => `
-  select event_id, id as day_id, label, time_zone, other_days, clock() as server_time,
-    pg_current_snapshot()::text as snapshot, ${removedIds} as removed_ids,
-    (select coalesce(string_agg(row_to_json(guest)::text, ','), '') from (${guests}) guest) as guests
+// row_to_json looks up each column's type for every row, and takes twice as long. Ids and tokens need no escaping.
+const GUEST_AS_JSON = `
+  '{"id":"' || id || '","name":' || to_json(name)::text || ',"partySize":' || party_size::text
+    || (',"qrToken":"' || qr_token || case
+      when checked_in_at is null then '","checkedInAt":null,"checkedInBy":null,"checkedInCount":0}'
+      else '","checkedInAt":"' || iso(checked_in_at) || '","checkedInBy":'
+        || coalesce('"' || checked_in_by || '"', 'null') || ',"checkedInCount":' || checked_in_count::text || '}'
+    end)`;
+
+const rosterOf = (rows, removedIds) => `
+  select event_id, id as day_id, label, type, time_zone, language, other_days, clock() as server_time,
+    pg_current_snapshot()::text as snapshot, hear_gate(id, $2) as heard, ${removedIds} as removed_ids,
+    (select coalesce(json_agg(json_build_object('qrToken', qr_token, 'guestId', guest_id) order by replaced_at), '[]')
+     from replaced_cards where ${rows}) as replaced_cards,
+    (select coalesce(string_agg(${GUEST_AS_JSON}, ','), '') from door_guests where ${rows}) as guests
   from door_day_details where id = $1`;
 
-const WHOLE = rosterWith(GUESTS, "'{}'::text[]");
-const CHANGES = rosterWith(
-  `${GUESTS} and ${UNSEEN}`,
-  `array(select id from removed_guests where day_id = $1 and ${UNSEEN})`,
-);
+const CHANGED = `day_id = $1 and ${UNSEEN}`;
+const WHOLE = rosterOf('day_id = $1', "'{}'::text[]");
+const CHANGES = rosterOf(CHANGED, `array(select id from removed_guests where ${CHANGED})`);
 
 const nextTransaction = (snapshot) => BigInt(snapshot.split(':')[1]);
 
-/** → `read(tx, dayId, since)`, which gives the roster as JSON text. */
+/** → `read(tx, dayId, {since, standby})`, which gives the roster as JSON, and notes that its gate was heard. */
 export async function rosterReader(db) {
   const key = await db.value('select key from cursor_key');
 
@@ -38,14 +43,14 @@ export async function rosterReader(db) {
     return cursorOf(dayId, snapshot) === cursor ? snapshot : null;
   }
 
-  return async function read(tx, dayId, since = '') {
+  return async function read(tx, dayId, { since = '', standby = false }) {
     const seen = snapshotIn(since, dayId);
-    const row = await (seen ? tx.row(CHANGES, [dayId, seen]) : tx.row(WHOLE, [dayId]));
+    const row = await (seen ? tx.row(CHANGES, [dayId, standby, seen]) : tx.row(WHOLE, [dayId, standby]));
     if (!row) throw notFound('day');
     const { snapshot, guests, ...details } = row;
     // A database that was put back to an earlier state has lost changes that the device still holds.
-    if (seen && nextTransaction(seen) > nextTransaction(snapshot)) return read(tx, dayId);
-    const head = JSON.stringify({ ...details, cursor: cursorOf(dayId, snapshot), full: !seen });
+    if (seen && nextTransaction(seen) > nextTransaction(snapshot)) return read(tx, dayId, { standby });
+    const head = JSON.stringify({ ...details, heard: undefined, cursor: cursorOf(dayId, snapshot), full: !seen });
     return `${head.slice(0, -1)},"guests":[${guests}]}`;
   };
 }

@@ -22,6 +22,9 @@ export async function fullWedding(server) {
   await owner.ok.post(`/days/${day.id}/messages`, reminder, { 'idempotency-key': 'first-reminder' });
   await server.stranger.post(`${new URL(guests[2].cardUrl).pathname}/stop`);
   await scanner.ok.post(`/guests/${guests[1].id}/checkin`, { count: 1, opId: 'first-arrival' });
+  await scanner.ok.get(`/days/${day.id}/scan-roster`);
+  const walkIn = await owner.ok.post(`/days/${day.id}/walk-ins`, { opId: 'first-walk-in', name: 'Driver', count: 1 });
+  Object.assign(partyGuest, await owner.ok.post(`/guests/${partyGuest.id}/card`));
   await owner.ok.delete(`/guests/${guests[3].id}`);
   const contribution = await owner.ok.post(`/days/${day.id}/contributions`, {
     kind: 'cash',
@@ -35,5 +38,18 @@ export async function fullWedding(server) {
   );
 
   const people = { owner, editor, scanner, removed, invited, outsider };
-  return { ...people, event, day, party, emptyDay, guests, partyGuest, invitation, batch, contribution, cardImageKey };
+  return {
+    ...people,
+    walkIn,
+    event,
+    day,
+    party,
+    emptyDay,
+    guests,
+    partyGuest,
+    invitation,
+    batch,
+    contribution,
+    cardImageKey,
+  };
 }

@@ -27,6 +27,7 @@ const scan = (cast, index) => ({
   count: 1,
   scannedAt: '2027-01-01T00:00:00Z',
   qrToken: cast.guests[index].qrToken,
+  admitted: true,
 });
 
 /**
@@ -74,7 +75,7 @@ export const ROUTES = {
   'PATCH /days/{id}': ['hosts', (cast) => [[cast.day.id], day]],
   'DELETE /days/{id}': ['hostsUnseen', (cast) => [[cast.emptyDay.id]]],
   ...Object.fromEntries(
-    ['summary', 'guests', 'audiences', 'not-reached', 'batches', 'door-log', 'contributions'].map((list) => [
+    ['summary', 'guests', 'audiences', 'not-reached', 'batches', 'door-log', 'gates', 'contributions'].map((list) => [
       `GET /days/{id}/${list}`,
       ['hosts', (cast) => [[cast.day.id]]],
     ]),
@@ -92,6 +93,11 @@ export const ROUTES = {
   'POST /guests/{id}/card': ['hosts', (cast) => [[cast.guests[0].id]]],
   'GET /guests/{id}/messages': ['hosts', (cast) => [[cast.guests[0].id]]],
   'DELETE /guests/{id}/checkin': ['hosts', (cast) => [[cast.guests[1].id]]],
+  'POST /days/{id}/walk-ins': [
+    'hosts',
+    (cast) => [[cast.day.id], { opId: 'op', name: 'The band', count: 4, scannedAt: '2027-01-01T00:00:00Z' }],
+  ],
+  'DELETE /walk-ins/{id}': ['hostsUnseen', (cast) => [[cast.walkIn.id]]],
   'GET /batches/{id}': ['hostsUnseen', (cast) => [[cast.batch.id]]],
   'PATCH /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id], gift(cast)]],
   'DELETE /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id]]],
