@@ -1,15 +1,22 @@
+import { useNavigation } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
+import { holdBackButton } from '@/lib/shell/browser-history';
 
 /** Keeps the browser on a screen while it is `unsaved`. `heldAction` is the navigation that was just stopped. */
 export function useBrowserHold(unsaved, heldAction) {
+  const navigation = useNavigation();
   useEffect(() => {
     if (!unsaved) return;
     const ask = (event) => event.preventDefault();
     window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [unsaved]);
+    const letGo = holdBackButton(() => navigation.goBack());
+    return () => {
+      window.removeEventListener('beforeunload', ask);
+      letGo();
+    };
+  }, [unsaved, navigation]);
 
-  // The browser's back button comes as a reset, and has changed the address by the time it is stopped.
+  // After a reload the router knows no earlier entry. Back then comes as a reset, with the address already changed.
   useEffect(() => {
     if (heldAction?.type === 'RESET') window.history.forward();
   }, [heldAction]);

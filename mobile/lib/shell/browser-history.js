@@ -11,8 +11,21 @@ const arrival = () =>
     setTimeout(resolve, LONGEST_STEP_MS);
   });
 
+let history;
+const holds = new Set();
+
+/**
+ * Has the browser's back button call `onBack`, and stay on this entry → a function that lets go.
+ * The router would restore an earlier state without asking a nested screen whether it may leave.
+ */
+export function holdBackButton(onBack) {
+  const hold = { index: history.index, onBack };
+  holds.add(hold);
+  return () => holds.delete(hold);
+}
+
 export function createMemoryHistory() {
-  const history = createRouterHistory();
+  history = createRouterHistory();
   const { go, listen } = history;
   let isStepping = false;
 
@@ -23,6 +36,12 @@ export function createMemoryHistory() {
       isStepping = true;
       await Promise.all([started, arrival()]).finally(() => (isStepping = false));
     },
-    listen: (listener) => listen.call(history, () => isStepping || listener()),
+    listen: (listener) =>
+      listen.call(history, () => {
+        if (isStepping) return;
+        const passed = [...holds].find(({ index }) => index > history.index);
+        if (passed) history.go(passed.index - history.index).then(passed.onBack);
+        else listener();
+      }),
   });
 }
