@@ -1,4 +1,5 @@
-#!/usr/bin/env node
+#!/usr/bin/env -S node --heap-growing-percent=20
+// Without that flag, V8 lets the garbage of long lists grow to four times the live heap where memory is plentiful.
 import dotenv from 'dotenv';
 import { createLog } from '../server/log.js';
 import { OperatorError } from '../server/operator-error.js';

@@ -11,7 +11,7 @@ process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
 
 /** Starts the command with only these settings, away from any .env → `{child, output(), exited}`. */
 export function spawnKaribu(args, env, { command = COMMAND, cwd = scratchFolder() } = {}) {
-  const child = spawn(process.execPath, [command, ...args], { cwd, env: { PATH: process.env.PATH, ...env } });
+  const child = spawn(command, args, { cwd, env: { PATH: process.env.PATH, ...env } });
   children.add(child);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
