@@ -11,7 +11,7 @@ const testsIn = (folder) =>
     .sort();
 
 installIfMissing();
-run(process.execPath, ['scripts/build-web.js']);
+run(process.execPath, ['scripts/build.js']);
 
 // A test file keeps a server and often a browser busy, so each gets two cores.
 const filesAtOnce = Math.max(1, Math.floor(availableParallelism() / 2));
