@@ -6,6 +6,8 @@ import { currencyCode } from './schemas.js';
 
 export const CONTRIBUTION_KINDS = ['cash', 'mobile_money', 'item', 'pledge'];
 
+const NOT_AN_AMOUNT = 'The amount must be a number or text.';
+
 /** Money that has come in has an amount; an item or a pledge may have none. */
 export const needsAmount = (kind) => kind === 'cash' || kind === 'mobile_money';
 
@@ -14,7 +16,7 @@ export const typedContributionSchema = z.object({
   kind: z.enum(CONTRIBUTION_KINDS, `The kind must be one of ${CONTRIBUTION_KINDS.join(', ')}.`),
   guestId: id.nullish(),
   contributorName: line('The name', LIMITS.name).optional(),
-  amount: z.union([z.number(), z.string()], 'The amount must be a number or text.').nullish(),
+  amount: z.union([z.number(NOT_AN_AMOUNT), z.string(NOT_AN_AMOUNT)], NOT_AN_AMOUNT).nullish(),
   currency: currencyCode.optional(),
   note: paragraph('The note', LIMITS.notes).optional(),
 });

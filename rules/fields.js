@@ -36,8 +36,9 @@ export const requiredLine = (what, most = LIMITS.name) =>
 /** A whole number from 1 to `most`, given as a number or as typed digits. */
 export function headCount(what, most = LIMITS.partySize) {
   const message = `${what} must be a whole number from 1 to ${most}.`;
+  // A form shows the message of one of the branches, so each has it.
   return z
-    .union([z.number(), z.string().trim().regex(/^\d+$/, message).transform(Number)], message)
+    .union([z.number(message), z.string(message).trim().regex(/^\d+$/, message).transform(Number)], message)
     .pipe(z.int(message).min(1, message).max(most, message));
 }
 

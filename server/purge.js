@@ -1,4 +1,5 @@
 import { SESSION_IS_LIVE } from './accounts/sessions.js';
+import { PURGE_CHANGES } from './changes/changes.js';
 
 export const PURGE_EVERY_MS = 3_600_000;
 
@@ -8,6 +9,7 @@ const STATEMENTS = [
   'delete from sign_in_codes where expires_at < clock()',
   "delete from code_requests where at < clock() - interval '1 day'",
   'delete from reminder_places where local_date < clock()::date - 3',
+  PURGE_CHANGES,
 ];
 
 /** Erases what has outlived its use. Any number of processes may run it at once. */

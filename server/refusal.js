@@ -23,4 +23,8 @@ export function parseOrRefuse(schema, input) {
   return data;
 }
 
-export const keyReused = () => new Refusal(422, 'key_reused', 'This Idempotency-Key was used for a different send.');
+export const keyReused = () => new Refusal(422, 'key_reused', 'This Idempotency-Key was used for a different request.');
+
+/** `holder` is the `{id, name}` of the guest or member who has that number. */
+export const duplicatePhone = (message, holder) =>
+  new Refusal(409, 'duplicate_phone', message, { field: 'phone', holder });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { beforeEach, it } from 'node:test';
 import { onBothEngines } from './support/in-process.js';
 import { assertRefused } from './support/refusals.js';
@@ -14,17 +15,20 @@ onBothEngines('contributions', (karibu) => {
   const add = (entry) => owner.post(list, { contributorName: 'Mama Neema', ...entry });
   const names = async () => (await owner.ok.get(list)).map(({ contributorName }) => contributorName);
 
-  it("totals the event's currency exactly, with pledges apart", async () => {
+  it("totals the event's currency exactly, with items and pledges apart", async () => {
     await add({ kind: 'cash', amount: '50,000' });
     await add({ kind: 'mobile_money', amount: 0.1 });
     await add({ kind: 'mobile_money', amount: '0.20' });
     await add({ kind: 'pledge', amount: '20 000' });
     await add({ kind: 'item' });
+    await add({ kind: 'item', amount: '800,000' });
     await add({ kind: 'cash', amount: 100, currency: 'usd' });
     assert.deepEqual((await owner.ok.get(`/days/${day.id}/summary`)).contributions, {
       currency: 'TZS',
-      total: '70000.3',
-      received: '50000.3',
+      total: '870000.3',
+      received: '850000.3',
+      money: '50000.3',
+      items: '800000',
       pledged: '20000',
     });
   });
@@ -35,6 +39,14 @@ onBothEngines('contributions', (karibu) => {
     const [first, second] = await Promise.all([save('50,000'), save(50_000)]);
     await assertRefused(save('60,000'), 422, 'key_reused');
     assert.deepEqual([second.body, await owner.ok.get(list)], [first.body, [first.body]]);
+  });
+
+  it('knows the key of an entry that version 0.1 recorded, which stored none', async () => {
+    const save = () => owner.ok.post(list, { kind: 'item', contributorName: 'Juma' }, { 'idempotency-key': 'old' });
+    const first = await save();
+    assert.equal(first.id, createHash('sha256').update(`${day.id} old`).digest('hex').slice(0, 16));
+    await karibu.db.run('delete from send_requests where user_id = $1', [owner.user.id]);
+    assert.deepEqual([await save(), await owner.ok.get(list)], [first, [first]]);
   });
 
   it('needs an amount above 0 for money, after a change of kind too', async () => {

@@ -22,7 +22,14 @@ onBothEngines('events and days', (karibu) => {
     );
     const { contributions, ...counts } = await owner.ok.get(`/days/${days[0].id}/summary`);
     assert.deepEqual(new Set(Object.values(counts)), new Set([0]));
-    assert.deepEqual(contributions, { currency: 'TZS', total: '0', received: '0', pledged: '0' });
+    assert.deepEqual(contributions, {
+      currency: 'TZS',
+      total: '0',
+      received: '0',
+      money: '0',
+      items: '0',
+      pledged: '0',
+    });
   });
 
   it('changes only the fields given, and a default label follows the type', async () => {

@@ -5,8 +5,8 @@ import { VERSION_TABLE } from '../db/migrate.js';
 
 export const FORMAT_VERSION = 1;
 
-// Migrations fill these, and their contents belong to one database.
-const NOT_BACKED_UP = [VERSION_TABLE, 'cursor_key'];
+// Their contents belong to one database.
+const NOT_BACKED_UP = [VERSION_TABLE, 'cursor_key', 'changes'];
 
 const TABLES = `
   select c.relname::text as name,

@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
 import { contributionSchema } from '../../rules/contribution.js';
-import { invalid, parseOrRefuse, Refusal } from '../refusal.js';
+import { answerOnce } from '../idempotency.js';
+import { invalid, notFound, parseOrRefuse } from '../refusal.js';
 import { newId, sha256 } from '../secrets.js';
 
 const CONTRIBUTIONS = `
@@ -9,7 +9,11 @@ const CONTRIBUTIONS = `
     c.kind, trim_scale(c.amount) as amount, c.currency, c.note, c.recorded_by, c.created_at
   from contributions c`;
 
-const readContribution = (tx, id) => tx.row(`${CONTRIBUTIONS} where c.id = $1`, [id]);
+async function readContribution(tx, id) {
+  const entry = await tx.row(`${CONTRIBUTIONS} where c.id = $1`, [id]);
+  if (!entry) throw notFound('contribution');
+  return entry;
+}
 
 export const listContributions = (tx, dayId) =>
   tx.rows(`${CONTRIBUTIONS} where c.day_id = $1 order by c.created_at desc`, [dayId]);
@@ -24,23 +28,22 @@ async function storable(tx, dayId, entry) {
   return [guestId ?? null, ownName, kind, amount, currency, note];
 }
 
-/** A `key` fixes the entry's id, so trying again after a lost answer cannot count a gift twice. */
+/** Records an entry once for each `key` of a day → the entry. */
 export async function addContribution(tx, day, given, key) {
+  // Entries recorded by version 0.1 have no stored key, and are known by this id alone.
   const id = key ? sha256(`${day.id} ${key}`).toString('hex').slice(0, 16) : newId();
   const currency = await tx.value('select currency from events where id = $1', [day.eventId]);
   const values = await storable(tx, day.id, { currency, ...given });
-  const first = await readContribution(tx, id);
-  if (first && !isDeepStrictEqual(await storable(tx, day.id, first), values)) {
-    throw new Refusal(422, 'key_reused', 'This entry was saved at the first try. Open it in the list to change it.');
-  }
-  if (first) return first;
 
-  await tx.run(
-    `insert into contributions
-       (id, event_id, day_id, recorded_by, guest_id, contributor_name, kind, amount, currency, note)
-     values ($1, $2, $3, my_id(), $4, $5, $6, $7, $8, $9)`,
-    [id, day.eventId, day.id, ...values],
-  );
+  await answerOnce(tx, { key: key && id, eventId: day.eventId, asked: values }, async () => {
+    await tx.run(
+      `insert into contributions
+         (id, event_id, day_id, recorded_by, guest_id, contributor_name, kind, amount, currency, note)
+       values ($1, $2, $3, my_id(), $4, $5, $6, $7, $8, $9) on conflict (id) do nothing`,
+      [id, day.eventId, day.id, ...values],
+    );
+    return { status: 200, answer: id };
+  });
   return readContribution(tx, id);
 }
 

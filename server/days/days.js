@@ -24,14 +24,21 @@ export async function listDays(tx, eventId) {
   return tx.rows(`select ${days} where event_id = $1 order by position`, [eventId]);
 }
 
+export async function readDay(tx, id) {
+  const day = await tx.row(`select ${COLUMNS} from days where id = $1`, [id]);
+  if (!day) throw notFound('day');
+  return day;
+}
+
+/** → the new day's id. */
 export async function addDay(tx, eventId, day) {
   if ((await countDays(tx, eventId)) >= LIMITS.daysPerEvent) {
     throw overLimit(`An event can have at most ${LIMITS.daysPerEvent} days.`);
   }
-  return tx.row(
+  return tx.value(
     `insert into days (id, event_id, type, label, starts_at, venue, card_message, position)
      values ($1, $2, $3, $4, $5, $6, $7, (select coalesce(max(position) + 1, 0) from days where event_id = $2))
-     returning ${COLUMNS}`,
+     returning id`,
     [newId(), eventId, ...storable(day)],
   );
 }

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { startFields } from '../../rules/day-start.js';
 import { DAY_TYPES } from '../../rules/day-types.js';
 import { daySchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange } from '../access.js';
-import { countsOf, described, sendNothing, time } from '../http/route.js';
-import { addDay, changeDay, deleteDay, listDays } from './days.js';
+import { countsOf, described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
+import { addOnce } from '../idempotency.js';
+import { addDay, changeDay, deleteDay, listDays, readDay } from './days.js';
+import { withStart } from './start.js';
 import { summariseDay } from './summary.js';
 
 const ScannerDay = z.object({
@@ -16,8 +19,16 @@ const ScannerDay = z.object({
 });
 const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
 const Summary = countsOf('invited people notSent queued sent delivered failed checkedIn peopleIn walkIns').extend({
-  contributions: z.object({ currency: z.string(), total: z.string(), received: z.string(), pledged: z.string() }),
+  contributions: z.object({
+    currency: z.string(),
+    total: z.string(),
+    received: z.string().describe('The money and the items together.'),
+    money: z.string(),
+    items: z.string(),
+    pledged: z.string(),
+  }),
 });
+const dayBody = daySchema.extend(startFields);
 
 export async function dayRoutes(app) {
   app.get(
@@ -26,12 +37,22 @@ export async function dayRoutes(app) {
     (request) => request.asUser((tx) => listDays(tx, request.params.id)),
   );
 
-  app.post('/events/:id/days', described('Add a day', { body: daySchema, answer: Day }), (request) =>
-    request.asUser(async (tx) => addDay(tx, (await hostedForChange(tx, 'event', request.params.id)).id, request.body)),
+  app.post(
+    '/events/:id/days',
+    described('Add a day', { headers: withIdempotencyKey, body: dayBody, answer: Day }),
+    (request) =>
+      request.asUser(async (tx) => {
+        const { id: eventId } = await hostedForChange(tx, 'event', request.params.id);
+        const day = await withStart(tx, { eventId }, request.body);
+        return readDay(tx, await addOnce(tx, request, eventId, () => addDay(tx, eventId, day)));
+      }),
   );
 
-  app.patch('/days/:id', described('Change a day', { body: daySchema.partial(), answer: Day }), (request) =>
-    request.asUser(async (tx) => changeDay(tx, await hostedForChange(tx, 'day', request.params.id), request.body)),
+  app.patch('/days/:id', described('Change a day', { body: dayBody.partial(), answer: Day }), (request) =>
+    request.asUser(async (tx) => {
+      const day = await hostedForChange(tx, 'day', request.params.id);
+      return changeDay(tx, day, await withStart(tx, day, request.body));
+    }),
   );
 
   app.delete('/days/:id', described('Delete an empty day'), async (request, reply) => {

@@ -15,6 +15,8 @@ const COUNTS = `
 const TOTALS = `
   select e.currency, trim_scale(coalesce(sum(c.amount), 0)) as total,
     trim_scale(coalesce(sum(c.amount) filter (where c.kind <> 'pledge'), 0)) as received,
+    trim_scale(coalesce(sum(c.amount) filter (where c.kind in ('cash', 'mobile_money')), 0)) as money,
+    trim_scale(coalesce(sum(c.amount) filter (where c.kind = 'item'), 0)) as items,
     trim_scale(coalesce(sum(c.amount) filter (where c.kind = 'pledge'), 0)) as pledged
   from events e left join contributions c on c.day_id = $1 and c.currency = e.currency
   where e.id = $2 group by e.currency`;

@@ -37,12 +37,13 @@ const checkZone = (tx, timeZone) =>
     throw invalid('This server does not know that time zone. Choose a nearby city.', 'timeZone');
   });
 
-export async function createEvent(tx, given) {
-  const [id, details] = [newId(), { ...DEFAULTS, ...given }];
+/** Creates the event `id` with its wedding day → that id. */
+export async function createEvent(tx, id, given) {
+  const details = { ...DEFAULTS, ...given };
   await checkZone(tx, details.timeZone);
   await tx.run('select create_event($1, $2, $3)', [id, newId(), details]);
   await addDay(tx, id, { type: 'wedding' });
-  return readEvent(tx, id);
+  return id;
 }
 
 // Another zone can mean another date, and with it three more reminders.

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { eventSchema, language } from '../../rules/schemas.js';
 import { hosted, hostedForChange, requireOwner } from '../access.js';
-import { described, sendNothing, time } from '../http/route.js';
+import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
+import { addOnce } from '../idempotency.js';
+import { newId } from '../secrets.js';
 import { changeEvent, createEvent, listEvents, listRestorable, readEvent } from './events.js';
 
 const ScannerEvent = z.object({ id: z.string(), title: z.string(), role: z.literal('scanner') });
@@ -36,8 +38,16 @@ export async function eventRoutes(app) {
 
   app.post(
     '/events',
-    described('Create an event with its wedding day', { body: eventSchema, answer: Event }),
-    (request) => request.asUser((tx) => createEvent(tx, request.body)),
+    described('Create an event with its wedding day', {
+      headers: withIdempotencyKey,
+      body: eventSchema,
+      answer: Event,
+    }),
+    (request) =>
+      request.asUser(async (tx) => {
+        const id = newId();
+        return readEvent(tx, await addOnce(tx, request, id, () => createEvent(tx, id, request.body)));
+      }),
   );
 
   app.patch('/events/:id', described('Change an event', { body: eventSchema.partial(), answer: Event }), (request) =>

@@ -3,10 +3,12 @@ import { LIMITS } from '../../rules/limits.js';
 import { guestSchema, typedGuestSchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange, phoneOptionsOf } from '../access.js';
 import { RosterGuest } from '../door/routes.js';
-import { described, listOf, sendJson, sendNothing, time } from '../http/route.js';
+import { described, listOf, sendJson, sendNothing, time, withIdempotencyKey } from '../http/route.js';
+import { addOnce } from '../idempotency.js';
 import { ErrorCode, Status } from '../messages/delivery.js';
 import { overLimit, parseOrRefuse } from '../refusal.js';
 import { replaceCard } from './cards.js';
+import { requireFreePhone } from './free-phone.js';
 import { changeGuest, deleteGuest, insertGuests, LIST_IS_FULL, listGuests, readGuest, roomOnList } from './guests.js';
 import { readImport, saveImport, TOO_MANY_ROWS } from './import.js';
 
@@ -37,6 +39,8 @@ export async function guestRoutes(app) {
   const { settings, outbox } = app;
   const schemaFor = async (tx, { eventId }) => guestSchema(await phoneOptionsOf(tx, eventId, settings));
 
+  const show = async (tx, id) => readGuest(tx, await hosted(tx, 'guest', id), settings);
+
   /** Runs a change that may end the guest's card, and so the messages that carry it. */
   async function changing(request, change) {
     const guest = await request.asUser(async (tx) => {
@@ -45,7 +49,15 @@ export async function guestRoutes(app) {
       return stored;
     });
     await outbox.cancelOutdated(guest.eventId);
-    return request.asUser(async (tx) => readGuest(tx, await hosted(tx, 'guest', guest.id), settings));
+    return request.asUser((tx) => show(tx, guest.id));
+  }
+
+  async function addGuest(tx, day, typed) {
+    const guest = parseOrRefuse(await schemaFor(tx, day), typed);
+    await requireFreePhone(tx, day.id, guest.phone);
+    if ((await roomOnList(tx, day)) <= 0) throw overLimit(LIST_IS_FULL);
+    const [id] = await insertGuests(tx, day, [guest]);
+    return id;
   }
 
   app.get('/days/:id/guests', described("List a day's guests", { answer: z.array(Guest) }), async (request, reply) => {
@@ -55,35 +67,48 @@ export async function guestRoutes(app) {
     return sendJson(reply, list);
   });
 
-  app.post('/days/:id/guests', described('Add a guest', { body: typedGuestSchema, answer: Guest }), (request) =>
-    request.asUser(async (tx) => {
-      const day = await hostedForChange(tx, 'day', request.params.id);
-      const guest = parseOrRefuse(await schemaFor(tx, day), request.body);
-      if ((await roomOnList(tx, day)) <= 0) throw overLimit(LIST_IS_FULL);
-      const [id] = await insertGuests(tx, day, [guest]);
-      return readGuest(tx, { id, eventId: day.eventId }, settings);
-    }),
+  app.post(
+    '/days/:id/guests',
+    described('Add a guest', { headers: withIdempotencyKey, body: typedGuestSchema, answer: Guest }),
+    (request) =>
+      request.asUser(async (tx) => {
+        const day = await hostedForChange(tx, 'day', request.params.id);
+        return show(tx, await addOnce(tx, request, day.eventId, () => addGuest(tx, day, request.body)));
+      }),
   );
 
   app.post(
     '/days/:id/guests/import',
-    described('Add many guests, from rows or from pasted text', { body: importBody, answer: Imported }),
+    described('Add many guests, from rows or from pasted text', {
+      headers: withIdempotencyKey,
+      body: importBody,
+      answer: Imported,
+    }),
     async (request) => {
       const phoneOptions = await request.asUser(async (tx) =>
         phoneOptionsOf(tx, (await hosted(tx, 'day', request.params.id)).eventId, settings),
       );
       const read = await readImport(request.body, phoneOptions);
-      return request.asUser(async (tx) => saveImport(tx, await hostedForChange(tx, 'day', request.params.id), read));
+      return request.asUser(async (tx) => {
+        const day = await hostedForChange(tx, 'day', request.params.id);
+        return addOnce(tx, request, day.eventId, () => saveImport(tx, day, read));
+      });
     },
+  );
+
+  app.get('/guests/:id', described('Show a guest', { answer: Guest }), (request) =>
+    request.asUser((tx) => show(tx, request.params.id)),
   );
 
   app.patch(
     '/guests/:id',
     described('Change a guest; a new number makes a new card', { body: typedGuestSchema.partial(), answer: Guest }),
     (request) =>
-      changing(request, async (tx, guest) =>
-        changeGuest(tx, guest, parseOrRefuse((await schemaFor(tx, guest)).partial(), request.body)),
-      ),
+      changing(request, async (tx, guest) => {
+        const changes = parseOrRefuse((await schemaFor(tx, guest)).partial(), request.body);
+        if (changes.phone && changes.phone !== guest.phone) await requireFreePhone(tx, guest.dayId, changes.phone);
+        await changeGuest(tx, guest, changes);
+      }),
   );
 
   app.post('/guests/:id/card', described("Replace a guest's card", { answer: Guest }), (request) =>

@@ -8,6 +8,7 @@ export async function setBrowserRules(app) {
   await app.register(cors, {
     origin: (origin, decide) => decide(null, origin === publicOrigin || isLoopbackUrl(origin)),
     methods: ['GET', 'HEAD', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag'],
     maxAge: 600,
   });
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../rules/limits.js';
 import { SCANNER_NEEDS_DAY } from '../../rules/schemas.js';
-import { invalid, notFound, overLimit, Refusal } from '../refusal.js';
+import { duplicatePhone, invalid, notFound, overLimit, Refusal } from '../refusal.js';
 import { newId } from '../secrets.js';
 
 const membersIn = (source) => `
@@ -11,8 +11,9 @@ const TEAM = `${membersIn('members')} where m.event_id = $1 and m.status <> 'rem
 
 export const listMembers = (tx, eventId) => tx.rows(`${TEAM} order by m.role <> 'owner', m.created_at`, [eventId]);
 
+/** The id `me` stands for the caller. */
 export async function readMember(tx, eventId, id) {
-  const member = await tx.row(`${TEAM} and m.id = $2`, [eventId, id]);
+  const member = await tx.row(`${TEAM} and (m.id = $2 or ($2 = 'me' and m.user_id = my_id()))`, [eventId, id]);
   if (!member) throw notFound('member');
   return member;
 }
@@ -28,8 +29,12 @@ async function daysFor(tx, eventId, { role, dayIds }) {
   return found;
 }
 
+/** → the new member's id. Needs the event's lock. */
 export async function inviteMember(tx, eventId, invited) {
-  if ((await listMembers(tx, eventId)).length >= LIMITS.membersPerEvent) {
+  const team = await listMembers(tx, eventId);
+  const holder = team.find(({ phone }) => phone === invited.phone);
+  if (holder) throw duplicatePhone('Already on this team', { id: holder.id, name: holder.displayName });
+  if (team.length >= LIMITS.membersPerEvent) {
     throw overLimit(`A team can have at most ${LIMITS.membersPerEvent} members.`);
   }
   const id = newId();
@@ -37,7 +42,7 @@ export async function inviteMember(tx, eventId, invited) {
     'insert into members (id, event_id, phone, role, day_ids, invited_by) values ($1, $2, $3, $4, $5, my_id())',
     [id, eventId, invited.phone, invited.role, await daysFor(tx, eventId, invited)],
   );
-  return readMember(tx, eventId, id);
+  return id;
 }
 
 function keepTheOwner(member) {
@@ -64,6 +69,12 @@ export async function changeMember(tx, member, changes) {
 export async function removeMember(tx, member) {
   keepTheOwner(member);
   await tx.run("update members set status = 'removed' where id = $1", [member.id]);
+}
+
+/** Ends the caller's own place, or an invitation of theirs that still waits → whether `id` was one of those. */
+export async function leaveOrWithdraw(tx, eventId, id) {
+  await tx.run('select lock_event(id) from my_events where id = $1', [eventId]);
+  return tx.value('select leave_or_withdraw($1, $2)', [eventId, id]);
 }
 
 export async function answerInvitation(tx, id, accepted) {

@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import { memberSchema, typedMemberSchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange, requireOwner } from '../access.js';
-import { described, sendNothing } from '../http/route.js';
+import { described, sendNothing, withIdempotencyKey } from '../http/route.js';
+import { addOnce } from '../idempotency.js';
 import { parseOrRefuse } from '../refusal.js';
-import { answerInvitation, changeMember, inviteMember, listMembers, readMember, removeMember } from './members.js';
+import {
+  answerInvitation,
+  changeMember,
+  inviteMember,
+  leaveOrWithdraw,
+  listMembers,
+  readMember,
+  removeMember,
+} from './members.js';
 
-const Role = z.enum(['owner', 'editor', 'scanner'], 'The role must be owner, editor or scanner.');
+export const Role = z.enum(['owner', 'editor', 'scanner'], 'The role must be owner, editor or scanner.');
 const Member = z.object({
   id: z.string(),
   eventId: z.string(),
@@ -19,12 +28,11 @@ const Member = z.object({
 });
 const Invitation = z.object({ id: z.string(), eventId: z.string(), eventTitle: z.string(), role: Role });
 
-const asOwner = (request, change) =>
-  request.asUser(async (tx) => {
-    const event = await hostedForChange(tx, 'event', request.params.id);
-    requireOwner(event, request.userId, 'change or remove a member');
-    return change(tx, await readMember(tx, event.id, request.params.memberId), request.body);
-  });
+async function memberForOwner(tx, { params, userId }) {
+  const event = await hostedForChange(tx, 'event', params.id);
+  requireOwner(event, userId, 'change or remove a member');
+  return readMember(tx, event.id, params.memberId);
+}
 
 export async function teamRoutes(app) {
   app.get('/events/:id/members', described("List an event's team", { answer: z.array(Member) }), (request) =>
@@ -33,15 +41,12 @@ export async function teamRoutes(app) {
 
   app.post(
     '/events/:id/members',
-    described('Invite a member', { body: typedMemberSchema, answer: Member }),
+    described('Invite a member', { headers: withIdempotencyKey, body: typedMemberSchema, answer: Member }),
     (request) =>
       request.asUser(async (tx) => {
         const { id, country } = await hostedForChange(tx, 'event', request.params.id);
-        return inviteMember(
-          tx,
-          id,
-          parseOrRefuse(memberSchema({ country, practice: app.settings.practice }), request.body),
-        );
+        const invited = parseOrRefuse(memberSchema({ country, practice: app.settings.practice }), request.body);
+        return readMember(tx, id, await addOnce(tx, request, id, () => inviteMember(tx, id, invited)));
       }),
   );
 
@@ -51,13 +56,20 @@ export async function teamRoutes(app) {
       body: typedMemberSchema.pick({ dayIds: true }).extend({ role: Role.optional() }),
       answer: Member,
     }),
-    (request) => asOwner(request, changeMember),
+    (request) => request.asUser(async (tx) => changeMember(tx, await memberForOwner(tx, request), request.body)),
   );
 
-  app.delete('/events/:id/members/:memberId', described('Remove a member'), async (request, reply) => {
-    await asOwner(request, removeMember);
-    return sendNothing(reply);
-  });
+  app.delete(
+    '/events/:id/members/:memberId',
+    described('Remove a member, withdraw an invitation that I made, or leave; the id `me` is my own'),
+    async (request, reply) => {
+      await request.asUser(async (tx) => {
+        if (await leaveOrWithdraw(tx, request.params.id, request.params.memberId)) return;
+        await removeMember(tx, await memberForOwner(tx, request));
+      });
+      return sendNothing(reply);
+    },
+  );
 
   app.get('/me/invitations', described('List the teams that invite me', { answer: z.array(Invitation) }), (request) =>
     request.asUser((tx) => tx.rows('select id, event_id, event_title, role from my_invitations order by created_at')),

@@ -72,7 +72,10 @@ export const ROUTES = {
     'hosts',
     (cast) => [[cast.event.id], { phone: newPhone(), role: 'scanner', dayIds: [cast.day.id] }],
   ],
-  'PATCH /days/{id}': ['hosts', (cast) => [[cast.day.id], day]],
+  'PATCH /days/{id}': [
+    'hosts',
+    (cast) => [[cast.day.id], { ...day, startsAt: undefined, date: '2027-06-10', time: '18:00' }],
+  ],
   'DELETE /days/{id}': ['hostsUnseen', (cast) => [[cast.emptyDay.id]]],
   ...Object.fromEntries(
     ['summary', 'guests', 'audiences', 'not-reached', 'batches', 'door-log', 'gates', 'contributions'].map((list) => [
@@ -88,6 +91,7 @@ export const ROUTES = {
     (cast) => [[cast.day.id], { ...reminder, filter: undefined, guestIds: [cast.guests[1].id] }],
   ],
   'POST /days/{id}/contributions': ['hosts', (cast) => [[cast.day.id], gift(cast)]],
+  'GET /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],
   'PATCH /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id], guest]],
   'DELETE /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],
   'POST /guests/{id}/card': ['hosts', (cast) => [[cast.guests[0].id]]],
