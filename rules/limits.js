@@ -18,5 +18,6 @@ export const LIMITS = Object.freeze({
   restoreDays: 30,
   jsonBytes: 2 * 1024 * 1024,
   imageBytes: 15 * 1024 * 1024,
-  imagePixels: 50_000_000,
+  imagePixels: 16_000_000,
+  jpegPixels: 52_000_000,
 });

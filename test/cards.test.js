@@ -98,7 +98,7 @@ onBothEngines('cards', (karibu) => {
     for (const bytes of [svg, 'hello', '', jpeg.subarray(0, 400)]) await assertRefused(setImage(bytes), 422, 'invalid');
     await assertRefused(setImage(jpeg, 'image'), 422, 'invalid', /named file/);
     await assertRefused(setImage(Buffer.alloc(15 * 1024 * 1024 + 1)), 413, 'too_large', /15 MB/);
-    await assertRefused(setImage(await picture(8000, 6300).jpeg().toBuffer()), 413, 'too_large', /50 megapixels/);
+    await assertRefused(setImage(await picture(8400, 6300).jpeg().toBuffer()), 413, 'too_large', /52 megapixels/);
     assert.equal((await owner.ok.get('/events'))[0].cardImageKey, null);
   });
 });

@@ -3,21 +3,10 @@ import { z } from 'zod';
 import { LIMITS } from '../../rules/limits.js';
 import { hosted, hostedForChange } from '../access.js';
 import { described, sendNothing } from '../http/route.js';
-import { invalid, notFound, Refusal } from '../refusal.js';
+import { notFound } from '../refusal.js';
 import { newSecret } from '../secrets.js';
 import { toCardJpeg } from './image.js';
-
-const noFile = () => {
-  throw invalid('Send the image as multipart/form-data, in the field named file.', 'file');
-};
-
-async function readUpload(request) {
-  const part = await request.file().catch(noFile);
-  if (part?.fieldname !== 'file') noFile();
-  const bytes = await part.toBuffer().catch(noFile);
-  if (!part.file.truncated) return bytes;
-  throw new Refusal(413, 'too_large', `An image can be at most ${LIMITS.imageBytes / 2 ** 20} MB.`);
-}
+import { boundedUploads } from './uploads.js';
 
 async function removeImage(tx, eventId) {
   await hostedForChange(tx, 'event', eventId);
@@ -30,12 +19,14 @@ export async function cardImageRoutes(app) {
     limits: { fileSize: LIMITS.imageBytes, files: 1, parts: 10 },
   });
 
+  const withUpload = boundedUploads();
+
   app.post(
     '/events/:id/card-image',
     described('Set the card image, from the multipart field file', { answer: z.object({ cardImageKey: z.string() }) }),
     async (request) => {
       const { id } = await request.asUser((tx) => hosted(tx, 'event', request.params.id));
-      const jpeg = await toCardJpeg(await readUpload(request));
+      const jpeg = await withUpload(request, toCardJpeg);
       const cardImageKey = newSecret();
       await request.asUser(async (tx) => {
         await removeImage(tx, id);

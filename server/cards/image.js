@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { LIMITS } from '../../rules/limits.js';
 import { invalid, Refusal } from '../refusal.js';
 
@@ -17,19 +18,25 @@ async function loadSharp() {
   return sharp;
 }
 
+function refuseTooManyPixels({ format, isProgressive, width, height }) {
+  // A baseline JPEG shrinks as it loads. Any other picture may be held whole.
+  const most = format === 'jpeg' && !isProgressive ? LIMITS.jpegPixels : LIMITS.imagePixels;
+  if (width * height <= most) return;
+  throw new Refusal(413, 'too_large', `This kind of image can be at most ${most / 1e6} megapixels.`);
+}
+
+const inTurn = pLimit(1);
+
 /** An uploaded photo → a small upright JPEG with no metadata, so no trace of where it was taken. */
 export async function toCardJpeg(upload) {
   if (upload.length === 0) unreadable();
-  const photo = (await loadSharp())(upload, { limitInputPixels: false });
-  const { width, height } = await photo.metadata().catch(unreadable);
-  if (width * height > LIMITS.imagePixels) {
-    throw new Refusal(413, 'too_large', `An image can be at most ${LIMITS.imagePixels / 1e6} megapixels.`);
-  }
-  return photo
+  // Some phones' cameras write JPEGs that draw a warning, and are whole all the same.
+  const photo = (await loadSharp())(upload, { limitInputPixels: false, failOn: 'error' });
+  refuseTooManyPixels(await photo.metadata().catch(unreadable));
+  photo
     .autoOrient()
     .resize({ ...LARGEST, fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 75, progressive: true })
-    .toBuffer()
-    .catch(unreadable);
+    .jpeg({ quality: 75, progressive: true });
+  return inTurn(() => photo.toBuffer()).catch(unreadable);
 }
