@@ -41,7 +41,7 @@ const SIGNED_IN_ROUTES = [
 async function healthRoute(app) {
   const answer = z.object({ status: z.literal('ok'), sms: z.enum(['practice', 'kannel']) });
   app.get('/health', described('Say whether the server is ready', { answer }), async () => {
-    await app.db.run('select');
+    await app.db.checkHealth();
     return { status: 'ok', sms: app.settings.practice ? 'practice' : 'kannel' };
   });
 }

@@ -1,6 +1,7 @@
 import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
+import { unlessDiskFull } from './db/queries.js';
 import { purge, PURGE_EVERY_MS } from './purge.js';
 import { repeat } from './repeat.js';
 import { settleSmsMode } from './sms/going-live.js';
@@ -16,7 +17,7 @@ export async function startKaribu({ settings, log, openGateway = gatewayFor(sett
   try {
     await migrate(db);
     await settleSmsMode(db, settings);
-    await purge(db);
+    await purge(db).catch(unlessDiskFull);
   } catch (error) {
     await db.close();
     throw error;

@@ -1,17 +1,14 @@
+import { unlessDiskFull } from '../db/queries.js';
 import { Refusal } from '../refusal.js';
 import { newSecret, sha256 } from '../secrets.js';
 
 export const SESSION_IS_LIVE = "last_used_at > clock() - interval '90 days'";
 
 // Use is written down at most once a minute, so that a busy gate does not write for every request.
-const USE_SESSION = `
-  with live as (
-    select user_id from sessions where token_hash = $1 and ${SESSION_IS_LIVE}
-  ), touched as (
-    update sessions set last_used_at = clock()
-    where token_hash = $1 and last_used_at < clock() - interval '1 minute' and exists (select from live)
-  )
-  select user_id from live`;
+const FIND_SESSION = `
+  select user_id, last_used_at < clock() - interval '1 minute' as is_due from sessions
+  where token_hash = $1 and ${SESSION_IS_LIVE}`;
+const NOTE_USE = 'update sessions set last_used_at = clock() where token_hash = $1';
 
 const tokenHashOf = (request) => sha256(/^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1] ?? '');
 
@@ -34,7 +31,10 @@ export function requireSignIn(app) {
     schema.security = [{ token: [] }];
   });
   app.addHook('onRequest', async (request) => {
-    request.userId = await app.db.value(USE_SESSION, [tokenHashOf(request)]);
-    if (!request.userId) throw new Refusal(401, 'not_signed_in', 'Sign in to continue.');
+    const tokenHash = tokenHashOf(request);
+    const session = await app.db.row(FIND_SESSION, [tokenHash]);
+    if (!session) throw new Refusal(401, 'not_signed_in', 'Sign in to continue.');
+    if (session.isDue) await app.db.run(NOTE_USE, [tokenHash]).catch(unlessDiskFull);
+    request.userId = session.userId;
   });
 }

@@ -1,5 +1,6 @@
 import { openDatabase } from '../db/database.js';
-import { embeddedExists, IN_MEMORY } from '../db/embedded.js';
+import { embeddedExists } from '../db/embedded.js';
+import { IN_MEMORY } from '../db/in-memory.js';
 import { OperatorError } from '../operator-error.js';
 
 /** Runs `work` in one transaction on the database that the settings name, without serving it. */

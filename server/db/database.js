@@ -1,12 +1,13 @@
 import pg from 'pg';
 import { OperatorError } from '../operator-error.js';
 import { openPostgres } from './postgres.js';
-import { DatabaseUnavailable, queriesOver, send } from './queries.js';
+import { DatabaseUnavailable, DiskFull, queriesOver, send } from './queries.js';
 
 // Under a stricter default, a send that waited for the event's lock would not see the send before it.
 const BEGIN = 'begin isolation level read committed';
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
+const GROW_A_TABLE = 'create table room_probe as select generate_series(1, 10000); drop table room_probe';
 
 async function openEngine({ databaseUrl, dataDir }, log) {
   try {
@@ -28,6 +29,7 @@ async function openEngine({ databaseUrl, dataDir }, log) {
  */
 export async function openDatabase(settings, log) {
   const { pool, close } = await openEngine(settings, log);
+  let ranOutOfRoom = false;
 
   async function withClient(work) {
     for (let attempt = 1; ; attempt += 1) {
@@ -38,6 +40,7 @@ export async function openDatabase(settings, log) {
       try {
         return await work(client);
       } catch (error) {
+        ranOutOfRoom ||= error instanceof DiskFull;
         isBroken = error instanceof DatabaseUnavailable && Boolean(settings.databaseUrl);
         if (error.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
       } finally {
@@ -68,6 +71,12 @@ export async function openDatabase(settings, log) {
         `${BEGIN}; set local role karibu_app; set local karibu.user_id = ${pg.escapeLiteral(userId)}`,
         work,
       ),
+    /** Throws unless the database answers, and has room to write. */
+    async checkHealth() {
+      const isInDoubt = ranOutOfRoom || pool.isFull?.();
+      await withClient((client) => send(client, isInDoubt ? GROW_A_TABLE : 'select'));
+      if (isInDoubt) ranOutOfRoom = false;
+    },
     close,
   };
 }

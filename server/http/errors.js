@@ -1,6 +1,6 @@
 import { LIMITS } from '../../rules/limits.js';
 import { ALREADY_LISTED } from '../../rules/schemas.js';
-import { DatabaseUnavailable } from '../db/queries.js';
+import { DatabaseUnavailable, DiskFull } from '../db/queries.js';
 import { invalid, keyReused, notFound, Refusal } from '../refusal.js';
 
 const NOT_AN_OBJECT = 'The body must be a JSON object.';
@@ -38,6 +38,9 @@ function fromValidation({ validation: [problem], validationContext }) {
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.validation) return fromValidation(error);
+  if (error instanceof DiskFull) {
+    return new Refusal(503, 'unavailable', "The server's disk is full. Tell whoever runs this server.");
+  }
   if (error instanceof DatabaseUnavailable) {
     return new Refusal(503, 'unavailable', 'The server cannot reach its database. Try again in a moment.');
   }
