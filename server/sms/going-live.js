@@ -12,7 +12,11 @@ const FORGET_PRACTICE = `
   delete from opt_outs;
   update guests set card_opened_at = null where card_opened_at is not null;`;
 
-export const hasHadGateway = (tx) => tx.value('select has_had_gateway from sms_mode for update');
+/** The answer holds until `tx` ends. The lock is no row's, so a database with a full disk can be asked too. */
+export async function hasHadGateway(tx) {
+  await tx.run("select pg_advisory_xact_lock(hashtextextended('karibu sms mode', 0))");
+  return tx.value('select has_had_gateway from sms_mode');
+}
 
 /** Clears what practice made up, the first time only. There is no way back. */
 export async function goLive(tx) {
