@@ -1,4 +1,5 @@
-// What the door says about a guest. `roster` is `{eventId, dayId, otherDays, byToken(qrToken), byCode(doorCode)}`.
+// What the door says about a guest. `roster` is `{eventId, dayId, otherDays}` with `byToken(qrToken)` and
+// `byCode(doorCode)`, which find a guest, and `replacedByToken` and `replacedByCode`, which find `{guest, qrToken}`.
 import { readQrPayload } from './qr-payload.js';
 
 export const DOOR_CODE_LENGTH = 6;
@@ -9,14 +10,18 @@ export function guestVerdict(guest) {
   return { kind: guest.checkedInAt ? 'already_in' : 'admit', guest, outside: guest.partySize - guest.checkedInCount };
 }
 
-/** The verdict on a scanned text: a guest's, or `invalid`, `other_event`, or `other_day` with that day's `label`. */
+// Six digits can belong to a live card and to a replaced one, and the live one wins.
+const cardVerdict = (guest, replaced) => (!guest && replaced ? { kind: 'replaced', ...replaced } : guestVerdict(guest));
+
+/** The verdict on a scanned text: a guest's, `replaced`, `invalid`, `other_event`, or `other_day`, which names it. */
 export function scanVerdict(text, roster) {
   const card = readQrPayload(text);
   if (!card) return { kind: 'invalid' };
   if (card.eventId !== roster.eventId) return { kind: 'other_event' };
-  if (card.dayId === roster.dayId) return guestVerdict(roster.byToken(card.qrToken));
+  if (card.dayId === roster.dayId)
+    return cardVerdict(roster.byToken(card.qrToken), roster.replacedByToken(card.qrToken));
   const day = roster.otherDays.find(({ id }) => id === card.dayId);
-  return day ? { kind: 'other_day', label: day.label } : { kind: 'unknown' };
+  return day ? { kind: 'other_day', dayId: day.id, label: day.label, type: day.type } : { kind: 'unknown' };
 }
 
 /** The digits of a door code, or of its start, as typed or pasted; null when the text is something else. */
@@ -26,4 +31,4 @@ export function readDoorCode(text) {
 }
 
 /** The verdict on a whole door code. */
-export const doorCodeVerdict = (code, roster) => guestVerdict(roster.byCode(code));
+export const doorCodeVerdict = (code, roster) => cardVerdict(roster.byCode(code), roster.replacedByCode(code));

@@ -20,7 +20,9 @@ const guest = fc
 const rosterOf = (...guests) => ({
   eventId,
   dayId,
-  otherDays: [{ id: 'kitchen1', label: 'Kitchen party' }],
+  otherDays: [{ id: 'kitchen1', label: 'Kitchen party', type: 'kitchen_party' }],
+  replacedByToken: () => undefined,
+  replacedByCode: () => undefined,
   byToken: (qrToken) => guests.find((guest) => guest.qrToken === qrToken),
   byCode: (code) => guests.find((guest) => doorCode(guest.qrToken) === code),
 });
@@ -38,11 +40,31 @@ test('a card admits exactly when its guest is not in yet, and its door code says
   );
 });
 
+test('a replaced card and its door code admit nobody, unless a live card has that code', () => {
+  fc.assert(
+    fc.property(guest, token, (guest, qrToken) => {
+      fc.pre(doorCode(qrToken) !== doorCode(guest.qrToken));
+      const replaced = () => ({ guest, qrToken });
+      const roster = { ...rosterOf(guest), replacedByToken: replaced, replacedByCode: replaced };
+      const expected = { kind: 'replaced', guest, qrToken };
+      assert.deepEqual(scanVerdict(qrPayload({ eventId, dayId, qrToken }), roster), expected);
+      assert.deepEqual(doorCodeVerdict(doorCode(qrToken), roster), expected);
+      assert.notEqual(doorCodeVerdict(doorCode(guest.qrToken), roster).kind, 'replaced');
+    }),
+    SEED,
+  );
+});
+
 test("a guest's token admits nobody under another day or event", () => {
   fc.assert(
     fc.property(guest, (guest) => {
       const scan = (ids) => scanVerdict(qrPayload({ eventId, dayId, ...guest, ...ids }), rosterOf(guest));
-      assert.deepEqual(scan({ dayId: 'kitchen1' }), { kind: 'other_day', label: 'Kitchen party' });
+      assert.deepEqual(scan({ dayId: 'kitchen1' }), {
+        kind: 'other_day',
+        dayId: 'kitchen1',
+        label: 'Kitchen party',
+        type: 'kitchen_party',
+      });
       assert.deepEqual(scan({ dayId: 'addedLater' }), { kind: 'unknown' });
       assert.deepEqual(scan({ eventId: 'event2' }), { kind: 'other_event' });
     }),

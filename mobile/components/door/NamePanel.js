@@ -22,7 +22,7 @@ const Matches = ({ day, query, onPick }) => {
   if (day.counts.guests === 0) return <Hint>This day has no guests yet. Ask the host to add them.</Hint>;
   if (query.trim() === '') return <Hint>Type the start of any of their names, in any order.</Hint>;
 
-  const ids = day.search(query);
+  const { ids } = day.search(query);
   if (ids.length === 0)
     return <Hint>Nobody by that name on this list. Try fewer letters, or another of their names.</Hint>;
   const guests = ids.slice(0, MOST_ROWS).map(day.byId);

@@ -1,4 +1,5 @@
-const FINAL_STATUSES = [403, 404, 409, 422];
+const NO_ACCESS_STATUSES = [403, 404];
+const FINAL_STATUSES = [...NO_ACCESS_STATUSES, 409, 422];
 const [SHORT_WAIT_MS, WHOLE_ROSTER_WAIT_MS] = [10_000, 60_000];
 
 /** The body of Karibu's own last word, or null for what is worth another try: silence, a 401, a 5xx, a portal's page. */
@@ -6,29 +7,36 @@ const finalRefusal = (error) => (error.refused && FINAL_STATUSES.includes(error.
 
 const checkInOf = (guest) => guest && { checkedInAt: guest.checkedInAt, checkedInCount: guest.checkedInCount };
 
-/** The door's two calls, through a client like lib/api.js. Each answers null when it should be made again. */
+/** → `[path, body]`. `admitted` says that a volunteer let these people in, so they count whatever another gate did. */
+function requestFor({ id: opId, dayId, guestId, action, name, count, scannedAt, qrToken }) {
+  if (action === 'walk_in') return [`/days/${encodeURIComponent(dayId)}/walk-ins`, { opId, name, count, scannedAt }];
+  const path = `/guests/${encodeURIComponent(guestId)}/checkin${action === 'more' ? '/more' : ''}`;
+  return [path, { opId, count, scannedAt, qrToken, [action === 'repeat' ? 'repeat' : 'admitted']: true }];
+}
+
+/** The door's two calls, through a client like lib/remote/api.js. Each answers null when it should be made again. */
 export function createCalls(api) {
-  /** The operation's outcome: `{checkIn}`, or `{refusal: {code, message}, checkIn?}`. */
+  /** The operation's outcome, `{counted, checkIn?, refusal?: {code}}`, or `{isShutOut: true}` for no access. */
   async function post(operation) {
-    const { id, guestId, action, count, scannedAt, qrToken } = operation;
-    const path = `/guests/${guestId}/checkin${action === 'more' ? '/more' : ''}`;
+    const { action, count, dayId, guestId } = operation;
     try {
-      const repeat = action === 'repeat' || undefined;
-      const guest = await api.post(path, { opId: id, count, scannedAt, qrToken, repeat }, { timeout: SHORT_WAIT_MS });
-      return guest.id === guestId ? { checkIn: checkInOf(guest) } : null;
+      const answer = await api.post(...requestFor(operation), { timeout: SHORT_WAIT_MS });
+      if (action === 'walk_in') return answer.dayId === dayId ? { counted: count } : null;
+      return answer.id === guestId ? { counted: count, checkIn: checkInOf(answer) } : null;
     } catch (error) {
       if (!finalRefusal(error)) return null;
-      const { code, message, guest } = error.body;
-      // The party shrank while this gate was offline. Those who came are in, so all of it is.
-      if (code === 'count_above_party' && action === 'checkin' && count)
-        return post({ ...operation, count: undefined });
-      return { refusal: { code, message }, checkIn: checkInOf(guest) };
+      const { code, guest, counted = 0, deleted } = error.body;
+      if (NO_ACCESS_STATUSES.includes(error.status) && !deleted) return { isShutOut: true };
+      // The party shrank while this gate was offline. As 'more', those who fit are counted and the rest are logged.
+      if (code === 'count_above_party' && action === 'checkin') return post({ ...operation, action: 'more' });
+      return { counted, refusal: { code }, checkIn: checkInOf(guest) };
     }
   }
 
   /** The roster's changes since `cursor`, or `{isGone: true}` when the day is not, or no longer, this user's. */
-  function fetchRoster(dayId, cursor) {
-    const path = `/days/${encodeURIComponent(dayId)}/scan-roster${cursor ? `?since=${encodeURIComponent(cursor)}` : ''}`;
+  function fetchRoster(dayId, { cursor, isStandby }) {
+    const query = [cursor && `since=${encodeURIComponent(cursor)}`, isStandby && 'standby=true'].filter(Boolean);
+    const path = `/days/${encodeURIComponent(dayId)}/scan-roster${query.length > 0 ? `?${query.join('&')}` : ''}`;
     return api.get(path, { timeout: cursor ? SHORT_WAIT_MS : WHOLE_ROSTER_WAIT_MS }).then(
       (roster) => (roster?.dayId === dayId ? roster : null),
       (error) => finalRefusal(error) && { isGone: true },

@@ -1,4 +1,5 @@
-import { succeeds } from './records.js';
+import { readItem, succeeds } from './records.js';
+import { CLOCK } from './stored-formats.js';
 
 /** The server's time, as well as this device can tell it, also after a restart with no network. */
 export function createClock({ storage, key, deviceNow }) {
@@ -8,7 +9,7 @@ export function createClock({ storage, key, deviceNow }) {
     now: () => new Date(deviceNow() + offset).toISOString(),
 
     async load() {
-      offset = Number(await storage.getItem(key));
+      offset = CLOCK.read(await readItem(storage, key).catch(() => null))?.offset ?? offset;
     },
 
     /**
@@ -20,7 +21,7 @@ export function createClock({ storage, key, deviceNow }) {
       const corrected = Math.min(Math.max(offset, time - deviceNow()), time - askedAt);
       if (corrected === offset) return;
       offset = corrected;
-      await succeeds(storage.setItem(key, String(offset)));
+      await succeeds(storage.setItem(key, CLOCK.write({ offset })));
     },
   };
 }

@@ -12,16 +12,22 @@ const IDLE_SAVE_MS = 30_000;
 export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, queueLoaded, onChange }) {
   const state = { phase: 'loading', roster: null, details: null, saveFailed: false, isInTouch: false };
   let lastSaveAt = -Infinity;
+  let isUnread = false;
+  let isDoorOpen = false;
 
   function update(changes) {
     Object.assign(state, changes);
     onChange();
   }
 
-  // A roster that cannot be read is as good as none. One shown without the queue would call a guest green who is in.
-  const loaded = Promise.all([saved.load().catch(() => null), queueLoaded]).then(
-    ([found]) => found && update({ ...found, phase: 'ready' }),
-  );
+  async function readSaved() {
+    const found = await saved.load().catch(() => undefined);
+    isUnread = found === undefined;
+    // A roster shown without the queue would call a guest green who is in.
+    await queueLoaded;
+    if (found) update({ ...found, phase: 'ready' });
+  }
+  const loaded = readSaved();
 
   async function wipe(settledIds) {
     queue.release(settledIds);
@@ -29,9 +35,11 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
     await Promise.all([succeeds(saved.remove()), queue.erase(settledIds)]);
   }
 
-  async function take({ full, guests, removedIds, serverTime, ...day }, settledIds) {
-    const roster = full ? createRoster(guests) : state.roster;
-    const ids = full ? null : [...removedIds.filter(roster.remove), ...guests.filter(roster.put).map(({ id }) => id)];
+  async function take({ full, guests, removedIds, replacedCards = [], serverTime, ...day }, settledIds) {
+    const roster = full ? createRoster([]) : state.roster;
+    const changedIds = [...removedIds.filter(roster.remove), ...guests.filter(roster.put).map(({ id }) => id)];
+    const retiredIds = replacedCards.map(roster.retire);
+    const ids = full ? null : [...changedIds, ...retiredIds];
     const details = { ...day, syncedAt: serverTime };
     queue.release(settledIds);
     update({ phase: 'ready', roster, details, isInTouch: true });
@@ -44,16 +52,25 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
     if (isSaved && settledIds.length > 0) await queue.erase(settledIds);
   }
 
-  const refresh = oneAtATime(async () => {
+  const ask = oneAtATime(async () => {
     await loaded;
+    if (isUnread && !state.roster && state.phase !== 'gone') await readSaved();
+    const isStandby = !isDoorOpen;
+    isDoorOpen = false;
     // Only a roster asked for after an operation ended is sure to include it.
     const settledIds = queue.settled().flatMap((operation) => (operation.dayId === dayId ? [operation.id] : []));
     const askedAt = deviceNow();
-    const answer = await calls.fetchRoster(dayId, state.details?.cursor);
+    const answer = await calls.fetchRoster(dayId, { cursor: state.details?.cursor, isStandby });
     if (!answer) return update({ isInTouch: false, phase: state.phase === 'loading' ? 'missing' : state.phase });
     if (answer.isGone) return wipe(settledIds);
     await Promise.all([clock.correct(answer.serverTime, askedAt), take(answer, settledIds)]);
   });
+
+  /** On standby the roster is only kept ready, and the hosts are not told of a new gate. */
+  function refresh({ isStandby }) {
+    isDoorOpen ||= !isStandby;
+    return ask();
+  }
 
   return { state, loaded, refresh };
 }

@@ -10,6 +10,10 @@ export function viewOfDay({ roster, details, ...status }, operations) {
     operationsByGuest.set(operation.guestId, [...(operationsByGuest.get(operation.guestId) ?? []), operation]);
   }
   const current = (guest) => guest && afterOperations(guest, operationsByGuest.get(guest.id) ?? []);
+  function withGuest(card) {
+    const guest = card && current(roster.byId(card.guestId));
+    return guest && { guest, qrToken: card.qrToken };
+  }
 
   const counts = { ...roster.counts };
   for (const guest of [...operationsByGuest.keys()].map(roster.byId).filter(Boolean)) {
@@ -22,8 +26,11 @@ export function viewOfDay({ roster, details, ...status }, operations) {
     ...details,
     counts,
     search: roster.search,
+    all: () => roster.all().map(current),
     byId: (id) => current(roster.byId(id)),
     byToken: (qrToken) => current(roster.byToken(qrToken)),
     byCode: (code) => current(roster.byCode(code)),
+    replacedByToken: (qrToken) => withGuest(roster.replacedByToken(qrToken)),
+    replacedByCode: (code) => withGuest(roster.replacedByCode(code)),
   };
 }

@@ -7,8 +7,12 @@ import { oneAtATime } from './one-at-a-time.js';
 import { createQueue } from './queue.js';
 import { createRecords, keysUnder } from './records.js';
 import { createSavedRoster } from './saved-roster.js';
+import { createSender } from './sender.js';
+import { LAST_GATE, NOTICE, OPERATION } from './stored-formats.js';
 
-const RECHECK_MS = 60_000;
+// Under a minute, after which the hosts are told that a gate is silent.
+const RECHECK_MS = 40_000;
+const RECHECK_HELD_MS = 10_000;
 
 /**
  * One user's door on this device: rosters, the queue of check-ins and the notices, all kept in `storage`
@@ -18,15 +22,17 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
   const prefix = `door/${userId}`;
   const calls = createCalls(api);
   const clock = createClock({ storage, key: 'door/clock', deviceNow });
-  const queue = createQueue(createRecords(storage, `${prefix}/queue`));
-  const notices = createNotices(createRecords(storage, `${prefix}/notices`));
-  const [days, views, askedAt] = [new Map(), new Map(), new Map()];
-  const [listeners, outcomeListeners] = [new Set(), new Map()];
-  let backlog = { waiting: 0, unsaved: 0, notices: [] };
+  const queueRecords = createRecords(storage, `${prefix}/queue`, OPERATION);
+  const noticeRecords = createRecords(storage, `${prefix}/notices`, NOTICE);
+  const [queue, notices] = [createQueue(queueRecords), createNotices(noticeRecords)];
+  const [days, views, askedAt, listeners] = [new Map(), new Map(), new Map(), new Set()];
+  let backlog = { waiting: 0, unsaved: 0, held: 0, notices: [] };
 
   function publish() {
     views.clear();
-    const next = { waiting: queue.waiting().length, unsaved: queue.unsaved().length, notices: notices.all() };
+    const waiting = queue.waiting();
+    const held = waiting.filter(({ heldAt }) => heldAt).length;
+    const next = { waiting: waiting.length, unsaved: queue.unsaved().length, held, notices: notices.all() };
     if (Object.keys(next).some((key) => next[key] !== backlog[key])) backlog = next;
     listeners.forEach((listener) => listener());
   }
@@ -48,83 +54,91 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     return views.get(dayId);
   }
 
-  async function settle(operation, outcome) {
-    if (outcome.refusal && operation.action !== 'repeat') await notices.raise(operation, outcome);
-    await queue.settle(operation, outcome);
-    outcomeListeners.get(operation.id)?.(outcome);
-    outcomeListeners.delete(operation.id);
-    publish();
+  /** Reads and writes again what storage failed to. */
+  async function mendStorage() {
+    await loaded;
+    if (!queueRecords.isAllRead() || !noticeRecords.isAllRead()) await load();
+    if (await queue.saveUnsaved()) publish();
   }
 
-  /** Posts what waits, in order, and stops at the first operation that gets no final answer. */
-  const drain = oneAtATime(async () => {
-    await loaded;
-    for (const operation of queue.unsent()) {
-      const outcome = await calls.post(operation);
-      if (!outcome) return;
-      await settle(operation, outcome);
-    }
-  });
+  const isOpen = (dayId) => day(dayId).state.phase === 'ready' && day(dayId).state.isInTouch;
+  const sender = createSender({ queue, notices, calls, clock, isOpen, beforeSending: mendStorage, onChange: publish });
 
-  /**
-   * Lets `count` of a guest's party in; `qrToken` names the card that they showed, if any. Resolves once the
-   * check-in is on disk, or could not be put there, to `{isSaved, outcome}`: a promise of the server's last word.
-   */
-  async function admit(dayId, { guest, count, qrToken }) {
+  /** Resolves once the operation is on disk, or could not be put there, to `{isSaved, outcome}`: the server's last word. */
+  async function record(dayId, fields) {
     const id = newId();
-    const outcome = new Promise((resolve) => outcomeListeners.set(id, resolve));
-    const isSaved = await queue.add({
-      id,
-      dayId,
-      guestId: guest.id,
-      name: guest.name,
-      count,
-      ...(guest.checkedInAt ? { action: 'more' } : { action: 'checkin', qrToken }),
-      scannedAt: clock.now(),
-      timeZone: view(dayId).timeZone,
-    });
+    const outcome = sender.outcomeOf(id);
+    const isSaved = await queue.add({ id, dayId, ...fields, scannedAt: clock.now(), timeZone: view(dayId).timeZone });
     publish();
-    drain();
+    sender.drain();
     return { isSaved, outcome };
   }
 
-  /** Tells the door log that the card of a party that is all inside was shown again. */
-  const reportRepeat = (dayId, guest) =>
-    queue.add({ id: newId(), dayId, guestId: guest.id, action: 'repeat', scannedAt: clock.now() }).then(drain);
+  /** Lets `count` of a guest's party in; `qrToken` names the card that they showed, if any. */
+  const admit = (dayId, { guest, count, qrToken }) =>
+    record(dayId, {
+      action: guest.checkedInAt ? 'more' : 'checkin',
+      guestId: guest.id,
+      name: guest.name,
+      count,
+      insideAfter: guest.checkedInCount + count,
+      qrToken,
+    });
 
-  async function refresh(dayId) {
+  async function refresh(dayId, isStandby) {
     const { state, refresh: ask } = day(dayId);
     const hadRoster = Boolean(state.roster);
-    await ask();
+    await ask({ isStandby });
     // Someone taken off one day has probably lost the others too.
     if (hadRoster && state.phase === 'gone') askedAt.clear();
-    if (state.isInTouch) askedAt.set(dayId, deviceNow());
+    if (!state.isInTouch) return;
+    askedAt.set(dayId, deviceNow());
+    if (state.phase === 'gone') await sender.expire(dayId);
   }
 
-  const rosterKeys = () => keysUnder(storage, `${prefix}/rosters`);
+  const rosterKeys = () => keysUnder(storage, `${prefix}/rosters`).catch(() => []);
+  const notAskedFor = (span) => (dayId) => !(Math.abs(deviceNow() - askedAt.get(dayId)) < span);
+  const dayIdOf = ({ dayId }) => dayId;
 
-  /** Refreshes the days that no open screen follows: those with synced check-ins, and saved ones now and then. */
+  /** Refreshes the days that no open screen follows: those with synced or held check-ins, and saved ones now and then. */
   const catchUp = oneAtATime(async () => {
     const savedDayIds = (await rosterKeys()).map((key) => key.split('/').at(-2));
-    const dueDayIds = savedDayIds.filter((dayId) => !(Math.abs(deviceNow() - askedAt.get(dayId)) < RECHECK_MS));
-    for (const dayId of new Set([...queue.settled().map(({ dayId }) => dayId), ...dueDayIds])) await refresh(dayId);
+    const dueDayIds = new Set([
+      ...queue.settled().map(dayIdOf),
+      ...queue.held().map(dayIdOf).filter(notAskedFor(RECHECK_HELD_MS)),
+      ...savedDayIds.filter(notAskedFor(RECHECK_MS)),
+    ]);
+    for (const dayId of dueDayIds) await refresh(dayId, true);
   });
+
+  const dismiss = (ids) => notices.dismiss(ids).then(publish);
 
   return {
     view,
     admit,
-    reportRepeat,
-    drain,
-    refresh,
+    /** Lets in people who have no card, which only a host may do. */
+    admitWalkIn: (dayId, { name, count }) => record(dayId, { action: 'walk_in', name, count }),
+    /** Tells the door log of a card that was turned away: a used one, or the replaced one with this `qrToken`. */
+    reportRepeat: (dayId, guest, qrToken) => record(dayId, { action: 'repeat', guestId: guest.id, qrToken }),
+    drain: sender.drain,
+    refresh: (dayId) => refresh(dayId, false),
+    /** Saves a day's roster for a door that may be opened later. */
+    prepare: (dayId) => refresh(dayId, true),
     catchUp,
+    /** For when the user's access has changed: asks about every day now, and wipes those that are refused. */
+    recheck() {
+      askedAt.clear();
+      return catchUp();
+    },
     /** For each event, the day that was last open here: `{id, dayId, openedAt}`. */
-    gates: createRecords(storage, `${prefix}/gates`),
+    gates: createRecords(storage, `${prefix}/gates`, LAST_GATE),
     now: clock.now,
     backlog: () => backlog,
     open: (dayId) => day(dayId).loaded,
     /** Picks up what another tab has queued since. */
     reload: load,
-    dismiss: (noticeId) => notices.dismiss(noticeId).then(publish),
+    dismiss: (noticeId) => dismiss([noticeId]),
+    dismissAll: () => dismiss(notices.all().map(({ id }) => id)),
     /** Guests' names leave the device with their user. Waiting check-ins and notices stay for the next sign-in. */
     forgetRosters: async () => storage.multiRemove(await rosterKeys()),
     subscribe(listener) {

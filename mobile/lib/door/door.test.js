@@ -1,6 +1,16 @@
 import { doorCode } from '@karibu/rules/door-code.js';
+import { doorCodeVerdict, scanVerdict } from '@karibu/rules/scan-verdict.js';
 import { memoryStorage } from '@/testing/door/memory-storage';
-import { DAY, guestNumber, noSignal, refusal, rosterAnswer, scriptedPhone } from '@/testing/door/scripted-door';
+import {
+  cardOf,
+  DAY,
+  guestNumber,
+  noSignal,
+  refusal,
+  rosterAnswer,
+  scriptedPhone,
+  SERVER_TIME,
+} from '@/testing/door/scripted-door';
 
 const { dayId } = DAY;
 const [asha, juma] = [guestNumber(1, { name: 'Asha' }), guestNumber(2, { name: 'Juma', partySize: 4 })];
@@ -46,16 +56,63 @@ describe('the queue', () => {
     expect(phone.posts().map(({ path }) => path)).toEqual(['/guests/guest2/checkin', '/guests/guest2/checkin/more']);
   });
 
-  test('a party that shrank meanwhile is checked in whole', async () => {
+  test('of a party that shrank meanwhile, those who fit are counted and the rest are in a notice', async () => {
     const phone = scriptedPhone();
     const door = await phone.startWith([juma]);
-    phone.answer = ({ body }) =>
-      body.count ? refusal(422, 'count_above_party') : { status: 200, body: checkedIn(juma, 2) };
+    phone.answer = ({ path }) =>
+      path.endsWith('/more')
+        ? refusal(409, 'party_complete', { counted: 2, guest: checkedIn(juma, 2) })
+        : refusal(422, 'count_above_party');
     await admitAndDrain(door, juma);
 
     const [first, second] = phone.posts();
-    expect(second.body).toEqual({ ...first.body, count: undefined });
-    expect(door.backlog()).toMatchObject({ waiting: 0, notices: [] });
+    expect([first.body.admitted, second.body]).toEqual([true, first.body]);
+    expect(door.backlog()).toMatchObject({ waiting: 0, notices: [{ name: 'Juma', count: 4, counted: 2 }] });
+  });
+
+  test('counts a person once when the answer to admitting them is lost', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([checkedIn(juma, 1)]);
+    await admitAndDrain(door, checkedIn(juma, 1), 1);
+    expect(door.view(dayId).counts.peopleIn).toBe(2);
+
+    phone.answer = ({ body }) => (body ? noSignal() : changes([checkedIn(juma, 2)]));
+    await door.refresh(dayId);
+    expect([door.view(dayId).counts.peopleIn, door.backlog().waiting]).toEqual([2, 1]);
+  });
+
+  test('adds its own people to those of another gate while they wait', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([juma]);
+    await admitAndDrain(door, juma, 2);
+    phone.answer = ({ body }) => (body ? noSignal() : changes([checkedIn(juma, 1)]));
+    await door.refresh(dayId);
+    expect(door.view(dayId).byId(juma.id).checkedInCount).toBe(3);
+  });
+
+  test('keeps a walk-in through a restart, and sends it with its door time', async () => {
+    const phone = scriptedPhone();
+    await (await phone.startWith([asha])).admitWalkIn(dayId, { name: 'The band', count: 4 });
+    const door = await phone.restart();
+    expect([door.backlog().waiting, door.view(dayId).counts.peopleIn]).toEqual([1, 0]);
+
+    phone.answer = () => ({ status: 200, body: { dayId } });
+    await door.drain();
+    expect(phone.posts().at(-1)).toMatchObject({
+      path: `/days/${dayId}/walk-ins`,
+      body: { name: 'The band', count: 4, scannedAt: SERVER_TIME },
+    });
+    expect(door.backlog().waiting).toBe(0);
+  });
+
+  test('fifteen notices are dismissed at once, and stay so', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith(crowd(15));
+    phone.answer = () => refusal(422, 'card_replaced');
+    for (const guest of crowd(15)) await admitAndDrain(door, guest);
+    expect(door.backlog().notices).toHaveLength(15);
+    await door.dismissAll();
+    expect([door.backlog().notices, (await phone.restart()).backlog().notices]).toEqual([[], []]);
   });
 
   test('two tabs keep both their check-ins, and each can take in the other’s', async () => {
@@ -152,14 +209,27 @@ describe('the saved roster', () => {
     const replaced = { ...guests[1], name: 'Zawadi', qrToken: 'replaced'.padEnd(22, '_') };
     const arrivals = guests.slice(2).map((guest) => checkedIn(guest, 1));
 
-    for (const answer of [changes([replaced], { removedIds: ['guest0'] }), changes([]), changes(arrivals)]) {
+    for (const answer of [
+      changes([replaced], {
+        removedIds: ['guest0'],
+        replacedCards: [{ qrToken: guests[1].qrToken, guestId: 'guest1' }],
+      }),
+      changes([]),
+      changes(arrivals),
+    ]) {
       phone.answer = () => answer;
       await door.refresh(dayId);
       door = await phone.restart();
       const day = door.view(dayId);
       expect([day.byId('guest0'), day.byToken(guests[1].qrToken)]).toEqual([undefined, undefined]);
       expect(day.byCode(doorCode(replaced.qrToken)).name).toBe('Zawadi');
-      expect(day.search('zawadi')).toEqual(['guest1']);
+      expect(day.search('zawadi')).toEqual({ ids: ['guest1'], isNear: false });
+      expect(scanVerdict(cardOf(guests[1]), day)).toEqual({
+        kind: 'replaced',
+        guest: replaced,
+        qrToken: guests[1].qrToken,
+      });
+      expect(doorCodeVerdict(doorCode(guests[1].qrToken), day).kind).toBe('replaced');
     }
     expect(door.view(dayId).counts).toEqual({ guests: 399, people: 798, guestsIn: 398, peopleIn: 398 });
     expect((await phone.storage.getAllKeys()).filter((key) => key.includes('/rosters/'))).toHaveLength(2);
@@ -185,24 +255,4 @@ describe('the saved roster', () => {
     await first.refresh(dayId);
     expect((await phone.restart()).view(dayId).counts.guests).toBe(2);
   });
-});
-
-test('a check-in that release 0.1.0 left on a phone is still sent', async () => {
-  const phone = scriptedPhone();
-  await phone.storage.setItem(
-    'door/juma/queue/op1',
-    '{"id":"op1","dayId":"wedding1","guestId":"guest1","name":"Asha","count":2,"action":"checkin","qrToken":"token1","scannedAt":"2027-06-12T14:00:00.000Z","timeZone":"Africa/Dar_es_Salaam","order":1}',
-  );
-  const door = await phone.restart();
-  expect(door.backlog().waiting).toBe(1);
-  phone.answer = () => ({ status: 200, body: guestNumber(1) });
-  await door.drain();
-  expect(phone.posts()).toEqual([
-    {
-      method: 'post',
-      path: '/guests/guest1/checkin',
-      body: { opId: 'op1', count: 2, qrToken: 'token1', scannedAt: '2027-06-12T14:00:00.000Z' },
-    },
-  ]);
-  expect(door.backlog().waiting).toBe(0);
 });

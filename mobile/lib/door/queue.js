@@ -1,7 +1,8 @@
 /**
  * Check-ins made on this device, in order. An operation is
- * `{id, order, dayId, guestId, name, action: 'checkin' | 'more' | 'repeat', count, scannedAt, qrToken?, outcome?}`.
- * A repeat only tells the hosts that a used card was shown, so it does not count as a check-in that waits.
+ * `{id, order, dayId, action, guestId, name, count, insideAfter, scannedAt, qrToken?, heldAt?, outcome?}`, and its
+ * action is `checkin`, `more`, `walk_in` (which has no guest) or `repeat`.
+ * A repeat only tells the hosts that a card was turned away, so it does not count as a check-in that waits.
  * An operation stays after its outcome is known, until a roster that includes it is saved; else a restart could forget it.
  */
 export function createQueue(records) {
@@ -22,6 +23,7 @@ export function createQueue(records) {
     unsent,
     waiting,
     unsaved: () => waiting().filter(({ id }) => unsavedIds.has(id)),
+    held: () => unsent().filter(({ heldAt }) => heldAt),
     settled: () => all().filter(({ outcome }) => outcome),
     ofDay: (dayId) => all().filter((operation) => operation.dayId === dayId),
 
@@ -33,6 +35,13 @@ export function createQueue(records) {
     /** Whether it reached the disk. Its place is counted, not timed, since a device's clock can jump. */
     add: (operation) => store({ ...operation, order: (all().at(-1)?.order ?? 0) + 1 }),
     settle: (operation, outcome) => store({ ...operation, outcome }),
+    hold: (operation, heldAt) => store({ ...operation, heldAt }),
+    /** Tries again to write what a full disk refused. Whether there was any. */
+    async saveUnsaved() {
+      const unsaved = unsent().filter(({ id }) => unsavedIds.has(id));
+      for (const operation of unsaved) await store(operation);
+      return unsaved.length > 0;
+    },
     release: (ids) => ids.forEach((id) => operations.delete(id)),
     erase: records.remove,
   };
@@ -41,9 +50,10 @@ export function createQueue(records) {
 /** A guest of the roster as they stand after this device's `operations` on them. */
 export const afterOperations = (guest, operations) => operations.reduce(afterOperation, guest);
 
-function afterOperation(guest, { action, count, scannedAt, outcome }) {
+function afterOperation(guest, { action, count, insideAfter, scannedAt, outcome }) {
   if (outcome) return { ...guest, ...outcome.checkIn };
-  if (action === 'repeat' || (action === 'checkin' && guest.checkedInAt)) return guest;
+  // When only the answer was lost, the roster has these people already.
+  if (action === 'repeat' || guest.checkedInCount >= insideAfter) return guest;
   return {
     ...guest,
     checkedInAt: guest.checkedInAt ?? scannedAt,

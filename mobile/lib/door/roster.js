@@ -1,18 +1,7 @@
 import { doorCode } from '@karibu/rules/door-code.js';
-import { createSearch } from '@karibu/rules/name-search.js';
+import { createNearSearch } from '@karibu/rules/name-search.js';
 
 const FIELDS = ['id', 'name', 'partySize', 'qrToken', 'checkedInAt', 'checkedInCount'];
-
-export const toRow = (guest) => FIELDS.map((field) => guest[field]);
-
-export const fromRow = ([id, name, partySize, qrToken, checkedInAt, checkedInCount]) => ({
-  id,
-  name,
-  partySize,
-  qrToken,
-  checkedInAt,
-  checkedInCount,
-});
 
 /** Adds a guest to `counts`, or with a `sign` of -1 takes them out. */
 export function tally(counts, guest, sign) {
@@ -25,6 +14,7 @@ export function tally(counts, guest, sign) {
 /** One day's guests as the server last told them, indexed so that no lookup or change walks the list. */
 export function createRoster(guests) {
   const [byId, byToken, byCode] = [new Map(), new Map(), new Map()];
+  const [oldTokensById, replacedByToken, replacedByCode] = [new Map(), new Map(), new Map()];
   const counts = { guests: 0, people: 0, guestsIn: 0, peopleIn: 0 };
   let searchNames = null;
   let lastSearch = null;
@@ -58,22 +48,45 @@ export function createRoster(guests) {
     return byId.delete(id);
   }
 
+  /** Notes a card that was replaced → its guest's id. */
+  function retire({ qrToken, guestId }) {
+    if (replacedByToken.has(qrToken)) return guestId;
+    oldTokensById.set(guestId, [...(oldTokensById.get(guestId) ?? []), qrToken]);
+    replacedByToken.set(qrToken, { qrToken, guestId });
+    replacedByCode.set(doorCode(qrToken), { qrToken, guestId });
+    return guestId;
+  }
+
+  /** A guest as they are stored: their `FIELDS`, and then the tokens of their replaced cards. */
+  const toRow = (guest) => [...FIELDS.map((field) => guest[field]), ...(oldTokensById.get(guest.id) ?? [])];
+
+  function putRow([id, name, partySize, qrToken, checkedInAt, checkedInCount, ...oldTokens]) {
+    put({ id, name, partySize, qrToken, checkedInAt, checkedInCount });
+    for (const oldToken of oldTokens) retire({ qrToken: oldToken, guestId: id });
+  }
+
   guests.forEach(put);
 
   return {
     counts,
     put,
     remove,
+    retire,
+    toRow,
+    putRow,
     all: () => [...byId.values()],
     byId: (id) => byId.get(id),
     byToken: (qrToken) => byToken.get(qrToken),
     byCode: (code) => byCode.get(code),
-    /** The ids of the guests that `query` finds. Check-ins leave the name index, and the last answer, standing. */
+    replacedByToken: (qrToken) => replacedByToken.get(qrToken),
+    replacedByCode: (code) => replacedByCode.get(code),
+    /** `{ids, isNear}` of the guests that `query` finds. Check-ins leave the name index, and the last answer, standing. */
     search(query) {
-      if (searchNames && lastSearch.query === query) return lastSearch.ids;
-      searchNames ??= createSearch([...byId.values()].map(({ id, name }) => ({ id, name })));
-      lastSearch = { query, ids: searchNames(query).map(({ id }) => id) };
-      return lastSearch.ids;
+      if (searchNames && lastSearch.query === query) return lastSearch.answer;
+      searchNames ??= createNearSearch([...byId.values()].map(({ id, name }) => ({ id, name })));
+      const { found, isNear } = searchNames(query);
+      lastSearch = { query, answer: { ids: found.map(({ id }) => id), isNear } };
+      return lastSearch.answer;
     },
   };
 }

@@ -1,5 +1,6 @@
-import { keysUnder } from './records.js';
-import { createRoster, fromRow, toRow } from './roster.js';
+import { keysUnder, readItem } from './records.js';
+import { createRoster } from './roster.js';
+import { ROSTER_HEAD } from './stored-formats.js';
 
 // Android cannot read back a value over 2 MB. This many of the longest names come to half of that.
 const ROWS_PER_PIECE = 2_000;
@@ -14,7 +15,7 @@ export function createSavedRoster({ storage, key, newId }) {
   const changedIds = new Set();
   let pieceKeys = null;
 
-  const readHead = async () => JSON.parse(await storage.getItem(headKey));
+  const readHead = async () => ROSTER_HEAD.read(await readItem(storage, headKey));
 
   async function removeAllBut(keptKeys) {
     const keys = await keysUnder(storage, key);
@@ -22,7 +23,7 @@ export function createSavedRoster({ storage, key, newId }) {
   }
 
   function cutIntoPieces(roster) {
-    const rows = roster.all().map(toRow);
+    const rows = roster.all().map(roster.toRow);
     const snapshot = newId();
     return Array.from({ length: Math.ceil(rows.length / ROWS_PER_PIECE) }, (_, index) => [
       `${key}/${snapshot}-${index}`,
@@ -32,12 +33,13 @@ export function createSavedRoster({ storage, key, newId }) {
 
   async function writeSnapshot(details, roster) {
     const pieces = cutIntoPieces(roster);
+    const size = roster.counts.guests;
     const keys = pieces.map(([pieceKey]) => pieceKey);
     pieceKeys = null;
     changedIds.clear();
     try {
       for (const [pieceKey, rows] of pieces) await storage.setItem(pieceKey, rows);
-      await storage.setItem(headKey, JSON.stringify({ details, pieceKeys: keys, rows: [], removedIds: [] }));
+      await storage.setItem(headKey, ROSTER_HEAD.write({ details, size, pieceKeys: keys, rows: [], removedIds: [] }));
     } catch (error) {
       // Half a snapshot would take the room that check-ins need.
       await storage.multiRemove(keys);
@@ -49,21 +51,27 @@ export function createSavedRoster({ storage, key, newId }) {
 
   function writeChanges(details, roster) {
     const ids = [...changedIds];
-    const rows = ids.map(roster.byId).filter(Boolean).map(toRow);
+    const rows = ids.map(roster.byId).filter(Boolean).map(roster.toRow);
     const removedIds = ids.filter((id) => !roster.byId(id));
-    return storage.setItem(headKey, JSON.stringify({ details, pieceKeys, rows, removedIds }));
+    return storage.setItem(
+      headKey,
+      ROSTER_HEAD.write({ details, size: roster.counts.guests, pieceKeys, rows, removedIds }),
+    );
   }
 
   return {
-    /** `{details, roster}`, or null when no whole roster is saved. */
+    /** `{details, roster}`, or null when none is saved. Rejects when it cannot be read whole. */
     async load() {
       const head = await readHead();
-      const pieces = await Promise.all(head?.pieceKeys.map((pieceKey) => storage.getItem(pieceKey)) ?? []);
+      const pieces = await Promise.all(head?.pieceKeys.map((pieceKey) => readItem(storage, pieceKey)) ?? []);
       if (!head || pieces.includes(null)) return null;
 
-      const roster = createRoster(pieces.flatMap((piece) => JSON.parse(piece)).map(fromRow));
+      const roster = createRoster([]);
+      for (const piece of pieces) JSON.parse(piece).forEach(roster.putRow);
       head.removedIds.forEach(roster.remove);
-      head.rows.map(fromRow).forEach(roster.put);
+      head.rows.forEach(roster.putRow);
+      // Changes would never bring back the guests that a damaged piece has lost.
+      if ('size' in head && head.size !== roster.counts.guests) return null;
       for (const id of [...head.removedIds, ...head.rows.map(([id]) => id)]) changedIds.add(id);
       pieceKeys = head.pieceKeys;
       return { details: head.details, roster };

@@ -23,12 +23,13 @@ export const rosterAnswer = (guests, fields) => ({
   status: 200,
   body: {
     ...DAY,
-    otherDays: [{ id: 'kitchen1', label: 'Kitchen party' }],
+    otherDays: [{ id: 'kitchen1', label: 'Kitchen party', type: 'kitchen_party' }],
     serverTime: SERVER_TIME,
     cursor: 'cursor1',
     full: true,
     guests,
     removedIds: [],
+    replacedCards: [],
     ...fields,
   },
 });

@@ -1,0 +1,58 @@
+import { LIMITS } from '@karibu/rules/limits.js';
+import { oneAtATime } from './one-at-a-time.js';
+
+const HELD_RETRY_MS = 5_000;
+// As long as a deleted event can be restored.
+const HELD_AT_MOST_MS = LIMITS.restoreDays * 86_400_000;
+
+const notCounted = (code) => ({ counted: 0, refusal: { code } });
+
+/**
+ * Sends the queue. An operation for a day that is no longer this user's is held, since its people are inside,
+ * and goes once `isOpen(dayId)` says that the day has been given back.
+ */
+export function createSender({ queue, notices, calls, clock, isOpen, beforeSending, onChange }) {
+  const [refusedAt, outcomeListeners] = [new Map(), new Map()];
+  const since = (instant) => Date.parse(clock.now()) - Date.parse(instant);
+  const tell = (operation, outcome) => operation.action !== 'repeat' && notices.raise(operation, outcome);
+
+  async function settle(operation, outcome) {
+    if (outcome.refusal) await tell(operation, outcome);
+    else if (operation.heldAt) await notices.dismiss([operation.id]);
+    await queue.settle(operation, outcome);
+    outcomeListeners.get(operation.id)?.(outcome);
+    outcomeListeners.delete(operation.id);
+    onChange();
+  }
+
+  async function hold(operation) {
+    refusedAt.set(operation.id, clock.now());
+    if (operation.heldAt) return;
+    await tell(operation, notCounted('no_access'));
+    await queue.hold(operation, clock.now());
+    onChange();
+  }
+
+  const isDue = ({ id, dayId, heldAt }) =>
+    !heldAt || (isOpen(dayId) && !(Math.abs(since(refusedAt.get(id))) < HELD_RETRY_MS));
+
+  /** Posts what waits, in order, and stops at the first operation that gets no answer from Karibu. */
+  const drain = oneAtATime(async () => {
+    await beforeSending();
+    for (const operation of queue.unsent()) {
+      if (isDue(operation)) {
+        const outcome = await calls.post(operation);
+        if (!outcome) return;
+        await (outcome.isShutOut ? hold(operation) : settle(operation, outcome));
+      }
+    }
+  });
+
+  /** Gives up what has long been held for a day that the server has just refused again. */
+  async function expire(dayId) {
+    const expired = queue.held().filter((held) => held.dayId === dayId && since(held.heldAt) > HELD_AT_MOST_MS);
+    for (const operation of expired) await settle(operation, notCounted('expired'));
+  }
+
+  return { drain, expire, outcomeOf: (id) => new Promise((resolve) => outcomeListeners.set(id, resolve)) };
+}
