@@ -8,7 +8,7 @@ begin
     where pronamespace = 'public'::regnamespace and pg_has_role(proowner, 'usage')
       and has_function_privilege('public', oid, 'execute')
   loop
-    execute format('revoke execute on function %1$s from public; grant execute on function %1$s to karibu_app', ours);
+    execute format('revoke execute on routine %1$s from public; grant execute on routine %1$s to karibu_app', ours);
   end loop;
 end $$;
 
