@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native';
-import { DoorLogRow } from '@/components/door/DoorLogRow';
+import { DoorLogRow } from '@/components/door-hosts/DoorLogRow';
 import { PrintListButton } from '@/components/door/PrintListButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,7 +9,7 @@ import { FilterStrip } from '@/components/ui/FilterStrip';
 import { List } from '@/components/ui/List';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useDoorLog } from '@/hooks/door/useDoorLog';
+import { useDoorLog } from '@/hooks/door-hosts/useDoorLog';
 import { useNow } from '@/hooks/ui/useNow';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { dayPath } from '@/lib/shell/routes';

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { GuestDoorCard } from '@/components/door/GuestDoorCard';
+import { GuestDoorCard } from '@/components/door-hosts/GuestDoorCard';
 import { DeleteGuestButton } from '@/components/guests/DeleteGuestButton';
 import { GuestDetails } from '@/components/guests/GuestDetails';
 import { GuestMessaging } from '@/components/messages/GuestMessaging';

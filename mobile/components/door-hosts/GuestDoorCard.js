@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card, Fact } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useReplaceCard, useUndoCheckIn } from '@/hooks/door/useDoorLog';
+import { useReplaceCard, useUndoCheckIn } from '@/hooks/door-hosts/useDoorLog';
 import { useNow } from '@/hooks/ui/useNow';
 import { doorTime } from '@/lib/scanner/wording';
 import { peopleOf } from '@/lib/words';
