@@ -2,14 +2,13 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { LIMITS } from '../rules/limits.js';
-import { sweep } from '../server/sms/queue.js';
 import { RESULTS } from '../server/sms/results.js';
 import { startInProcess } from './support/in-process.js';
 import { startMortalOutbox } from './support/mortal-outbox.js';
 import { createWedding, order } from './support/wedding.js';
 
 const GUESTS = 4;
-const CERTAIN_FAILURES = ['gatewayRefused', 'unreachable', 'undelivered', 'networkRefused'];
+const CERTAIN_FAILURES = ['gatewayRefused', 'undelivered', 'networkRefused'];
 const venueDate = new Intl.DateTimeFormat('en', { timeZone: 'Africa/Dar_es_Salaam' });
 
 let karibu;
@@ -22,6 +21,7 @@ after(() => karibu.stop());
 /** A wedding, its outbox, and the gateway's own account of what it was given and what it said. */
 async function startWorld() {
   await karibu.travelTo('2027-06-01T06:00:00Z');
+  await karibu.db.script('delete from gateway_health; insert into gateway_health default values');
   const host = await karibu.signIn();
   const { day, guests } = await createWedding(host, { guests: GUESTS });
   const [given, said, reminderDates, reasons] = [[], new Map(), new Map(), []];
@@ -41,8 +41,11 @@ async function startWorld() {
     },
     answer(pick, count, result) {
       for (const { sms, answer } of outbox.unanswered.splice(pick % outbox.unanswered.length, count)) {
-        say(sms, result);
-        answer({ ...RESULTS[result], answered: true });
+        // With no connection the gateway was never given it, unless a report has shown otherwise.
+        const fate = result === 'unreachable' && said.has(sms.id) ? 'unknown' : result;
+        if (fate === 'unreachable') given.splice(given.indexOf(sms), 1);
+        else say(sms, fate);
+        answer(RESULTS[fate]);
       }
     },
     async report(pick, result) {
@@ -58,8 +61,14 @@ async function startWorld() {
     databaseFault: (when) => outbox.failNext(when),
     async wait(interval) {
       await karibu.travelBy(interval);
-      await sweep(karibu.db);
-      outbox.wake();
+      await outbox.sweep();
+    },
+    async outage() {
+      steps.answer(0, 8, 'unreachable');
+      await outbox.rest();
+      outbox.line.isDown = true;
+      await steps.wait('61 seconds');
+      outbox.line.isDown = false;
     },
     async deleteAndAdd(index) {
       const { id, name, phone } = guests[index];
@@ -76,7 +85,10 @@ async function startWorld() {
 
   async function finish() {
     await take(['restart']);
-    while (outbox.unanswered.length > 0) await take(['answer', 0, 8, 'sent']);
+    while ((await messages()).some(({ outcome }) => outcome === 'waiting')) {
+      await take(['wait', '40 seconds']);
+      while (outbox.unanswered.length > 0) await take(['answer', 0, 8, 'sent']);
+    }
     await take(['wait', '49 hours']);
     return messages();
   }
@@ -118,6 +130,7 @@ const anyStep = fc.oneof(
   step(4, 'report', fc.nat(11), oneOf('sent', 'delivered', 'undelivered', 'networkRefused')),
   step(2, 'restart'),
   step(2, 'databaseFault', oneOf('before', 'after')),
+  step(1, 'outage'),
   step(2, 'wait', oneOf('40 seconds', '40 seconds', '7 hours', '1 day')),
   step(1, 'deleteAndAdd', guest),
 );

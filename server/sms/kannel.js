@@ -1,19 +1,19 @@
 import { buildConnector, Pool } from 'undici';
 import { isPracticeNumber } from '../../rules/phone.js';
 import { measureSms } from '../../rules/sms-text.js';
-import { ANSWER_WITHIN_MS, RESULTS } from './results.js';
+import { RESULTS } from './results.js';
 
-const CONNECT_WITHIN_MS = 5_000;
 // Delivered, undelivered, taken by the network, refused by it.
 const REPORTS_WANTED = 1 + 2 + 8 + 16;
-const AHEAD_OF_THE_QUEUE = 3;
+// Kannel's own queue sends the highest first, and an invitation has none.
+const PRIORITY = { reminder: 1, signInCode: 3 };
 const UCS2 = 2;
 
 class NeverConnected extends Error {}
 
 // Only a failure to connect proves that Kannel did not get the request, so it is marked where it happens.
-function markingConnector() {
-  const connect = buildConnector({ timeout: CONNECT_WITHIN_MS });
+function markingConnector(timeout) {
+  const connect = buildConnector({ timeout });
   return (options, done) =>
     connect(options, (error, socket) => done(error && new NeverConnected(error.code ?? error.message), socket));
 }
@@ -26,16 +26,17 @@ function readAnswer(status, text) {
 }
 
 /** The gateway for `settings.kannelUrl`, in the shape that the outbox opens. */
-export const kannelGateway = (settings) => (_record, log) => {
-  const { origin, pathname, searchParams } = new URL(settings.kannelUrl);
+export const kannelGateway = (settings) => (_record, log, waits) => {
+  const { origin, protocol, host, hostname, port, pathname, searchParams } = new URL(settings.kannelUrl);
   // Typed as from=+255…, the plus reads as a space.
   const account = { ...Object.fromEntries(searchParams), from: searchParams.get('from').replace(/^ /, '+') };
+  const connect = markingConnector(waits.connect);
   // Idle connections are dropped early: one that Kannel closes just as we use it would make a message unknown.
-  const pool = new Pool(origin, { connect: markingConnector(), keepAliveTimeout: 1_000, keepAliveMaxTimeout: 1_000 });
+  const pool = new Pool(origin, { connect, keepAliveTimeout: 1_000, keepAliveMaxTimeout: 1_000 });
 
   async function submit({ to, text, validityMinutes }, extra) {
     // Left on a list from practice mode.
-    if (isPracticeNumber(to)) return RESULTS.networkRefused;
+    if (isPracticeNumber(to)) return { ...RESULTS.networkRefused, isOurOwn: true };
     const query = new URLSearchParams({
       ...account,
       to,
@@ -50,25 +51,33 @@ export const kannelGateway = (settings) => (_record, log) => {
         method: 'GET',
         path: `${pathname}?${query}`,
         idempotent: false,
-        signal: AbortSignal.timeout(ANSWER_WITHIN_MS),
+        signal: AbortSignal.timeout(waits.answer),
       });
       const result = readAnswer(statusCode, await body.text());
       if (result.error) log.warn({ status: statusCode }, 'Kannel did not accept a message');
-      return { ...result, answered: true };
+      return result;
     } catch (err) {
       log.warn({ err }, 'Kannel did not answer');
-      if (err instanceof NeverConnected) return RESULTS.unreachable;
-      return { ...RESULTS.unknown, timedOut: err.name === 'TimeoutError' };
+      return err instanceof NeverConnected ? RESULTS.unreachable : RESULTS.unknown;
     }
   }
 
   return {
     send: (sms) =>
       submit(sms, {
+        ...(PRIORITY[sms.kind] && { priority: PRIORITY[sms.kind] }),
         'dlr-mask': REPORTS_WANTED,
         'dlr-url': `${settings.publicUrl}/sms-reports/${sms.id}/${sms.secret}?type=%d&reason=%A`,
       }),
-    sendSignInCode: (sms) => submit(sms, { priority: AHEAD_OF_THE_QUEUE }),
+    sendSignInCode: (sms) => submit(sms, { priority: PRIORITY.signInCode }),
+    canConnect: () =>
+      new Promise((resolve) =>
+        // A URL writes an IPv6 address in brackets, and a socket takes it without.
+        connect({ protocol, host, hostname: hostname.replace(/[[\]]/g, ''), port }, (error, socket) => {
+          socket?.destroy();
+          resolve(!error);
+        }),
+      ),
     close: () => pool.close(),
   };
 };

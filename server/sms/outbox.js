@@ -1,57 +1,55 @@
 import { setImmediate } from 'node:timers/promises';
 import { repeat } from '../repeat.js';
-import { cancelOutdated, failWaiting, recordAndClaim, sweep } from './queue.js';
+import { noteSigns, readHealth } from './gateway-health.js';
+import { cancelOutdated, sweep } from './queue.js';
 import { createRecorder } from './recorder.js';
 import { VALIDITY_MINUTES } from './results.js';
+import { takeTurn } from './turn.js';
+import { WAITS } from './waits.js';
 
 const MOST_AT_ONCE = 8;
-const SWEEP_EVERY_MS = 2_000;
 
 /**
- * Sends what waits in the messages table. A claim is committed before the gateway is called, and nothing claimed is
- * ever tried again: after a crash a message is `unknown`, and never sent twice.
+ * Sends what waits in the messages table. A claim is committed before the gateway is called, and a message is tried
+ * again only if no connection was made for it: after a crash it is `unknown`, and never sent twice.
  *
- * `openGateway(record, log)` gives `{send(sms), sendSignInCode(sms), close()}`. Both sends answer one of RESULTS and
- * never throw. The result adds `timedOut` when the gateway kept silent, and `answered` when it spoke.
+ * `openGateway(record, log, waits)` gives `{send(sms), sendSignInCode(sms), canConnect(), close()}`. Both sends answer
+ * one of RESULTS and never throw. The result adds `isOurOwn` when the gateway was not asked.
  */
 export function startOutbox({ db, log, openGateway, practice }) {
+  const waits = { ...WAITS };
   const record = createRecorder(db);
-  const gateway = openGateway(record, log);
+  const gateway = openGateway(record, log, waits);
   const atGateway = new Set();
   const unstored = [];
-  let atOnce = MOST_AT_ONCE;
+  let lastEventId;
   let isDue = false;
   let isStopping = false;
   let working;
 
-  function send({ id, secret, phone, body, kind, claimedAt }) {
-    const sms = { id, secret, to: phone, text: body, validityMinutes: VALIDITY_MINUTES[kind] };
-    const call = gateway.send(sms).then(({ outcome, error, timedOut, answered }) => {
-      if (timedOut) atOnce = 1;
-      if (answered) atOnce = MOST_AT_ONCE;
+  function send({ id, secret, phone, body, kind }) {
+    const sms = { id, secret, kind, to: phone, text: body, validityMinutes: VALIDITY_MINUTES[kind] };
+    const call = gateway.send(sms).then((result) => {
       atGateway.delete(call);
-      unstored.push({ id, secret, outcome, error, claimedAt });
+      unstored.push({ id, secret, ...result });
       wake();
     });
     atGateway.add(call);
   }
 
   // The commit that stores a message's outcome is the one that claims the next, which bounds what a crash leaves unknown.
-  async function takeTurn() {
+  async function storeAndSend() {
     const results = [...unstored];
-    const room = isStopping ? 0 : Math.max(0, atOnce - atGateway.size);
+    const room = isStopping ? 0 : MOST_AT_ONCE - atGateway.size;
     if (results.length + room === 0) return;
 
-    // Finding out one by one, a time-out each, would keep a large batch queued for minutes.
-    const unreachable = results.findLast(({ outcome }) => outcome === 'unreachable');
-    if (unreachable) await failWaiting(db, unreachable.claimedAt);
-
-    const messages = await recordAndClaim(db, { results, room, practice });
+    const messages = await takeTurn(db, { results, room, afterEventId: lastEventId, practice, waits });
     unstored.splice(0, results.length);
-    for (const message of messages) {
-      if (message.outcome === 'claimed') send(message);
-      else isDue = true;
-    }
+    if (messages.length === 0) return;
+    lastEventId = messages.at(-1).eventId;
+    for (const message of messages) if (message.outcome === 'claimed') send(message);
+    // An event may have had fewer messages than places, or some that were cancelled.
+    if (atGateway.size < MOST_AT_ONCE) isDue = true;
   }
 
   async function work() {
@@ -59,7 +57,7 @@ export function startOutbox({ db, log, openGateway, practice }) {
       // Answers that come together then share a turn.
       await setImmediate();
       isDue = false;
-      await takeTurn().catch((err) => log.error({ err }, 'The outbox failed, and goes on after the next sweep'));
+      await storeAndSend().catch((err) => log.error({ err }, 'The outbox failed, and goes on after the next sweep'));
     }
     working = undefined;
   }
@@ -69,11 +67,25 @@ export function startOutbox({ db, log, openGateway, practice }) {
     working ??= work();
   }
 
-  const stopSweeping = repeat(SWEEP_EVERY_MS, log, () => sweep(db).finally(wake));
+  // No message is spent on this, so all of them stay free to be stopped or written again.
+  async function lookForGateway() {
+    if (!(await readHealth(db)).isCutOff) return;
+    const sign = (await gateway.canConnect()) ? 'connected' : 'cutOff';
+    await db.transaction((tx) => noteSigns(tx, [sign], waits));
+  }
+
+  const sweepNow = () =>
+    lookForGateway()
+      .then(() => sweep(db, waits))
+      .finally(wake);
+  const stopSweeping = repeat(waits.sweep, log, sweepNow);
   wake();
 
   return {
+    /** Read at each use, so that a test can shorten them. */
+    waits,
     wake,
+    sweep: sweepNow,
     record,
     sendSignInCode: gateway.sendSignInCode,
     /** Shows at once what a change has cancelled. The claim checks again, so a failure here loses nothing. */

@@ -22,6 +22,7 @@ export function practiceGateway(record, log) {
       console.log(`Practice mode, for the phone ending ${to.slice(-3)}: ${text}`);
       return RESULTS.sent;
     },
+    canConnect: async () => true,
     close: () => Promise.all(reports),
   };
 }

@@ -4,9 +4,9 @@ import { signIn } from '../../server/accounts/sign-in.js';
 import { startKaribu } from '../../server/karibu.js';
 import { createLog } from '../../server/log.js';
 import { readSettings } from '../../server/settings.js';
-import { RESULTS } from '../../server/sms/results.js';
 import { createClient, newPhone } from './client.js';
 import { needsPostgres, startPostgres } from './postgres.js';
+import { outagesOf, scriptedGateway } from './scripted-gateway.js';
 
 const throughInject =
   (app, remoteAddress) =>
@@ -14,17 +14,6 @@ const throughInject =
     const response = await app.inject({ method, url: path, headers, payload, remoteAddress });
     return { status: response.statusCode, headers: response.headers, text: response.body, bytes: response.rawPayload };
   };
-
-/** A gateway that keeps what it is given in `sent`, and delivers at once unless `answers` has a result for the phone. */
-function scriptedGateway() {
-  const [sent, answers] = [[], new Map()];
-  async function send(sms) {
-    sent.push(sms);
-    return answers.get(sms.to) ?? (sms.to.startsWith('+000') ? RESULTS.networkRefused : RESULTS.delivered);
-  }
-  const sendSignInCode = async (sms) => ((await send(sms)).error ? answers.get(sms.to) : RESULTS.sent);
-  return { sent, answers, open: () => ({ send, sendSignInCode, close() {} }) };
-}
 
 // The server does not check its own answers, so every test does: nothing missing, and nothing that is not described.
 function holdToSchemas(app, mismatches) {
@@ -39,12 +28,17 @@ function holdToSchemas(app, mismatches) {
   });
 }
 
-/** Karibu in this process, called through `inject`, over a scripted gateway. */
-export async function startInProcess(env) {
-  const { open, ...gateway } = scriptedGateway();
+/**
+ * Karibu in this process, called through `inject`, over a scripted gateway unless `isScripted` is false. It does not
+ * pause after calls that end unknown; a test may change that, and the other `waits`, while it runs.
+ */
+export async function startInProcess(env, { isScripted = true } = {}) {
+  const gateway = scriptedGateway();
   const [logged, mismatches] = [[], []];
   const log = createLog({ write: (line) => logged.push(line) });
-  const { app, db, outbox, stop } = await startKaribu({ settings: readSettings(env), log, openGateway: open });
+  const openGateway = isScripted ? gateway.open : undefined;
+  const { app, db, outbox, stop } = await startKaribu({ settings: readSettings(env), log, openGateway });
+  outbox.waits.firstPause = 0;
   holdToSchemas(app, mismatches);
   const transport = throughInject(app);
 
@@ -52,7 +46,8 @@ export async function startInProcess(env) {
     app,
     db,
     outbox,
-    gateway,
+    gateway: { ...gateway, ...outagesOf(gateway, { db, outbox }) },
+    waits: outbox.waits,
     logged,
     stranger: createClient(transport),
     strangerAt: (address) => createClient(throughInject(app, address)),
@@ -68,6 +63,11 @@ export async function startInProcess(env) {
         return statement_timestamp() + make_interval(secs => ${(new Date(instant) - Date.now()) / 1000})`),
     async travelBy(interval) {
       await this.travelTo(await db.value('select clock() + $1::interval', [interval]));
+    },
+    /** Moves the clock past the time that a send by hand waits for a gateway that is down. */
+    async outlastOutage() {
+      await this.travelBy('61 seconds');
+      await outbox.sweep();
     },
     async stop() {
       await stop();

@@ -1,9 +1,7 @@
 // Karibu out of practice mode. A `gateway` is a Kannel or its stand-in: `{url, textsTo(phone)}`.
 import assert from 'node:assert/strict';
-import { startKaribu } from '../../server/karibu.js';
-import { createLog } from '../../server/log.js';
-import { readSettings } from '../../server/settings.js';
 import { createClient, overHttp, signInOver } from './client.js';
+import { startInProcess } from './in-process.js';
 import { freePort } from './machine.js';
 import { startServer } from './server.js';
 import { eventually } from './waiting.js';
@@ -23,15 +21,14 @@ export async function startLiveServer(gateway, moreEnv) {
   return { ...(await startServer({ env, codeFor: codeSentBy(gateway) })), env };
 }
 
-/** Karibu inside this process, in memory, so that a test can reach its `db`. */
-export async function startLiveKaribu(gateway) {
-  const settings = readSettings(await liveEnv(gateway, { DATA_DIR: ':memory:' }));
-  const logged = [];
-  const { app, db, stop } = await startKaribu({ settings, log: createLog({ write: (line) => logged.push(line) }) });
-  await app.listen({ host: settings.host, port: settings.port });
-  const transport = overHttp(settings.publicUrl);
+/** Karibu inside this process (see `startInProcess`), listening, with the `env` that starts it again. */
+export async function startLiveKaribu(gateway, moreEnv) {
+  const env = await liveEnv(gateway, { DATA_DIR: ':memory:', ...moreEnv });
+  const karibu = await startInProcess(env, { isScripted: false });
+  await karibu.app.listen({ host: '127.0.0.1', port: Number(env.PORT) });
+  const transport = overHttp(`http://127.0.0.1:${env.PORT}`);
   const signIn = () => signInOver(transport, { codeFor: codeSentBy(gateway) });
-  return { db, logged, stranger: createClient(transport), signIn, stop };
+  return { ...karibu, env, stranger: createClient(transport), signIn };
 }
 
 /** 09:00 tomorrow in Dar es Salaam: hours from midnight, so that no test sees the reminder limit lift by chance. */

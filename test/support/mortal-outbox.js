@@ -5,21 +5,23 @@ const SILENT_LOG = { error() {} };
 
 /**
  * An outbox that can be killed, or lose its database for a statement. Each SMS goes to `onSend(sms)`, and stays
- * in `unanswered` until the test answers it.
+ * in `unanswered` until the test answers it. While `line.isDown`, looking for the gateway finds nothing.
  */
 export function startMortalOutbox(db, onSend) {
-  const unanswered = [];
+  const [unanswered, line] = [[], { isDown: false }];
   let [statements, isDead, fault] = [0, false, undefined];
 
-  const fallible = (method) => async (text, values) => {
-    const when = isDead ? 'before' : fault;
-    fault = undefined;
-    if (when === 'before') throw new Error('The database is out of reach');
-    statements += 1;
-    const answer = await db[method](text, values).finally(() => (statements -= 1));
-    if (when === 'after' || isDead) throw new Error('The answer was lost after the commit');
-    return answer;
-  };
+  const fallible =
+    (method) =>
+    async (...args) => {
+      const when = isDead ? 'before' : fault;
+      fault = undefined;
+      if (when === 'before') throw new Error('The database is out of reach');
+      statements += 1;
+      const answer = await db[method](...args).finally(() => (statements -= 1));
+      if (when === 'after' || isDead) throw new Error('The answer was lost after the commit');
+      return answer;
+    };
 
   function send(sms) {
     onSend(sms);
@@ -27,9 +29,9 @@ export function startMortalOutbox(db, onSend) {
   }
 
   const outbox = startOutbox({
-    db: { run: fallible('run'), rows: fallible('rows') },
+    db: Object.fromEntries(['run', 'row', 'rows', 'transaction'].map((method) => [method, fallible(method)])),
     log: SILENT_LOG,
-    openGateway: () => ({ send }),
+    openGateway: () => ({ send, canConnect: async () => !line.isDown }),
     practice: true,
   });
 
@@ -40,7 +42,9 @@ export function startMortalOutbox(db, onSend) {
 
   return {
     unanswered,
+    line,
     wake: outbox.wake,
+    sweep: () => outbox.sweep().catch(() => {}),
     rest,
     /** The next statement fails `before` or `after` its commit. */
     failNext: (when) => (fault = when),

@@ -24,7 +24,10 @@ export function standInSuite() {
     },
 
     firstGuest: async (day) => (await suite.host.ok.get(`/days/${day.id}/guests`))[0],
-    moveClock: (interval) => suite.karibu.db.script(stopClock(interval)),
+    async moveClock(interval) {
+      await suite.karibu.db.script(stopClock(interval));
+      await suite.karibu.outbox.sweep();
+    },
   };
 
   before(async () => {

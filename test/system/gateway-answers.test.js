@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { WAITS } from '../../server/sms/waits.js';
 import { newPhone } from '../support/client.js';
 import { untilLength } from '../support/gateway-stand-in.js';
 import { queueBatch, untilOutcomes } from '../support/live.js';
@@ -19,101 +20,115 @@ const ANSWERS = [
   ['a broken connection', (call) => call.breakConnection(), 'unknown', 1],
 ];
 
-// The two run side by side, since one of them waits out a real time-out.
-describe('the gateway', { concurrency: true }, () => {
-  describe('answering', { concurrency: false }, () => {
-    const suite = standInSuite();
+describe('the gateway', () => {
+  const suite = standInSuite();
 
-    for (const [name, answer, outcome, placesTaken] of ANSWERS) {
-      test(`${name} makes a reminder ${outcome}, and its place is ${placesTaken ? 'kept' : 'given back'}`, async () => {
-        const { day } = await suite.invitedWedding();
-        const { batchId, call } = await suite.sendOne(day, 'reminder', 'all');
-        answer(call);
-        const [{ error }] = await untilOutcomes(suite.host, batchId, [outcome]);
-        assert.doesNotMatch(error ?? '', /\d/);
+  for (const [name, answer, outcome, placesTaken] of ANSWERS) {
+    test(`${name} makes a reminder ${outcome}, and its place is ${placesTaken ? 'kept' : 'given back'}`, async () => {
+      const { day } = await suite.invitedWedding();
+      const { batchId, call } = await suite.sendOne(day, 'reminder', 'all');
+      answer(call);
+      const [{ error }] = await untilOutcomes(suite.host, batchId, [outcome]);
+      assert.doesNotMatch(error ?? '', /\d/);
 
-        const guest = await suite.firstGuest(day);
-        assert.equal(guest.remindersToday, placesTaken);
-        assert.equal(guest.inviteStatus, 'sent');
-        assert.equal(suite.gateway.calls.filter((other) => other['dlr-url'] === call['dlr-url']).length, 1);
-      });
-    }
-
-    test('gets the account, the whole number, and a secret for each message', async () => {
-      const { guests } = await suite.invitedWedding(2);
-      const calls = suite.gateway.calls.slice(-2);
-      assert.deepEqual(calls.map((call) => call.to).sort(), [guests[0].phone, guests[1].phone]);
-      const [{ username, password, from, coding, priority }] = calls;
-      assert.deepEqual([username, password, from], ['karibu', 'secret', '+255700000000']);
-      assert.deepEqual([coding, priority], [undefined, undefined]);
-      const secrets = calls.map((call) => /\/([A-Za-z0-9]{16,})\?type=%d/.exec(call['dlr-url'])[1]);
-      assert.notEqual(secrets[0], secrets[1]);
+      const guest = await suite.firstGuest(day);
+      assert.equal(guest.remindersToday, placesTaken);
+      assert.equal(guest.inviteStatus, 'sent');
+      assert.equal(suite.gateway.calls.filter((other) => other['dlr-url'] === call['dlr-url']).length, 1);
     });
+  }
 
-    test('what may have arrived is resent only for a guest who is named', async () => {
-      const { day, guests } = await createWedding(suite.host, { guests: 1 });
-      const first = await suite.sendOne(day, 'invite', 'not_sent');
-      first.call.breakConnection();
-      await untilOutcomes(suite.host, first.batchId, ['unknown']);
-
-      const { status, body } = await suite.host.post(`/days/${day.id}/messages`, order('invite', 'failed'));
-      assert.deepEqual([status, body.code], [422, 'may_have_arrived']);
-      const second = await suite.sendOne(day, 'invite', guests);
-      second.call.accept();
-      await untilOutcomes(suite.host, second.batchId, ['sent']);
-    });
-
-    test('has at most 8 messages at once, and a sign-in code does not wait for them', async () => {
-      const { day } = await createWedding(suite.host, { guests: 30 });
-      const held = suite.gateway.holdCalls();
-      const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
-      await untilLength(held, 8);
-      await suite.karibu.signIn();
-
-      for (let answered = 0; answered < 30; answered += 1) {
-        await untilLength(held, Math.min(30, answered + 8), { everyMs: 5 });
-        held[answered].accept();
-      }
-      await untilOutcomes(suite.host, batchId, Array(30).fill('sent'));
-    });
-
-    test('failing a sign-in code gives 503, and the log keeps no password or number', async (t) => {
-      t.after(() => (suite.gateway.onCode = (call) => call.accept()));
-      for (const [, answer] of ANSWERS.slice(1)) {
-        suite.gateway.onCode = answer;
-        assert.equal((await suite.karibu.stranger.post('/auth/code', { phone: newPhone() })).status, 503);
-      }
-      assert.match(suite.karibu.logged.join(''), /Kannel did not answer/);
-      assert.doesNotMatch(suite.karibu.logged.join(''), /password|255688/);
-    });
+  test('gets the account, the whole number, and a secret for each message', async () => {
+    const { guests } = await suite.invitedWedding(2);
+    const calls = suite.gateway.calls.slice(-2);
+    assert.deepEqual(calls.map((call) => call.to).sort(), [guests[0].phone, guests[1].phone]);
+    const [{ username, password, from, coding, priority }] = calls;
+    assert.deepEqual([username, password, from], ['karibu', 'secret', '+255700000000']);
+    assert.deepEqual([coding, priority], [undefined, undefined]);
+    const secrets = calls.map((call) => /\/([A-Za-z0-9]{16,})\?type=%d/.exec(call['dlr-url'])[1]);
+    assert.notEqual(secrets[0], secrets[1]);
   });
 
-  describe('keeping silent', () => {
-    const suite = standInSuite();
+  test('what may have arrived is resent only for a guest who is named', async () => {
+    const { day, guests } = await createWedding(suite.host, { guests: 1 });
+    const first = await suite.sendOne(day, 'invite', 'not_sent');
+    first.call.breakConnection();
+    await untilOutcomes(suite.host, first.batchId, ['unknown']);
 
-    test('makes messages unknown after 30 s, then gets one at a time until it answers', async () => {
-      const { day } = await createWedding(suite.host, { guests: 20 });
-      const held = suite.gateway.holdCalls();
-      const startedAt = Date.now();
-      const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
-      const unknown = Array(8).fill('unknown');
-      await untilOutcomes(suite.host, batchId, [...unknown, ...Array(12).fill('queued')], {
-        withinMs: 60_000,
-        everyMs: 250,
-      });
-      assert.ok(Date.now() - startedAt >= 29_900);
+    const { status, body } = await suite.host.post(`/days/${day.id}/messages`, order('invite', 'failed'));
+    assert.deepEqual([status, body.code], [422, 'may_have_arrived']);
+    const second = await suite.sendOne(day, 'invite', guests);
+    second.call.accept();
+    await untilOutcomes(suite.host, second.batchId, ['sent']);
+  });
 
-      await untilLength(held, 9);
-      held[8].breakConnection();
-      await eventually(async () => assert.equal((await suite.host.ok.get(`/batches/${batchId}`)).counts.failed, 9));
-      await untilLength(held, 10);
+  test('has at most 8 messages at once, and a sign-in code does not wait for them', async () => {
+    const { day } = await createWedding(suite.host, { guests: 30 });
+    const held = suite.gateway.holdCalls();
+    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+    await untilLength(held, 8);
+    await suite.karibu.signIn();
 
-      held[9].answer(500);
-      await untilLength(held, 18);
-      suite.gateway.onCall = (call) => call.accept();
-      held.slice(10).forEach((call) => call.accept());
-      assert.equal((await settledBatch(suite.host, batchId, ['queued'])).counts.sent, 10);
-      assert.equal(new Set(suite.gateway.calls.map((call) => call.to)).size, suite.gateway.calls.length);
-    });
+    for (let answered = 0; answered < 30; answered += 1) {
+      await untilLength(held, Math.min(30, answered + 8), { everyMs: 5 });
+      held[answered].accept();
+    }
+    await untilOutcomes(suite.host, batchId, Array(30).fill('sent'));
+  });
+
+  test('failing a sign-in code gives 503, and the log keeps no password or number', async (t) => {
+    t.after(() => (suite.gateway.onCode = (call) => call.accept()));
+    for (const [, answer] of ANSWERS.slice(1)) {
+      suite.gateway.onCode = answer;
+      assert.equal((await suite.karibu.stranger.post('/auth/code', { phone: newPhone() })).status, 503);
+    }
+    assert.match(suite.karibu.logged.join(''), /Kannel did not answer/);
+    assert.doesNotMatch(suite.karibu.logged.join(''), /password|255688/);
+  });
+
+  test('keeping silent makes messages unknown after 30 s, then gets one at a time until it answers', async () => {
+    const { waits } = suite.karibu;
+    const { day } = await createWedding(suite.host, { guests: 20 });
+    const held = suite.gateway.holdCalls();
+    assert.equal(waits.answer, 30_000);
+    waits.answer = 1_000;
+    const startedAt = Date.now();
+    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+    await untilLength(held, 8, { everyMs: 5 });
+    waits.answer = 30_000;
+    await untilOutcomes(suite.host, batchId, [...Array(8).fill('unknown'), ...Array(12).fill('queued')]);
+    assert.ok(Date.now() - startedAt >= 990);
+
+    await untilLength(held, 9);
+    held[8].breakConnection();
+    await eventually(async () => assert.equal((await suite.host.ok.get(`/batches/${batchId}`)).counts.failed, 9));
+    await untilLength(held, 10);
+    held[9].answer(500);
+    await untilLength(held, 11);
+
+    held[10].answer(403);
+    await untilLength(held, 19);
+    suite.gateway.onCall = (call) => call.accept();
+    held.slice(11).forEach((call) => call.accept());
+    assert.equal((await settledBatch(suite.host, batchId, ['queued'])).counts.sent, 9);
+    assert.equal(new Set(held.map((call) => call.to)).size, held.length);
+  });
+
+  test('behind a proxy that answers 502 leaves a few of 200 in doubt; the rest wait, then certainly fail', async () => {
+    suite.karibu.waits.firstPause = WAITS.firstPause;
+    const { day } = await createWedding(suite.host, { guests: 200 });
+    suite.gateway.onCall = (call) => call.answer(502);
+    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+
+    for (const [seconds, inDoubt, rest] of [
+      [0, 8, 'queued'],
+      [10, 9, 'queued'],
+      [30, 10, 'queued'],
+      [59, 10, 'queued'],
+      [60, 10, 'unreachable'],
+    ]) {
+      await suite.moveClock(`${seconds} seconds`);
+      await untilOutcomes(suite.host, batchId, [...Array(inDoubt).fill('unknown'), ...Array(200 - inDoubt).fill(rest)]);
+    }
   });
 });

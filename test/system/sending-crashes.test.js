@@ -3,10 +3,11 @@ import { describe, test } from 'node:test';
 import { openDatabase } from '../../server/db/database.js';
 import { createLog } from '../../server/log.js';
 import { startGatewayStandIn, untilLength } from '../support/gateway-stand-in.js';
+import { newPostgresDatabase } from '../support/in-process.js';
 import { needsKannel, startKannel } from '../support/kannel.js';
-import { outcomeOf, queueBatch, startLiveServer, stopClock, untilOutcomes } from '../support/live.js';
+import { outcomeOf, queueBatch, startLiveKaribu, startLiveServer, stopClock, untilOutcomes } from '../support/live.js';
 import { scratchFolder } from '../support/machine.js';
-import { needsPostgres, queryOnce, startPostgres } from '../support/postgres.js';
+import { needsPostgres, startPostgres } from '../support/postgres.js';
 import { eventually } from '../support/waiting.js';
 import { createWedding, settledBatch } from '../support/wedding.js';
 
@@ -66,8 +67,9 @@ async function onFolder(dataDir, script) {
 // A restart has 45 s to settle what was under way. The sweep takes up to 2 of them.
 const after43Seconds = () => stopClock('43 seconds', new Date());
 
-describe('SIGKILL in the middle of 500', needsKannel, () => {
-  test('on the embedded database', async (t) => {
+// Each waits mostly for its own processes to start, so they run side by side.
+describe('a part that stops mid-send', { concurrency: true }, () => {
+  test('SIGKILL in the middle of 500, on the embedded database', needsKannel, async (t) => {
     const kannel = await during(t, startKannel());
     const relay = await during(t, stallingRelay(kannel, 200));
     const server = await during(t, startLiveServer(relay, { DATA_DIR: scratchFolder() }));
@@ -83,12 +85,10 @@ describe('SIGKILL in the middle of 500', needsKannel, () => {
     await assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests });
   });
 
-  test('on PostgreSQL, where a second process carries on', needsPostgres, async (t) => {
-    const [kannel, postgres] = [await during(t, startKannel()), await startPostgres()];
-    t.after(() => postgres.stop());
-    const DATABASE_URL = await postgres.createDatabase();
+  test('SIGKILL on PostgreSQL, where a second process carries on', { ...needsKannel, ...needsPostgres }, async (t) => {
+    const [kannel, { DATABASE_URL }] = await Promise.all([during(t, startKannel()), newPostgresDatabase()]);
     const relays = [await during(t, stallingRelay(kannel, 100)), await during(t, stallingRelay(kannel, 100))];
-    const survivor = await during(t, startLiveServer(relays[0], { DATABASE_URL }));
+    const survivor = await during(t, startLiveKaribu(relays[0], { DATABASE_URL }));
     const victim = await during(t, startLiveServer(relays[1], { DATABASE_URL, PUBLIC_URL: survivor.env.PUBLIC_URL }));
     const host = await survivor.signIn();
     const { day, guests } = await createWedding(host, { guests: 500 });
@@ -98,51 +98,52 @@ describe('SIGKILL in the middle of 500', needsKannel, () => {
     await victim.stop('SIGKILL');
     relays[0].flow();
     await Promise.all(relays[0].stalled.map((goOn) => goOn()));
-    await queryOnce(DATABASE_URL, after43Seconds());
+    await survivor.db.script(after43Seconds());
+    await survivor.outbox.sweep();
     await assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests });
   });
-});
 
-test('SIGTERM finishes the sends under way, and leaves the rest for the next start', async (t) => {
-  const gateway = await during(t, startGatewayStandIn());
-  const server = await during(t, startLiveServer(gateway, { DATA_DIR: scratchFolder() }));
-  const host = await server.signIn();
-  const { day, guests } = await createWedding(host, { guests: 20 });
-  const held = gateway.holdCalls();
-  const batchId = await queueBatch(host, day, 'invite', 'not_sent');
-  await untilLength(held, 8);
+  test('SIGTERM finishes the sends under way, and leaves the rest for the next start', needsPostgres, async (t) => {
+    const gateway = await during(t, startGatewayStandIn());
+    const server = await during(t, startLiveServer(gateway, await newPostgresDatabase()));
+    const host = await server.signIn();
+    const { day, guests } = await createWedding(host, { guests: 20 });
+    const held = gateway.holdCalls();
+    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    await untilLength(held, 8);
 
-  const exited = server.stop('SIGTERM');
-  await eventually(() => assert.rejects(server.stranger.get('/health')));
-  held.forEach((call) => call.accept());
-  assert.equal(await exited, 0);
-  assert.equal(gateway.calls.length, 8);
+    const exited = server.stop('SIGTERM');
+    await eventually(() => assert.rejects(server.stranger.get('/health')));
+    held.forEach((call) => call.accept());
+    assert.equal(await exited, 0);
+    assert.equal(gateway.calls.length, 8);
 
-  gateway.onCall = (call) => call.accept();
-  await during(t, startLiveServer(gateway, server.env));
-  await untilOutcomes(host, batchId, Array(20).fill('sent'));
-  assert.deepEqual(
-    gateway.calls.map((call) => call.to).sort(),
-    guests.map((guest) => guest.phone),
-  );
-});
+    gateway.onCall = (call) => call.accept();
+    await during(t, startLiveKaribu(gateway, server.env));
+    await untilOutcomes(host, batchId, Array(20).fill('sent'));
+    assert.deepEqual(
+      gateway.calls.map((call) => call.to).sort(),
+      guests.map((guest) => guest.phone),
+    );
+  });
 
-test('answers that come while PostgreSQL is down are stored when it is back', needsPostgres, async (t) => {
-  const [gateway, postgres] = [await during(t, startGatewayStandIn()), await startPostgres()];
-  t.after(() => postgres.stop());
-  const server = await during(t, startLiveServer(gateway, { DATABASE_URL: await postgres.createDatabase() }));
-  const host = await server.signIn();
-  const { day } = await createWedding(host, { guests: 20 });
-  const held = gateway.holdCalls();
-  const batchId = await queueBatch(host, day, 'invite', 'not_sent');
-  await untilLength(held, 8);
+  test('answers that come while PostgreSQL is down are stored when it is back', needsPostgres, async (t) => {
+    const [gateway, postgres] = [await during(t, startGatewayStandIn()), await startPostgres()];
+    const server = await during(t, startLiveKaribu(gateway, { DATABASE_URL: await postgres.createDatabase() }));
+    t.after(() => postgres.stop());
+    const host = await server.signIn();
+    const { day } = await createWedding(host, { guests: 20 });
+    const held = gateway.holdCalls();
+    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    await untilLength(held, 8);
 
-  await postgres.stop();
-  gateway.onCall = (call) => call.accept();
-  held.forEach((call) => call.accept());
-  await assert.rejects(held[0].report(1), /unavailable/);
-  await postgres.start();
+    await postgres.stop();
+    gateway.onCall = (call) => call.accept();
+    held.forEach((call) => call.accept());
+    await assert.rejects(held[0].report(1), /unavailable/);
+    await postgres.start();
 
-  assert.equal((await settledBatch(host, batchId, ['queued'])).counts.sent, 20);
-  assert.equal(gateway.calls.length, 20);
+    assert.equal((await settledBatch(host, batchId, ['queued'])).counts.sent, 20);
+    assert.equal(gateway.calls.length, 20);
+  });
 });
