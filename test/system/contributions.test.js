@@ -23,7 +23,7 @@ async function add(page, { from, kind, amount }) {
 test('acceptance 12: Contribution total', needsBrowser, async (t) => {
   const { open, event } = await host(t);
   const page = await open(`/events/${event.id}`);
-  await tap(page, 'Contributions');
+  await tap(page, /^Contributions total/);
   await see(page, 'No contributions yet');
 
   await add(page, { from: 'Mjomba Ali', kind: 'Cash', amount: '50,000' });

@@ -35,6 +35,7 @@ const SCREENS = {
   [`${DAY}/guests/contacts`]: 'A browser has no contacts',
   [`${DAY}/guests/[guestId]`]: '/c/',
   [`${DAY}/invitations`]: 'Invitation to 2 guests',
+  [`${DAY}/reminders`]: 'Send a reminder',
   [`${DAY}/send`]: 'Too long',
   [`${DAY}/progress`]: '1 of 2 delivered',
   [`${DAY}/not-reached`]: 'Fix number',

@@ -44,7 +44,7 @@ describe('the guest list', needsBrowser, () => {
     await page.getByRole('button', { name: 'Asha Mushi +255 712 000 001 1 person' }).waitFor();
 
     await tap(page, 'Back');
-    await page.getByRole('button', { name: 'Invited: 1' }).waitFor();
+    await page.getByRole('button', { name: 'On the list: 1' }).waitFor();
     await tap(page, 'Wedding', 'tab');
     await page.getByRole('button', { name: 'Invited: 0' }).waitFor();
     await tap(page, 'Guests');
@@ -176,6 +176,6 @@ describe('the guest list', needsBrowser, () => {
     await page.goto(`/app/events/${event.id}`);
     await see(page, 'This is not saved on this device yet.');
     await page.unroute(isApi);
-    await page.getByRole('button', { name: 'Invited: 2' }).waitFor();
+    await page.getByRole('button', { name: 'On the list: 2' }).waitFor();
   });
 });

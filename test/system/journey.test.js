@@ -63,6 +63,7 @@ async function inviteAndResend(page) {
 }
 
 async function remindUntilRefused(page) {
+  await tap(page, 'Reminders');
   for (let sent = 0; sent < 3; sent += 1) {
     await tap(page, 'Send a reminder');
     await sendWith(page, 'Send to 2 guests', 'Send 2 reminders?');
@@ -72,6 +73,7 @@ async function remindUntilRefused(page) {
   await tap(page, 'Send a reminder');
   await see(page, 'Reached the limit of 3 reminders today.');
   await seeButton(page, 'Send', { disabled: true });
+  await tap(page, 'Back');
   await tap(page, 'Back');
 }
 

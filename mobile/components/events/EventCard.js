@@ -1,32 +1,60 @@
 import { Pressable, Text, View } from 'react-native';
 import { RolePill } from '@/components/team/RolePill';
-import { RoundIcon } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
+import { useDays } from '@/hooks/days/useDays';
+import { useNow } from '@/hooks/ui/useNow';
+import { countdown, currentDay, daysUntil, startWords } from '@/lib/days/day-progress';
+import { Cover } from './Cover';
 
-export const EventCard = ({ event, current, onPress }) => (
-  <Pressable
-    role="button"
-    onPress={onPress}
-    className={`flex-row items-center gap-3 rounded-xl border bg-surface p-gutter active:opacity-70 ${current ? 'border-brand' : 'border-line'}`}
-  >
-    <View className="self-start">
-      <RoundIcon name={event.role === 'scanner' ? 'qr-code' : 'heart'} />
-    </View>
-    <View className="flex-1 gap-1">
-      <Text numberOfLines={3} className="text-lg font-semibold text-heading">
-        {event.title}
-      </Text>
-      {event.hostNames && (
-        <Text numberOfLines={2} className="text-sm text-label">
-          {event.hostNames}
+// A scanner is told neither the event's dates nor its zone, but may read their own days, and stands at the venue.
+function useNextDate(event) {
+  const now = useNow();
+  const { data: ownDays } = useDays(event.id, { enabled: !event.dates });
+  const days = event.dates ?? ownDays;
+  if (!days) return {};
+  const day = currentDay(days, event.timeZone, now);
+  if (!day?.startsAt) return { date: 'No date yet' };
+  return {
+    date: `${day.label} · ${startWords(day, event.timeZone)}`,
+    left: countdown(daysUntil(day, event.timeZone, now)),
+  };
+}
+
+export const EventCard = ({ event, current, onPress }) => {
+  const { date, left } = useNextDate(event);
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`flex-col-reverse overflow-hidden rounded-xl border bg-surface active:opacity-70 ${current ? 'border-brand' : 'border-line'}`}
+    >
+      <View className="gap-1 p-gutter pt-3">
+        <Text numberOfLines={3} className="text-lg font-semibold text-heading">
+          {event.title}
         </Text>
-      )}
-      <View className="mt-1 flex-row flex-wrap gap-2">
-        <RolePill role={event.role} />
-        {current && <Pill label="Current" icon="checkmark" />}
+        {event.hostNames && (
+          <Text numberOfLines={2} className="text-sm text-label">
+            {event.hostNames}
+          </Text>
+        )}
+        {date && (
+          <View className="flex-row gap-1.5">
+            <Icon name="calendar-outline" size={17} color="label" />
+            <Text numberOfLines={2} className="flex-1 text-sm font-medium text-ink">
+              {date}
+            </Text>
+          </View>
+        )}
+        <View className="mt-1.5 flex-row flex-wrap gap-2">
+          <RolePill role={event.role} />
+          {current && <Pill label="Current" icon="checkmark" />}
+        </View>
       </View>
-    </View>
-    <Icon name="chevron-forward" size={18} color="muted" />
-  </Pressable>
-);
+      {/* Last, in a reversed column, so that a screen reader starts with the title. */}
+      <Cover event={event} icon={event.role === 'scanner' ? 'qr-code' : 'heart'} className="h-44 p-3">
+        {left && <Pill label={left} tone="brand" />}
+      </Cover>
+    </Pressable>
+  );
+};

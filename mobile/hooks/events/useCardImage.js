@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { create } from 'zustand';
-import { SERVER_URL } from '@/config/server';
+import { cardImageUri } from '@/lib/events/card-image-uri';
 import { api } from '@/lib/remote/api';
 import { pickPhoto } from '@/lib/events/photo-picker';
 import { keys, putInList } from '@/lib/remote/query-client';
@@ -37,7 +37,7 @@ async function storeCardImage(event, photo) {
  */
 export function useCardImage(event) {
   const [{ photo, isDirty = false, error }, setChoice] = useState({});
-  const storedUri = event?.cardImageKey ? `${SERVER_URL}/media/${event.cardImageKey}` : null;
+  const storedUri = cardImageUri(event);
 
   async function pick() {
     try {

@@ -1,4 +1,4 @@
-import { localDate } from '@karibu/rules/local-time.js';
+import { formatLocal, localDate } from '@karibu/rules/local-time.js';
 import { countOf } from '@/lib/words';
 
 const DAY_MS = 86_400_000;
@@ -19,31 +19,17 @@ export function countdown(days) {
   return days > 0 ? `In ${countOf(days, 'day')}` : `${countOf(-days, 'day')} ago`;
 }
 
-/** The day that the dashboard opens on: the one that is on now, or else the first. */
-export const openingDay = (days, timeZone, now) => days.find((day) => daysUntil(day, timeZone, now) === 0) ?? days[0];
+/** "Sat 12 Jun 2027, 16:00", by the clocks at the venue. */
+export const startWords = ({ startsAt }, timeZone) => formatLocal(startsAt, timeZone, 'EEE d MMM yyyy, HH:mm');
 
-/** What the host does next → `{message, label, icon, path}`, with `path` under the day. */
-export function nextStep(day, summary, daysLeft) {
-  const step = (message, label, icon, path) => ({ message, label, icon, path });
-  if (daysLeft < 0) return step('This day has passed. See who came, and when.', 'See the door log', 'list', 'door-log');
-  if (summary.invited === 0) return step('Start with the people you want there.', 'Add guests', 'person-add', 'guests');
-  if (daysLeft === 0 && summary.notSent < summary.invited) {
-    return step('It is today. Scan each card at the door.', 'Open the scanner', 'qr-code', 'door');
-  }
-  if (summary.notSent > 0 && !(day.startsAt && day.venue)) {
-    return step('Invitations should say when and where.', 'Set the date and venue', 'calendar', 'edit');
-  }
-  if (summary.notSent > 0) {
-    const waiting = countOf(summary.notSent, 'guest has', 'guests have');
-    return step(`${waiting} no invitation yet.`, 'Send invitations', 'paper-plane', 'send?kind=invite');
-  }
-  if (summary.sent + summary.delivered === 0) {
-    return step('No invitation has reached a guest yet.', 'See the invitations', 'paper-plane', 'invitations');
-  }
-  return step(
-    'Invitations are out. Remind guests as the day comes near.',
-    'Send a reminder',
-    'notifications',
-    'send?kind=reminder',
-  );
+/** Earliest first, and then those without a date, as they were added. */
+export const inDateOrder = (days) => [
+  ...days.filter((day) => day.startsAt).sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt)),
+  ...days.filter((day) => !day.startsAt),
+];
+
+/** The day that matters now: the one that is on, or the next, or one still to be dated, or else the last. */
+export function currentDay(days, timeZone, now) {
+  const ordered = inDateOrder(days);
+  return ordered.find((day) => !day.startsAt || daysUntil(day, timeZone, now) >= 0) ?? ordered.pop();
 }

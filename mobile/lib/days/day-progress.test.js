@@ -1,8 +1,9 @@
-import { countdown, daysUntil, nextStep, openingDay } from './day-progress';
+import { countdown, currentDay, daysUntil, inDateOrder } from './day-progress';
 
 const ZONE = 'Africa/Dar_es_Salaam';
-const WEDDING = { id: 'wedding', startsAt: '2027-06-12T19:00:00+03:00', venue: 'Diamond Jubilee Hall' };
+const WEDDING = { id: 'wedding', startsAt: '2027-06-12T19:00:00+03:00' };
 const SEND_OFF = { id: 'send-off', startsAt: '2027-06-10T18:00:00+03:00' };
+const UNDATED = { id: 'undated', startsAt: null };
 
 test.each([
   ['2027-06-09T23:59:00+03:00', 'In 3 days'],
@@ -14,21 +15,21 @@ test.each([
   expect(countdown(daysUntil(WEDDING, ZONE, Date.parse(now)))).toBe(words);
 });
 
-test('the dashboard opens on the day that is on, or else the first', () => {
-  const days = [WEDDING, { id: 'undated', startsAt: null }, SEND_OFF];
-  expect(openingDay(days, ZONE, Date.parse('2027-06-10T10:00:00+03:00'))).toBe(SEND_OFF);
-  expect(openingDay(days, ZONE, Date.parse('2027-06-01T10:00:00+03:00'))).toBe(WEDDING);
+test('days stand in date order, and those without a date last', () => {
+  expect(inDateOrder([UNDATED, WEDDING, SEND_OFF])).toEqual([SEND_OFF, WEDDING, UNDATED]);
 });
 
 test.each([
-  ['Add guests', WEDDING, {}, 9],
-  ['Set the date and venue', { startsAt: null }, { invited: 5, notSent: 5 }, null],
-  ['Send invitations', WEDDING, { invited: 5, notSent: 1, delivered: 4 }, 9],
-  ['Send invitations', WEDDING, { invited: 5, notSent: 5 }, 0],
-  ['See the invitations', WEDDING, { invited: 5, failed: 5 }, 9],
-  ['Send a reminder', WEDDING, { invited: 5, delivered: 5 }, 1],
-  ['Open the scanner', WEDDING, { invited: 5, notSent: 1, delivered: 4 }, 0],
-  ['See the door log', WEDDING, { invited: 5, delivered: 5 }, -1],
-])('the next step is "%s"', (label, day, counts, daysLeft) => {
-  expect(nextStep(day, { invited: 0, notSent: 0, sent: 0, delivered: 0, ...counts }, daysLeft).label).toBe(label);
+  ['2027-06-01T10:00:00+03:00', SEND_OFF],
+  ['2027-06-11T01:00:00+03:00', SEND_OFF],
+  ['2027-06-11T10:00:00+03:00', WEDDING],
+  ['2027-07-01T10:00:00+03:00', WEDDING],
+])('at %s the day that matters is the one that is on, or the next, or the last', (now, day) => {
+  expect(currentDay([WEDDING, SEND_OFF], ZONE, Date.parse(now))).toBe(day);
+});
+
+test('a day without a date matters once the others have passed', () => {
+  const days = [UNDATED, SEND_OFF];
+  expect(currentDay(days, ZONE, Date.parse('2027-06-01T10:00:00+03:00'))).toBe(SEND_OFF);
+  expect(currentDay(days, ZONE, Date.parse('2027-07-01T10:00:00+03:00'))).toBe(UNDATED);
 });

@@ -1,0 +1,34 @@
+import { Text, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { dayPath } from '@/lib/shell/routes';
+import { countOf, formatCount, peopleOf } from '@/lib/words';
+import { Count } from './Count';
+
+/** Who is in, on the day and after it. */
+export const Arrivals = ({ day, summary, isPast }) => {
+  const { checkedIn, invited, peopleIn, people, peopleExpected = people, walkIns } = summary;
+  const heads = `of ${peopleOf(peopleExpected)} ${isPast ? 'came' : 'are in'}`;
+  const cards = `Checked in: ${formatCount(checkedIn)} of ${countOf(invited, 'card')}`;
+  const others = walkIns > 0 && `${formatCount(walkIns)} more without a card`;
+  return (
+    <Count
+      label="Checked in"
+      value={formatCount(checkedIn)}
+      detail={[`${formatCount(peopleIn)} ${heads}`, others].filter(Boolean).join(', ')}
+      href={dayPath(day, 'guests?filter=checked_in')}
+      className="gap-2 border-t border-hairline pt-2"
+    >
+      <View className="flex-row items-center">
+        <Text className="flex-1 text-base text-label">
+          <Text className="text-4xl font-bold text-ink">{formatCount(peopleIn)}</Text> {heads}
+        </Text>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </View>
+      <View className="h-2.5 flex-row overflow-hidden rounded-full bg-petal">
+        <View className="rounded-full bg-brand" style={{ flex: peopleIn }} />
+        <View style={{ flex: Math.max(peopleExpected - peopleIn, 0) }} />
+      </View>
+      <Text className="text-xs text-label">{[cards, others].filter(Boolean).join(' · ')}</Text>
+    </Count>
+  );
+};
