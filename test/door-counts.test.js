@@ -167,7 +167,7 @@ onBothEngines('counting at the door', (karibu) => {
     const party = await owner.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
     await addMember(karibu, owner, { event, role: 'scanner', dayIds: [party.id] });
     await roster('standby=true', owner);
-    assert.deepEqual(await gates(), [{ userId: scanner.user.id, name: 'Zawadi', lastSeenAt: null }]);
+    assert.deepEqual(await gates(), [{ userId: scanner.user.id, name: 'Zawadi', lastSeenAt: null, isSilent: false }]);
 
     const [{ cursor }] = [await roster(), await roster('', owner)];
     await karibu.travelBy('15 seconds');
@@ -178,6 +178,12 @@ onBothEngines('counting at the door', (karibu) => {
       [owner.user.id, false],
       [scanner.user.id, true],
     ]);
+
+    await karibu.travelBy('50 seconds');
+    assert.deepEqual(
+      (await gates()).map(({ isSilent }) => isSilent),
+      [true, false],
+    );
 
     await owner.ok.patch(`/events/${event.id}/members/${scanner.member.id}`, { dayIds: [party.id] });
     assert.deepEqual(

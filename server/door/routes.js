@@ -47,7 +47,12 @@ const LogEntry = z.object({
   byName: z.string().nullable(),
 });
 const WalkIn = z.object({ id: z.string(), dayId: z.string(), name: z.string(), count: z.int(), at: time });
-const Gate = z.object({ userId: z.string(), name: z.string().nullable(), lastSeenAt: time.nullable() });
+const Gate = z.object({
+  userId: z.string(),
+  name: z.string().nullable(),
+  lastSeenAt: time.nullable(),
+  isSilent: z.boolean(),
+});
 
 const OP_ID_RULE = 'An opId is 1 to 128 ASCII characters.';
 const arrival = z.object({

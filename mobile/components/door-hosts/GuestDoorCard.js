@@ -2,14 +2,15 @@ import { View } from 'react-native';
 import { Card, Fact } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useReplaceCard, useUndoCheckIn } from '@/hooks/door-hosts/useDoorLog';
+import { useReplaceCard, useUndoCheckIn } from '@/hooks/door-hosts/useGuestAtDoor';
 import { useNow } from '@/hooks/ui/useNow';
-import { doorTime } from '@/lib/scanner/wording';
+import { venueTime } from '@/lib/door-hosts/wording';
 import { peopleOf } from '@/lib/words';
+import { CheckInButton } from './CheckInButton';
 
 function arrival({ checkedInAt, checkedInCount, partySize }, place) {
   if (!checkedInAt) return 'Not arrived';
-  const time = `Checked in at ${doorTime(checkedInAt, place)}`;
+  const time = `Checked in at ${venueTime(checkedInAt, place)}`;
   return partySize > 1 ? `${time}\n${checkedInCount} of ${partySize} in` : time;
 }
 
@@ -24,6 +25,8 @@ export const GuestDoorCard = ({ event, guest }) => {
         <Fact label="Door code" value={guest.doorCode} />
         <Fact label="Check-in" value={arrival(guest, { timeZone: event.timeZone, now })} className="flex-1" />
       </View>
+      {/* When a gate admits some of the party, an open question closes, and does not change under a finger. */}
+      {guest.checkedInCount < guest.partySize && <CheckInButton key={guest.checkedInCount} guest={guest} />}
       {Boolean(guest.checkedInAt) && (
         <ConfirmButton
           label="Undo check-in"
