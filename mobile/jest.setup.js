@@ -12,3 +12,4 @@ jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom
 jest.mock('expo-secure-store', () => require('./testing/fake-keychain'));
 // Only the native side is a stand-in, so a call that the library has withdrawn fails here too.
 jest.mock('../node_modules/expo-contacts/src/ExpoContactsNext', () => require('./testing/fake-address-book'));
+require('./lib/language/translators');

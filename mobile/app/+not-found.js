@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -5,14 +7,15 @@ import { useUser } from '@/hooks/account/useUser';
 import { startAt } from '@/lib/shell/routes';
 
 const NotFoundScreen = () => {
+  const { t } = useTranslation();
   const home = useUser() ? '/' : '/sign-in';
   return (
     <Screen title="Karibu" back={false}>
-      <EmptyState icon="compass-outline" title="There is no such page" message="The link may be old or mistyped.">
-        <Button label="Go to the start" onPress={() => startAt(home)} />
+      <EmptyState icon="compass-outline" title={t('common.noPage.title')} message={t('common.noPage.message')}>
+        <Button label={t('common.noPage.start')} onPress={() => startAt(home)} />
       </EmptyState>
     </Screen>
   );
 };
 
-export default NotFoundScreen;
+export default translated(NotFoundScreen);

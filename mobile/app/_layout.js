@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/lib/language/translators';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
@@ -12,6 +13,7 @@ import { ToastHost } from '@/components/ui/Toast';
 import { useUser, useUserRefresh } from '@/hooks/account/useUser';
 import { watchConnection } from '@/lib/remote/connection-watch';
 import { registerOfflineShell } from '@/lib/shell/offline-shell';
+import { restorePreferences } from '@/lib/shell/preferences';
 import { queryClient } from '@/lib/remote/query-client';
 import { restoreSession, useSession } from '@/lib/account/session';
 
@@ -44,7 +46,7 @@ const Routes = () => {
 const RootLayout = () => {
   const restored = useSession((session) => session.restored);
   useFonts(ICON_FONT);
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => void restorePreferences().then(restoreSession), []);
   useEffect(watchConnection, []);
   useEffect(registerOfflineShell, []);
   return (

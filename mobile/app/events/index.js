@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { DeletedEvents } from '@/components/events/DeletedEvents';
 import { EventCard } from '@/components/events/EventCard';
+import { translated } from '@/components/language/translated';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { PendingInvitations } from '@/components/team/PendingInvitations';
 import { Button } from '@/components/ui/Button';
@@ -10,30 +12,36 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useEvents } from '@/hooks/events/useEvents';
 import { useUser } from '@/hooks/account/useUser';
+import { useLanguageByRole } from '@/hooks/language/useLanguageByRole';
 import { eventPath, startAt } from '@/lib/shell/routes';
 
-const CreateButton = () => <Button label="Create event" icon="add" onPress={() => router.push('/events/new')} />;
+const CreateButton = () => {
+  const { t } = useTranslation();
+  return <Button label={t('events.create')} icon="add" onPress={() => router.push('/events/new')} />;
+};
 
-const NoEvents = () => (
-  <EmptyState
-    icon="heart"
-    title="No events yet"
-    message="Create your celebration, or ask its host to add your number to their team."
-  >
-    <CreateButton />
-  </EmptyState>
-);
+const NoEvents = () => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="heart" title={t('events.none.title')} message={t('events.none.message')}>
+      <CreateButton />
+    </EmptyState>
+  );
+};
 
 const EventSwitcherScreen = () => {
+  const { t } = useTranslation();
   const query = useEvents();
   const lastEventId = useUser()?.lastEventId;
   const canReturn = query.data?.some(({ id }) => id === lastEventId);
   return (
     <Screen
-      title="Your events"
+      title={t('events.title')}
       back={Boolean(canReturn) && eventPath(lastEventId)}
       query={query}
-      actions={<IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />}
+      actions={
+        <IconButton icon="settings-outline" label={t('account.settings')} onPress={() => router.push('/settings')} />
+      }
       footer={query.data?.length > 0 && <CreateButton />}
     >
       <PendingInvitations />
@@ -54,4 +62,4 @@ const EventSwitcherScreen = () => {
   );
 };
 
-export default EventSwitcherScreen;
+export default translated(EventSwitcherScreen, useLanguageByRole);

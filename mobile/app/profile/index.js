@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { profileSchema } from '@karibu/rules/schemas.js';
 import { BrandFrame } from '@/components/account/BrandFrame';
+import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
@@ -7,6 +9,7 @@ import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { useUpdateUser } from '@/hooks/account/useUser';
 
 const ProfileScreen = () => {
+  const { t } = useTranslation();
   const updateUser = useUpdateUser();
   const { control, busy, submit } = useSaveForm({
     schema: profileSchema,
@@ -14,20 +17,20 @@ const ProfileScreen = () => {
     save: (values) => updateUser.mutateAsync(values),
   });
   return (
-    <BrandFrame title="What is your name?" message="The people you plan with will see it. Guests will not.">
+    <BrandFrame title={t('account.name.title')} message={t('account.name.message')}>
       <TextField
         control={control}
         name="displayName"
-        label="Your name"
+        label={t('account.name.label')}
         autoComplete="name"
         autoCapitalize="words"
         autoFocus
         onSubmitEditing={submit}
       />
       <FormError control={control} />
-      <Button label="Continue" busy={busy} onPress={submit} />
+      <Button label={t('account.name.continue')} busy={busy} onPress={submit} />
     </BrandFrame>
   );
 };
 
-export default ProfileScreen;
+export default translated(ProfileScreen);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { CodeStep } from '@/components/account/CodeStep';
 import { PhoneStep } from '@/components/account/PhoneStep';
+import { translated } from '@/components/language/translated';
 import { HOME_COUNTRY } from '@/lib/events/countries';
 
 const SignInScreen = () => {
@@ -10,4 +11,4 @@ const SignInScreen = () => {
   return <PhoneStep country={country} onCountry={setCountry} typed={typed} onSent={setNumber} />;
 };
 
-export default SignInScreen;
+export default translated(SignInScreen);

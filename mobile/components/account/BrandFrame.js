@@ -1,7 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
+import { LanguageSwitch } from '@/components/language/LanguageSwitch';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { useTypingInView } from '@/hooks/forms/useTypingInView';
 
@@ -9,20 +11,22 @@ const MARK_SIZE = { width: 150, height: 150, margin: -32 };
 
 /** The frame of the screens before the first event: a tall rose panel with the wordmark, over a short form. */
 export const BrandFrame = ({ title, message, children }) => {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <AboveKeyboard className="flex-1 bg-surface">
       <StatusBar style="light" />
       <View className="bg-brand" style={{ height: insets.top }} />
       <ScrollView keyboardShouldPersistTaps="handled" style={{ marginBottom: insets.bottom }} {...useTypingInView()}>
-        <View role="banner" className="items-center overflow-hidden rounded-b-[28px] bg-brand px-gutter py-10">
+        <View role="banner" className="items-center overflow-hidden rounded-b-[28px] bg-brand px-gutter py-8">
           <View className="absolute -bottom-24 -left-16 h-64 w-44 rounded-t-full bg-heading/50" />
           <View className="absolute -bottom-10 -right-20 h-64 w-44 rounded-t-full bg-heading/50" />
           <Image source={mark} style={MARK_SIZE} aria-hidden />
           <Text className="text-[38px] font-bold text-surface">Karibu</Text>
-          <Text className="text-center text-base font-medium text-surface">Invite, remind, welcome.</Text>
+          <Text className="text-center text-base font-medium text-surface">{t('account.motto')}</Text>
         </View>
-        <View role="main" className="gap-4 p-gutter pt-6">
+        <View role="main" className="gap-4 p-gutter">
+          <LanguageSwitch />
           <View className="gap-1">
             <Text role="heading" aria-level={1} className="text-xl font-semibold text-ink">
               {title}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { formatPhone } from '@karibu/rules/phone.js';
@@ -9,42 +10,43 @@ import { TextField } from '@/components/ui/TextField';
 import { usePractice } from '@/hooks/remote/usePractice';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { useRequestCode, useVerifyCode } from '@/hooks/account/useUser';
-import { countOf } from '@/lib/words';
+import { explain } from '@/lib/language/explain';
 import { BrandFrame } from './BrandFrame';
 
 const schema = z.object({ code: signInCode });
 
-function explainWrongCode(error) {
-  if (error.code !== 'wrong_code') throw error;
-  const { triesLeft } = error.body;
-  const next = triesLeft ? `${countOf(triesLeft, 'try', 'tries')} left.` : 'No tries left. Send a new code.';
-  throw Object.assign(error, { field: 'code', message: `That code is wrong. ${next}` });
+function blameCodeField(error) {
+  throw error.code === 'wrong_code' ? Object.assign(error, { field: 'code' }) : error;
 }
 
 export const CodeStep = ({ phone, onChangeNumber }) => {
+  const { t } = useTranslation();
   const practice = usePractice();
   const verify = useVerifyCode();
   const resend = useRequestCode();
   const { control, reset, setError, busy, submit } = useSaveForm({
     schema,
     defaultValues: { code: '' },
-    save: ({ code }) => verify.mutateAsync({ phone, code }).catch(explainWrongCode),
+    save: ({ code }) => verify.mutateAsync({ phone, code }).catch(blameCodeField),
   });
   const sendNewCode = () =>
-    resend.mutate(phone, { onSuccess: () => reset(), onError: ({ message }) => setError('root', { message }) });
+    resend.mutate(phone, {
+      onSuccess: () => reset(),
+      onError: (error) => setError('root', { message: explain(error, t) }),
+    });
 
   return (
-    <BrandFrame title="Enter your code" message={`It is for ${formatPhone(phone)}, and works for 10 minutes.`}>
+    <BrandFrame title={t('account.code.title')} message={t('account.code.message', { phone: formatPhone(phone) })}>
       {practice && (
         <Notice tone="info" icon="flask-outline">
-          Practice mode: no SMS is sent. Use 123456 on the server’s own computer, or else the code on its console.
+          {t('account.code.practice')}
         </Notice>
       )}
       <TextField
         control={control}
         name="code"
-        label="6-digit code"
-        hint={resend.isSuccess && 'A new code is on its way.'}
+        label={t('account.code.label')}
+        hint={resend.isSuccess && t('account.code.resent')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -53,10 +55,10 @@ export const CodeStep = ({ phone, onChangeNumber }) => {
         onSubmitEditing={submit}
       />
       <FormError control={control} />
-      <Button label="Sign in" busy={busy} onPress={submit} />
+      <Button label={t('account.code.signIn')} busy={busy} onPress={submit} />
       <View className="flex-row flex-wrap justify-between">
-        <Button label="Change number" variant="quiet" small onPress={onChangeNumber} />
-        <Button label="Send a new code" variant="quiet" small busy={resend.isPending} onPress={sendNewCode} />
+        <Button label={t('account.code.changeNumber')} variant="quiet" small onPress={onChangeNumber} />
+        <Button label={t('account.code.resend')} variant="quiet" small busy={resend.isPending} onPress={sendNewCode} />
       </View>
     </BrandFrame>
   );

@@ -1,14 +1,15 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useDeleteAccount, useUser } from '@/hooks/account/useUser';
 import { useBacklog } from '@/hooks/door/useDoor';
 import { useEvents } from '@/hooks/events/useEvents';
-import { countOf } from '@/lib/words';
 
 export const DeleteAccountButton = () => {
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const user = useUser();
   const owned = useEvents().data?.filter(({ role }) => role === 'owner') ?? [];
@@ -17,12 +18,18 @@ export const DeleteAccountButton = () => {
   if (!user) return null;
   return (
     <>
-      <Button label="Delete account" icon="trash-outline" variant="danger" onPress={() => setOpen(true)} />
+      <Pressable
+        role="button"
+        onPress={() => setOpen(true)}
+        className="min-h-11 justify-center self-center px-4 active:opacity-60"
+      >
+        <Text className="text-xs text-label underline">{t('account.delete.label')}</Text>
+      </Pressable>
       <ConfirmSheet
         open={open}
-        title="Delete your account?"
-        message={`Your name and your number, ${formatPhone(user.phone)}, are erased for good, and you leave every team. Events that you deleted can no longer be restored. Contributions and check-ins that you recorded stay with their events.`}
-        confirmLabel="Delete account"
+        title={t('account.delete.title')}
+        message={t('account.delete.message', { phone: formatPhone(user.phone) })}
+        confirmLabel={t('account.delete.label')}
         destructive
         disabled={owned.length > 0}
         onConfirm={mutateAsync}
@@ -30,10 +37,10 @@ export const DeleteAccountButton = () => {
       >
         {owned.length > 0 && (
           <Notice tone="warn">
-            First hand over or delete what you own: {owned.map(({ title }) => title).join(', ')}.
+            {t('account.delete.owned', { titles: owned.map(({ title }) => title).join(', ') })}
           </Notice>
         )}
-        {waiting > 0 && <Notice tone="warn">{countOf(waiting, 'check-in')} not synced yet will be lost.</Notice>}
+        {waiting > 0 && <Notice tone="warn">{t('account.delete.waiting', { count: waiting })}</Notice>}
       </ConfirmSheet>
     </>
   );

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { profileSchema } from '@karibu/rules/schemas.js';
 import { Button } from '@/components/ui/Button';
@@ -10,26 +11,27 @@ import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { useUpdateUser } from '@/hooks/account/useUser';
 
 export const NameCard = ({ user }) => {
+  const { t } = useTranslation();
   const { control, busy, submit, formState } = useSaveForm({
     schema: profileSchema,
     defaultValues: { displayName: user.displayName },
     save: useUpdateUser().mutateAsync,
-    onSaved: () => toast('Name saved'),
+    onSaved: () => toast(t('account.name.saved')),
   });
   return (
-    <Card icon="person" title="You">
-      <Fact label="Phone number" value={formatPhone(user.phone)} />
+    <Card icon="person" title={t('account.name.you')}>
+      <Fact label={t('account.phone.number')} value={formatPhone(user.phone)} />
       <TextField
         control={control}
         name="displayName"
-        label="Your name"
-        hint="Your teams see it. Guests do not."
+        label={t('account.name.label')}
+        hint={t('account.name.hint')}
         autoComplete="name"
         autoCapitalize="words"
         onSubmitEditing={submit}
       />
       <FormError control={control} />
-      {formState.isDirty && <Button label="Save name" small busy={busy} onPress={submit} />}
+      {formState.isDirty && <Button label={t('account.name.save')} small busy={busy} onPress={submit} />}
       <UnsavedChanges when={formState.isDirty} />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { phone } from '@karibu/rules/fields.js';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,7 @@ import { BrandFrame } from './BrandFrame';
 
 /** Asks for a number and has a code sent to it. `typed` is what the form starts with. */
 export const PhoneStep = ({ country, onCountry, typed, onSent }) => {
+  const { t } = useTranslation();
   const expired = useSession((session) => session.expired);
   const requestCode = useRequestCode();
   const { control, getValues, busy, submit } = useSaveForm({
@@ -23,10 +25,10 @@ export const PhoneStep = ({ country, onCountry, typed, onSent }) => {
     onSaved: (sentTo) => onSent({ sentTo, typed: getValues('phone') }),
   });
   return (
-    <BrandFrame title="Sign in" message="We will text you a 6-digit code.">
-      {expired && <Notice tone="warn">You were signed out. Sign in again to carry on.</Notice>}
+    <BrandFrame title={t('account.phone.title')} message={t('account.phone.message')}>
+      {expired && <Notice tone="warn">{t('account.phone.signedOut')}</Notice>}
       <Picker
-        label="Country code"
+        label={t('account.phone.country')}
         options={COUNTRY_OPTIONS}
         value={country}
         onChange={onCountry}
@@ -35,13 +37,13 @@ export const PhoneStep = ({ country, onCountry, typed, onSent }) => {
       <TextField
         control={control}
         name="phone"
-        label="Phone number"
+        label={t('account.phone.number')}
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={submit}
       />
       <FormError control={control} />
-      <Button label="Send code" busy={busy} onPress={submit} />
+      <Button label={t('account.phone.send')} busy={busy} onPress={submit} />
     </BrandFrame>
   );
 };

@@ -1,37 +1,36 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useBacklog } from '@/hooks/door/useDoor';
 import { useSignOut } from '@/hooks/account/useUser';
-import { countOf } from '@/lib/words';
 
 /** Asks first, since signing in again takes a signal and an SMS, and warns of check-ins that have not synced. */
 export const SignOutButton = () => {
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { waiting, unsaved } = useBacklog();
   const { mutateAsync } = useSignOut();
   return (
     <>
-      <Button label="Sign out" icon="log-out-outline" variant="secondary" onPress={() => setOpen(true)} />
+      <Button
+        label={t('account.signOut.label')}
+        icon="log-out-outline"
+        variant="secondary"
+        onPress={() => setOpen(true)}
+      />
       <ConfirmSheet
         open={open}
-        title="Sign out?"
-        message="Saved guest lists are removed from this phone. Signing in again needs a connection and a code by SMS."
-        confirmLabel={waiting > 0 ? 'Sign out anyway' : 'Sign out'}
+        title={t('account.signOut.title')}
+        message={t('account.signOut.message')}
+        confirmLabel={t(waiting > 0 ? 'account.signOut.anyway' : 'account.signOut.label')}
         destructive={waiting > 0}
         onConfirm={mutateAsync}
         onClose={() => setOpen(false)}
       >
-        {waiting > unsaved && (
-          <Notice tone="warn">
-            {countOf(waiting - unsaved, 'check-in')} not synced yet. What is waiting stays on this phone, and syncs when
-            you sign in here again.
-          </Notice>
-        )}
-        {unsaved > 0 && (
-          <Notice tone="bad">{countOf(unsaved, 'check-in')} could not be saved on this phone, and will be lost.</Notice>
-        )}
+        {waiting > unsaved && <Notice tone="warn">{t('account.signOut.waiting', { count: waiting - unsaved })}</Notice>}
+        {unsaved > 0 && <Notice tone="bad">{t('account.signOut.unsaved', { count: unsaved })}</Notice>}
       </ConfirmSheet>
     </>
   );

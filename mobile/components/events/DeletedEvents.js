@@ -1,22 +1,27 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useDeletedEvents, useRestoreEvent } from '@/hooks/events/useEvents';
+import { explain } from '@/lib/language/explain';
 
 const DeletedEvent = ({ event }) => {
+  const { t } = useTranslation();
   const { mutate, isPending, error } = useRestoreEvent(event);
   return (
     <ListRow
       title={event.title}
-      subtitle={`Erased for good on ${format(addDays(event.deletedAt, LIMITS.restoreDays), 'd MMM yyyy')}`}
+      subtitle={t('events.deleted.erasedOn', {
+        date: format(addDays(event.deletedAt, LIMITS.restoreDays), 'd MMM yyyy'),
+      })}
       right={
         <Button
-          label="Restore"
-          aria-label={`Restore ${event.title}`}
+          label={t('events.deleted.restore')}
+          aria-label={t('events.deleted.restoreEvent', { title: event.title })}
           variant="secondary"
           small
           busy={isPending}
@@ -24,17 +29,18 @@ const DeletedEvent = ({ event }) => {
         />
       }
     >
-      {error && <Notice tone="bad">{error.message}</Notice>}
+      {error && <Notice tone="bad">{explain(error, t)}</Notice>}
     </ListRow>
   );
 };
 
 /** The events that can still be restored. With none, it draws nothing. */
 export const DeletedEvents = () => {
+  const { t } = useTranslation();
   const { data: events = [] } = useDeletedEvents();
   if (events.length === 0) return null;
   return (
-    <Section title="Recently deleted">
+    <Section title={t('events.deleted.title')}>
       <RowGroup>
         {events.map((event) => (
           <DeletedEvent key={event.id} event={event} />

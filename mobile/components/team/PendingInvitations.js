@@ -1,35 +1,33 @@
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useAnswerInvitation, useTeamInvitations } from '@/hooks/team/useTeam';
-
-const INVITED_TO = {
-  editor: 'You are invited to help plan this event, as an editor.',
-  scanner: 'You are invited to check guests in, as a door scanner.',
-};
+import { explain } from '@/lib/language/explain';
 
 const Invitation = ({ invitation }) => {
+  const { t } = useTranslation();
   const accepting = useAnswerInvitation(invitation);
   const declining = useAnswerInvitation(invitation);
   return (
     <Card icon="mail-unread" title={invitation.eventTitle}>
-      <Text className="text-base text-label">{INVITED_TO[invitation.role]}</Text>
-      {accepting.error && <Notice tone="bad">{accepting.error.message}</Notice>}
+      <Text className="text-base text-label">{t(`events.invitation.${invitation.role}`)}</Text>
+      {accepting.error && <Notice tone="bad">{explain(accepting.error, t)}</Notice>}
       <View className="flex-row gap-2.5">
         <ConfirmButton
-          label="Decline"
+          label={t('events.invitation.decline')}
           variant="secondary"
           small
           className="flex-1"
           destructive
-          title={`Decline ${invitation.eventTitle}?`}
-          message="To join later, you will need a new invitation."
+          title={t('events.invitation.declineTitle', { title: invitation.eventTitle })}
+          message={t('events.invitation.declineMessage')}
           onConfirm={() => declining.mutateAsync('decline')}
         />
         <Button
-          label="Accept"
+          label={t('events.invitation.accept')}
           small
           className="flex-1"
           busy={accepting.isPending}

@@ -1,9 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
 
 const ROLES = {
-  owner: { label: 'Owner', icon: 'key', tone: 'brand' },
-  editor: { label: 'Editor', icon: 'create', tone: 'info' },
-  scanner: { label: 'Scanner', icon: 'qr-code', tone: 'neutral' },
+  owner: { icon: 'key', tone: 'brand' },
+  editor: { icon: 'create', tone: 'info' },
+  scanner: { icon: 'qr-code', tone: 'neutral' },
 };
 
-export const RolePill = ({ role }) => <Pill {...ROLES[role]} />;
+export const RolePill = ({ role }) => {
+  const { t } = useTranslation();
+  return <Pill label={t(`events.roles.${role}`)} {...ROLES[role]} />;
+};

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { usePractice } from '@/hooks/remote/usePractice';
 import { useNow } from '@/hooks/ui/useNow';
 import { useOnline } from '@/hooks/remote/useOnline';
-import { ago } from '@/lib/words';
 import { Icon } from './Icon';
 import { TONES } from './tones';
 
@@ -13,19 +13,31 @@ const Banner = ({ tone, icon, children }) => (
   </View>
 );
 
-export const PracticeBanner = () =>
-  usePractice() && (
-    <Banner tone="info" icon="flask-outline">
-      Practice mode: no SMS is sent
-    </Banner>
+export const PracticeBanner = () => {
+  const { t } = useTranslation();
+  return (
+    usePractice() && (
+      <Banner tone="info" icon="flask-outline">
+        {t('common.practice')}
+      </Banner>
+    )
   );
+};
+
+const MS_IN = { days: 86_400_000, hours: 3_600_000, minutes: 60_000 };
+
+function describeAge(ms, t) {
+  const unit = Object.keys(MS_IN).find((name) => ms >= MS_IN[name]);
+  return unit ? t(`common.stale.${unit}`, { count: Math.round(ms / MS_IN[unit]) }) : t('common.stale.moments');
+}
 
 const StaleBanner = ({ online, updatedAt }) => {
+  const { t } = useTranslation();
   const now = useNow();
-  const cause = online ? 'Could not refresh.' : 'Offline.';
   return (
     <Banner tone="warn" icon="cloud-offline-outline">
-      {cause} {updatedAt ? `Updated ${ago(updatedAt, now)}.` : 'Saving and sending need a connection.'}
+      {t(online ? 'common.stale.failed' : 'common.stale.offline')}{' '}
+      {updatedAt ? describeAge(now - updatedAt, t) : t('common.stale.needsConnection')}
     </Banner>
   );
 };

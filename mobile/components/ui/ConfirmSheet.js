@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { explain } from '@/lib/language/explain';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
-const Answers = ({ confirmLabel, cancelLabel = 'Cancel', destructive, disabled, onConfirm, onClose }) => {
+const Answers = ({ confirmLabel, cancelLabel, destructive, disabled, onConfirm, onClose }) => {
+  const { t } = useTranslation();
   const [{ busy, error }, setAttempt] = useState({});
   const confirm = async () => {
     setAttempt({ busy: true });
@@ -12,7 +15,7 @@ const Answers = ({ confirmLabel, cancelLabel = 'Cancel', destructive, disabled, 
       await onConfirm();
       onClose();
     } catch (failure) {
-      setAttempt({ error: failure.message });
+      setAttempt({ error: explain(failure, t) });
     }
   };
   return (
@@ -25,7 +28,7 @@ const Answers = ({ confirmLabel, cancelLabel = 'Cancel', destructive, disabled, 
         disabled={disabled}
         onPress={confirm}
       />
-      <Button label={cancelLabel} variant="secondary" disabled={busy} onPress={onClose} />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" disabled={busy} onPress={onClose} />
     </View>
   );
 };

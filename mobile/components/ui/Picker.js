@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { createSearch } from '@karibu/rules/name-search.js';
 import { Field } from './Field';
@@ -21,6 +22,7 @@ const Option = ({ label, detail, chosen, onPress }) => (
 );
 
 const Options = ({ options, value, onChoose }) => {
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const search = useMemo(
     () => createSearch(options.map((option) => ({ option, name: `${option.label} ${option.detail ?? ''}` }))),
@@ -28,11 +30,11 @@ const Options = ({ options, value, onChoose }) => {
   );
   return (
     <View className="flex-1 gap-2">
-      <SearchBox label="Search" value={query} onChangeText={setQuery} />
+      <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
       <List
         data={query.trim() ? search(query).map(({ option }) => option) : options}
         keyExtractor={(option) => String(option.value)}
-        empty="Nothing matches. Try fewer letters."
+        empty={t('common.nothingMatches')}
         renderItem={({ item }) => (
           <Option {...item} chosen={item.value === value} onPress={() => onChoose(item.value)} />
         )}
@@ -42,21 +44,24 @@ const Options = ({ options, value, onChoose }) => {
 };
 
 /** Looks like a text box, and opens a chooser. */
-export const PickerButton = ({ label, text, placeholder = 'Choose', icon = 'chevron-down', onPress, ...field }) => (
-  <Field label={label} {...field}>
-    <Pressable
-      role="button"
-      aria-label={`${label}: ${text ?? 'Choose'}`}
-      onPress={onPress}
-      className={`min-h-12 flex-row items-center gap-2 rounded-xl border bg-surface px-3 active:opacity-60 ${field.error ? 'border-bad' : 'border-line'}`}
-    >
-      <Text numberOfLines={1} className={`flex-1 text-base ${text ? 'text-ink' : 'text-muted'}`}>
-        {text ?? placeholder}
-      </Text>
-      <Icon name={icon} size={18} color="label" />
-    </Pressable>
-  </Field>
-);
+export const PickerButton = ({ label, text, placeholder, icon = 'chevron-down', onPress, ...field }) => {
+  const { t } = useTranslation();
+  return (
+    <Field label={label} {...field}>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${text ?? t('common.choose')}`}
+        onPress={onPress}
+        className={`min-h-12 flex-row items-center gap-2 rounded-xl border bg-surface px-3 active:opacity-60 ${field.error ? 'border-bad' : 'border-line'}`}
+      >
+        <Text numberOfLines={1} className={`flex-1 text-base ${text ? 'text-ink' : 'text-muted'}`}>
+          {text ?? placeholder ?? t('common.choose')}
+        </Text>
+        <Icon name={icon} size={18} color="label" />
+      </Pressable>
+    </Field>
+  );
+};
 
 /** One of many `options`, each `{value, label, detail?}`, found by search. `describe(option)` words the chosen one. */
 export const Picker = ({ options, value, onChange, describe = (option) => option.label, ...button }) => {

@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
+import { explain } from '@/lib/language/explain';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -7,21 +9,22 @@ import { EmptyState } from './EmptyState';
  * Until then it draws the `skeleton`, or says why there is nothing.
  */
 export const QueryState = ({ query, skeleton = <ListSkeleton />, empty, children }) => {
+  const { t } = useTranslation();
   const { data, error, isPaused, isFetching, refetch } = query;
   if (data !== undefined) return empty && data?.length === 0 ? empty : children(data);
   if (isPaused) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title="You are offline"
-        message="This is not saved on this device yet. It will load when the connection is back."
+        title={t('common.offline.title')}
+        message={t('common.offline.message')}
       />
     );
   }
   if (!error) return skeleton;
   return (
-    <EmptyState icon="alert-circle-outline" title="This did not load" message={error.message}>
-      <Button label="Try again" icon="refresh" busy={isFetching} onPress={refetch} />
+    <EmptyState icon="alert-circle-outline" title={t('common.notLoaded')} message={explain(error, t)}>
+      <Button label={t('common.tryAgain')} icon="refresh" busy={isFetching} onPress={refetch} />
     </EmptyState>
   );
 };

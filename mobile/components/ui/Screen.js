@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTypingInView } from '@/hooks/forms/useTypingInView';
@@ -8,9 +9,10 @@ import { OfflineBanner, PracticeBanner } from './Banners';
 import { IconButton } from './IconButton';
 
 const BackButton = ({ fallback }) => {
+  const { t } = useTranslation();
   const { eventId, dayId } = useLocalSearchParams();
   const home = dayId ? dashboardPath({ eventId, id: dayId }) : eventId && eventPath(eventId);
-  return <IconButton icon="arrow-back" label="Back" onPress={() => goBack(fallback ?? home)} />;
+  return <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(fallback ?? home)} />;
 };
 
 const TopBar = ({ title, subtitle, back, actions }) => (

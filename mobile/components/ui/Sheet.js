@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, Text, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,11 +25,13 @@ const Grip = () => <View className="mt-2 h-1 w-10 self-center rounded-full bg-li
  * The modal around it holds the focus, and closes on Escape or Android's back button.
  */
 export const Sheet = ({ open, title, onClose, tall = false, children }) => {
+  const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!open) return null;
 
   const content = (
     <View
+      lang={i18n.language}
       className={`gap-4 px-gutter ${tall ? 'flex-1' : ''}`}
       style={{ paddingBottom: insets.bottom + (tall ? 0 : 20) }}
     >
@@ -36,7 +39,7 @@ export const Sheet = ({ open, title, onClose, tall = false, children }) => {
         <Text role="heading" aria-level={2} className="flex-1 py-2 text-xl font-semibold text-ink">
           {title}
         </Text>
-        <IconButton icon="close" color="label" label="Close" onPress={onClose} className="self-start" />
+        <IconButton icon="close" color="label" label={t('common.close')} onPress={onClose} className="self-start" />
       </View>
       {children}
     </View>

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { explain } from '@/lib/language/explain';
 
 /**
  * A react-hook-form form with a `submit()` that checks `schema`, awaits `save(values, changes)` and then calls
@@ -7,6 +9,7 @@ import { useForm } from 'react-hook-form';
  * `changes` holds the edited values alone, so that a save does not undo a teammate's. `options` are `useForm`'s.
  */
 export function useSaveForm({ schema, save, onSaved, ...options }) {
+  const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(schema), ...options });
 
   const { isSubmitting: busy, dirtyFields } = form.formState;
@@ -17,8 +20,12 @@ export function useSaveForm({ schema, save, onSaved, ...options }) {
     let result;
     try {
       result = await save(values, changes);
-    } catch ({ field, message }) {
-      return form.setError(field in typed ? field : 'root', { message }, { shouldFocus: true });
+    } catch (error) {
+      return form.setError(
+        error.field in typed ? error.field : 'root',
+        { message: explain(error, t) },
+        { shouldFocus: true },
+      );
     }
     form.reset(typed, { keepFieldsRef: true });
     onSaved?.(result);

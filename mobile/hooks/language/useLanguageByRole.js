@@ -1,0 +1,9 @@
+import { useEvents } from '@/hooks/events/useEvents';
+import { useLanguage } from './useLanguage';
+
+/** For screens that hosts and volunteers share: English for a host, like the rest of their screens. */
+export function useLanguageByRole() {
+  const language = useLanguage();
+  const isHost = useEvents().data?.some(({ role }) => role !== 'scanner');
+  return isHost ? 'en' : language;
+}
