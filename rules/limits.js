@@ -14,6 +14,7 @@ export const LIMITS = Object.freeze({
   smsSegments: 2,
   customText: 1_000,
   remindersPerDay: 3,
+  invitesPerDay: 3,
   plannedPerDay: 20,
   daysBefore: 60,
   minutesAfterStart: 720,

@@ -10,6 +10,9 @@ const ROOM = { gsm: { alone: 160, joined: 153 }, ucs2: { alone: 70, joined: 67 }
 
 const INVISIBLE = /(?![\t\n\f\r])[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
 const LOOSE_ACCENTS = /(\p{Script=Latin})\p{M}+/gu;
+// An emoji with the invisible characters that shape it, or join it to the next. Its text is Unicode in any case.
+const SHAPED_EMOJI =
+  /(\p{Extended_Pictographic}\p{Emoji_Modifier}?(?:\ufe0f|[\u{e0020}-\u{e007f}]|\u200d(?=\p{Extended_Pictographic}))+|[#*0-9]\ufe0f\u20e3)/u;
 const LOOKALIKES = [
   [/[\u2028\u2029]/, '\n'],
   [/\s/, ' '],
@@ -29,14 +32,16 @@ function plainCharacter(character) {
   return STROKED[bare] ?? (/^[A-Za-zÆæØø]+$/.test(bare) ? bare : character);
 }
 
+const fold = (text) =>
+  text.replace(INVISIBLE, '').normalize('NFC').replace(EACH_BEYOND_GSM, plainCharacter).replace(LOOSE_ACCENTS, '$1');
+
 /** Gives characters their plain GSM forms where they have one, since a single other character halves the room. */
 export function plainSms(text) {
   if (!BEYOND_GSM.test(text)) return text;
   return text
-    .replace(INVISIBLE, '')
-    .normalize('NFC')
-    .replace(EACH_BEYOND_GSM, plainCharacter)
-    .replace(LOOSE_ACCENTS, '$1');
+    .split(SHAPED_EMOJI)
+    .map((piece, index) => (index % 2 === 1 ? piece : fold(piece)))
+    .join('');
 }
 
 /** How many units fit in `segments` segments of this encoding. */
@@ -66,5 +71,8 @@ export function measureSms(text) {
   return pack(text, 'gsm', (character) => (BEYOND_BASIC.test(character) ? 2 : 1));
 }
 
-/** The distinct characters that keep `text` out of the GSM alphabet. */
-export const costlyCharacters = (text) => [...new Set(text.match(EACH_BEYOND_GSM))];
+/** The distinct characters that keep `text` out of the GSM alphabet, without those that only shape an emoji. */
+export const costlyCharacters = (text) =>
+  [...new Set(text.match(EACH_BEYOND_GSM))].filter(
+    (character) => !/\u200d|\ufe0f|[\u{e0020}-\u{e007f}]/u.test(character),
+  );

@@ -23,7 +23,7 @@ test('the quick path knows the same alphabet as the real split', () => {
       units: isGsm ? bytes : 1,
       segments: 1,
     });
-    assert.deepEqual(costlyCharacters(character), isGsm ? [] : [character]);
+    assert.deepEqual(costlyCharacters(character), isGsm || character === '\u200d' ? [] : [character]);
   }
 });
 
@@ -51,6 +51,12 @@ for (const [typed, plain] of [
 ]) {
   test(`folds ${JSON.stringify(typed)}`, () => assert.equal(plainSms(typed), plain));
 }
+
+test('emoji keep their joiners, and a stray joiner still goes', () => {
+  const emoji = '👰‍♀️ ❤️ 👨🏿‍🤝‍👨🏾 👩🏽‍❤️‍👨🏽 1️⃣ 🇹🇿 🏴󠁧󠁢󠁳󠁣󠁴󠁿 ℹ️';
+  assert.equal(plainSms(`Ka\u200dribu’ ${emoji}\u200d`), `Karibu' ${emoji}`);
+  assert.deepEqual(costlyCharacters('👰‍♀️'), ['👰', '♀']);
+});
 
 test('folding twice changes nothing more, and leaves nothing invisible', () => {
   const tricky = fc.constantFrom(...'aeũé’…\u0301\u0303\u200c\u00a0\t€ß🎉');

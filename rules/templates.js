@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { measureSms, plainSms } from './sms-text.js';
+import { measureSms, plainSms, smsRoom } from './sms-text.js';
 import { dayName, hasOwnLabel, shortDate, spokenTime } from './spoken-time.js';
 
 export const TEMPLATE_IDS = Object.freeze({ invite: ['invite', 'custom'], reminder: ['reminder', 'update', 'custom'] });
@@ -7,6 +7,8 @@ export const TEMPLATE_IDS = Object.freeze({ invite: ['invite', 'custom'], remind
 export const PLACEHOLDERS = ['{name}', '{hosts}', '{day}', '{date}', '{time}', '{venue}', '{link}', '{code}'];
 
 const IN_BRACES = /(\{[^{}]+\})/;
+const WITH_A_BRACE = /\{+[^{}]*\}+|\{+[^\s{}]*|[^\s{}]*\}+/g;
+const DAY_LASTS_MS = 24 * 3_600_000;
 
 // Each template lists its wordings, and the first that fits is sent. The link comes last, with nothing after it that
 // a phone could take for part of the address. A host's own label gets no "the … of" or "ya", whose grammar depends on it.
@@ -16,6 +18,7 @@ const WORDS = {
     article: 'the ',
     when: '{date} at {time}',
     code: 'Door code {code}',
+    admits: (people) => `Admits ${people}`,
     invite: (what) => [`Dear {name}, you are invited to ${what}`, `You are invited to ${what}`],
     reminder: (what) => [`Reminder: ${what}`],
     update: (what) => [`Change of plan: ${what}`],
@@ -25,33 +28,74 @@ const WORDS = {
     article: '',
     when: '{date}, {time}',
     code: 'Namba {code}',
+    admits: (people) => (people === 1 ? 'Kadi ya mtu 1' : `Kadi ya watu ${people}`),
     invite: (what) => [`Mpendwa {name}, unaalikwa kwenye ${what}`, `Unaalikwa kwenye ${what}`],
     reminder: (what) => [`Kumbusho: ${what}`],
     update: (what) => [`Mabadiliko: ${what}`],
   },
 };
 
-/** The words in braces that are no placeholder, as typed: `['{nmae}']`. */
+/** What has a brace and is no placeholder, as typed: `['{nmae}', '{{name}}', '{venue,']`. */
 export function unknownPlaceholders(text) {
-  const inBraces = plainSms(text).match(new RegExp(IN_BRACES, 'g')) ?? [];
-  return [...new Set(inBraces)].filter((word) => !PLACEHOLDERS.includes(word));
+  return [...new Set(plainSms(text).match(WITH_A_BRACE))].filter((word) => !PLACEHOLDERS.includes(word));
 }
 
 /** Which of `date` and `venue` the day lacks. */
 export const missingDetails = ({ startsAt, venue }) => [...(startsAt ? [] : ['date']), ...(venue ? [] : ['venue'])];
 
+export const isDayOver = ({ startsAt }, now) => Boolean(startsAt) && new Date(now) - new Date(startsAt) >= DAY_LASTS_MS;
+
+const NEEDS = { date: ['{date}', '{time}'], venue: ['{venue}'] };
+
+/** Why this wording cannot be said of `day` as it stands at `now` → `{code, message}`, or undefined. */
+export function dayProblem({ templateId, text }, day, now) {
+  if (templateId !== 'custom') {
+    if (!isDayOver(day, now)) return undefined;
+    return { code: 'day_over', message: 'This day is over. To thank your guests, use your own words.' };
+  }
+  for (const detail of missingDetails(day)) {
+    const used = NEEDS[detail].find((placeholder) => plainSms(text).includes(placeholder));
+    if (!used) continue;
+    const message = `This day has no ${detail} yet, so ${used} cannot be filled in. Add it, or take ${used} out.`;
+    return { code: 'missing_detail', message };
+  }
+}
+
+/** Why these own words cannot be sent on any day → `{code, message}`, or undefined. */
+export function placeholderProblem(text) {
+  const [unknown] = unknownPlaceholders(text);
+  if (!unknown) return undefined;
+  const advice = /^\{[^{}]*\}$/.test(unknown) ? 'Use' : 'Each has one brace on either side:';
+  return {
+    code: 'unknown_placeholder',
+    message: `${unknown} is not a placeholder. ${advice} ${PLACEHOLDERS.join(' ')}.`,
+  };
+}
+
+/** Why this wording can go to nobody, its length aside → `{code, message}`, or undefined. */
+export const wordingProblem = ({ templateId, text = '' }, day, now) =>
+  (templateId === 'custom' && placeholderProblem(text)) || dayProblem({ templateId, text }, day, now);
+
+/** How many characters a rendered SMS must lose to fit. */
+export const charactersOver = ({ encoding, units, fits }) =>
+  fits ? 0 : Math.max(units - smsRoom(encoding, LIMITS.smsSegments), 1);
+
 function builtInWordings(templateId, words, day) {
   const article = templateId === 'invite' ? words.article : '';
   const occasion = hasOwnLabel(day) ? '{day} ({hosts})' : article + words.occasion;
   const what = [occasion, day.startsAt && words.when, day.venue && '{venue}'].filter(Boolean).join(', ');
-  return words[templateId](`${what}. ${words.code} {link}`);
+  const bare = words[templateId](`${what}. ${words.code} {link}`);
+  if (templateId !== 'invite') return bare;
+  // A basic phone shows nothing of the card but this text.
+  return [...words.invite(`${what}. {admits}. ${words.code} {link}`), bare[bare.length - 1]];
 }
 
-function customWording(text, words) {
+function customWording(text, words, isOver) {
   // A link that runs into the next word would open no card.
   const own = plainSms(text)
     .trim()
     .replace(/\{link\}(?=\S*[\p{L}\p{N}{])/gu, '{link} ');
+  if (isOver) return own;
   const lacking = [!own.includes('{code}') && words.code, !own.includes('{link}') && '{link}'].filter(Boolean);
   return `${own}\n${lacking.join(' ')}`.trim();
 }
@@ -70,6 +114,7 @@ const GUEST_VALUES = new Map([
   ['{name}', ({ name }) => name],
   ['{link}', ({ link }) => link],
   ['{code}', ({ code }) => code],
+  ['{admits}', ({ admits }) => admits],
 ]);
 
 // Placeholders can blow a short text up a hundredfold, for each of 10,000 guests.
@@ -92,17 +137,25 @@ function compile(wording, shared) {
 }
 
 /**
- * Prepares one send → `({name, link, code}) → {body, encoding, units, segments, fits}`.
+ * Prepares one send → `({name, link, code, partySize}) → {body, encoding, units, segments, fits}`.
  * A body is never cut to fit. One that is several times too long is left unfinished.
+ * With `now`, own words get no link or door code added once the day is over.
  */
-export function createRenderer({ templateId, text, language, event, day }) {
+export function createRenderer({ templateId, text, language, event, day, now }) {
   const words = WORDS[language];
   const shared = sharedValues(event, day, language);
-  const wordings = templateId === 'custom' ? [customWording(text, words)] : builtInWordings(templateId, words, day);
-  const [preferred, shorter] = wordings.map((wording) => compile(wording, shared));
-  return ({ name, link, code }) => {
-    const guest = { name: plainSms(name), link, code };
-    const sms = preferred(guest);
-    return sms.fits || !shorter ? sms : shorter(guest);
+  const wordings =
+    templateId === 'custom'
+      ? [customWording(text, words, isDayOver(day, now))]
+      : builtInWordings(templateId, words, day);
+  const renderers = wordings.map((wording) => compile(wording, shared));
+  return ({ name, link, code, partySize = 1 }) => {
+    const guest = { name: plainSms(name), link, code, admits: words.admits(partySize) };
+    let sms;
+    for (const render of renderers) {
+      sms = render(guest);
+      if (sms.fits) break;
+    }
+    return sms;
   };
 }

@@ -3,15 +3,23 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY_LABELS } from './day-types.js';
 import { measureSms } from './sms-text.js';
-import { createRenderer, missingDetails, PLACEHOLDERS, unknownPlaceholders } from './templates.js';
+import {
+  charactersOver,
+  createRenderer,
+  missingDetails,
+  PLACEHOLDERS,
+  unknownPlaceholders,
+  wordingProblem,
+} from './templates.js';
 
 const EVENT = { hostNames: 'Asha & Juma', timeZone: 'Africa/Dar_es_Salaam' };
 const DAY = { type: 'wedding', label: 'Wedding', startsAt: '2027-06-12T13:30:00Z', venue: 'Mlimani Hall' };
 const [LINK, CODE] = ['https://karibu.example.tz/c/k3x9p2m7q4ab', '048213'];
 
-const render = ({ templateId = 'custom', text, language = 'en', event, day, name = 'Neema' }) =>
-  createRenderer({ templateId, text, language, event: { ...EVENT, ...event }, day: { ...DAY, ...day } })({
+const render = ({ templateId = 'custom', text, language = 'en', event, day, name = 'Neema', partySize = 2, now }) =>
+  createRenderer({ templateId, text, language, event: { ...EVENT, ...event }, day: { ...DAY, ...day }, now })({
     name,
+    partySize,
     link: LINK,
     code: CODE,
   });
@@ -20,10 +28,10 @@ const IN_ENGLISH = `Wedding of Asha & Juma, Sat 12 Jun at 16:30, Mlimani Hall. D
 const IN_SWAHILI = `Harusi ya Asha & Juma, Jumamosi 12 Jun, saa 10:30 jioni, Mlimani Hall. Namba ${CODE} ${LINK}`;
 
 for (const [templateId, language, body] of [
-  ['invite', 'en', `Dear Neema, you are invited to the ${IN_ENGLISH}`],
+  ['invite', 'en', `Dear Neema, you are invited to the ${IN_ENGLISH.replace('Door', 'Admits 2. Door')}`],
   ['reminder', 'en', `Reminder: ${IN_ENGLISH}`],
   ['update', 'en', `Change of plan: ${IN_ENGLISH}`],
-  ['invite', 'sw', `Mpendwa Neema, unaalikwa kwenye ${IN_SWAHILI}`],
+  ['invite', 'sw', `Mpendwa Neema, unaalikwa kwenye ${IN_SWAHILI.replace('Namba', 'Kadi ya watu 2. Namba')}`],
   ['reminder', 'sw', `Kumbusho: ${IN_SWAHILI}`],
   ['update', 'sw', `Mabadiliko: ${IN_SWAHILI}`],
 ]) {
@@ -110,7 +118,52 @@ test('unknown placeholders are named once each', () => {
     '{nmae}',
     '{Name}',
     '{constructor}',
+    '{',
   ]);
+});
+
+test('an unclosed or doubled brace is refused, with the cause', () => {
+  for (const [text, cause] of [
+    ['Hi {name, welcome', '{name,'],
+    ['Hi {name, see {link}', '{name,'],
+    ['Hi {{name}}', '{{name}}'],
+    ['Hi {name}}', '{name}}'],
+    ['Hi name}', 'name}'],
+    ['Hi {}', '{}'],
+  ]) {
+    const { code, message } = wordingProblem({ templateId: 'custom', text }, DAY);
+    assert.deepEqual([code, message.split(' is not')[0]], ['unknown_placeholder', cause]);
+  }
+});
+
+test('own words cannot name what the day lacks', () => {
+  const problem = (text, day) => wordingProblem({ templateId: 'custom', text }, { ...DAY, ...day });
+  assert.match(problem('At {time}', { startsAt: null }).message, /no date yet, so \{time\}/);
+  assert.equal(problem('At {venue}', { venue: '' }).code, 'missing_detail');
+  assert.equal(problem('At {venue}', { startsAt: null }), undefined);
+});
+
+test('24 hours after the start, only own words go, and nothing is added to them', () => {
+  const [justBefore, now] = ['2027-06-13T13:29:59Z', '2027-06-13T13:30:00Z'];
+  assert.equal(wordingProblem({ templateId: 'reminder' }, DAY, justBefore), undefined);
+  assert.equal(wordingProblem({ templateId: 'reminder' }, DAY, now).code, 'day_over');
+  assert.equal(wordingProblem({ templateId: 'custom', text: 'Asante' }, DAY, now), undefined);
+  assert.equal(render({ text: 'Asante {name}', now }).body, 'Asante Neema');
+  assert.match(render({ text: 'Asante', now: justBefore }).body, /Door code/);
+});
+
+test('the invitation says how many the card admits, unless only that keeps it from fitting', () => {
+  assert.match(render({ templateId: 'invite', language: 'sw', partySize: 1 }).body, /Kadi ya mtu 1\./);
+  const { body, fits } = render({ templateId: 'invite', day: { venue: 'V'.repeat(175) } });
+  assert.deepEqual([fits, body.includes('Admits')], [true, false]);
+});
+
+test('taking out the characters that are over makes a text fit, and one fewer does not', () => {
+  for (const start of ['', '🎉']) {
+    const of = (length) => render({ text: `${start}{name} ${'a'.repeat(length)}` });
+    const over = charactersOver(of(300));
+    assert.deepEqual([of(300 - over).fits, of(301 - over).fits], [true, false]);
+  }
 });
 
 test('every SMS carries the link and the code, and is measured on its own text', () => {

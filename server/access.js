@@ -7,13 +7,14 @@ const TABLES = {
   day: { table: 'days', eventId: 'event_id', scannerView: 'my_days' },
   guest: { table: 'guests', eventId: 'event_id', scannerView: 'door_guests' },
   contribution: { table: 'contributions', eventId: 'event_id' },
+  send: { table: 'sends', eventId: 'event_id' },
   batch: { table: 'batches', eventId: 'event_id' },
 };
 
 // An owner also sees their deleted events, which only the restore routes may use.
 const from = (what) => `from ${TABLES[what].table} where id = $1 ${what === 'event' ? 'and deleted_at is null' : ''}`;
 
-/** The row of an `event`, `day`, `guest`, `contribution` or `batch` of an event that the caller hosts. */
+/** The row of an `event`, `day`, `guest`, `contribution`, `send` or `batch` that the caller hosts. */
 export async function hosted(tx, what, id) {
   const row = await tx.row(`select * ${from(what)}`, [id]);
   if (row) return row;

@@ -8,7 +8,8 @@ const STATEMENTS = [
   `delete from sessions where not (${SESSION_IS_LIVE})`,
   'delete from sign_in_codes where expires_at < clock()',
   "delete from code_requests where at < clock() - interval '1 day'",
-  'delete from reminder_places where local_date < clock()::date - 3',
+  'delete from daily_places where local_date < clock()::date - 3',
+  "delete from sms_spending where at < clock() - interval '24 hours'",
   PURGE_CHANGES,
 ];
 

@@ -67,6 +67,9 @@ const environment = z.object({
   KANNEL_URL: setting("Kannel's sendsms address, with username, password and from", readKannelUrl).optional(),
   SMS_OWNERS: setting('phones such as +255712000001, comma-separated, or *', readOwners).optional(),
   SMS_PRICE: setting('an amount and a currency, such as 22 TZS', readPrice).optional(),
+  SMS_DAILY_LIMIT: setting('a whole number of segments, such as 30000', (text) =>
+    /^[1-9]\d{0,8}$/.test(text) ? Number(text) : undefined,
+  ).default(30_000),
   TRUST_PROXY: setting("true, false, or the proxy's addresses, such as 127.0.0.1", readTrustProxy).default(false),
 });
 
@@ -100,6 +103,7 @@ export function readSettings(env) {
     // Null lets every event send.
     smsOwners: practice ? null : data.SMS_OWNERS,
     smsPrice: data.SMS_PRICE,
+    smsDailyLimit: data.SMS_DAILY_LIMIT,
     trustProxy: data.TRUST_PROXY,
   };
 }

@@ -125,14 +125,14 @@ onBothEngines('row-level security', (karibu) => {
     const copy = (id) =>
       rowsFor(
         cast.owner,
-        `insert into messages (id, event_id, day_id, guest_id, batch_id, kind, phone, card_version, body, segments)
-         select $1, event_id, day_id, guest_id, batch_id, kind, phone, card_version, body, segments
+        `insert into messages (id, event_id, day_id, guest_id, send_id, batch_id, kind, phone, card_version, body, segments)
+         select $1, event_id, day_id, guest_id, send_id, batch_id, kind, phone, card_version, body, segments
          from messages where kind = 'reminder' limit 1`,
         [id],
       );
     await copy('second');
     await copy('third');
     await assert.rejects(copy('fourth'), { constraint: 'three_reminders_a_day' });
-    assert.deepEqual(await rowsFor(cast.owner, 'delete from reminder_places returning 1'), []);
+    assert.deepEqual(await rowsFor(cast.owner, 'delete from daily_places returning 1'), []);
   });
 });

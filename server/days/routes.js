@@ -5,6 +5,7 @@ import { daySchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange } from '../access.js';
 import { countsOf, described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
+import { rewriteWaiting } from '../messages/rewrite.js';
 import { addDay, changeDay, deleteDay, listDays, readDay } from './days.js';
 import { withStart } from './start.js';
 import { summariseDay } from './summary.js';
@@ -18,7 +19,9 @@ const ScannerDay = z.object({
   order: z.int(),
 });
 const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
-const Summary = countsOf('invited people notSent queued sent delivered failed checkedIn peopleIn walkIns').extend({
+const Summary = countsOf('invited people notComing peopleExpected checkedIn peopleIn walkIns').extend({
+  ...countsOf('notSent queued sent delivered failed unknown reached').shape,
+  ...countsOf('notReached openFailed openUnknown needInvitation noReport').shape,
   contributions: z.object({
     currency: z.string(),
     total: z.string(),
@@ -51,7 +54,9 @@ export async function dayRoutes(app) {
   app.patch('/days/:id', described('Change a day', { body: dayBody.partial(), answer: Day }), (request) =>
     request.asUser(async (tx) => {
       const day = await hostedForChange(tx, 'day', request.params.id);
-      return changeDay(tx, day, await withStart(tx, day, request.body));
+      const changed = await changeDay(tx, day, await withStart(tx, day, request.body));
+      await rewriteWaiting(tx, day.eventId, app.settings);
+      return changed;
     }),
   );
 

@@ -1,5 +1,6 @@
 import { walkInHeads } from '../door/walk-ins.js';
-import { JOIN_INVITATION } from '../messages/delivery.js';
+import { IS_REACHED, JOIN_INVITATION } from '../messages/delivery.js';
+import { worstTroublesOf } from '../messages/not-reached.js';
 
 const COUNTS = `
   select count(*)::int as invited, coalesce(sum(g.party_size), 0)::int as people,
@@ -8,9 +9,19 @@ const COUNTS = `
     count(*) filter (where status_of(invitation.outcome) = 'sent')::int as sent,
     count(*) filter (where status_of(invitation.outcome) = 'delivered')::int as delivered,
     count(*) filter (where status_of(invitation.outcome) = 'failed')::int as failed,
+    count(*) filter (where invitation.outcome = 'unknown')::int as unknown,
+    count(*) filter (where ${IS_REACHED})::int as reached, count(g.not_coming_at)::int as not_coming,
+    coalesce(sum(g.party_size) filter (where g.not_coming_at is null), 0)::int as people_expected,
     count(g.checked_in_at)::int as checked_in, coalesce(sum(g.checked_in_count), 0)::int as people_in,
     ${walkInHeads('$1')} as walk_ins
   from guests g ${JOIN_INVITATION} where g.day_id = $1`;
+
+const NOT_REACHED = `
+  select count(*)::int as not_reached, count(*) filter (where trouble = 'failed')::int as open_failed,
+    count(*) filter (where trouble = 'unknown')::int as open_unknown,
+    count(*) filter (where trouble = 'needs_invitation')::int as need_invitation,
+    count(*) filter (where trouble = 'no_report')::int as no_report
+  from (${worstTroublesOf('day')}) worst`;
 
 const TOTALS = `
   select e.currency, trim_scale(coalesce(sum(c.amount), 0)) as total,
@@ -22,6 +33,6 @@ const TOTALS = `
   where e.id = $2 group by e.currency`;
 
 export const summariseDay = async (tx, day) => ({
-  ...(await tx.row(COUNTS, [day.id])),
+  ...(await tx.row(`select * from (${COUNTS}) guests, (${NOT_REACHED}) troubles`, [day.id])),
   contributions: await tx.row(TOTALS, [day.id, day.eventId]),
 });

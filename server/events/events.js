@@ -49,8 +49,8 @@ export async function createEvent(tx, id, given) {
 // Another zone can mean another date, and with it three more reminders.
 async function checkZoneMayChange(tx, eventId) {
   const remindedLately = await tx.row(
-    `select from days d join batches b on b.day_id = d.id
-     where d.event_id = $1 and b.kind = 'reminder' and b.created_at > clock() - interval '24 hours' limit 1`,
+    `select from days d join batches b on b.day_id = d.id join sends s on s.id = b.send_id
+     where d.event_id = $1 and s.kind = 'reminder' and b.created_at > clock() - interval '24 hours' limit 1`,
     [eventId],
   );
   if (!remindedLately) return;

@@ -3,6 +3,7 @@ import { eventSchema, language } from '../../rules/schemas.js';
 import { hosted, hostedForChange, requireOwner } from '../access.js';
 import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
+import { rewriteWaiting } from '../messages/rewrite.js';
 import { newId } from '../secrets.js';
 import { changeEvent, createEvent, listEvents, listRestorable, readEvent } from './events.js';
 
@@ -51,7 +52,11 @@ export async function eventRoutes(app) {
   );
 
   app.patch('/events/:id', described('Change an event', { body: eventSchema.partial(), answer: Event }), (request) =>
-    request.asUser(async (tx) => changeEvent(tx, await hostedForChange(tx, 'event', request.params.id), request.body)),
+    request.asUser(async (tx) => {
+      const event = await changeEvent(tx, await hostedForChange(tx, 'event', request.params.id), request.body);
+      await rewriteWaiting(tx, event.id, app.settings);
+      return event;
+    }),
   );
 
   app.delete('/events/:id', described('Delete an event; it can be restored for 30 days'), async (request, reply) => {

@@ -5,11 +5,23 @@ import { hosted, hostedForChange, phoneOptionsOf } from '../access.js';
 import { RosterGuest } from '../door/routes.js';
 import { described, listOf, sendJson, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
-import { ErrorCode, Status } from '../messages/delivery.js';
+import { rewriteWaiting } from '../messages/rewrite.js';
+import { ErrorCode, InviteStatus, Outcome, Trouble } from '../messages/shapes.js';
 import { overLimit, parseOrRefuse } from '../refusal.js';
 import { replaceCard } from './cards.js';
 import { requireFreePhone } from './free-phone.js';
-import { changeGuest, deleteGuest, insertGuests, LIST_IS_FULL, listGuests, readGuest, roomOnList } from './guests.js';
+import {
+  changeGuest,
+  deleteGuest,
+  insertGuests,
+  LIST_IS_FULL,
+  listGuests,
+  markReached,
+  readGuest,
+  roomOnList,
+  setNotComing,
+  unmarkReached,
+} from './guests.js';
 import { readImport, saveImport, TOO_MANY_ROWS } from './import.js';
 
 const Guest = RosterGuest.extend({
@@ -19,15 +31,20 @@ const Guest = RosterGuest.extend({
   notes: z.string(),
   doorCode: z.string(),
   cardUrl: z.string(),
-  inviteStatus: z.enum(['not_sent', ...Status.options]),
+  inviteStatus: InviteStatus,
   inviteError: z.string().nullable(),
   inviteErrorCode: ErrorCode,
+  reached: z.object({ by: z.enum(['hand', 'sms', 'opened', 'door']), at: time }).nullable(),
+  notReached: Trouble.nullable(),
   lastMessageAt: time.nullable(),
   remindersToday: z.int(),
-  lastReminder: z.object({ status: Status, error: z.string().nullable(), at: time }).nullable(),
+  invitesToday: z.int(),
+  lastReminder: Outcome.extend({ at: time }).nullable(),
   cardOpenedAt: time.nullable(),
   optedOutAt: time.nullable(),
+  notComingAt: time.nullable(),
 });
+const changesBody = typedGuestSchema.extend({ notComing: z.boolean('notComing must be true or false.') }).partial();
 
 const importBody = z
   .object({ guests: listOf(z.unknown(), LIMITS.importRows, TOO_MANY_ROWS), text: z.string() })
@@ -102,17 +119,27 @@ export async function guestRoutes(app) {
 
   app.patch(
     '/guests/:id',
-    described('Change a guest; a new number makes a new card', { body: typedGuestSchema.partial(), answer: Guest }),
+    described('Change a guest; a new number makes a new card', { body: changesBody, answer: Guest }),
     (request) =>
       changing(request, async (tx, guest) => {
         const changes = parseOrRefuse((await schemaFor(tx, guest)).partial(), request.body);
         if (changes.phone && changes.phone !== guest.phone) await requireFreePhone(tx, guest.dayId, changes.phone);
         await changeGuest(tx, guest, changes);
+        if ('notComing' in request.body) await setNotComing(tx, guest, request.body.notComing);
+        await rewriteWaiting(tx, guest.eventId, settings, guest.id);
       }),
   );
 
   app.post('/guests/:id/card', described("Replace a guest's card", { answer: Guest }), (request) =>
     changing(request, replaceCard),
+  );
+
+  app.post('/guests/:id/reached', described('Mark a guest as reached', { answer: Guest }), (request) =>
+    changing(request, markReached),
+  );
+
+  app.delete('/guests/:id/reached', described('Take back the mark', { answer: Guest }), (request) =>
+    changing(request, unmarkReached),
   );
 
   app.delete('/guests/:id', described('Delete a guest and their messages'), async (request, reply) => {

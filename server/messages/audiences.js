@@ -1,60 +1,52 @@
-import { LIMITS } from '../../rules/limits.js';
-import { INVITE_STATUS, JOIN_INVITATION, JOIN_REMINDER, OPTED_OUT_AT, remindersToday } from './delivery.js';
+import { FILTERS, reasonToSkip } from '../../rules/audiences.js';
+import {
+  INVITE_STATUS,
+  JOIN_INVITATION,
+  JOIN_REMINDER,
+  joinPlaces,
+  LAST_REMINDER,
+  OPTED_OUT_AT,
+  REACHED,
+  todayIn,
+} from './delivery.js';
 
-/** The guests that each filter picks, before any is skipped. */
-export const FILTERS = {
-  invite: {
-    not_sent: (guest) => guest.inviteStatus === 'not_sent',
-    failed: (guest) => guest.inviteStatus === 'failed',
-  },
-  reminder: {
-    all: () => true,
-    not_opened: (guest) => !guest.hasOpened,
-    not_arrived: (guest) => !guest.hasArrived,
-    failed: (guest) => guest.reminderStatus === 'failed',
-  },
-};
+// What `rules/audiences.js` reads of a guest, and what their SMS is written from.
+const candidates = ({ named, withLastReminder }) => `
+  select g.id, g.name, g.phone, g.party_size, g.card_key, g.card_version, g.door_code,
+    iso(g.card_opened_at) as card_opened_at, iso(g.checked_in_at) as checked_in_at,
+    iso(g.not_coming_at) as not_coming_at, iso(${OPTED_OUT_AT}) as opted_out_at,
+    ${INVITE_STATUS} as invite_status, error_code_of(invitation.outcome) as invite_error_code, ${REACHED} as reached,
+    places.reminders as reminders_today, places.invites as invites_today
+    ${withLastReminder ? `, ${LAST_REMINDER} as last_reminder` : ''}
+  from guests g ${JOIN_INVITATION} ${joinPlaces(`coalesce($3::date, ${todayIn('$2')})`)}
+    ${withLastReminder ? JOIN_REMINDER : ''}
+  where g.day_id = $1 ${named ? 'and g.id = any ($4)' : ''} order by g.position`;
 
-const CANDIDATES = `
-  select g.id, g.name, g.phone, g.card_key, g.card_version, g.door_code,
-    g.card_opened_at is not null as has_opened, g.checked_in_at is not null as has_arrived,
-    ${INVITE_STATUS} as invite_status, invitation.outcome as invite_outcome,
-    status_of(reminder.outcome) as reminder_status, reminder.outcome as reminder_outcome,
-    ${remindersToday('$2')} as reminders_today,
-    ${OPTED_OUT_AT} is not null as has_opted_out`;
-const JOINS = `${JOIN_INVITATION} ${JOIN_REMINDER}`;
-
-export const everyoneOn = (tx, day) =>
-  tx.rows(`${CANDIDATES} from guests g ${JOINS} where g.day_id = $1 order by g.position`, [day.id, day.eventId]);
-
-export const namedOn = (tx, day, guestIds) =>
-  tx.rows(`${CANDIDATES} from guests g ${JOINS} where g.day_id = $1 and g.id = any ($3) order by g.position`, [
+/**
+ * A day's guests as the planner sees them: all of them, or those in `guestIds`. The daily limits are judged for
+ * `localDate`, or else today. Only the filter `failed` needs `withLastReminder`.
+ */
+export const readCandidates = (tx, day, { guestIds, localDate, withLastReminder = true } = {}) =>
+  tx.rows(candidates({ named: Boolean(guestIds), withLastReminder }), [
     day.id,
     day.eventId,
-    guestIds,
+    localDate,
+    ...(guestIds ? [guestIds] : []),
   ]);
 
-/** Why this guest gets no message, or undefined. Only naming a guest resends what may have arrived. */
-export function reasonToSkip(guest, kind, filter) {
-  if (kind === 'invite') {
-    if (guest.inviteStatus !== 'not_sent' && guest.inviteStatus !== 'failed') return 'already_invited';
-    return filter === 'failed' && guest.inviteOutcome === 'unknown' ? 'may_have_arrived' : undefined;
-  }
-  if (guest.inviteStatus !== 'sent' && guest.inviteStatus !== 'delivered') return 'not_invited';
-  if (guest.hasOptedOut) return 'opted_out';
-  if (guest.remindersToday >= LIMITS.remindersPerDay) return 'reminder_limit';
-  return filter === 'failed' && guest.reminderOutcome === 'unknown' ? 'may_have_arrived' : undefined;
-}
-
-/** How many guests each filter would reach now. */
-export async function countAudiences(tx, day) {
-  const guests = await everyoneOn(tx, day);
-  const countsFor = (kind) =>
+/** How many guests each filter would reach now, and how many more but for today's limit on reminders. */
+export async function countAudiences(tx, day, templateId) {
+  const guests = await readCandidates(tx, day);
+  const countsFor = (kind, reason) =>
     Object.fromEntries(
-      Object.entries(FILTERS[kind]).map(([filter, picks]) => [
+      Object.keys(FILTERS[kind]).map((filter) => [
         filter,
-        guests.filter((guest) => picks(guest) && !reasonToSkip(guest, kind, filter)).length,
+        guests.filter((guest) => reasonToSkip(guest, { kind, filter, templateId }) === reason).length,
       ]),
     );
-  return { invite: countsFor('invite'), reminder: countsFor('reminder') };
+  return {
+    invite: countsFor('invite'),
+    reminder: countsFor('reminder'),
+    atLimit: countsFor('reminder', 'reminder_limit'),
+  };
 }

@@ -1,42 +1,80 @@
-import { createRenderer } from '../../rules/templates.js';
+import { FILTERS, reasonToSkip } from '../../rules/audiences.js';
+import { mayHaveArrived } from '../../rules/delivery.js';
+import { LIMITS } from '../../rules/limits.js';
+import { charactersOver, createRenderer, dayProblem } from '../../rules/templates.js';
 import { cardLinkBase } from '../guests/cards.js';
 import { Refusal } from '../refusal.js';
-import { everyoneOn, FILTERS, namedOn, reasonToSkip } from './audiences.js';
+import { readCandidates } from './audiences.js';
 
-async function eventThatMaySend(tx, day, { smsOwners }) {
-  const event = await tx.row(
-    'select host_names, time_zone, language, may_send(e, $2) as may_send from events e where id = $1',
+/** What a text is written from, besides its guest → `{day, event, now}`. It refuses an event that may not send. */
+export async function readScene(tx, day, { smsOwners }) {
+  const { maySend, now, ...event } = await tx.row(
+    'select host_names, time_zone, language, may_send(e, $2) as may_send, clock() as now from events e where id = $1',
     [day.eventId, smsOwners],
   );
-  if (event.maySend) return event;
+  if (maySend) return { day, event, now };
   throw new Refusal(403, 'sms_not_enabled', 'SMS is not enabled for this event. Ask whoever runs this server.');
 }
 
-async function choose(tx, day, { kind, filter, guestIds }) {
-  if (filter) return { chosen: (await everyoneOn(tx, day)).filter(FILTERS[kind][filter]), absentIds: [] };
-  const chosen = await namedOn(tx, day, guestIds);
-  const absent = new Set(guestIds);
-  for (const guest of chosen) absent.delete(guest.id);
-  return { chosen, absentIds: [...absent] };
+/** `(guest) → sms`, in this wording and for this scene. */
+export function writerFor({ templateId, text, language }, scene, settings) {
+  const render = createRenderer({ templateId, text, language, ...scene });
+  const linkBase = cardLinkBase(settings);
+  return ({ name, cardKey, doorCode, partySize }) =>
+    render({ name, link: linkBase + cardKey, code: doorCode, partySize });
 }
 
-/** Who would get what, and who would not. The preview shows this very plan, and a send queues it. */
-export async function planSend(tx, day, order, settings) {
-  const event = await eventThatMaySend(tx, day, settings);
-  const language = order.language ?? event.language;
-  const render = createRenderer({ templateId: order.templateId, text: order.text, language, event, day });
-  const linkBase = cardLinkBase(settings);
+/**
+ * Who of `guests` would get what, and who would not. `guestIds`, where given, are all who were asked for. It asks
+ * nothing of the database, so one reading of the guests can serve several plans.
+ */
+export function planFor({ scene, order, guests, guestIds = [], settings, whySkip = reasonToSkip }) {
+  const problem = dayProblem(order, scene.day, scene.now);
+  if (problem) throw new Refusal(422, problem.code, problem.message, order.text && { field: 'text' });
 
-  const { chosen, absentIds } = await choose(tx, day, order);
-  const messages = [];
-  const skipped = absentIds.map((guestId) => ({ guestId, reason: 'not_found' }));
-  for (const guest of chosen) {
+  const language = order.language ?? scene.event.language;
+  const write = writerFor({ ...order, language }, scene, settings);
+  const absent = new Set(guestIds);
+  for (const guest of guests) absent.delete(guest.id);
+
+  const plan = {
+    day: scene.day,
+    order: { ...order, language },
+    messages: [],
+    skipped: [...absent].map((guestId) => ({ guestId, reason: 'not_found' })),
+    segments: 0,
+    tooLongBy: 0,
+    inDoubt: 0,
+    places: order.kind === 'reminder' ? Array(LIMITS.remindersPerDay + 1).fill(0) : null,
+  };
+  for (const guest of guests) {
     const { id: guestId, phone, cardVersion } = guest;
-    const reason = reasonToSkip(guest, order.kind, order.filter);
-    const sms = reason ? null : render({ name: guest.name, link: linkBase + guest.cardKey, code: guest.doorCode });
-    if (sms?.fits)
-      messages.push({ guestId, phone, cardVersion, body: sms.body, segments: sms.segments, units: sms.units });
-    else skipped.push({ guestId, reason: reason ?? 'too_long' });
+    const reason = whySkip(guest, order);
+    if (plan.places && (!reason || reason === 'reminder_limit')) plan.places[guest.remindersToday] += 1;
+    const sms = reason ? null : write(guest);
+    if (!sms?.fits) {
+      plan.skipped.push({ guestId, reason: reason ?? 'too_long' });
+      if (sms) plan.tooLongBy = Math.max(plan.tooLongBy, charactersOver(sms));
+      continue;
+    }
+    plan.messages.push({ guestId, phone, cardVersion, body: sms.body, segments: sms.segments, units: sms.units });
+    plan.segments += sms.segments;
+    if (order.kind === 'invite' && mayHaveArrived({ errorCode: guest.inviteErrorCode })) plan.inDoubt += 1;
   }
-  return { messages, skipped, language };
+  return plan;
+}
+
+/** Those of a day's `guests` whom the order asks for. One who is named and does not fit the filter is skipped later. */
+export function chosenBy({ kind, filter, guestIds }, guests) {
+  if (!guestIds) return guests.filter(FILTERS[kind][filter]);
+  const named = new Set(guestIds);
+  return guests.filter((guest) => named.has(guest.id));
+}
+
+/** The plan for an order. The preview shows this very plan, and a send queues it. */
+export async function planSend(tx, day, order, settings, { localDate } = {}) {
+  const { guestIds, filter } = order;
+  const scene = await readScene(tx, day, settings);
+  const guests = await readCandidates(tx, day, { guestIds, localDate, withLastReminder: filter === 'failed' });
+  return planFor({ scene, order, guests: chosenBy(order, guests), guestIds, settings });
 }

@@ -1,89 +1,70 @@
 import { z } from 'zod';
-import { language } from '../../rules/schemas.js';
-import { hosted, hostedForChange } from '../access.js';
-import { countsOf, described, time, withIdempotencyKey } from '../http/route.js';
+import { TEMPLATE_IDS } from '../../rules/templates.js';
+import { described, withIdempotencyKey } from '../http/route.js';
+import { invalid } from '../refusal.js';
 import { countAudiences } from './audiences.js';
-import { ErrorCode, Status } from './delivery.js';
-import { listBatches, listMessages, listNotReached, readBatch } from './history.js';
-import { Kind, orderSchema, readOrder } from './order.js';
-import { previewSend } from './preview.js';
-import { NOBODY_LEFT, sendBatch } from './send.js';
-
-const Skipped = z.array(z.object({ guestId: z.string(), reason: z.enum(Object.keys(NOBODY_LEFT)) }));
-const Delivery = z.object({ guestId: z.string(), status: Status, error: z.string().nullable(), errorCode: ErrorCode });
-const Preview = z.object({
-  guestIds: z.array(z.string()),
-  skipped: Skipped,
-  segments: z.int(),
-  cost: z.object({ amount: z.string(), currency: z.string() }).nullable(),
-  missing: z.array(z.enum(['date', 'venue'])),
-  sample: z.object({ guestId: z.string(), body: z.string(), segments: z.int() }).nullable(),
-  lastRemindedAt: time.nullable(),
-});
-const Batch = z.object({
-  id: z.string(),
-  dayId: z.string(),
-  kind: Kind,
-  templateId: z.string(),
-  text: z.string().nullable(),
-  language,
-  createdAt: time,
-  counts: countsOf('queued sent delivered failed'),
-});
-const Message = Delivery.extend({
-  id: z.string(),
-  batchId: z.string(),
-  kind: Kind,
-  providerId: z.null(),
-  body: z.string(),
-  segments: z.int(),
-  createdAt: time,
-});
-const NotReached = Delivery.extend({ name: z.string(), phone: z.string(), cardUrl: z.string(), kind: Kind, at: time });
-const Audiences = z.object({
-  invite: countsOf('not_sent failed'),
-  reminder: countsOf('all not_opened not_arrived failed'),
-});
+import { listBatches, listMessages, readBatch } from './history.js';
+import { groupBySend, listTroubles, oneRowAGuest } from './not-reached.js';
+import { asBatchOrder, orderSchema, readOrder } from './order.js';
+import { planSend } from './plan.js';
+import { previewOf } from './preview.js';
+import { queueing, reading } from './requests.js';
+import { sendRoutes } from './send-routes.js';
+import { sendBatch } from './send.js';
+import { listSends } from './sends.js';
+import { Audiences, Batch, BriefSend, Delivery, Message, NotReached, Preview, Queued } from './shapes.js';
 
 export async function messageRoutes(app) {
-  const { settings, outbox } = app;
-  const reading = (what, read) => (request) =>
-    request.asUser(async (tx) => read(tx, await hosted(tx, what, request.params.id), request));
+  const { settings } = app;
+  await app.register(sendRoutes);
 
   app.post(
     '/days/:id/messages/preview',
-    described('Show what a send would do', { body: orderSchema, answer: Preview }),
-    reading('day', (tx, day, { body }) => previewSend(tx, day, readOrder(body), settings)),
+    described('Show what a batch would do', { body: orderSchema, answer: Preview }),
+    reading('day', async (tx, day, { body }) =>
+      previewOf(tx, await planSend(tx, day, asBatchOrder(readOrder(body)), settings), settings),
+    ),
   );
 
   app.post(
     '/days/:id/messages',
-    described('Queue invitations or reminders', {
+    described('Queue one batch of invitations or reminders', {
       headers: withIdempotencyKey,
       body: orderSchema,
-      answer: z.object({ batchId: z.string(), queued: z.int(), skipped: Skipped }),
+      answer: Queued.extend({ batchId: z.string() }),
     }),
-    async (request, reply) => {
-      const key = request.headers['idempotency-key'];
-      const { status, answer } = await request.asUser(async (tx) => {
-        const day = await hostedForChange(tx, 'day', request.params.id);
-        return sendBatch(tx, { day, order: readOrder(request.body), key, settings });
-      });
-      outbox.wake();
-      return reply.code(status).send(answer);
-    },
+    queueing('day', (day, { body }) => {
+      if (body.guestIds && body.filter !== undefined) throw invalid('Give either guestIds or filter.');
+      const order = readOrder(body);
+      return { asked: [day.id, order], queue: (tx) => sendBatch(tx, day, asBatchOrder(order), settings) };
+    }),
   );
 
   app.get(
     '/days/:id/audiences',
-    described('Count whom each filter would reach', { answer: Audiences }),
-    reading('day', countAudiences),
+    described('Count whom each filter would reach', {
+      querystring: z.object({ templateId: z.enum(TEMPLATE_IDS.reminder).default('reminder') }),
+      answer: Audiences,
+    }),
+    reading('day', (tx, day, { query }) => countAudiences(tx, day, query.templateId)),
   );
 
   app.get(
     '/days/:id/not-reached',
-    described('List failures, then messages with no report after an hour', { answer: z.array(NotReached) }),
-    reading('day', (tx, day) => listNotReached(tx, day.id, settings)),
+    described('List the guests who are not reached, each once', { answer: z.array(NotReached) }),
+    reading('day', async (tx, day) => oneRowAGuest(await listTroubles(tx, day.id, settings))),
+  );
+
+  app.get(
+    '/days/:id/failures',
+    described('List every open failure and silence, under its send', {
+      answer: z.array(z.object({ send: BriefSend.nullable(), guests: z.array(NotReached) })),
+    }),
+    reading('day', async (tx, day) => {
+      const troubles = await listTroubles(tx, day.id, settings);
+      const ids = [...new Set(troubles.map((row) => row.sendId))];
+      return groupBySend(troubles, await listSends(tx, day.id, { brief: true, ids }));
+    }),
   );
 
   app.get(

@@ -1,68 +1,80 @@
+// The way of every SMS into the outbox. All of it needs the event's lock, and works with or without a user.
 import { LIMITS } from '../../rules/limits.js';
-import { keyReused } from '../refusal.js';
-import { newId, sha256 } from '../secrets.js';
+import { Refusal } from '../refusal.js';
+import { newId } from '../secrets.js';
 import { planSend } from './plan.js';
+import { refusalOf } from './refusals.js';
 
-export const NOBODY_LEFT = {
-  already_invited: 'Already invited. Only an invitation that failed or was never sent can be sent.',
-  not_invited: 'Send the invitation first. A reminder goes only to a guest whose invitation was sent.',
-  reminder_limit: `The limit is ${LIMITS.remindersPerDay} reminders a guest a day. It lifts at midnight at the venue.`,
-  opted_out: 'Reminders were stopped from the card.',
-  may_have_arrived: 'The last message may already have arrived. To send it again, choose the guest by name.',
-  too_long: `The text is longer than ${LIMITS.smsSegments} SMS segments. Shorten it.`,
-  not_found: 'The chosen guests are not on this list.',
-};
+const INSERT_MESSAGES = `
+  with batch as (
+    insert into batches (event_id, day_id, send_id, id) select $1, $2, $3, unnest($5::text[])
+  )
+  insert into messages (event_id, day_id, send_id, kind, batch_id, id, guest_id, phone, card_version, body, segments)
+  select $1, $2, $3, $4, $5[(n - 1) / ${LIMITS.batchSize} + 1], row ->> 0, row ->> 1, row ->> 2, (row ->> 3)::int,
+    row ->> 4, (row ->> 5)::int
+  from jsonb_array_elements($6) with ordinality as given (row, n)`;
 
-function refusalOf({ messages, skipped }) {
-  if (messages.length > LIMITS.batchSize) {
-    const message = `A batch goes to at most ${LIMITS.batchSize} guests, and this one has ${messages.length}.`;
-    return { code: 'batch_too_large', message };
-  }
-  if (messages.length > 0) return null;
-  if (skipped.length === 0) return { code: 'no_recipients', message: 'There is nobody to send this to.', skipped };
-
-  const countOf = (reason) => skipped.filter((skip) => skip.reason === reason).length;
-  const [code] = Object.keys(NOBODY_LEFT).sort((a, b) => countOf(b) - countOf(a));
-  return { code, message: NOBODY_LEFT[code], skipped };
+/** Throws the plan's refusal, if it has one. Once it has passed, the plan must be queued in this transaction. */
+export async function requireQueueable(tx, plan, settings) {
+  const refusal = await refusalOf(tx, plan, settings, { toSpend: true });
+  if (refusal) throw refusal;
 }
 
-async function queue(tx, day, order, settings) {
-  const plan = await planSend(tx, day, order, settings);
-  const refusal = refusalOf(plan);
-  if (refusal) return { status: 422, answer: refusal };
+/** Puts a plan's messages into the outbox as part of a send, in batches of which the first has `firstBatchId`. */
+export function queueMessages(tx, { day, order, messages }, sendId, firstBatchId = newId()) {
+  const length = Math.ceil(messages.length / LIMITS.batchSize);
+  const batchIds = Array.from({ length }, (_, index) => (index === 0 ? firstBatchId : newId()));
+  const rows = messages.map((sms) => [newId(), sms.guestId, sms.phone, sms.cardVersion, sms.body, sms.segments]);
+  return tx.run(INSERT_MESSAGES, [day.eventId, day.id, sendId, order.kind, batchIds, JSON.stringify(rows)]);
+}
 
-  const batchId = newId();
-  const shared = [day.eventId, day.id, batchId, order.kind];
-  await tx.run(
-    'insert into batches (event_id, day_id, id, kind, template_id, text, language) values ($1, $2, $3, $4, $5, $6, $7)',
-    [...shared, order.templateId, order.text, plan.language],
-  );
-  await tx.run(
-    `insert into messages (event_id, day_id, batch_id, kind, id, guest_id, phone, card_version, body, segments)
-     select $1, $2, $3, $4, * from json_to_recordset($5) as given (
-       id text, "guestId" text, phone text, "cardVersion" int, body text, segments int
-     )`,
-    [...shared, JSON.stringify(plan.messages.map((message) => ({ id: newId(), ...message })))],
-  );
-  return { status: 200, answer: { batchId, queued: plan.messages.length, skipped: plan.skipped } };
+const QUEUE_SEND = `
+  insert into sends (id, event_id, day_id, kind, template_id, text, language, filter, total, skipped, state, queued_at)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, 'queued', clock())
+  on conflict (id) do update
+    set state = 'queued', queued_at = clock(), total = excluded.total, skipped = excluded.skipped, guest_ids = null`;
+
+function skippedInPreview({ order, messages, skipped }) {
+  if (!order.skipped) return [];
+  const earlier = new Map(order.skipped.map((skip) => [skip.guestId, skip]));
+  for (const { guestId } of [...messages, ...skipped]) earlier.delete(guestId);
+  return earlier.values();
+}
+
+async function queueSend(tx, plan, settings, sendId) {
+  await requireQueueable(tx, plan, settings);
+  const { day, order, messages } = plan;
+  const skipped = [...plan.skipped, ...skippedInPreview(plan)];
+  const wording = [order.kind, order.templateId, order.text, order.language, order.filter];
+  await tx.run(QUEUE_SEND, [sendId, day.eventId, day.id, ...wording, messages.length, JSON.stringify(skipped)]);
+  await queueMessages(tx, plan, sendId, sendId);
+  return { sendId, queued: messages.length, skipped };
 }
 
 /**
- * Queues a batch → `{status, answer}`. A `key` that was used before gets its first answer again, a refusal too,
- * or a retry after midnight would send what the host was told had not gone. Needs the event's lock.
+ * Queues an order, whole → `{sendId, queued, skipped}`. With `sendId`, it is that stored send which is queued.
+ * Every refusal is thrown before anything is written.
  */
-export async function sendBatch(tx, { day, order, key, settings }) {
-  if (!key) return queue(tx, day, order, settings);
+export const sendTo = async (tx, day, order, settings, sendId = newId()) =>
+  queueSend(tx, await planSend(tx, day, order, settings), settings, sendId);
 
-  const requestHash = sha256(JSON.stringify([day.id, order]));
-  const first = await tx.row('select * from send_requests where user_id = my_id() and key = $1', [key]);
-  if (first && !first.requestHash.equals(requestHash)) throw keyReused();
-  if (first) return first;
-
-  const { status, answer } = await queue(tx, day, order, settings);
-  await tx.run(
-    'insert into send_requests (user_id, key, event_id, request_hash, status, answer) values (my_id(), $1, $2, $3, $4, $5)',
-    [key, day.eventId, requestHash, status, answer],
-  );
-  return { status, answer };
+/** Queues an order as one batch, which is a send of its own with the same id → `{batchId, queued, skipped}`. */
+export async function sendBatch(tx, day, order, settings) {
+  const plan = await planSend(tx, day, order, settings);
+  if (plan.messages.length > LIMITS.batchSize) {
+    const message = `A batch goes to at most ${LIMITS.batchSize} guests, and this one has ${plan.messages.length}.`;
+    throw new Refusal(422, 'batch_too_large', message);
+  }
+  const { sendId, ...answer } = await queueSend(tx, plan, settings, newId());
+  return { batchId: sendId, ...answer };
 }
+
+/** The order that a row of `sends` holds. */
+export const orderOf = ({ kind, filter, guestIds, templateId, text, language }) => ({
+  kind,
+  templateId,
+  language,
+  filter: filter ?? undefined,
+  guestIds: guestIds ?? undefined,
+  text: text ?? undefined,
+});

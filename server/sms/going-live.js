@@ -6,9 +6,10 @@ const FORGET_PRACTICE = `
   delete from sign_in_codes;
   delete from code_requests;
   delete from messages;
-  delete from batches;
+  delete from sends;
   delete from send_requests;
-  delete from reminder_places;
+  delete from daily_places;
+  delete from sms_spending;
   delete from opt_outs;
   update guests set card_opened_at = null where card_opened_at is not null;`;
 

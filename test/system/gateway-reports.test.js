@@ -211,7 +211,10 @@ describe('a message that waits its turn', () => {
       assert.match(error, words);
       assert.equal(timesSent(), 0);
       assert.equal(
-        await suite.karibu.db.value('select count(*)::int from reminder_places where day_id = $1', [day.id]),
+        await suite.karibu.db.value('select count(*)::int from daily_places where day_id = $1 and kind = $2', [
+          day.id,
+          'reminder',
+        ]),
         0,
       );
     });

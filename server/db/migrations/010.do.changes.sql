@@ -51,7 +51,7 @@ begin
     select c.oid from pg_class c join pg_attribute a on a.attrelid = c.oid and a.attname = 'event_id'
     where c.relnamespace = 'public'::regnamespace and c.relkind = 'r'
       and c.relname not in (
-        'changes', 'send_requests', 'reminder_places', 'removed_guests', 'replaced_cards', 'gates'
+        'changes', 'send_requests', 'daily_places', 'removed_guests', 'replaced_cards', 'gates'
       )
   loop
     call follow_changes(followed);
