@@ -22,7 +22,7 @@ function bodyOf({ status, body }) {
 /** The app's own door logic on a phone whose network can fail, whose clock is off by `skew`, and that can be killed. */
 export function createGateDevice(client, { skew }) {
   const disk = memoryStorage();
-  const device = { restart, setNetwork };
+  const device = { restart, setNetwork, wait: (ms) => (skew += ms) };
   let [life, network, changed, announceChange] = [0];
 
   function setNetwork(name) {

@@ -1,118 +1,167 @@
+// The app's own door engine on three phones, against the real server.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
+import { qrPayload } from '../../rules/qr-payload.js';
+import { scanVerdict } from '../../rules/scan-verdict.js';
 import { createGateDevice, NETWORKS } from '../support/gate-device.js';
-import { startServer } from '../support/server.js';
-import { createWedding } from '../support/wedding.js';
+import { startInProcess } from '../support/in-process.js';
+import { addMember, createWedding } from '../support/wedding.js';
 
-const PARTY_SIZES = [1, 2, 4, 6];
+const PARTIES = [2, 4, 6].map((size) => ({ name: `Party of ${size}`, phone: `071200000${size}`, partySize: size }));
 const HOUR_MS = 3_600_000;
-const CLOCK_SKEWS = [0, -5 * HOUR_MS, 26 * HOUR_MS];
+const GATES = [
+  { role: 'editor', skew: 0 },
+  { role: 'scanner', skew: -5 * HOUR_MS },
+  { role: 'scanner', skew: 26 * HOUR_MS },
+];
 // A corrected clock is as exact as the server's answer was quick.
 const CLOCK_SLACK_MS = 60_000;
 
-const gate = fc.nat(CLOCK_SKEWS.length - 1);
-const guest = fc.nat(PARTY_SIZES.length - 1);
+const [gate, guest, count] = [fc.nat(GATES.length - 1), fc.nat(PARTIES.length - 1), fc.integer({ min: 1, max: 3 })];
 const step = (kind, weight, fields) => ({ weight, arbitrary: fc.record({ kind: fc.constant(kind), ...fields }) });
 const steps = fc.array(
   fc.oneof(
-    step('scan', 6, { gate, guest, count: fc.integer({ min: 1, max: 4 }) }),
-    step('network', 4, { gate, network: fc.constantFrom(...Object.keys(NETWORKS)) }),
-    step('sync', 3, { gate }),
-    step('restart', 2, { gate }),
-    step('undo', 1, { guest }),
-    step('pause', 3, {}),
+    step('scan', 12, { gate, guest, count, cardsBack: fc.constantFrom(0, 0, 1) }),
+    step('walkIn', 1, { count }),
+    step('network', 7, { gate, network: fc.constantFrom(...Object.keys(NETWORKS)) }),
+    step('sync', 4, { gate }),
+    step('restart', 3, { gate }),
+    step('pause', 4, {}),
+    step('undo', 2, { guest }),
+    step('replaceCard', 2, { guest }),
+    step('move', 3, { gate, isAway: fc.boolean() }),
+    step('deleteAndRestore', 1, {}),
   ),
-  { minLength: 10, maxLength: 45, size: 'max' },
+  { minLength: 20, maxLength: 50, size: 'max' },
 );
 
-let server, owner;
+let karibu, owner;
 before(async () => {
-  server = await startServer();
-  owner = await server.signIn('+255712000100', 'Neema');
+  karibu = await startInProcess({ DATA_DIR: ':memory:' });
+  owner = await karibu.signIn();
 });
-after(() => server.stop());
+after(() => karibu.stop());
 
 async function openGates() {
-  const { day } = await createWedding(owner, { guests: 0 });
-  const guests = [];
-  for (const [index, partySize] of PARTY_SIZES.entries()) {
-    const fields = { name: `Party of ${partySize}`, phone: `+25571200000${index}`, partySize };
-    guests.push(await owner.ok.post(`/days/${day.id}/guests`, fields));
+  const { event, day, guests } = await createWedding(owner, { guests: PARTIES });
+  const otherDay = await owner.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
+  const gates = [];
+  for (const { role, skew } of GATES) {
+    const post = { role, dayIds: role === 'scanner' ? [day.id] : undefined };
+    const client = await addMember(karibu, owner, { event, ...post });
+    const move = (isAway) =>
+      owner.ok.patch(
+        `/events/${event.id}/members/${client.member.id}`,
+        isAway ? { role: 'scanner', dayIds: [otherDay.id] } : post,
+      );
+    gates.push(Object.assign(createGateDevice(client, { skew }), { move }));
+    await gates.at(-1).door.refresh(day.id);
   }
-  const gates = CLOCK_SKEWS.map((skew) => createGateDevice(owner, { skew }));
-  await Promise.all(gates.map(({ door }) => door.refresh(day.id)));
-  return { dayId: day.id, guests, gates };
+  return { eventId: event.id, dayId: day.id, guests, gates };
 }
 
-/** Plays the steps without waiting for what they set off, and answers the check-ins that a volunteer saw confirmed. */
-async function play(steps, { dayId, guests, gates }) {
+/** Plays the steps without waiting for what they set off → the admissions that a volunteer saw confirmed. */
+async function play(steps, { eventId, dayId, guests, gates }) {
   const confirmed = [];
+  const cards = guests.map((guest) => [guest]);
   const actions = {
-    async scan({ gate, guest: index, count }) {
+    async scan({ gate, guest: index, count, cardsBack }) {
       const { door } = gates[gate];
       await door.open(dayId);
-      const guest = door.view(dayId).byId(guests[index].id);
-      const admission = { guest, count: Math.min(count, guest.partySize - guest.checkedInCount) };
-      if (admission.count === 0) return;
+      if (door.view(dayId).phase !== 'ready') return;
+      const card = cards[index][cardsBack] ?? cards[index][0];
+      const { guest, outside } = scanVerdict(qrPayload(card), door.view(dayId));
+      if (!outside) return;
+      const admission = { guest, count: Math.min(count, outside), qrToken: card.qrToken };
       assert.equal((await door.admit(dayId, admission)).isSaved, true);
-      confirmed.push(`${guest.id} ${admission.count}`);
-      assert.ok(door.view(dayId).byId(guest.id).checkedInAt, 'a rescan would be amber');
+      confirmed.push(`${guest.name} ${admission.count}`);
+      const seen = door.view(dayId).byId?.(guest.id);
+      assert.ok(!seen || seen.checkedInAt, 'a rescan would be amber');
+    },
+    async walkIn({ count }) {
+      await gates[0].door.admitWalkIn(dayId, { name: 'No card', count });
+      confirmed.push(`No card ${count}`);
     },
     network: ({ gate, network }) => gates[gate].setNetwork(network),
     sync: ({ gate }) => void [gates[gate].door.drain(), gates[gate].door.refresh(dayId)],
     restart: ({ gate }) => gates[gate].restart(),
-    undo: ({ guest }) => owner.delete(`/guests/${guests[guest].id}/checkin`),
     pause: () => owner.ok.get('/me'),
+    undo: ({ guest }) => owner.ok.delete(`/guests/${guests[guest].id}/checkin`),
+    replaceCard: async ({ guest }) => cards[guest].unshift(await owner.ok.post(`/guests/${guests[guest].id}/card`)),
+    move: ({ gate, isAway }) => gates[gate].move(isAway),
+    async deleteAndRestore() {
+      await owner.ok.delete(`/events/${eventId}`);
+      gates.forEach(({ door }) => door.drain());
+      await actions.pause();
+      await owner.ok.post(`/events/${eventId}/restore`);
+    },
   };
   for (const step of steps) await actions[step.kind](step);
   return confirmed;
 }
 
+async function syncAll({ dayId, gates }) {
+  for (const gate of gates) {
+    await gate.move(false);
+    gate.setNetwork('up');
+    await gate.door.drain();
+    await gate.door.refresh(dayId);
+    gate.wait(CLOCK_SLACK_MS);
+    await gate.door.drain();
+  }
+  await Promise.all(gates.map(({ door }) => door.refresh(dayId)));
+}
+
 const headsAfter = (log) =>
-  log.reduce((heads, { action, count }) => ({ checked_in: count, more: heads + count, undone: 0 })[action] ?? heads, 0);
+  log.reduceRight((heads, { action, counted }) => (action === 'undone' ? 0 : heads + counted), 0);
+const shortfalls = (lines) =>
+  lines.flatMap(({ name, count, counted }) => (counted < count ? [`${name} ${counted} of ${count}`] : [])).sort();
 
-test('three gates that scan, lose answers, go offline and restart in any order end up agreeing with the server', () =>
-  fc.assert(
-    fc.asyncProperty(steps, async (steps) => {
-      const startedAt = Date.now();
-      const { dayId, gates, guests } = await openGates();
-      const confirmed = await play(steps, { dayId, gates, guests });
+async function assertAgrees({ door }, dayId, stored, { checkedIn, peopleIn }) {
+  await door.open(dayId);
+  const day = door.view(dayId);
+  const atDoor = ({ qrToken, checkedInAt, checkedInCount }) => [qrToken, checkedInAt, checkedInCount];
+  for (const guest of stored) assert.deepEqual(atDoor(day.byId(guest.id)), atDoor(guest));
+  assert.deepEqual([day.counts.guestsIn, day.counts.peopleIn, door.backlog().waiting], [checkedIn, peopleIn, 0]);
+}
 
-      gates.forEach((gate) => gate.setNetwork('up'));
-      await Promise.all(gates.map(({ door }) => door.drain()));
-      await Promise.all(gates.map(({ door }) => door.refresh(dayId)));
+test('three gates on and off line, under hosts who undo, replace cards and move them, end up agreeing', async () => {
+  const seen = new Set();
+  const property = fc.asyncProperty(steps, async (steps) => {
+    const startedAt = Date.now();
+    const wedding = await openGates();
+    const { dayId, gates } = wedding;
+    const confirmed = await play(steps, wedding);
+    if (gates.some(({ door }) => door.backlog().held > 0)) seen.add('held');
+    await syncAll(wedding);
 
-      const log = (await owner.ok.get(`/days/${dayId}/door-log`)).sort((a, b) => a.id - b.id);
-      const attempts = log.filter(({ action }) => action !== 'undone');
-      const logged = attempts.map(({ guestId, count }) => `${guestId} ${count}`);
-      assert.deepEqual(logged.sort(), confirmed.sort(), 'each confirmed check-in arrived exactly once');
-      for (const { at } of attempts) assert.ok(Date.parse(at) > startedAt - CLOCK_SLACK_MS, `${at} is a true time`);
+    const log = await owner.ok.get(`/days/${dayId}/door-log`);
+    const arrivals = log.filter(({ action }) => action !== 'undone');
+    const logged = arrivals.map(({ name, count }) => `${name} ${count}`);
+    assert.deepEqual(logged.sort(), confirmed.sort(), 'each admission arrived exactly once');
+    for (const { at, action, reason } of arrivals) {
+      assert.ok(Date.parse(at) > startedAt - CLOCK_SLACK_MS, `${at} is a true time`);
+      seen.add(reason ?? action);
+    }
+    const notices = gates.flatMap(({ door }) => door.backlog().notices);
+    assert.deepEqual(shortfalls(notices), shortfalls(arrivals), 'whoever was not counted is named in a notice');
 
-      const notices = gates.flatMap(({ door }) => door.backlog().notices);
-      const turnedDown = attempts.filter(({ action }) => action === 'duplicate' || action === 'refused');
-      assert.deepEqual(notices.map(({ name }) => name).sort(), turnedDown.map(({ name }) => name).sort());
+    const stored = await owner.ok.get(`/days/${dayId}/guests`);
+    const summary = await owner.ok.get(`/days/${dayId}/summary`);
+    for (const { id, partySize, checkedInCount } of stored) {
+      assert.ok(checkedInCount <= partySize);
+      assert.equal(checkedInCount, headsAfter(log.filter(({ guestId }) => guestId === id)));
+    }
+    assert.equal(summary.walkIns, headsAfter(log.filter(({ walkInId }) => walkInId)));
 
-      const stored = await owner.ok.get(`/days/${dayId}/guests`);
-      const { checkedIn, peopleIn } = await owner.ok.get(`/days/${dayId}/summary`);
-      for (const { id, partySize, checkedInCount } of stored) {
-        assert.ok(checkedInCount <= partySize);
-        assert.equal(checkedInCount, headsAfter(log.filter(({ guestId }) => guestId === id)));
-      }
-
-      async function assertAgrees({ door }) {
-        await door.open(dayId);
-        const day = door.view(dayId);
-        const checkIn = ({ checkedInAt, checkedInCount }) => [checkedInAt, checkedInCount];
-        for (const guest of stored) assert.deepEqual(checkIn(day.byId(guest.id)), checkIn(guest));
-        assert.deepEqual([day.counts.guestsIn, day.counts.peopleIn, door.backlog().waiting], [checkedIn, peopleIn, 0]);
-      }
-      for (const gate of gates) {
-        await assertAgrees(gate);
-        gate.setNetwork('down');
-        gate.restart();
-        await assertAgrees(gate);
-      }
-    }),
-    { seed: 4, numRuns: 40 },
-  ));
+    for (const gate of gates) {
+      await assertAgrees(gate, dayId, stored, summary);
+      gate.setNetwork('down');
+      gate.restart();
+      await assertAgrees(gate, dayId, stored, summary);
+    }
+  });
+  await fc.assert(property, { seed: 4, numRuns: 20 });
+  assert.deepEqual([...seen].sort(), ['card_replaced', 'checked_in', 'duplicate', 'held', 'more', 'walk_in']);
+});

@@ -62,7 +62,16 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
   }
 
   const isOpen = (dayId) => day(dayId).state.phase === 'ready' && day(dayId).state.isInTouch;
-  const sender = createSender({ queue, notices, calls, clock, isOpen, beforeSending: mendStorage, onChange: publish });
+  const sender = createSender({
+    queue,
+    notices,
+    calls,
+    clock,
+    deviceNow,
+    isOpen,
+    beforeSending: mendStorage,
+    onChange: publish,
+  });
 
   /** Resolves once the operation is on disk, or could not be put there, to `{isSaved, outcome}`: the server's last word. */
   async function record(dayId, fields) {

@@ -11,14 +11,14 @@ const notCounted = (code) => ({ counted: 0, refusal: { code } });
  * Sends the queue. An operation for a day that is no longer this user's is held, since its people are inside,
  * and goes once `isOpen(dayId)` says that the day has been given back.
  */
-export function createSender({ queue, notices, calls, clock, isOpen, beforeSending, onChange }) {
+export function createSender({ queue, notices, calls, clock, deviceNow, isOpen, beforeSending, onChange }) {
   const [refusedAt, outcomeListeners] = [new Map(), new Map()];
   const since = (instant) => Date.parse(clock.now()) - Date.parse(instant);
   const tell = (operation, outcome) => operation.action !== 'repeat' && notices.raise(operation, outcome);
 
   async function settle(operation, outcome) {
     if (outcome.refusal) await tell(operation, outcome);
-    else if (operation.heldAt) await notices.dismiss([operation.id]);
+    else if (notices.all().some(({ id }) => id === operation.id)) await notices.dismiss([operation.id]);
     await queue.settle(operation, outcome);
     outcomeListeners.get(operation.id)?.(outcome);
     outcomeListeners.delete(operation.id);
@@ -26,7 +26,7 @@ export function createSender({ queue, notices, calls, clock, isOpen, beforeSendi
   }
 
   async function hold(operation) {
-    refusedAt.set(operation.id, clock.now());
+    refusedAt.set(operation.id, deviceNow());
     if (operation.heldAt) return;
     await tell(operation, notCounted('no_access'));
     await queue.hold(operation, clock.now());
@@ -34,7 +34,7 @@ export function createSender({ queue, notices, calls, clock, isOpen, beforeSendi
   }
 
   const isDue = ({ id, dayId, heldAt }) =>
-    !heldAt || (isOpen(dayId) && !(Math.abs(since(refusedAt.get(id))) < HELD_RETRY_MS));
+    !heldAt || (isOpen(dayId) && !(Math.abs(deviceNow() - refusedAt.get(id)) < HELD_RETRY_MS));
 
   /** Posts what waits, in order, and stops at the first operation that gets no answer from Karibu. */
   const drain = oneAtATime(async () => {

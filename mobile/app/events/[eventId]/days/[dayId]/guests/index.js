@@ -9,6 +9,7 @@ import { FilterStrip } from '@/components/ui/FilterStrip';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { useDoorReady } from '@/hooks/door-hosts/useDoorReady';
 import { useBulkSelect } from '@/hooks/guests/useBulkSelect';
 import { useFoundGuests } from '@/hooks/guests/useFoundGuests';
 import { useGuests } from '@/hooks/guests/useGuests';
@@ -20,6 +21,7 @@ const NOT_LOADED = [];
 const GuestListScreen = () => {
   const { day } = useWorkspace();
   const guests = useGuests(day.id);
+  useDoorReady(day.id, guests.data);
   const filter = guestFilter(useLocalSearchParams().filter);
   const [text, setText] = useState('');
   const { query, shown, filters } = useFoundGuests(guests.data ?? NOT_LOADED, text, filter);
