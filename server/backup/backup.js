@@ -28,7 +28,7 @@ export async function backUp(settings, log, file) {
     await rename(draft, file);
     return `Backed up ${contents} to ${file}.`;
   } catch (error) {
-    await rm(draft, { force: true });
+    if (existsSync(draft)) await rm(draft);
     const isAboutTheFile = error.syscall || error.code === 'ECONNRESET';
     throw isAboutTheFile ? new OperatorError(`${file} cannot be written (${error.code}).`) : error;
   }

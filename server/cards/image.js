@@ -1,42 +1,27 @@
+// Each photo is decoded by a process of its own. The C allocator would keep in this one what a decoder had freed.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import pLimit from 'p-limit';
-import { LIMITS } from '../../rules/limits.js';
 import { invalid, Refusal } from '../refusal.js';
 
-const PHOTO_READERS = ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`);
-const LARGEST = { width: 900, height: 1400 };
+const PROGRAM = new URL('shrink-photo.js', import.meta.url);
+const PATIENCE_MS = 60_000;
 
-const unreadable = () => {
-  throw invalid('This file is not a photo that can be read. Use a JPEG, PNG or WebP picture.', 'file');
-};
-
-// Loaded on first use, since most servers go days without an upload and it holds tens of megabytes.
-async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({ operation: PHOTO_READERS });
-  return sharp;
-}
-
-function refuseTooManyPixels({ format, isProgressive, width, height }) {
-  // A baseline JPEG shrinks as it loads. Any other picture may be held whole.
-  const most = format === 'jpeg' && !isProgressive ? LIMITS.jpegPixels : LIMITS.imagePixels;
-  if (width * height <= most) return;
-  throw new Refusal(413, 'too_large', `This kind of image can be at most ${most / 1e6} megapixels.`);
+async function shrink(file) {
+  const options = { execArgv: [], serialization: 'advanced', stdio: 'ignore', timeout: PATIENCE_MS };
+  let answer;
+  const child = fork(PROGRAM, [file], options).on('message', (message) => (answer = message));
+  const [code, signal] = await once(child, 'close');
+  if (answer) return answer;
+  throw new Error(`The photo's decoder ended with ${signal ?? code}.`);
 }
 
 const inTurn = pLimit(1);
 
-/** An uploaded photo → a small upright JPEG with no metadata, so no trace of where it was taken. */
-export async function toCardJpeg(upload) {
-  if (upload.length === 0) unreadable();
-  // Some phones' cameras write JPEGs that draw a warning, and are whole all the same.
-  const photo = (await loadSharp())(upload, { limitInputPixels: false, failOn: 'error' });
-  refuseTooManyPixels(await photo.metadata().catch(unreadable));
-  photo
-    .autoOrient()
-    .resize({ ...LARGEST, fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 75, progressive: true });
-  return inTurn(() => photo.toBuffer()).catch(unreadable);
+/** A photo's file → a small upright JPEG with no metadata, so no trace of where it was taken. */
+export async function toCardJpeg(file) {
+  const { jpeg, mostAllowed } = await inTurn(shrink, file);
+  if (jpeg) return jpeg;
+  if (mostAllowed) throw new Refusal(413, 'too_large', `This kind of image can be at most ${mostAllowed}.`);
+  throw invalid('This file is not a photo that can be read. Use a JPEG, PNG or WebP picture.', 'file');
 }

@@ -1,4 +1,9 @@
-// An upload is held in memory, so only so many may be under way.
+// An upload waits in a temporary file, and only so many may be under way, so that they fill neither memory nor disk.
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '../../rules/limits.js';
 import { invalid, Refusal } from '../refusal.js';
 
@@ -6,27 +11,37 @@ const MOST_AT_ONCE = 4;
 const MOST_FOR_AN_ACCOUNT = 2;
 const STALL_MS = 30_000;
 
-const noFile = () => {
+const noFile = (error) => {
+  if (error?.path || error?.code === 'ENOSPC') throw error;
   throw invalid('Send the image as multipart/form-data, in the field named file.', 'file');
 };
 
-async function readUpload(request) {
+async function saveUpload(request, file) {
   const giveUp = setTimeout(() => request.raw.destroy(), STALL_MS);
   try {
     const part = await request.file().catch(noFile);
     if (part?.fieldname !== 'file') noFile();
-    const chunks = await part.file
-      .map((chunk) => giveUp.refresh() && chunk)
-      .toArray()
-      .catch(noFile);
-    if (!part.file.truncated) return Buffer.concat(chunks);
+    const saved = pipeline(part.file, createWriteStream(file));
+    part.file.on('data', () => giveUp.refresh());
+    await saved.catch(noFile);
+    if (!part.file.truncated) return;
     throw new Refusal(413, 'too_large', `An image can be at most ${LIMITS.imageBytes / 2 ** 20} MB.`);
   } finally {
     clearTimeout(giveUp);
   }
 }
 
-/** → `withUpload(request, work)`, which gives `work` the file's bytes, or refuses before it reads any. */
+async function withSavedUpload(request, work) {
+  const folder = await mkdtemp(join(tmpdir(), 'karibu-upload-'));
+  try {
+    await saveUpload(request, join(folder, 'photo'));
+    return await work(join(folder, 'photo'));
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+/** → `withUpload(request, work)`, which gives `work` the uploaded file's path, or refuses before it reads any of it. */
 export function boundedUploads() {
   const underWay = new Set();
   return async function withUpload(request, work) {
@@ -37,10 +52,6 @@ export function boundedUploads() {
       throw new Refusal(429, 'too_often', 'The server is busy with other photos. Try again in a moment.');
     }
     underWay.add(request);
-    try {
-      return await work(await readUpload(request));
-    } finally {
-      underWay.delete(request);
-    }
+    return withSavedUpload(request, work).finally(() => underWay.delete(request));
   };
 }
