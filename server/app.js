@@ -7,6 +7,7 @@ import { accountRoutes, signInRoutes } from './accounts/routes.js';
 import { requireSignIn } from './accounts/sessions.js';
 import { cardImageRoutes, mediaRoutes } from './cards/image-routes.js';
 import { cardPageRoutes } from './cards/routes.js';
+import { changeRoutes } from './changes/routes.js';
 import { contributionRoutes } from './contributions/routes.js';
 import { dayRoutes } from './days/routes.js';
 import { doorRoutes } from './door/routes.js';
@@ -16,6 +17,7 @@ import { setBrowserRules } from './http/browser-rules.js';
 import { closePromptly } from './http/closing.js';
 import { answerError } from './http/errors.js';
 import { describeRoutes } from './http/open-api.js';
+import { answerRereads } from './http/rereading.js';
 import { checkIdsInPath, described } from './http/route.js';
 import { webApp } from './http/web-app.js';
 import { messageRoutes } from './messages/routes.js';
@@ -36,6 +38,7 @@ const SIGNED_IN_ROUTES = [
   doorRoutes,
   contributionRoutes,
   teamRoutes,
+  changeRoutes,
 ];
 
 async function healthRoute(app) {
@@ -88,6 +91,7 @@ export async function buildApp({ settings, db, outbox, log }) {
   for (const routes of OPEN_ROUTES) app.register(routes);
   app.register(async (signedIn) => {
     requireSignIn(signedIn);
+    answerRereads(signedIn);
     signedIn.addHook('onRoute', (route) => void (route.bodyLimit = LIMITS.jsonBytes));
     for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes);
   });

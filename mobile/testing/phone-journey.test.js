@@ -48,10 +48,14 @@ const ANSWERS = {
   '/auth/code': {},
   '/auth/verify': { token: 'secret', user: USER },
   '/me': USER,
+  '/changes': { cursor: 'c', everything: false, eventIds: [], dayIds: [], access: null },
   '/events': [EVENT],
   '/events/e1/days': [DAY],
   '/days/d1': DAY,
-  '/days/d1/summary': { ...COUNTS, contributions: { currency: 'TZS', total: '50000', pledged: '0' } },
+  '/days/d1/summary': {
+    ...COUNTS,
+    contributions: { currency: 'TZS', total: '50000', money: '50000', items: '0', pledged: '0' },
+  },
   '/days/d1/guests': [GUEST],
 };
 
@@ -59,9 +63,13 @@ const press = async (name, role = 'button') => fireEventAsync.press(await screen
 
 let network;
 beforeEach(() => {
-  network = answerWith(({ url }) => ({ status: 200, data: ANSWERS[url] ?? [] }));
+  network = answerWith(({ url }) => ({ status: 200, data: ANSWERS[url] }));
 });
-afterEach(() => act(() => endSession()));
+afterEach(async () => {
+  await act(() => endSession());
+  const unknown = network.mock.calls.map(([{ url }]) => url).filter((url) => !(url in ANSWERS));
+  expect([...new Set(unknown)]).toEqual([]);
+});
 
 test('a phone signs in with an autofilled code, and reaches the dashboard and the guest list', async () => {
   renderRouter('./app');
@@ -89,5 +97,5 @@ test('Android’s back button closes a sheet and keeps the form', async () => {
   await press('Sunday 13 June 2027', 'radio');
   await press('Save day');
   const sent = () => network.mock.calls.find(([{ url }]) => url === '/days/d1')?.[0].data;
-  await waitFor(() => expect(sent()).toBe('{"startsAt":"2027-06-12T22:00:00.000Z"}'));
+  await waitFor(() => expect(sent()).toBe('{"date":"2027-06-13"}'));
 });

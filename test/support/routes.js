@@ -49,6 +49,7 @@ export const ROUTES = {
   'GET /me': ['users'],
   'PATCH /me': ['users', () => [[], { displayName: 'Pendo', lastEventId: null }]],
   'DELETE /me': ['usersButOwner'],
+  'GET /changes': ['users'],
   'GET /me/invitations': ['users'],
   'GET /events': ['users'],
   'POST /events': ['users', () => [[], event]],

@@ -14,7 +14,7 @@ export const NameCard = ({ user }) => {
   const { t } = useTranslation();
   const { control, busy, submit, formState } = useSaveForm({
     schema: profileSchema,
-    defaultValues: { displayName: user.displayName },
+    stored: { displayName: user.displayName },
     save: useUpdateUser().mutateAsync,
     onSaved: () => toast(t('account.name.saved')),
   });

@@ -43,7 +43,7 @@ export const ContributionForm = ({ entry }) => {
   const { mutateAsync } = useSaveContribution(day.id);
   const form = useSaveForm({
     schema: contributionSchema,
-    defaultValues: typedValues(entry ?? { currency: event.currency }),
+    [entry ? 'stored' : 'defaultValues']: typedValues(entry ?? { currency: event.currency }),
     save: (fields) => mutateAsync({ ...fields, id: entry?.id }),
     onSaved: () => {
       goBack(list);

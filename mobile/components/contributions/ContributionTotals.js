@@ -9,7 +9,7 @@ const LONGEST_LARGE_TOTAL = 9;
 /** `totals` is the summary's `contributions`, once it has loaded. */
 export const ContributionTotals = ({ totals, entries }) => {
   if (!totals) return <CardsSkeleton cards={1} />;
-  const { currency, total, received, pledged } = totals;
+  const { currency, total, money, items, pledged } = totals;
   const foreign = entries.filter((entry) => entry.amount && entry.currency !== currency).length;
   return (
     <Card>
@@ -20,7 +20,8 @@ export const ContributionTotals = ({ totals, entries }) => {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-3">
-        <Fact className="grow" label="Received" value={formatMoney(received, currency)} />
+        <Fact className="grow" label="Received" value={formatMoney(money, currency)} />
+        {items !== '0' && <Fact className="grow" label="Items, by value" value={formatMoney(items, currency)} />}
         <Fact className="grow" label="Pledged" value={formatMoney(pledged, currency)} />
       </View>
       {foreign > 0 && (

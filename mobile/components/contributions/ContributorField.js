@@ -18,7 +18,7 @@ export const ContributorField = ({ form: { control, setValue }, guests }) => {
 
   function link(guest) {
     guestId.onChange(guest.id);
-    setValue('contributorName', guest.name, { shouldValidate: true });
+    setValue('contributorName', guest.name, { shouldDirty: true, shouldValidate: true });
   }
 
   if (guestId.value) {

@@ -10,7 +10,7 @@ import { DAY_ICONS } from '@/constants/day-icons';
 import { useSaveDay } from '@/hooks/days/useDays';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { blankDay, dayFormSchema, fromDayForm, toDayForm } from '@/lib/days/day-form';
+import { blankDay, dayFormSchema, toDayForm } from '@/lib/days/day-form';
 import { StartFields } from './StartFields';
 
 const TYPES = DAY_TYPES.map((type) => ({ value: type, label: DAY_LABELS[type], icon: DAY_ICONS[type] }));
@@ -21,12 +21,11 @@ export const DayForm = ({ invited, onSaved, children, ...screen }) => {
   const saveDay = useSaveDay(event.id);
   const form = useSaveForm({
     schema: dayFormSchema,
-    defaultValues: toDayForm(day ?? blankDay(days), event.timeZone),
-    save: (values, changes) =>
-      saveDay.mutateAsync({ id: day?.id, ...fromDayForm(values, day ? changes : values, event.timeZone) }),
-    onSaved: (saved) => {
+    [day ? 'stored' : 'defaultValues']: toDayForm(day ?? blankDay(days), event.timeZone),
+    save: (fields) => saveDay.mutateAsync({ id: day?.id, ...fields }),
+    onSaved: (saved, fields) => {
       toast('Day saved');
-      onSaved(saved);
+      onSaved(saved, fields);
     },
   });
   const { control } = form;

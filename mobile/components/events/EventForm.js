@@ -10,15 +10,19 @@ import { HOME_COUNTRY, placeIn } from '@/lib/events/countries';
 import { CardImageField } from './CardImageField';
 import { PlaceFields } from './PlaceFields';
 
+const BLANK = { title: '', hostNames: '', language: 'en', ...placeIn(HOME_COUNTRY) };
+
+const toEventForm = (event) => Object.fromEntries(Object.keys(BLANK).map((name) => [name, event[name]]));
+
 /** Edits `event`, or creates one where there is none. */
 export const EventForm = ({ event, onSaved, children, ...screen }) => {
   const saveEvent = useSaveEvent();
   const cardImage = useCardImage(event);
   const form = useSaveForm({
     schema: eventSchema,
-    defaultValues: event ?? { title: '', hostNames: '', language: 'en', ...placeIn(HOME_COUNTRY) },
-    save: async (values, changes) => {
-      const saved = await saveEvent.mutateAsync(event ? { id: event.id, ...changes } : values);
+    [event ? 'stored' : 'defaultValues']: toEventForm(event ?? BLANK),
+    save: async (fields) => {
+      const saved = await saveEvent.mutateAsync({ id: event?.id, ...fields });
       await cardImage.save(saved);
       return saved;
     },

@@ -19,13 +19,13 @@ export const GuestEditor = ({ event, guest, onClose }) => {
   const [newPhone, setNewPhone] = useState(null);
   const form = useSaveForm({
     schema: guestSchema(phoneOptions),
-    defaultValues: {
+    stored: {
       name: guest.name,
       phone: formatPhone(guest.phone),
       partySize: String(guest.partySize),
       notes: guest.notes,
     },
-    save: (_, changes) => saveGuest.mutateAsync({ id: guest.id, ...changes }),
+    save: (changes) => saveGuest.mutateAsync({ id: guest.id, ...changes }),
     onSaved: () => {
       toast('Guest saved');
       onClose();

@@ -49,8 +49,14 @@ export const MemberForm = ({ member }) => {
   const { mutateAsync } = useChangeMember(member);
   const form = useSaveForm({
     schema: memberSchema({ practice: true }),
-    defaultValues: { phone: member.phone, role: member.role, dayIds: startingDayIds(days, member.dayIds) },
-    save: ({ role, dayIds }) => mutateAsync(withScannerDays({ role, dayIds })),
+    stored: {
+      phone: member.phone,
+      role: member.role,
+      dayIds: member.role === 'scanner' ? member.dayIds : startingDayIds(days),
+    },
+    // A new scanner's days go with the role, even when the only day was ticked for them.
+    save: (changes) =>
+      mutateAsync(changes.role ? withScannerDays({ ...changes, dayIds: form.getValues('dayIds') }) : changes),
     onSaved: () => {
       goBack(team);
       toast('Role saved');

@@ -1,5 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from '@/lib/remote/api';
+import { followChanges } from '@/lib/remote/changes';
+import { useSave } from '@/hooks/remote/useSave';
 import { endSession, eraseUser, keepUser, startSession, useSession } from '@/lib/account/session';
 
 const SIGN_OUT_WAIT_MS = 3_000;
@@ -7,9 +10,10 @@ const SIGN_OUT_WAIT_MS = 3_000;
 /** The signed-in user, or null. */
 export const useUser = () => useSession((session) => session.user);
 
-/** Brings in what the user changed on another device. */
+/** Brings in what the signed-in user's teammates change, and what the user changes on another device. */
 export function useUserRefresh() {
   const userId = useUser()?.id;
+  useEffect(() => userId && followChanges(), [userId]);
   useQuery({
     queryKey: ['user', userId],
     enabled: Boolean(userId),
@@ -24,8 +28,7 @@ export function useUserRefresh() {
 }
 
 /** Takes `{displayName?, lastEventId?}`. */
-export const useUpdateUser = () =>
-  useMutation({ mutationFn: (changes) => api.patch('/me', changes), onSuccess: keepUser });
+export const useUpdateUser = () => useSave({ send: (changes, api) => api.patch('/me', changes), onSuccess: keepUser });
 
 export const useRequestCode = () => useMutation({ mutationFn: (phone) => api.post('/auth/code', { phone }) });
 

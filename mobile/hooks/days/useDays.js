@@ -2,23 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { api } from '@/lib/remote/api';
 import { dropFromList, keys, putInList } from '@/lib/remote/query-client';
 import { useApiQuery, useLiveQuery } from '@/hooks/remote/useApiQuery';
-
-const SUMMARY_POLL_MS = 3_000;
+import { useSave } from '@/hooks/remote/useSave';
 
 export const useDays = (eventId, options) =>
   useApiQuery(keys.event(eventId, 'days'), `/events/${eventId}/days`, options);
 
 /** Takes the day's fields, with `id` to change one that exists. */
 export const useSaveDay = (eventId) =>
-  useMutation({
-    mutationFn: ({ id, ...fields }) =>
+  useSave({
+    send: ({ id, ...fields }, api) =>
       id ? api.patch(`/days/${id}`, fields) : api.post(`/events/${eventId}/days`, fields),
     onSuccess: (day) => putInList(keys.event(eventId, 'days'), day),
   });
 
-/** The day's counts, following what other devices do. */
-export const useSummary = (dayId) =>
-  useLiveQuery(keys.day(dayId, 'summary'), `/days/${dayId}/summary`, { refetchInterval: SUMMARY_POLL_MS });
+export const useSummary = (dayId) => useLiveQuery(keys.day(dayId, 'summary'), `/days/${dayId}/summary`);
 
 export const useDeleteDay = (day) =>
   useMutation({

@@ -4,6 +4,7 @@ import { api } from '@/lib/remote/api';
 import { dropFromList, keys, putInList } from '@/lib/remote/query-client';
 import { keepUser, useSession } from '@/lib/account/session';
 import { useApiQuery, useLiveQuery } from '@/hooks/remote/useApiQuery';
+import { useSave } from '@/hooks/remote/useSave';
 
 const DELETED_EVENTS = ['deleted-events'];
 
@@ -14,8 +15,8 @@ export const useEvent = (eventId) => useEvents({ select: (events) => events.find
 
 /** Takes the event's fields, with `id` to change one that exists. */
 export const useSaveEvent = () =>
-  useMutation({
-    mutationFn: ({ id, ...fields }) => (id ? api.patch(`/events/${id}`, fields) : api.post('/events', fields)),
+  useSave({
+    send: ({ id, ...fields }, api) => (id ? api.patch(`/events/${id}`, fields) : api.post('/events', fields)),
     onSuccess: (event) => putInList(keys.events, event),
   });
 

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { api } from '@/lib/remote/api';
 import { refreshDay } from '@/lib/remote/query-client';
 import { useGuests } from '@/hooks/guests/useGuests';
+import { useSave } from '@/hooks/remote/useSave';
 
 const IMPORT_TIMEOUT_MS = 60_000;
 
@@ -14,8 +13,8 @@ export function useListedPhones(dayId) {
 
 /** Takes `{text}` or `{guests}` → `{added, rejected: [{line, message}]}`. */
 export const useImportGuests = (dayId) =>
-  useMutation({
-    mutationFn: (list) => api.post(`/days/${dayId}/guests/import`, list, { timeout: IMPORT_TIMEOUT_MS }),
+  useSave({
+    send: (list, api) => api.post(`/days/${dayId}/guests/import`, list, { timeout: IMPORT_TIMEOUT_MS }),
     // An import whose answer was lost may still have been saved.
     onSettled: () => refreshDay(dayId),
   });

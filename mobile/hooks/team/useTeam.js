@@ -2,28 +2,27 @@ import { useMutation } from '@tanstack/react-query';
 import { api } from '@/lib/remote/api';
 import { dropFromList, keys, putInList, queryClient } from '@/lib/remote/query-client';
 import { useLiveQuery } from '@/hooks/remote/useApiQuery';
+import { useSave } from '@/hooks/remote/useSave';
 
 const INVITATIONS = ['team-invitations'];
-const POLL_MS = 15_000;
 
 const membersKey = (eventId) => keys.event(eventId, 'members');
 const memberPath = ({ eventId, id }) => `/events/${eventId}/members/${id}`;
 const refreshEvents = () => queryClient.invalidateQueries({ queryKey: keys.events });
 
-export const useMembers = (eventId) =>
-  useLiveQuery(membersKey(eventId), `/events/${eventId}/members`, { refetchInterval: POLL_MS });
+export const useMembers = (eventId) => useLiveQuery(membersKey(eventId), `/events/${eventId}/members`);
 
 /** Takes `{phone, role, dayIds}`. */
 export const useInviteMember = (eventId) =>
-  useMutation({
-    mutationFn: (fields) => api.post(`/events/${eventId}/members`, fields),
+  useSave({
+    send: (fields, api) => api.post(`/events/${eventId}/members`, fields),
     onSuccess: (member) => putInList(membersKey(eventId), member),
   });
 
-/** Takes `{role, dayIds?}`. The role `owner` hands the event over, which changes the user's own role too. */
+/** Takes `{role?, dayIds?}`. The role `owner` hands the event over, which changes the user's own role too. */
 export const useChangeMember = (member) =>
-  useMutation({
-    mutationFn: (changes) => api.patch(memberPath(member), changes),
+  useSave({
+    send: (changes, api) => api.patch(memberPath(member), changes),
     onSuccess: (changed) => {
       putInList(membersKey(member.eventId), changed);
       return refreshEvents();
@@ -37,7 +36,7 @@ export const useRemoveMember = (member) =>
   });
 
 /** The teams that wait for the user's answer. */
-export const useTeamInvitations = () => useLiveQuery(INVITATIONS, '/me/invitations', { refetchInterval: POLL_MS });
+export const useTeamInvitations = () => useLiveQuery(INVITATIONS, '/me/invitations');
 
 /** Takes `accept` or `decline`. */
 export const useAnswerInvitation = (invitation) =>

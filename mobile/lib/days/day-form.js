@@ -1,14 +1,18 @@
 import { z } from 'zod';
+import { missingHalf, splitStart } from '@karibu/rules/day-start.js';
 import { DAY_LABELS, DAY_TYPES } from '@karibu/rules/day-types.js';
-import { formatLocal, instantAt, localDate } from '@karibu/rules/local-time.js';
 import { daySchema } from '@karibu/rules/schemas.js';
+
+const chosenOrNull = z.string().transform((chosen) => chosen || null);
 
 /** A day as its form holds it: the start is a date and a time at the venue. */
 export const dayFormSchema = daySchema
   .omit({ startsAt: true })
-  .extend({ date: z.string(), time: z.string() })
-  .refine(({ date, time }) => date || !time, { path: ['date'], error: 'Choose the date too.' })
-  .refine(({ date, time }) => time || !date, { path: ['time'], error: 'Choose the time too.' });
+  .extend({ date: chosenOrNull, time: chosenOrNull })
+  .superRefine((start, context) => {
+    const missing = missingHalf(start);
+    if (missing) context.addIssue({ code: 'custom', path: [missing.field], message: missing.message });
+  });
 
 /** A new day is of the first type that the event lacks. */
 export const blankDay = (days) => ({
@@ -18,22 +22,15 @@ export const blankDay = (days) => ({
   cardMessage: '',
 });
 
-export const toDayForm = ({ type, label, startsAt, venue, cardMessage }, timeZone) => ({
-  type,
+export function toDayForm({ type, label, startsAt, venue, cardMessage }, timeZone) {
+  const { date, time } = splitStart(startsAt, timeZone);
   // Left empty, a default label goes on following the type.
-  label: label === DAY_LABELS[type] ? '' : label,
-  date: startsAt ? localDate(startsAt, timeZone) : '',
-  time: startsAt ? formatLocal(startsAt, timeZone, 'HH:mm') : '',
-  venue,
-  cardMessage,
-});
-
-/** What to send for the form's `values`, of which `changes` are to be saved. */
-export function fromDayForm(values, changes, timeZone) {
-  const { date, time, ...fields } = changes;
-  if ('type' in changes || 'label' in changes) fields.label = values.label || DAY_LABELS[values.type];
-  if (date !== undefined || time !== undefined) {
-    fields.startsAt = values.date ? instantAt(values.date, values.time, timeZone) : null;
-  }
-  return fields;
+  return {
+    type,
+    label: label === DAY_LABELS[type] ? '' : label,
+    date: date ?? '',
+    time: time ?? '',
+    venue,
+    cardMessage,
+  };
 }

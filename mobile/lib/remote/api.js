@@ -23,11 +23,12 @@ class ApiError extends Error {
 
 export const http = create({ baseURL: SERVER_URL, timeout: TIMEOUT_MS, validateStatus: null });
 
-const isSuccess = ({ status, data }) => status === 204 || (status < 300 && typeof data === 'object');
+const isSuccess = ({ status, data }) => status === 204 || status === 304 || (status < 300 && typeof data === 'object');
 const isRefusal = ({ status, data }) =>
   status >= 400 && typeof data?.code === 'string' && typeof data.message === 'string';
 
-async function request(config) {
+/** Sends an axios `config` → the response, or throws an `ApiError`. */
+export async function request(config) {
   const { token } = useSession.getState();
   const startedAt = Date.now();
   const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };

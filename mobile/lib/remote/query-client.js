@@ -1,13 +1,6 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
-
-// A day that is suddenly refused was deleted, or the user's role changed. The screens follow the events and days.
-function recheckAccess({ status }, { queryKey: [kind] }) {
-  if (kind !== 'day' || (status !== 403 && status !== 404)) return;
-  queryClient.invalidateQueries({ predicate: ({ queryKey: [other] }) => other === 'events' || other === 'event' });
-}
+import { QueryClient } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: recheckAccess }),
   defaultOptions: {
     // A read that got no answer waits until the server is back. A refusal would only be repeated.
     queries: { retry: (failures, error) => !error.refused && failures < 2 },
@@ -16,7 +9,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Query keys. Whatever belongs to a day starts with `keys.day(id)`, so that one call refreshes it all. */
+/** Query keys. What belongs to an event or day starts with its key, by which it is kept fresh, and erased with access. */
 export const keys = {
   events: ['events'],
   event: (eventId, ...rest) => ['event', eventId, ...rest],
