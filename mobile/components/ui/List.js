@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { Text } from 'react-native';
 import { Divider } from './ListRow';
+import { PullToRefresh } from './PullToRefresh';
 
 // The list would otherwise follow its first visible row to wherever a search or a new row puts it.
 const NO_ANCHOR = { disabled: true };
@@ -15,6 +16,7 @@ export const List = ({ empty, ...props }) => (
     maintainVisibleContentPosition={NO_ANCHOR}
     ItemSeparatorComponent={Divider}
     ListEmptyComponent={empty && <Text className="p-6 text-center text-base text-label">{empty}</Text>}
+    refreshControl={<PullToRefresh />}
     {...props}
   />
 );

@@ -33,6 +33,7 @@ const Options = ({ options, value, onChoose }) => {
       <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
       <List
         data={query.trim() ? search(query).map(({ option }) => option) : options}
+        refreshControl={null}
         keyExtractor={(option) => String(option.value)}
         empty={t('common.nothingMatches')}
         renderItem={({ item }) => (

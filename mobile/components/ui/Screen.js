@@ -7,6 +7,7 @@ import { dashboardPath, eventPath, goBack } from '@/lib/shell/routes';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner, PracticeBanner } from './Banners';
 import { IconButton } from './IconButton';
+import { PullToRefresh } from './PullToRefresh';
 
 const BackButton = ({ fallback }) => {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export const ScrollBody = ({ children }) => (
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
     contentContainerClassName="grow gap-gutter p-gutter"
+    refreshControl={<PullToRefresh />}
     {...useTypingInView()}
   >
     {children}
