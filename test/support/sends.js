@@ -47,6 +47,7 @@ export async function atAWedding(karibu, { now = '2027-05-01T06:00:00Z', host: g
     mendNetwork,
     failFor: (some, result = RESULTS.networkRefused) => some.forEach(({ phone }) => gateway.answers.set(phone, result)),
     texts: () => gateway.sent.map((sms) => sms.text),
+    atGateway: (count) => eventually(() => assert.equal(gateway.sent.length, count)),
     guest: (index) => host.ok.get(`/guests/${guests[index].id}`),
     onCard: (index, action) => karibu.stranger.post(`${new URL(guests[index].cardUrl).pathname}/${action}`),
     preview: (...rest) => host.ok.post(`/days/${day.id}/sends/preview`, order(...rest)),
