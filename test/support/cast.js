@@ -6,7 +6,9 @@ export async function fullWedding(server) {
   const owner = await server.signIn();
   const { event, day, guests } = await createWedding(owner, { guests: 4 });
   const party = await owner.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
-  const [partyGuest] = await addGuests(owner, party, [{ name: 'Rehema Kimaro', phone: '0713000001', notes: 'Aunt' }]);
+  const [partyGuest] = await addGuests(owner, party, [
+    { name: 'Rehema Kimaro', phone: '+000713000001', notes: 'Aunt' },
+  ]);
   const emptyDay = await owner.ok.post(`/events/${event.id}/days`, { type: 'other' });
 
   const editor = await addMember(server, owner, { event, role: 'editor' });
@@ -18,6 +20,7 @@ export async function fullWedding(server) {
   const outsider = await server.signIn();
 
   const batch = await sendAndSettle(owner, day, 'invite', 'not_sent');
+  const failedBatch = await sendAndSettle(owner, party, 'invite', 'not_sent');
   const reminder = { kind: 'reminder', templateId: 'reminder', guestIds: [guests[0].id] };
   await owner.ok.post(`/days/${day.id}/messages`, reminder, { 'idempotency-key': 'first-reminder' });
   await server.stranger.post(`${new URL(guests[2].cardUrl).pathname}/stop`);
@@ -49,6 +52,7 @@ export async function fullWedding(server) {
     partyGuest,
     invitation,
     batch,
+    failedBatch,
     contribution,
     cardImageKey,
   };

@@ -4,6 +4,8 @@ import { picture, upload } from './photos.js';
 const png = await picture().png().toBuffer();
 const cardKey = ({ guests }) => guests[0].cardUrl.split('/').pop();
 const reminder = { kind: 'reminder', filter: 'all', templateId: 'custom', text: 'Karibu {name}', language: 'sw' };
+const confirmed = (cast) => ({ ...reminder, guestIds: [cast.guests[1].id] });
+const resending = (cast) => [[cast.failedBatch.sendId], { guestIds: [cast.partyGuest.id] }];
 const guest = { name: 'Upendo Swai', phone: '0714000001', partySize: 2, notes: 'Cousin' };
 const day = { type: 'send_off', label: 'Send-off', startsAt: '2027-06-10T15:00:00Z', venue: 'Hall', cardMessage: 'Hi' };
 const event = {
@@ -79,10 +81,18 @@ export const ROUTES = {
   ],
   'DELETE /days/{id}': ['hostsUnseen', (cast) => [[cast.emptyDay.id]]],
   ...Object.fromEntries(
-    ['summary', 'guests', 'audiences', 'not-reached', 'batches', 'door-log', 'gates', 'contributions'].map((list) => [
-      `GET /days/{id}/${list}`,
-      ['hosts', (cast) => [[cast.day.id]]],
-    ]),
+    [
+      'summary',
+      'guests',
+      'audiences',
+      'not-reached',
+      'failures',
+      'sends',
+      'batches',
+      'door-log',
+      'gates',
+      'contributions',
+    ].map((list) => [`GET /days/{id}/${list}`, ['hosts', (cast) => [[cast.day.id]]]]),
   ),
   'POST /days/{id}/guests': ['hosts', (cast) => [[cast.day.id], guest]],
   'POST /days/{id}/guests/import': ['hosts', (cast) => [[cast.day.id], { text: 'Juma 0715000001', guests: undefined }]],
@@ -91,9 +101,16 @@ export const ROUTES = {
     'hosts',
     (cast) => [[cast.day.id], { ...reminder, filter: undefined, guestIds: [cast.guests[1].id] }],
   ],
+  'POST /days/{id}/sends/preview': ['hosts', (cast) => [[cast.day.id], confirmed(cast)]],
+  'POST /days/{id}/sends': [
+    'hosts',
+    (cast) => [[cast.day.id], { ...confirmed(cast), skipped: [{ guestId: cast.guests[2].id, reason: 'opted_out' }] }],
+  ],
   'POST /days/{id}/contributions': ['hosts', (cast) => [[cast.day.id], gift(cast)]],
   'GET /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],
-  'PATCH /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id], guest]],
+  'PATCH /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id], { ...guest, notComing: true }]],
+  'POST /guests/{id}/reached': ['hosts', (cast) => [[cast.guests[0].id]]],
+  'DELETE /guests/{id}/reached': ['hosts', (cast) => [[cast.guests[0].id]]],
   'DELETE /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],
   'POST /guests/{id}/card': ['hosts', (cast) => [[cast.guests[0].id]]],
   'GET /guests/{id}/messages': ['hosts', (cast) => [[cast.guests[0].id]]],
@@ -103,6 +120,10 @@ export const ROUTES = {
     (cast) => [[cast.day.id], { opId: 'op', name: 'The band', count: 4, scannedAt: '2027-01-01T00:00:00Z' }],
   ],
   'DELETE /walk-ins/{id}': ['hostsUnseen', (cast) => [[cast.walkIn.id]]],
+  'GET /sends/{id}': ['hostsUnseen', (cast) => [[cast.batch.sendId]]],
+  'DELETE /sends/{id}': ['hostsUnseen', (cast) => [[cast.batch.sendId]]],
+  'POST /sends/{id}/resend/preview': ['hostsUnseen', resending],
+  'POST /sends/{id}/resend': ['hostsUnseen', resending],
   'GET /batches/{id}': ['hostsUnseen', (cast) => [[cast.batch.id]]],
   'PATCH /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id], gift(cast)]],
   'DELETE /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id]]],
