@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, it } from 'node:test';
+import { rosterReader } from '../server/door/roster.js';
 import { onBothEngines } from './support/in-process.js';
 import { assertRefused } from './support/refusals.js';
 import { addMember, createWedding, sendAndSettle } from './support/wedding.js';
@@ -79,6 +80,35 @@ onBothEngines('the door', (karibu) => {
     assert.deepEqual(await replay(), [200, 200, 409]);
     assert.deepEqual(await owner.ok.get(`/days/${day.id}/guests`), guests);
     assert.deepEqual(await actions(), ['undone', 'duplicate', 'more', 'checked_in']);
+  });
+
+  it('checks the token of a check-in as every route does, whatever else is wrong with it', async () => {
+    const idleFor = (interval) =>
+      karibu.db.run('update sessions set last_used_at = clock() - $2::interval where user_id = $1', [
+        scanner.user.id,
+        interval,
+      ]);
+    await idleFor('89 days');
+    assert.equal((await checkIn(one)).body.checkedInBy, scanner.user.id);
+    const isRenewed = "select last_used_at > clock() - interval '1 hour' from sessions where user_id = $1";
+    assert.equal(await karibu.db.value(isRenewed, [scanner.user.id]), true);
+
+    await idleFor('91 days');
+    for (const client of [scanner, karibu.stranger]) {
+      for (const body of [{}, { count: 0 }, [], { opId: 'x'.repeat(5_000) }]) {
+        await assertRefused(checkIn(two, body, client), 401, 'not_signed_in');
+      }
+    }
+    assert.deepEqual(await actions(), ['checked_in']);
+  });
+
+  it('gives a gate its list while nothing can be written', async () => {
+    const read = await rosterReader(karibu.db);
+    const json = await karibu.db.asUser(scanner.user.id, async (tx) => {
+      await tx.run('set local transaction_read_only = on');
+      return read(tx, day.id, {});
+    });
+    assert.equal(JSON.parse(json).guests.length, 3);
   });
 
   it('refuses a card that was replaced', async () => {

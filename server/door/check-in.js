@@ -1,3 +1,4 @@
+import { rowForUser } from '../accounts/sessions.js';
 import { notFound, Refusal } from '../refusal.js';
 
 const REFUSALS = {
@@ -21,8 +22,8 @@ async function missingGuest(request) {
 /** Checks a guest in (`first`), admits `more` of their party, or logs a `repeat` of their card → the roster guest. */
 export async function admit(request, intent) {
   const { opId, count, scannedAt, qrToken, admitted } = request.body ?? {};
-  const values = [request.userId, request.params.id, intent, opId, count, inUtc(scannedAt), qrToken, admitted];
-  const row = await request.server.db.row('select * from admit_as($1, $2, $3, $4, $5, $6, $7, $8)', values);
+  const values = [request.params.id, intent, opId, count, inUtc(scannedAt), qrToken, admitted];
+  const row = await rowForUser(request, 'admit_as(user_id, $2, $3, $4, $5, $6, $7, $8)', values);
   if (!row) throw await missingGuest(request);
 
   const { refusal, counted, ...guest } = row;

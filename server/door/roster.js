@@ -51,6 +51,7 @@ export async function rosterReader(db) {
     // A database that was put back to an earlier state has lost changes that the device still holds.
     if (seen && nextTransaction(seen) > nextTransaction(snapshot)) return read(tx, dayId, { standby });
     const head = JSON.stringify({ ...details, heard: undefined, cursor: cursorOf(dayId, snapshot), full: !seen });
-    return `${head.slice(0, -1)},"guests":[${guests}]}`;
+    // Joined as text, the list would be copied once more, and then measured before it is encoded.
+    return Buffer.concat([`${head.slice(0, -1)},"guests":[`, guests, ']}'].map((text) => Buffer.from(text)));
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { headCount, id, instant, requiredLine } from '../../rules/fields.js';
 import { hosted } from '../access.js';
+import { inOneTrip } from '../accounts/sessions.js';
 import { described, sendJson, sendNothing, time } from '../http/route.js';
 import { admit, undoCheckIn } from './check-in.js';
 import { listGates } from './gates.js';
@@ -77,16 +78,19 @@ export async function doorRoutes(app) {
 
   app.post(
     '/guests/:id/checkin',
-    described('Check a guest in; with repeat, only log that a used card was shown', {
-      body: admission.extend({ repeat: z.boolean() }).partial().nullish(),
-      answer: RosterGuest,
-    }),
+    {
+      ...inOneTrip,
+      ...described('Check a guest in; with repeat, only log that a used card was shown', {
+        body: admission.extend({ repeat: z.boolean() }).partial().nullish(),
+        answer: RosterGuest,
+      }),
+    },
     (request) => admit(request, request.body?.repeat ? 'repeat' : 'first'),
   );
 
   app.post(
     '/guests/:id/checkin/more',
-    described('Admit more of a party that is partly in', { body: admission, answer: RosterGuest }),
+    { ...inOneTrip, ...described('Admit more of a party that is partly in', { body: admission, answer: RosterGuest }) },
     (request) => admit(request, 'more'),
   );
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onAccess } from '@/lib/remote/access';
 import { api } from '@/lib/remote/api';
 import { createDoor } from '@/lib/door/door';
 import { randomId } from '@/lib/remote/random-id';
@@ -31,5 +32,8 @@ export function doorOf({ token, user }) {
   }
   return latest?.door;
 }
+
+// A roster leaves the device as soon as its day is known to be someone else's.
+onAccess(() => doorOf(useSession.getState())?.recheck());
 
 useSession.subscribe((session, before) => before.token && !session.token && doorOf(before).forgetRosters());

@@ -89,8 +89,13 @@ declare
   heard_at timestamptz := (select last_seen_at from gates where day_id = day and user_id = my_id());
 begin
   if heard_at < clock() - interval '10 seconds' or (heard_at is null and not standby) then
-    insert into gates (event_id, day_id, user_id) select event_id, id, my_id() from my_days where id = day
-    on conflict (day_id, user_id) do update set last_seen_at = clock();
+    begin
+      insert into gates (event_id, day_id, user_id) select event_id, id, my_id() from my_days where id = day
+      on conflict (day_id, user_id) do update set last_seen_at = clock();
+    exception when disk_full or read_only_sql_transaction then
+      -- A server with no room to write still gives the gates their list.
+      null;
+    end;
   end if;
 end $$;
 
