@@ -8,7 +8,7 @@ const DENIED = '42501';
 const RELATIONS = `
   select relname::text as name, relkind::text as kind, relrowsecurity as is_secured,
     exists (select from pg_policy where polrelid = c.oid) as has_policy,
-    array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0) as columns
+    array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0 and not attisdropped) as columns
   from pg_class c where relnamespace = 'public'::regnamespace and relkind in ('r', 'v') and relname <> $1`;
 
 onBothEngines('row-level security', (karibu) => {
