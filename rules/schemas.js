@@ -57,7 +57,9 @@ export const guestSchema = (phoneOptions) => typedGuestSchema.extend({ phone: ph
 
 export const typedMemberSchema = z.object({
   phone: phoneText,
-  role: z.enum(['editor', 'scanner'], 'The role must be editor or scanner.'),
+  role: z.enum(['editor', 'scanner'], {
+    error: ({ input }) => (input === '' ? 'Choose a role.' : 'The role must be editor or scanner.'),
+  }),
   dayIds: z.array(id).max(LIMITS.daysPerEvent, `An event has at most ${LIMITS.daysPerEvent} days.`).optional(),
 });
 

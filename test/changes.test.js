@@ -115,8 +115,8 @@ onBothEngines('what has changed', (karibu) => {
       )`);
     assert.deepEqual(unfollowed, [
       'changes',
+      'daily_places',
       'gates',
-      'reminder_places',
       'removed_guests',
       'replaced_cards',
       'send_requests',

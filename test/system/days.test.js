@@ -118,6 +118,7 @@ describe('events, days and the dashboard', needsBrowser, () => {
     await fill(page, 'Phone number', '0712 000 001');
     await page.evaluate(() => window.arrived);
     await page.waitForURL('**/team/invite');
+    await tap(page, 'Editor', 'radio');
     await tap(page, 'Invite');
     await page.waitForURL('**/team');
     await page.goBack();

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, confirm, dayScreen, fill, needsBrowser, see, tap } from '../support/browser.js';
+import { assertAccessible, confirm, dayScreen, fill, needsBrowser, see, seeTitle, tap } from '../support/browser.js';
 import { checkIn, typeCode } from '../support/gate.js';
 import { sharedServer } from '../support/host.js';
 import { confirmation } from '../support/sending.js';
+import { eventually } from '../support/waiting.js';
 import { addMember } from '../support/wedding.js';
 
 const host = sharedServer();
@@ -26,8 +27,17 @@ test('a host changes their name and default event, and signs out', needsBrowser,
   await tap(page, /^Default event/);
   await tap(page, /^Send-off ya Rehema/, 'radio');
   await see(page, 'Default event saved');
+  await tap(page, 'Back');
+  await tap(page, 'Scanner');
+  await see(page, 'Door code');
+  await page.goto(`/app/events/${event.id}`);
+  await seeTitle(page, event.title);
   await page.goto('/app/');
-  await page.getByRole('heading', { name: 'Send-off ya Rehema' }).waitFor();
+  await seeTitle(page, 'Send-off ya Rehema');
+
+  await tap(page, 'Switch event');
+  await page.getByRole('button', { name: event.title }).click();
+  await eventually(async () => assert.equal((await owner.ok.get('/me')).lastEventId, event.id));
 
   await tap(page, 'Settings');
   await tap(page, 'Sign out');

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, confirm, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, confirm, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
 import { sharedServer } from '../support/host.js';
+import { addMember } from '../support/wedding.js';
 
 const host = sharedServer();
 const openMember = (page, name) => page.getByRole('button', { name }).click();
@@ -93,4 +94,52 @@ test('a number is invited once, joins by signing in, and is removed', needsBrows
   await confirm(page, 'Remove from team');
   await see(page, 'Only you so far');
   assert.equal((await ali.get(`/events/${event.id}/days`)).status, 404);
+});
+
+test('an editor invites a scanner, shares the link, withdraws that invitation, and leaves', needsBrowser, async (t) => {
+  const { server, open, owner, event } = await host(t);
+  const team = `/events/${event.id}/members`;
+  await owner.ok.patch(`/events/${event.id}`, { language: 'sw' });
+  await owner.ok.post(team, { phone: '0712000004', role: 'editor' });
+  const editor = await addMember(server, owner, { event, role: 'editor' });
+  const page = await open(`/events/${event.id}/team`, editor);
+  await page.evaluate(() => (navigator.share = async ({ text }) => (window.shared = text)));
+
+  await tap(page, 'Invite a member');
+  await fill(page, 'Phone number', owner.user.phone);
+  await tap(page, 'Invite');
+  await see(page.getByRole('alert'), 'Choose a role.');
+  await tap(page, 'Scanner', 'radio');
+  await tap(page, 'Invite');
+  await see(page.getByRole('alert'), 'Already on this team: Neema Mushi');
+  await fill(page, 'Phone number', '0712000005');
+  await tap(page, 'Invite');
+
+  await tap(page.getByRole('group', { name: '+255 712 000 005' }), 'Share the link');
+  const text = await page.evaluate(() => window.shared);
+  for (const part of ['kupokea wageni', event.title, `${server.url}/app/ `, '+255 712 000 005'])
+    assert.ok(text.includes(part), text);
+
+  await tap(page, 'Withdraw');
+  await confirm(page, 'Withdraw');
+  await seeNo(page, '+255 712 000 005');
+  await tap(page, 'Leave this event');
+  await assertAccessible(page);
+  await confirm(page, 'Leave this event');
+  await see(page, 'No events yet');
+  assert.deepEqual(
+    (await owner.ok.get(team)).map(({ phone }) => phone),
+    [owner.user.phone, '+255712000004'],
+  );
+});
+
+test("a scanner leaves from the door's menu", needsBrowser, async (t) => {
+  const { server, open, owner, event, day } = await host(t);
+  const scanner = await addMember(server, owner, { event, role: 'scanner', dayIds: [day.id] });
+  const page = await open('/', scanner);
+  await tap(page, 'Menu');
+  await tap(page, 'Leave this event');
+  await confirm(page, 'Leave this event');
+  await seeTitle(page, 'Your events');
+  assert.deepEqual(await scanner.ok.get('/events'), []);
 });

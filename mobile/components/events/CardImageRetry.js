@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useCardImageFailure } from '@/hooks/events/useCardImage';
 import { eventPath } from '@/lib/shell/routes';
 
-/** Says that the event was saved without its new image, and offers a retry. Otherwise it draws nothing. */
+/** Says that a new event was saved without its image, and offers a retry. Otherwise it draws nothing. */
 export const CardImageRetry = ({ event }) => {
   const failure = useCardImageFailure(event);
   const retry = useMutation({ mutationFn: () => failure.retry() });
@@ -15,7 +15,7 @@ export const CardImageRetry = ({ event }) => {
   return (
     <Card
       icon="alert"
-      title={failure.photo ? 'The card image was not uploaded' : 'The card image was not removed'}
+      title="The card image was not uploaded"
       action={<IconButton icon="close" color="label" label="Dismiss" onPress={failure.dismiss} />}
     >
       <View role="alert">

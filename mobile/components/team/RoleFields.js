@@ -11,12 +11,20 @@ const WHAT_THEY_CAN_DO = {
   scanner: 'Checks guests in at the door. Sees names and party sizes, and nothing else.',
 };
 
+const EITHER = 'An editor sees and changes everything. A scanner only checks guests in.';
+
 /** A member's role, and for a scanner which of `days` are theirs. */
 export const RoleFields = ({ control, days }) => {
   const role = useWatch({ control, name: 'role' });
   return (
     <>
-      <ChoiceField control={control} name="role" label="Role" hint={WHAT_THEY_CAN_DO[role]} options={ROLE_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="role"
+        label="Role"
+        hint={WHAT_THEY_CAN_DO[role] ?? EITHER}
+        options={ROLE_OPTIONS}
+      />
       {role === 'scanner' && (
         <ChoiceField
           control={control}

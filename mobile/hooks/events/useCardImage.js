@@ -1,16 +1,15 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { create } from 'zustand';
-import { cardImageUri } from '@/lib/events/card-image-uri';
+import { SERVER_URL } from '@/config/server';
 import { api } from '@/lib/remote/api';
 import { pickPhoto } from '@/lib/events/photo-picker';
-import { keys, putInList } from '@/lib/remote/query-client';
+import { keys, putInList, queryClient } from '@/lib/remote/query-client';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-// By event, since the form has closed by the time the host retries.
-const useFailures = create(() => ({}));
-
-const noteFailure = (eventId, failure) => useFailures.setState({ [eventId]: failure });
+// Kept with the event's lists, so that it is forgotten with them, at sign-out or when access is lost.
+const failureKey = (event) => keys.event(event.id, 'card-image-failure');
+const noteFailure = (event, failure) => queryClient.setQueryData(failureKey(event), failure);
 
 function upload(path, photo) {
   const body = new FormData();
@@ -19,25 +18,27 @@ function upload(path, photo) {
   return api.post(path, body, { headers: { 'Content-Type': 'multipart/form-data' }, timeout: UPLOAD_TIMEOUT_MS });
 }
 
-/** Makes `photo` the event's card image, or removes the image when it is null. A failure is kept for a retry. */
+/** Makes `photo` the event's card image, or removes the image when it is null. */
 async function storeCardImage(event, photo) {
   const path = `/events/${event.id}/card-image`;
-  try {
-    const answer = await (photo ? upload(path, photo) : api.delete(path));
-    putInList(keys.events, { ...event, cardImageKey: photo ? answer.cardImageKey : null });
-    noteFailure(event.id, null);
-  } catch ({ message, status }) {
-    noteFailure(event.id, { photo, message, isBadPhoto: status === 413 || status === 422 });
-  }
+  const answer = await (photo ? upload(path, photo) : api.delete(path));
+  putInList(keys.events, { ...event, cardImageKey: photo ? answer.cardImageKey : null });
+  noteFailure(event, null);
 }
+
+const storeOrNoteFailure = (event, photo) =>
+  storeCardImage(event, photo).catch(({ message, status }) =>
+    noteFailure(event, { photo, message, isBadPhoto: status === 413 || status === 422 }),
+  );
 
 /**
  * The card image in the form of `event`, which is undefined for a new one. Hand it to `<CardImageField>`, and
- * await `save(savedEvent)` after the event is saved. That never throws: `<CardImageRetry>` shows a failure.
+ * await `save(savedEvent)` after the event is saved. A failure is thrown, and the choice stays. A new event's form
+ * must not be saved again, so there `<CardImageRetry>` shows the failure instead.
  */
 export function useCardImage(event) {
   const [{ photo, isDirty = false, error }, setChoice] = useState({});
-  const storedUri = cardImageUri(event);
+  const storedUri = event?.cardImageKey ? `${SERVER_URL}/media/${event.cardImageKey}` : null;
 
   async function pick() {
     try {
@@ -49,7 +50,11 @@ export function useCardImage(event) {
   }
 
   async function save(savedEvent) {
-    if (isDirty) await storeCardImage(savedEvent, photo);
+    try {
+      if (isDirty) await (event ? storeCardImage : storeOrNoteFailure)(savedEvent, photo);
+    } catch ({ message }) {
+      throw new Error(`The card image was not ${photo ? 'uploaded' : 'removed'}, but the rest is saved. ${message}`);
+    }
     setChoice({});
   }
 
@@ -57,9 +62,9 @@ export function useCardImage(event) {
   return { uri: isDirty ? photo?.uri : storedUri, isDirty, error, pick, remove, save };
 }
 
-/** The change of image that did not reach the server, as `{photo, message, isBadPhoto, retry, dismiss}`, or null. */
+/** A new event's image that did not reach the server, as `{message, isBadPhoto, retry, dismiss}`, or null. */
 export function useCardImageFailure(event) {
-  const failure = useFailures((failures) => failures[event.id]);
+  const failure = useQuery({ queryKey: failureKey(event), queryFn: skipToken, gcTime: Infinity }).data;
   if (!failure) return null;
-  return { ...failure, retry: () => storeCardImage(event, failure.photo), dismiss: () => noteFailure(event.id, null) };
+  return { ...failure, retry: () => storeOrNoteFailure(event, failure.photo), dismiss: () => noteFailure(event, null) };
 }

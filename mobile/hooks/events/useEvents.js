@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isAnotherEvent } from '@/lib/events/last-opened';
 import { api } from '@/lib/remote/api';
-import { dropFromList, keys, putInList } from '@/lib/remote/query-client';
+import { askForChanges } from '@/lib/remote/changes';
+import { dropFromList, keys, putInList, queryClient } from '@/lib/remote/query-client';
 import { keepUser, useSession } from '@/lib/account/session';
 import { useApiQuery, useLiveQuery } from '@/hooks/remote/useApiQuery';
 import { useSave } from '@/hooks/remote/useSave';
@@ -20,7 +22,12 @@ export const useSaveEvent = () =>
     onSuccess: (event) => putInList(keys.events, event),
   });
 
-/** Makes this the event that the app opens on: here at once, and on the server when it can be reached. */
+const isMine = (eventId) => queryClient.getQueryData(keys.events)?.some(({ id }) => id === eventId);
+
+/**
+ * On coming from another event, makes this the one that the app opens on: here at once, and on the server when it can
+ * be reached. Moving about within it leaves alone a default that was chosen in Settings.
+ */
 export function useRememberEvent(eventId) {
   const { mutate } = useMutation({
     networkMode: 'online',
@@ -28,17 +35,27 @@ export function useRememberEvent(eventId) {
     onSuccess: keepUser,
   });
   useEffect(() => {
-    const { user } = useSession.getState();
-    if (!eventId || !user || user.lastEventId === eventId) return;
-    keepUser({ ...user, lastEventId: eventId });
-    mutate(eventId);
+    const userId = useSession.getState().user?.id;
+    if (!eventId || !userId) return;
+    isAnotherEvent(userId, eventId).then((isAnother) => {
+      const { user } = useSession.getState();
+      if (user?.id !== userId || user.lastEventId === eventId || (!isAnother && isMine(user.lastEventId))) return;
+      keepUser({ ...user, lastEventId: eventId });
+      mutate(eventId);
+    });
   }, [eventId, mutate]);
+}
+
+/** Takes an event that the user has just deleted or left off the list, and has it erased from the device. */
+export function dropEvent(event) {
+  dropFromList(keys.events, event.id);
+  askForChanges();
 }
 
 export const useDeleteEvent = (event) =>
   useMutation({
     mutationFn: () => api.delete(`/events/${event.id}`),
-    onSuccess: () => dropFromList(keys.events, event.id),
+    onSuccess: () => dropEvent(event),
   });
 
 /** The events that the user can still restore. */

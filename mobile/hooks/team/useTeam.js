@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { api } from '@/lib/remote/api';
 import { dropFromList, keys, putInList, queryClient } from '@/lib/remote/query-client';
+import { dropEvent } from '@/hooks/events/useEvents';
 import { useLiveQuery } from '@/hooks/remote/useApiQuery';
 import { useSave } from '@/hooks/remote/useSave';
 
@@ -33,6 +34,12 @@ export const useRemoveMember = (member) =>
   useMutation({
     mutationFn: () => api.delete(memberPath(member)),
     onSuccess: () => dropFromList(membersKey(member.eventId), member.id),
+  });
+
+export const useLeaveEvent = (event) =>
+  useMutation({
+    mutationFn: () => api.delete(memberPath({ eventId: event.id, id: 'me' })),
+    onSuccess: () => dropEvent(event),
   });
 
 /** The teams that wait for the user's answer. */

@@ -1,24 +1,20 @@
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
-import { LIMITS } from '@karibu/rules/limits.js';
+import { shrinkPhoto } from './shrink-photo';
 
-const MEGABYTE = 1024 * 1024;
+// As large as a card ever shows it. A camera's own photo is some twenty times the data.
+const SMALL = { longestSide: 1_400, quality: 0.85 };
 
 /**
- * Opens the system's picker, which needs no permission → `{uri, file}`, or null when it is closed.
- * `file` is what `FormData` takes on this platform. Throws for a photo that the server would refuse as too large.
+ * Opens the system's picker, which needs no permission → a small copy of the photo as `{uri, file}`, or null when
+ * it is closed. `file` is what `FormData` takes on this platform. Throws for a file that is no photo.
  */
 export async function pickPhoto() {
   const { canceled, assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
-    // The server reads no HEIC. Android converts it when it compresses, and iOS when asked for a compatible copy.
-    quality: 0.8,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   if (canceled) return null;
-
-  const [{ uri, file, fileName, mimeType, fileSize }] = assets;
-  if (fileSize > LIMITS.imageBytes) {
-    throw new Error(`This photo is larger than ${LIMITS.imageBytes / MEGABYTE} MB. Choose a smaller one.`);
-  }
-  return { uri, file: file ?? { uri, name: fileName ?? 'card.jpg', type: mimeType ?? 'image/jpeg' } };
+  return shrinkPhoto(assets[0], SMALL).catch((cause) => {
+    throw new Error('This file is not a photo that can be read. Choose a JPEG, PNG or WebP picture.', { cause });
+  });
 }

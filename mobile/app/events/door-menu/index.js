@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { LeaveEventButton } from '@/components/team/LeaveEventButton';
 import { PendingInvitations } from '@/components/team/PendingInvitations';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
@@ -54,6 +55,7 @@ const DoorMenuScreen = () => {
           <PendingInvitations />
           <OtherEvents eventId={eventId} />
           <View className="mt-auto gap-2.5">
+            {event?.role === 'scanner' && <LeaveEventButton event={event} />}
             <SignOutButton />
             <DeleteAccountButton />
           </View>

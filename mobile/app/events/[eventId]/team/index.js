@@ -1,4 +1,7 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
+import { InvitedActions } from '@/components/team/InvitedActions';
+import { LeaveEventButton } from '@/components/team/LeaveEventButton';
 import { MemberRow } from '@/components/team/MemberRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,28 +14,36 @@ import { useUser } from '@/hooks/account/useUser';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { eventPath } from '@/lib/shell/routes';
 
-const Members = ({ members, ...section }) => {
+const Member = ({ member }) => {
   const { event, days } = useWorkspace();
-  const user = useUser();
-  const opener = ({ id, role }) =>
-    event.role === 'owner' && role !== 'owner' ? () => router.push(eventPath(event.id, 'team', id)) : undefined;
-  if (members.length === 0) return null;
+  const userId = useUser()?.id;
+  const isOwner = event.role === 'owner';
+  const open = () => router.push(eventPath(event.id, 'team', member.id));
   return (
+    <View>
+      <MemberRow
+        member={member}
+        days={days}
+        isUser={member.userId === userId}
+        onPress={isOwner && member.role !== 'owner' ? open : undefined}
+      />
+      {member.status === 'pending' && (
+        <InvitedActions event={event} member={member} canWithdraw={isOwner || member.invitedBy === userId} />
+      )}
+    </View>
+  );
+};
+
+const Members = ({ members, ...section }) =>
+  members.length > 0 && (
     <Section {...section}>
       <RowGroup>
         {members.map((member) => (
-          <MemberRow
-            key={member.id}
-            member={member}
-            days={days}
-            isUser={member.userId === user?.id}
-            onPress={opener(member)}
-          />
+          <Member key={member.id} member={member} />
         ))}
       </RowGroup>
     </Section>
   );
-};
 
 const TeamScreen = () => {
   const { event } = useWorkspace();
@@ -48,15 +59,16 @@ const TeamScreen = () => {
       <QueryState query={query}>
         {(members) => (
           <>
+            {/* The newest is on top, since whoever was just invited has still to be told. */}
+            <Members
+              title="Invited"
+              note="Karibu does not text them. Share the link: it tells them where to sign in, and with which number."
+              members={members.filter(({ status }) => status === 'pending').reverse()}
+            />
             <Members
               title="Members"
               note={event.role !== 'owner' && 'Only the owner can change a role or remove someone.'}
               members={members.filter(({ status }) => status === 'active')}
-            />
-            <Members
-              title="Invited"
-              note="Karibu does not text them. Ask them to sign in with this number, or to accept under their events."
-              members={members.filter(({ status }) => status === 'pending')}
             />
             {members.length === 1 && (
               <EmptyState
@@ -65,6 +77,7 @@ const TeamScreen = () => {
                 message="Invite editors to share the planning, and scanners for the door."
               />
             )}
+            {event.role !== 'owner' && <LeaveEventButton event={event} />}
           </>
         )}
       </QueryState>

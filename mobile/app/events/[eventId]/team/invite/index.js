@@ -16,7 +16,7 @@ const InviteMemberScreen = () => {
   const { mutateAsync } = useInviteMember(event.id);
   const form = useSaveForm({
     schema: memberSchema({ country: event.country, practice: usePractice() }),
-    defaultValues: { phone: '', role: 'editor', dayIds: startingDayIds(days) },
+    defaultValues: { phone: '', role: '', dayIds: startingDayIds(days) },
     save: (fields) => mutateAsync(withScannerDays(fields)),
     onSaved: () => {
       goBack(team);
