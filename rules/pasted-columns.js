@@ -1,60 +1,168 @@
-// A spreadsheet often has more columns than a guest needs. Its headings tell which ones matter.
-const LONGEST_ROW = 5_000;
-const SEPARATORS = ['\t', ';', '|', ','];
+// What each column of a table is for, judged by its heading and its cells.
+import { LIMITS } from './limits.js';
+import { isPhoneCell, isSurelyPhoneCell } from './pasted-cells.js';
+import { NAME_KINDS, PHONE_KINDS } from './pasted-headings.js';
+import { partiesInCell, plusOnesInCell, sizeOfWord, takePartyMarks } from './pasted-party.js';
+import { hasLetter, tidy } from './pasted-text.js';
 
-// The first match decides, so "Table number" is no phone and "Number of guests" no name.
-const ROLES = [
-  ['unused', /\b(table|meza|age|umri|room|seat|amount|kiasi|notes?|e-?mail|by|id|card (no|number)|namba ya kadi)\b/i],
-  ['nameFirst', /\b(first|given) ?name\b|jina la kwanza/i],
-  ['nameMiddle', /\bmiddle ?name\b|jina la kati/i],
-  ['nameLast', /\b(last|family|sur) ?name\b|jina la (mwisho|ukoo)/i],
-  ['name', /\b(names?|jina|majina)\b|^(guest|mgeni)$/i],
-  ['size', /\b(size|people|persons|pax|seats|guests|count|qty|idadi|watu|wageni)\b|^party ?(size)?$/i],
-  ['phone', /phone|\b(tel|mobile|simu|contacts?|whatsapp|number|namba)\b/i],
-];
-const ROW_NUMBER = /^\d{1,5}\.?$/;
-const MAY_BE_SIZE = /^(\d\d?|single|double)$/i;
+export const COLUMN_ROLES = ['name', 'phone', 'partySize', 'plusOnes', 'notes', 'skip'];
 
-const unquoted = (cell) => cell.trim().replace(/^"(.*)"$/, '$1');
+const CELLS_TO_JUDGE_BY = 200;
+const LONGEST_PARTY = 40;
+const SHORTEST_COUNT = 5;
+const ROW_NUMBER = /^[#(]?(\d{1,5})(?:[.,]0+|[.)])?$/;
+const SMALL_NUMBER = /^-?\d{1,3}(?:[.,]\d\d?)?$/;
+const FULL_NAME = /^\D+ [^\p{Ll}\d\s][^\d\s]*$/u;
+const MAY_HOLD_SIZE = ['unknown', 'blank', 'number', 'cardType', 'likeName', 'likePhone'];
 
-function splitRow(row, separator) {
-  const cells = [];
-  let isQuoted = false;
-  for (const piece of row.split(separator)) {
-    cells.push(isQuoted ? cells.pop() + separator + piece : piece);
-    if (piece.split('"').length % 2 === 0) isQuoted = !isQuoted;
+const isMostly = (cells, test) =>
+  cells.slice(0, CELLS_TO_JUDGE_BY).filter(test).length * 2 > Math.min(cells.length, CELLS_TO_JUDGE_BY);
+const isFilled = ({ cells }) => cells.length > 0;
+const distinctCount = ({ cells }) => new Set(cells).size;
+const sizeInCell = (cell) => (cell.length > LONGEST_PARTY ? undefined : partiesInCell(tidy(cell), '')[0]?.size);
+const isWordCell = (cell) => cell.length <= LONGEST_PARTY && Boolean(sizeOfWord(cell));
+
+/** Whether a cell would pass for a party size, or has one in it. */
+export function mayBeSize(cell) {
+  if (cell.length > LONGEST_PARTY) return false;
+  const size = sizeInCell(cell);
+  return (size >= 1 && size <= LIMITS.partySize) || takePartyMarks(tidy(cell)).parties.length > 0;
+}
+
+function isRowNumbers({ at, kind, cells }, isFirst) {
+  if (!['number', 'unknown', 'blank'].includes(kind) || !isMostly(cells, (cell) => ROW_NUMBER.test(cell))) return false;
+  const numbers = cells.map((cell) => Number(ROW_NUMBER.exec(cell)?.[1])).filter((number) => number >= 0);
+  const steps = numbers.filter((number, row) => number === numbers[row - 1] + 1).length;
+  const counts = steps * 5 >= (numbers.length - 1) * 4;
+  // A sheet that was sorted by name has its row numbers in any order, and one in parts starts them again.
+  const isExpected = isFirst && (kind === 'number' || (kind === 'blank' && at === 0));
+  if (isExpected) return new Set(numbers).size === numbers.length || steps * 2 >= numbers.length;
+  return (kind !== 'blank' || isFirst) && counts && numbers.length >= SHORTEST_COUNT;
+}
+
+function findPhones(columns) {
+  const holding = (kinds, test) => columns.filter(({ kind, cells }) => kinds.includes(kind) && isMostly(cells, test));
+  const choices = [
+    () => holding(['mobile', 'phone'], (cell) => /\d{3}/.test(tidy(cell))),
+    () => holding([...PHONE_KINDS, 'likePhone'], isPhoneCell),
+    () => holding(['unknown', 'blank'], isSurelyPhoneCell),
+    () => columns.filter(({ kind }) => kind === 'mobile' || kind === 'phone').slice(0, 1),
+  ];
+  return choices.reduce((found, choose) => (found.length > 0 ? found : choose()), []);
+}
+
+function findNames(columns, phones) {
+  const ofKind = (...kinds) => columns.filter((column) => !column.role && kinds.includes(column.kind));
+  const [whole, first] = [ofKind('name'), ofKind('firstName')];
+  // Two lists side by side: both are named, so that a row with two guests is handed back.
+  if (whole.length > 1 && phones.length > 1) return whole;
+  if (whole[0]?.cells.length > 0 && first.length > 0) {
+    for (const part of ofKind('firstName', 'middleName', 'lastName')) part.role = 'skip';
   }
-  return cells;
+  const known = ofKind(...NAME_KINDS).filter((column) => !whole.slice(1).includes(column));
+  if (known.length > 0) return known;
+
+  const isName = (cell) => hasLetter(cell) && typeof sizeInCell(cell) !== 'number';
+  const texts = columns.filter(({ role, kind, cells }) => !role && kind !== 'other' && isMostly(cells, isName));
+  const headed = texts.filter(({ kind }) => ['likeName', 'partySize', 'phone'].includes(kind));
+  if (headed.length === 1) return headed;
+  // A column such as Side repeats itself, and names do not.
+  if (texts.length === 1) return texts[0].heading && distinctCount(texts[0]) * 2 <= texts[0].cells.length ? [] : texts;
+  // Two columns of words before the phone may be a name and a surname.
+  const [before, ...alsoBefore] = texts.filter(({ at }) => at < phones[0]?.at);
+  if (!before || alsoBefore.length > 0) return [];
+  const lead = distinctCount(before) - Math.max(...texts.filter((other) => other !== before).map(distinctCount));
+  return lead > 1 || (lead >= 0 && isMostly(before.cells, (cell) => cell.length <= LIMITS.name && FULL_NAME.test(cell)))
+    ? [before]
+    : [];
 }
 
-/** A line of headings → `{separator, roles}`. Any other line → null. */
-export function readHeadings(line) {
-  const separator = SEPARATORS.find((candidate) => line.includes(candidate));
-  if (!separator || line.length > LONGEST_ROW || /\d{3}/.test(line)) return null;
-  const roles = splitRow(line.replace(/_/g, ' '), separator).map(
-    (heading) => ROLES.find(([, pattern]) => pattern.test(unquoted(heading)))?.[0] ?? 'unknown',
-  );
-  return roles.includes('phone') && roles.some((role) => role.startsWith('name')) ? { separator, roles } : null;
+function isSizeByWords({ kind, cells }) {
+  if (cells.length === 0 || kind === 'lodging') return false;
+  if (kind === 'cardType') return cells.some(isWordCell);
+  // Table D is no double.
+  return cells.every((cell) => isWordCell(cell) && (kind !== 'other' || cell.length > 1));
 }
 
-/** A row under `headings`, cut down to its name, phone and party size. A row of another shape stays as it is. */
-export function guestColumns(row, { separator, roles }) {
-  if (row.length > LONGEST_ROW || !row.includes(separator) || row.split('"').length % 2 === 0) return row;
-  const cells = splitRow(row, separator);
-  if (cells.slice(roles.length).some((cell) => cell.trim())) return row;
+function* findParties(columns, rows) {
+  const open = columns.filter(({ role }) => !role);
+  const headed = open.filter(({ kind }) => kind === 'partySize');
+  const plusOnes = open.filter(({ kind }) => kind === 'plusOnes');
+  const worded = open.filter((column) => !plusOnes.includes(column) && isSizeByWords(column));
+  const sizes = [
+    ...headed,
+    ...worded.filter(({ kind }) => kind === 'cardType' || (kind !== 'partySize' && !headed.some(isFilled))),
+  ];
+  for (const column of sizes) column.role = 'partySize';
 
-  // "Number" or "Namba" over the first column counts the rows.
-  if (roles[0] !== 'size' && ROW_NUMBER.test(unquoted(cells[0]))) cells[0] = '';
-
-  const under = (role) => cells.filter((cell, index) => roles[index] === role && cell.trim());
-  // A small number under a heading that we do not know may be the party size.
-  const unknownSizes = under('unknown').filter((cell) => MAY_BE_SIZE.test(unquoted(cell)));
-  return [
-    `"${['nameFirst', 'nameMiddle', 'nameLast'].flatMap(under).map(unquoted).join(' ')}"`,
-    ...under('name'),
-    ...under('phone'),
-    ...(roles.includes('size') ? under('size') : unknownSizes),
-  ]
-    .filter((cell) => cell !== '""')
-    .join('\t');
+  for (const column of plusOnes) {
+    const size = sizes.find(isFilled);
+    const isOnTop = (cells) => {
+      const more = plusOnesInCell(cells[column.at] ?? '');
+      return more > 0 && sizeInCell(cells[size.at] ?? '') !== 1 + more;
+    };
+    // Beside a party size, plus ones are either a part of it or on top of it.
+    if (size) column.isUnsure = rows.some(isOnTop);
+    else column.role = 'plusOnes';
+  }
+  if ([...sizes, ...plusOnes].some(isFilled)) return;
+  for (const column of open.filter(({ kind }) => MAY_HOLD_SIZE.includes(kind))) {
+    column.isUnsure = [...new Set(column.cells)].some(mayBeSize);
+    yield;
+  }
 }
+
+// A name, a phone and perhaps a number, with no headings, is what a free line is, and there the number is the party.
+function findPlainList(columns) {
+  const others = columns.filter(({ role, cells }) => !['name', 'phone', 'skip'].includes(role) && cells.length > 0);
+  const [other] = others;
+  const count = (role) => columns.filter((column) => column.role === role).length;
+  if (count('phone') > 1) return true;
+  if (count('name') !== 1 || others.length > 1) return false;
+  if (!other) return true;
+  const tooLarge = other.cells.filter((cell) => Number(cell) > LIMITS.partySize).length;
+  const isSizes =
+    other !== columns.find(isFilled) && other.cells.some((cell) => mayBeSize(cell) || SMALL_NUMBER.test(cell));
+  if (!isSizes || (tooLarge >= 3 && tooLarge * 5 >= other.cells.length)) return false;
+  Object.assign(other, { role: 'partySize', isUnsure: false });
+  return true;
+}
+
+/**
+ * Judges a table by the cells of its `rows` → `{columns: [{at, heading, kind, sample, role, isUnsure}], isPlainList}`.
+ * A column that `isUnsure` may hold the party size, and only the host can say. The roles `chosen` override ours.
+ * It yields after each column.
+ */
+export function* readColumns({ headings, kinds, headingRow }, rows, chosen = []) {
+  const columns = [];
+  for (const [at, heading] of headings.entries()) {
+    const cells = rows.map((row) => row[at]).filter((cell) => cell && !/^\p{Pd}$/u.test(cell));
+    columns.push({ at, heading, kind: kinds[at], cells });
+    yield;
+  }
+  const phones = findPhones(columns);
+  for (const column of phones) column.role = 'phone';
+  const first = columns.find(isFilled);
+  for (const column of columns) if (!column.role && isRowNumbers(column, column === first)) column.role = 'skip';
+  for (const column of findNames(columns, phones)) column.role = 'name';
+  yield* findParties(columns, rows);
+  const isPlainList = headingRow === null && chosen.length === 0 && findPlainList(columns);
+
+  return {
+    isPlainList,
+    columns: columns.map(({ at, heading, kind, cells, role = 'notes', isUnsure = false }) => ({
+      at,
+      heading,
+      kind,
+      sample: cells[0] ?? '',
+      role: chosen[at] ?? role,
+      isUnsure: isUnsure && !chosen[at],
+    })),
+  };
+}
+
+/** `"Heads"`, or `column 3` where it has no heading. */
+export const columnName = ({ heading, at }) => (heading ? `"${heading}"` : `column ${at + 1}`);
+
+/** `name` or `phone`, if none of `roles` is that. */
+export const missingRole = (roles) => ['name', 'phone'].find((role) => !roles.includes(role));

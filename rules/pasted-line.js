@@ -1,79 +1,63 @@
-// One line of a pasted list: tidy it, cut it into cells, then find one phone, one name and at most one party size.
+// One free line, as in a chat: cut it into cells, then find one phone, one name and at most one party size.
+import { LIMITS } from './limits.js';
 import { readPastedNumber } from './pasted-number.js';
-import { plainDigits } from './phone.js';
-import { typedGuestSchema } from './schemas.js';
+import { agreedSize, cardWordIn, partyOf, sizeOfWord, takePartyMarks } from './pasted-party.js';
+import {
+  damage,
+  DIGIT_RUN,
+  hasLetter,
+  hasOpenQuote,
+  mayBePhone,
+  NO_NAME,
+  NO_PHONE,
+  OPEN_QUOTE,
+  tidy,
+  unlisted,
+  unpadded,
+} from './pasted-text.js';
 
-// The patterns below never see more than this, which keeps the time linear in the size of a paste.
-const LONGEST_LINE = 400;
-
-const CHAT_STAMP = /^(?:\[[^\]]*\d[:.]\d\d[^\]]*\]|\d+[/.-]\d+[/.-]\d+,? \d+[:.]\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
-const LABEL = /\b(?:name|jina|phone|tel|mobile|simu|namba)(?: no| number)? ?:|\btel\./giu;
-const BULLET = /^(?:[\s|•·▪◦*>\p{Pd}\p{Extended_Pictographic}]|\ufe0f)+/u;
-const LIST_NUMBER = /^(?:[#(]?\d{1,5}(?:[.)]+(?=\s*[^\d\s]|\s*0\d{8})|\ufe0f?\u20e3)|[1-9]\d{0,4}[.)]+\s|[a-z]\))/u;
+const LABEL = /\b(?:name|jina|phone|tel|mobile|simu|namba)(?: no| number)? ?:|\b(?:idadi|party size) ?:|\btel\./giu;
 const NUMBER_IN_THOUSANDS = /(?:^|[\t";])\d{3}(?:,\d{3}){2,3}(?=$|[\t";])/g;
 const QUOTED_NUMBER = /=?["“]([+(\d][\d ().-]*)["”](?!")/g;
 const CELL = /\s*=?["“”]((?:[^"“”]|"")*)["“”] *(?=$|[\t,;|:\p{Pd}]|[+(\d])|((?:(?! \p{Pd}|\p{Pd} )[^\t,;|:])+)/gu;
-const DIGIT_RUN = /[+(]{0,2}\d(?:[\d ()./\p{Pd}]*\d)?\)?/gu;
-const PEOPLE = '(?:people|persons?|pax|guests?|seats?|watu|mtu)';
-const MARKED_SIZE = new RegExp(
-  `(?:^|\\s)[(\\[]?(?:[x×] ?(\\d\\d?)|(?:watu|mtu|party of) (\\d\\d?)|(\\d\\d?) ?${PEOPLE})[)\\]]?(?=$|\\s)|\\((\\d\\d?)\\)$`,
-  'iu',
-);
-const NAME_PADDING = /^[\s*_~=/.)\p{Pd}]+|(?:[\s*_~=/(✅✔✓☑\p{Pd}]|\ufe0f)+$/gu;
+const NUMBER_SIGN = '(?:no\\.?|na\\.|namba|number|#)';
+const NUMBERED = `(?:(?:meza|table|tbl|group|kundi|kikundi|bus|basi|seat|kiti|room|chumba|gate|geti|zone|row|age|umri) ?${NUMBER_SIGN}?|(?:card|kadi) ?${NUMBER_SIGN}):? ?[1-9]\\d{0,2}`;
+const MONEY =
+  '(?:(?:ahadi|mchango|pledge|paid):? )?(?:(?:tshs?|tzs|kshs?|kes|ugx)\\.? ?)?[1-9]\\d{0,2}(?:,\\d{3})?,[05]00(?! [1-9]\\d\\d)(?:/[=-])?';
+const NOTE = new RegExp(`([\\s,;|])\\(?(${NUMBERED}|${MONEY})\\)?(?!\\d|,\\d{3}\\b|\\p{L})`, 'giu');
+const NUMBER_AFTER_NAME = /^(.*\p{L}\.?) ([1-9]\d?)$/u;
 
-const hasLetter = (text) => /\p{L}/u.test(text);
-const digitCount = (text) => text.replace(/\D/g, '').length;
-const mayBePhone = (run) => digitCount(run) >= (run.startsWith('+') ? 4 : 6);
-const count = (text, pattern) => text.match(pattern)?.length ?? 0;
-
-/** The line without what keyboards, chat apps and empty columns added. */
-const tidy = (line) =>
-  plainDigits(line)
-    .replace(/(?![\u200c\u200d])\p{Cf}/gu, '')
-    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/\u2212/g, '-')
-    .replace(/\*\*/g, '')
-    .replace(/[^\S\t]+/g, ' ')
-    .replace(/([\t,;])[\t,; ]{2,}/g, '$1 ')
-    .trim();
-
-/** Why this line cannot be trusted at all, if so. */
-function damage(line) {
-  if (line.length > LONGEST_LINE) return 'This line is too long. Put each guest on a line of their own.';
-  if (/\d[.,]?\d*E\+\d/i.test(line)) {
-    return 'The spreadsheet shortened this phone number. Set its column to Text there, then copy it again.';
-  }
-  if (/(?!\t)[\p{Cc}\ufffd]/u.test(line)) return 'This line was damaged when it was copied. Type it again.';
-  if (count(line, /["“”]/g) % 2) return 'A quote on this line is not closed. Put the whole guest on one line.';
-  if (/[\t,;] ?-\d\d?(?![\d -]*\d)/.test(line)) return 'A party size cannot be negative.';
-  return null;
+function problemOf(line) {
+  if (damage(line)) return damage(line);
+  if (hasOpenQuote(line)) return OPEN_QUOTE;
+  return /[\t,;] ?-\d\d?(?![\d -]*\d)/.test(line) ? 'A party size cannot be negative.' : null;
 }
 
-/** → `[{text, start, end}]`. Where tabs or semicolons part the columns, a comma between words is the name's own. */
+/**
+ * → `[{text, isFenced}]`. A number that ends a fenced cell is a part of the name, as in `Shangazi 2,0712…`.
+ * Where tabs or semicolons part the columns, a comma between words is the name's own.
+ */
 function cellsOf(line) {
   const cells = [];
-  const hasColumns = /[\t;|]/.test(line);
+  const hasColumns = /[\t;|]/.test(line.replace(/"[^"]*"/g, ''));
   for (const match of line.matchAll(CELL)) {
     const text = (match[1]?.replace(/""/g, '"') ?? match[2]).trim().replace(/^'(.*)'$/, '$1');
     if (!/[\p{L}\p{N}]/u.test(text)) continue;
-    const [last, end] = [cells.at(-1), match.index + match[0].length];
+    const [last, end] = [cells[cells.length - 1], match.index + match[0].length];
     const gap = last && line.slice(last.end, match.index);
     const continuesName = hasColumns && last && !/[\t;|]/.test(gap) && !/\d/.test(last.text + text);
+    const isFenced =
+      match[1] !== undefined || line.includes('\t') || (/^,\S/.test(line.slice(end)) && !/ .* /.test(text));
     if (continuesName) Object.assign(last, { text: line.slice(last.start, end).trim(), end });
-    else cells.push({ text, start: match.index, end });
+    else cells.push({ text, start: match.index, end, isFenced });
   }
-  return cells.map((cell) => cell.text);
+  return cells;
 }
 
-/** Sorts what one cell holds into `found`: `phones` as written, `names`, and other `numbers`. */
-function sortCell(cell, found, startsLine) {
-  const marked = MARKED_SIZE.exec(cell);
-  if (marked) found.numbers.push(marked.slice(1).find(Boolean));
-  const text = marked ? cell.replace(marked[0], ' ').trim() : cell;
-
+/** Sorts a piece of a cell into `found`: `phones` as written, `names`, and other `numbers`. */
+function sortPiece(text, found, startsLine) {
   // Away from the phone, digits beside words belong to the name, as in "Table 4 aunties".
-  const holdsPhone = text.match(DIGIT_RUN)?.some(mayBePhone);
-  if (!holdsPhone && hasLetter(text)) {
+  if (!text.match(DIGIT_RUN)?.some(mayBePhone) && hasLetter(text)) {
     found.names.push(startsLine ? text.replace(/^\d{1,5}[ \p{Pd}]/u, '') : text);
     return;
   }
@@ -85,45 +69,81 @@ function sortCell(cell, found, startsLine) {
     if (hasLetter(before)) found.names.push(before + endOfWord);
     const isFirst = startsLine && from === 0 && !hasLetter(before);
     if (mayBePhone(run)) found.phones.push({ run, isFirst });
-    else if (run && !(isFirst && /^\d+$/.test(run))) found.numbers.push(run);
+    else if (run && !(isFirst && /^\d+$/.test(run))) found.numbers.push(run.replace(/^\((.*)\)$/, '$1'));
     from = index + match.length;
   }
   if (hasLetter(text.slice(from))) found.names.push(text.slice(from));
 }
 
-/** → `{guest: {name, phone, partySize}}` or `{error}`. */
-export function readGuestLine(content, phoneOptions) {
-  const line = tidy(content);
-  const problem = damage(line);
-  if (problem) return { error: problem };
-
-  const unlisted = line.replace(CHAT_STAMP, '').replace(BULLET, '');
-  const body = unlisted
-    .replace(LIST_NUMBER, '')
-    .replace(LABEL, ',')
+/** → `{phones, names, numbers, parties, notes, isNameFenced}`, where `parties` are the sizes that say what they are. */
+function sortLine(line) {
+  const found = { phones: [], names: [], numbers: [], parties: [], notes: [], isNameFenced: false };
+  const takeNote = (_, before, note) => {
+    found.notes.push(note);
+    return `${before},`;
+  };
+  const { body, wasNumbered } = unlisted(line);
+  const bare = body
+    .trim()
     .replace(NUMBER_IN_THOUSANDS, (number) => number.replace(/,/g, ''))
+    .replace(NOTE, takeNote)
+    .replace(LABEL, ',')
     .replace(QUOTED_NUMBER, ',$1,')
     .replace(/\bO(?=\d{3})/g, '0');
-  const mayStartWithListNumber = !LIST_NUMBER.test(unlisted);
-  const found = { phones: [], names: [], numbers: [] };
-  cellsOf(body).forEach((cell, index) => sortCell(cell, found, mayStartWithListNumber && index === 0));
+  cellsOf(bare).forEach(({ text, isFenced }, cellAt) => {
+    const { parties, pieces } = takePartyMarks(text);
+    const namesBefore = found.names.length;
+    found.parties.push(...parties);
+    pieces.forEach((piece, at) => sortPiece(piece, found, !wasNumbered && cellAt === 0 && at === 0));
+    if (found.names.length > namesBefore) found.isNameFenced ||= isFenced;
+  });
 
-  if (found.phones.length === 0) return { error: 'There is no phone number on this line.' };
-  if (found.phones.length > 1) return { error: 'There is more than one long number on this line. Keep one phone.' };
-  const { phone, size, error } = readPastedNumber(found.phones[0], phoneOptions);
+  const names = found.names.map(unpadded);
+  const words = names.length > 1 ? names.filter(sizeOfWord) : [];
+  return {
+    ...found,
+    names: names.filter((name) => !words.includes(name)),
+    parties: [...found.parties, ...words.map(partyOf)],
+  };
+}
+
+/**
+ * → `{fields: {name, phone, partySize, notes}}` or `{error}`. `readPhone(text)` reads a number.
+ * `otherNumber` is a heading above, such as Meza, that a bare number on this line may belong to.
+ */
+export function readGuestLine(content, readPhone, otherNumber) {
+  const line = tidy(content).replace(/([\t,;])[\t,; ]{2,}/g, '$1 ');
+  const problem = problemOf(line);
+  if (problem) return { error: problem };
+
+  const { phones, names, numbers, parties, notes, isNameFenced } = sortLine(line);
+  if (phones.length === 0) return { error: NO_PHONE };
+  if (phones.length > 1) return { error: 'There is more than one long number on this line. Keep one phone.' };
+  const { phone, size: besidePhone, error } = readPastedNumber(phones[0], readPhone);
   if (error) return { error };
-
-  const names = found.names.map((name) => name.replace(NAME_PADDING, '').replace(/^["“]([^"“”]*)["”]$/, '$1'));
-  const numbers = size ? [...found.numbers, size] : found.numbers;
-  if (names.length === 0) return { error: 'There is no name on this line.' };
+  if (names.length === 0) return { error: NO_NAME };
   if (names.length > 1) {
     return { error: `Is the name "${names[0]}" or "${names[1]}"? Keep one name, the phone and the party size.` };
   }
-  if (numbers.length > 1) return { error: `Is the party size ${numbers[0]} or ${numbers[1]}? Keep only that number.` };
-  return checked({ name: names[0], phone, partySize: numbers[0]?.replace(/^\((.*)\)$|\.0+$/, '$1') ?? 1 });
+
+  let [name] = names;
+  if (besidePhone) numbers.push(besidePhone);
+  const [, shorter, afterName] = NUMBER_AFTER_NAME.exec(name) ?? [];
+  if (numbers.length + parties.length === 0 && afterName <= LIMITS.partySize && !isNameFenced) {
+    name = shorter;
+    numbers.push(afterName);
+  }
+  const doubt = doubtOf(name, numbers, parties, otherNumber);
+  const { size = 1, error: conflict } = agreedSize([...parties, ...numbers.map(partyOf)]);
+  return doubt || conflict ? { error: doubt ?? conflict } : { fields: { name, phone, partySize: size, notes } };
 }
 
-function checked(guest) {
-  const { data, error } = typedGuestSchema.safeParse(guest);
-  return data ? { guest: data } : { error: error.issues[0].message };
+function doubtOf(name, numbers, parties, otherNumber) {
+  if (numbers.length > 1) return `Is the party size ${numbers[0]} or ${numbers[1]}? Keep only that number.`;
+  const meaning = otherNumber ?? / (kadi|cards?)$/i.exec(name)?.[1];
+  if (numbers.length > 0 && meaning) {
+    return `Is ${numbers[0]} the party size, or "${meaning}"? Write a party size as x${numbers[0]}, or take the number out.`;
+  }
+  const word = numbers.length + parties.length === 0 && cardWordIn(name);
+  return word ? `Is "${word}" a part of the name? Put the party size after the phone.` : null;
 }

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { isEmptyLine, readPastedList, splitLines } from './pasted-list.js';
+import { isEmptyLine, splitLines } from './pasted-cells.js';
+import { readPastedList } from './pasted-list.js';
 
 const SEEDED = { seed: 255, numRuns: 400 };
 const PHONE = '+255712000001';
@@ -26,8 +27,8 @@ test('a title and a header are named as left out, and the guests under them have
       { line: 7, name: 'Mama Neema', phone: '+255712000003', partySize: 4 },
     ],
     rejected: [
-      { line: 1, message: 'There is no phone number on this line.' },
-      { line: 2, message: 'These are column headings, not a guest.' },
+      { line: 1, message: 'There is no phone number on this line.', notAGuest: true },
+      { line: 2, message: 'These are column headings, not a guest.', notAGuest: true },
     ],
   });
 });
@@ -66,6 +67,25 @@ describe('reads', () => {
     ['Asha 0712000001 x2', 2],
     ['Asha 0712000001 watu 2', 2],
     ['Asha, 0712000001, 2 people', 2],
+    // Cards, as a committee writes them
+    ['Mr & Mrs Kimaro 0712000001 DOUBLE', 2, 'Mr & Mrs Kimaro'],
+    ['Rose Lyimo - 0712000001 (double)', 2, 'Rose Lyimo'],
+    ['Eli Temu 0712000001 wawili', 2, 'Eli Temu'],
+    ['Mama Kimaro Double 0712000001', 2, 'Mama Kimaro'],
+    ['Asha - 0712000001 - Double', 2],
+    ['Asha 0712000001 D', 2],
+    ['Asha (S) 0712000001', 1],
+    ['Asha 0712000001 watu wawili', 2],
+    ['Asha 0712000001 Double (2)', 2],
+    ['Zawadi Kweka 2 - 0712000001', 2, 'Zawadi Kweka'],
+    ['Neema Urio 3, 0712000001', 3, 'Neema Urio'],
+    ['Neema Urio 3,0712000001', 3, 'Neema Urio'],
+    ['Anna Swai (2) 0712000001', 2, 'Anna Swai'],
+    ['Zawadi Moshi +1 0712000001', 2, 'Zawadi Moshi'],
+    ['Asha 0712000001 +1', 2],
+    ['Asha +2, +255712000001', 3],
+    ['1️⃣2️⃣ Salma Juma 0712000001', 1, 'Salma Juma'],
+    ['🔟 Asha 0712000001 2️⃣', 2],
     // Spreadsheets
     ['"Asha","0712000001","2",,,', 2],
     ['"Asha" "0712000001" "2"', 2],
@@ -83,6 +103,10 @@ describe('reads', () => {
     ['Mary-Jane Ng’ang’a – 0712000001 – 12', 12, 'Mary-Jane Ng’ang’a'],
     ['Asha (Arusha) 0712000001', 1, 'Asha (Arusha)'],
     ['Shangazi 2,0712000001', 1, 'Shangazi 2'],
+    ['Shangazi 2, 0712000001, 3', 3, 'Shangazi 2'],
+    ['Juma D 0712000001', 1, 'Juma D'],
+    ['Single Mtambalike 0712000001 2', 2, 'Single Mtambalike'],
+    ['Table 4 aunties, 0712000001', 1, 'Table 4 aunties'],
     ['<b>Asha</b> 🌹,0712000001', 1, '<b>Asha</b> 🌹'],
     ['{venue} $&,0712000001', 1, '{venue} $&'],
   ]) {
@@ -102,13 +126,16 @@ describe('never guesses at', () => {
     ['Asha 0712000001 0713000001', /more than one/],
     ['Asha, 0712000001, 0713000001', /more than one/],
     ['Asha 0712000001/2', /not a phone number/],
-    ['Asha 0712000001 +1', /party size/],
     ['Asha,0712000001,0', /party size/],
     ['Asha,0712000001,21', /party size/],
     ['Asha,0712000001,2.5', /party size/],
     ['Asha,0712000001,-2', /party size/],
     ['Asha,0712000001,2,5', /2 or 5/],
-    ['Asha - 0712000001 - Double', /"Asha" or "Double"/],
+    ['Asha - 0712000001 - Bride', /"Asha" or "Bride"/],
+    ['Asha 0712000001 Double +1', /party size \+1 or Double/],
+    ['Asha (3) 0712000001 double', /party size/],
+    ['Double Asha 0712000001', /part of the name/],
+    ['Asha kadi 12 0712000001', /12 the party size, or "kadi"/],
     ['Asha,2.55712E+11', /spreadsheet shortened/],
     ['Jos\ufffd,0712000001', /damaged/],
     ['Mushi"\t0712000001', /quote/],
@@ -122,17 +149,51 @@ describe('never guesses at', () => {
   }
 });
 
-describe('under headings', () => {
-  for (const [what, text, partySize] of [
-    ['other columns are passed over', 'S/N,Name,Side,Phone,Guests,Notes\n7,Asha Mushi,Bride,0712000001,2,"a, b"', 2],
-    ['a table number is no party size', 'Jina\tNamba ya simu\tMeza\nAsha Mushi\t0712000001\t5', 1],
-    ['first and last names are joined', 'Surname;First name;Mobile\nMushi;Asha;0712000001', 1],
-    ['a row or card number is no party size', 'Namba,Jina,Card no,Simu\n3,Asha Mushi,4,0712000001', 1],
-    ['the party size may come first', 'Party size,Name,Phone\n3,Asha Mushi,0712000001', 3],
-    ['a heading that is not known may be the party size', 'Name,Phone,Heads\nAsha Mushi,0712000001,3', 3],
+describe('keeps in the notes', () => {
+  for (const [line, notes, partySize = 1] of [
+    ['John Massawe meza 5 0712000001', 'meza 5'],
+    ['John Massawe, 0712000001, Table No. 12, 2', 'Table No. 12', 2],
+    ['John Massawe 0712000001 (card #7) double', 'card #7', 2],
+    ['John Massawe 0712000001 ahadi 10,000/=', 'ahadi 10,000/='],
   ]) {
-    test(what, () => assert.deepEqual(rows(text), [['Asha Mushi', PHONE, partySize]]));
+    test(JSON.stringify(line), () => {
+      assert.deepEqual(read(line).guests, [{ line: 1, name: 'John Massawe', phone: PHONE, partySize, notes }]);
+    });
   }
+});
+
+test('+1 before an American number is its country code', () => {
+  assert.deepEqual(rows('Asha +1 202 555 0143\nJuma +1 (202) 555-0144 +1'), [
+    ['Asha', '+12025550143', 1],
+    ['Juma', '+12025550144', 2],
+  ]);
+});
+
+test('a greeting that asks for names and phones is no row of headings', () => {
+  for (const greeting of ['Hi all, send me names, phone numbers', 'Hi all, names, phone numbers']) {
+    const { guests, rejected } = read(`${greeting}\nAsha Temba, 0712000001, 2`);
+    assert.deepEqual(guests, [{ line: 2, name: 'Asha Temba', phone: PHONE, partySize: 2 }]);
+    assert.equal(rejected[0].notAGuest, true);
+  }
+});
+
+test('a guest without a phone is a fault wherever they stand, and a title or a total is not', () => {
+  const lines = ['Juma Said', 'UPANDE WA BIBI HARUSI', 'Asha 0712000001', '2. Mama wa Bwana Harusi', 'Jumla 1500000'];
+  assert.deepEqual(
+    read(lines.join('\n')).rejected.map(({ line, notAGuest }) => [line, Boolean(notAGuest)]),
+    [
+      [1, false],
+      [2, true],
+      [4, false],
+      [5, true],
+    ],
+  );
+});
+
+test('under headings that lost their tabs, a bare number that may be the table is handed back', () => {
+  const { guests, rejected } = read('JINA SIMU MEZA\nAsha 0712000001 5\nJuma 0712000002 x2');
+  assert.deepEqual(guests, [{ line: 3, name: 'Juma', phone: '+255712000002', partySize: 2 }]);
+  assert.match(rejected[1].message, /Is 5 the party size, or "MEZA"/);
 });
 
 test('a +000 number is a guest in practice mode only', () => {
@@ -188,15 +249,19 @@ test('a party size never makes up for a missing digit', () => {
   );
 });
 
-test('every line that is not empty is a guest or is rejected, once', () => {
+test('every line that is not empty is in one row', () => {
   const piece = fc.constantFrom('Asha', '0712000001', '2', 'Name', 'Phone', ...'\n\r\t ,;"-+(.|\0');
   fc.assert(
     fc.property(fc.array(fc.oneof(piece, fc.string({ unit: 'binary' })), { maxLength: 40 }), (pieces) => {
       const text = pieces.join('');
-      const { guests, rejected } = read(text);
+      const lines = splitLines(text);
+      const starts = Object.values(read(text)).flatMap((found) => found.map(({ line }) => line));
+      const filled = lines.flatMap((line, index) => (isEmptyLine(line) ? [] : [index + 1]));
+      // Only a quoted cell carries a row on into the next lines.
+      const rowAbove = (line) => lines[Math.max(...starts.filter((start) => start < line)) - 1];
       assert.deepEqual(
-        [...guests, ...rejected].map(({ line }) => line).sort((a, b) => a - b),
-        splitLines(text).flatMap((line, index) => (isEmptyLine(line) ? [] : [index + 1])),
+        starts.sort((a, b) => a - b),
+        filled.filter((line) => starts.includes(line) || !rowAbove(line).includes('"')),
       );
     }),
     SEEDED,

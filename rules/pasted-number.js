@@ -1,8 +1,9 @@
 // Where only spaces or dashes part the columns, a party size or a list number runs into the phone's own digits.
 import { LIMITS } from './limits.js';
-import { readPhone } from './phone.js';
+import { digitCount } from './pasted-text.js';
 
-const LONGEST_PHONE = 17;
+export const LONGEST_PHONE = 17;
+export const TWO_PHONES = 'There is more than one phone number on this line. Keep one.';
 const TRAILING_NUMBER = /^(?<rest>.*\d)[ \p{Pd}]+(?<number>\d|[1-9]\d\d?)$/u;
 const LEADING_NUMBER = /^(?<number>[1-9]\d{0,4})[ \p{Pd}]+(?<rest>.+)$/u;
 const TWO_WAYS = 'The phone number runs into another number. Put a comma between them.';
@@ -11,13 +12,11 @@ const TWO_WAYS = 'The phone number runs into another number. Put a comma between
  * Reads a run of digits that holds a phone → `{phone, size?}` or `{error}`.
  * A number in front of the phone is a list number when the run `isFirst` on its line.
  */
-export function readPastedNumber({ run, isFirst }, phoneOptions) {
+export function readPastedNumber({ run, isFirst }, readPhone) {
   // A spreadsheet that took the phone for a quantity may have given it decimals.
   const digits = run.replace(/^(\+?\d+)\.00?$/, '$1');
-  if (digits.replace(/\D/g, '').length > LONGEST_PHONE) {
-    return { error: 'There is more than one phone number on this line. Keep one.' };
-  }
-  const read = (text) => readWithTrailingSize(text, phoneOptions);
+  if (digitCount(digits) > LONGEST_PHONE) return { error: TWO_PHONES };
+  const read = (text) => readWithTrailingSize(text, readPhone);
   const whole = read(digits);
   const leading = LEADING_NUMBER.exec(digits)?.groups;
   if (!leading) return whole;
@@ -26,19 +25,19 @@ export function readPastedNumber({ run, isFirst }, phoneOptions) {
   if (whole.phone) return number.length < 3 && /^\d{7}/.test(rest) ? { error: TWO_WAYS } : whole;
   const split = read(rest);
   if (split.error) return whole;
-  const mayBeCountryCode = /^[1-9]/.test(rest) && readWithTrailingSize(`+${digits}`, phoneOptions).phone;
+  const mayBeCountryCode = /^[1-9]/.test(rest) && readWithTrailingSize(`+${digits}`, readPhone).phone;
   if (mayBeCountryCode) return { error: `If ${number} is a country code, put + before it. If not, a comma after it.` };
   if (isFirst) return split;
   return split.size ? { error: TWO_WAYS } : { ...split, size: number };
 }
 
-function readWithTrailingSize(digits, phoneOptions) {
-  const whole = readPhone(digits, phoneOptions);
+function readWithTrailingSize(digits, readPhone) {
+  const whole = readPhone(digits);
   const trailing = TRAILING_NUMBER.exec(digits)?.groups;
   if (!trailing) return whole;
 
   const { number, rest } = trailing;
-  const split = { ...readPhone(rest, phoneOptions), size: number };
+  const split = { ...readPhone(rest), size: number };
   // Taken as the phone's end, a party size would make up for missing digits and text a stranger.
   const standsApart = number.length === 1 || (number.length === 2 && /\d{5}$/.test(rest));
   if (standsApart) return split;

@@ -132,6 +132,22 @@ onBothEngines('guests', (karibu) => {
     );
   });
 
+  it('imports a sheet by its headings, asks about a column that it does not know, and takes the answer', async () => {
+    const text = 'Harusi\nJina\tSimu\tHeads\tUpande\nRehema\t0713000001\t3\tBride\nJUMLA\t\t3\t';
+    const asked = await owner.ok.post(`${list}/import`, { text });
+    assert.deepEqual(
+      [asked.added, asked.rejected.map(({ notAGuest }) => notAGuest)],
+      [0, [true, true, undefined, true]],
+    );
+    assert.match(asked.rejected[2].message, /"Heads"/);
+
+    await assertRefused(owner.post(`${list}/import`, { text, columns: ['name', 'notes'] }), 422, 'invalid', /phone/);
+    await assertRefused(owner.post(`${list}/import`, { text, columns: ['name', 'phone', 'size'] }), 422, 'invalid');
+    await owner.ok.post(`${list}/import`, { text, columns: ['name', 'phone', 'partySize', 'notes'] });
+    const { name, partySize, notes } = (await owner.ok.get(list)).at(-1);
+    assert.deepEqual([name, partySize, notes], ['Rehema', 3, 'Upande: Bride']);
+  });
+
   it('stops an import at 5,000 rows and a list at 10,000 guests, each with its own door code', async () => {
     const many = madeUpGuests(10_001);
     await assertRefused(owner.post(`${list}/import`, { guests: many.slice(0, 5001) }), 422, 'invalid', /5,000/);

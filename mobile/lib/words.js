@@ -9,6 +9,10 @@ export const countOf = (count, one, many = `${one}s`) => `${formatCount(count)} 
 
 export const peopleOf = (count) => countOf(count, 'person', 'people');
 
+/** "587 cards · 987 people". */
+export const cardsAndPeople = (guests) =>
+  `${countOf(guests.length, 'card')} · ${peopleOf(guests.reduce((sum, { partySize }) => sum + partySize, 0))}`;
+
 /** "5 minutes ago". */
 export const ago = (instant, now) =>
   now - new Date(instant) < 60_000 ? 'less than a minute ago' : `${formatDistanceStrict(instant, now)} ago`;

@@ -1,47 +1,67 @@
 import { setImmediate } from 'node:timers/promises';
+import { z } from 'zod';
 import { LIMITS } from '../../rules/limits.js';
-import { createLineReader, isEmptyLine, sortReadLines, splitLines } from '../../rules/pasted-list.js';
+import { COLUMN_ROLES, missingRole } from '../../rules/pasted-columns.js';
+import { MOST_COLUMNS } from '../../rules/pasted-layout.js';
+import { createPasteReader, runSteps, sortRows } from '../../rules/pasted-list.js';
 import { ALREADY_LISTED, guestSchema } from '../../rules/schemas.js';
+import { listOf } from '../http/route.js';
 import { overLimit } from '../refusal.js';
 import { insertGuests, LIST_IS_FULL, roomOnList } from './guests.js';
 
-export const TOO_MANY_ROWS = `An import takes at most ${LIMITS.importRows.toLocaleString('en-US')} rows. Split the list.`;
+const TOO_MANY_ROWS = `An import takes at most ${LIMITS.importRows.toLocaleString('en-US')} rows. Split the list.`;
 
 const LONGEST_TURN_MS = 5;
 
+export const importBody = z
+  .object({
+    guests: listOf(z.unknown(), LIMITS.importRows, TOO_MANY_ROWS),
+    text: z.string(),
+    columns: listOf(
+      z.enum(COLUMN_ROLES, `A column must be one of ${COLUMN_ROLES.join(', ')}.`),
+      MOST_COLUMNS,
+      `A table has at most ${MOST_COLUMNS} columns.`,
+    ).refine((roles) => !missingRole(roles), 'The columns must have a name and a phone among them.'),
+  })
+  .partial()
+  .refine(({ guests, text }) => (guests === undefined) !== (text === undefined), 'Give either guests or text.')
+  .refine(({ guests, columns }) => !(guests && columns), 'Columns go with text, not with guests.');
+
+export const Imported = z.object({
+  added: z.int(),
+  rejected: z.array(z.object({ line: z.int(), message: z.string(), notAGuest: z.literal(true).optional() })),
+});
+
 // A long list takes about a second to read, and check-ins must not wait behind it.
-async function mapInTurns(items, read) {
-  const results = [];
-  let turnStarted = performance.now();
-  for (const item of items) {
-    results.push(read(item));
-    if (results.length % 16 > 0 || performance.now() - turnStarted < LONGEST_TURN_MS) continue;
+async function runInTurns(steps) {
+  for (;;) {
+    const { done, value } = runSteps(steps, LONGEST_TURN_MS);
+    if (done) return value;
     await setImmediate();
-    turnStarted = performance.now();
   }
-  return results;
 }
 
-function linesOf(text) {
-  const lines = splitLines(text);
-  if (lines.filter((line) => !isEmptyLine(line)).length > LIMITS.importRows) throw overLimit(TOO_MANY_ROWS);
-  return lines;
+function* readGivenRows(guests, phoneOptions) {
+  const [schema, rows] = [guestSchema(phoneOptions), []];
+  for (const given of guests) {
+    const { data, error } = schema.safeParse(given);
+    const [issue] = error?.issues ?? [];
+    rows.push({
+      line: rows.length + 1,
+      guest: data,
+      error: issue?.path.length ? issue.message : 'This is not a guest.',
+    });
+    yield;
+  }
+  return { rows };
 }
 
-function createRowReader(phoneOptions) {
-  const schema = guestSchema(phoneOptions);
-  return (row) => {
-    const { data, error } = schema.safeParse(row);
-    if (data) return { guest: data };
-    const [{ path, message }] = error.issues;
-    return { error: path.length > 0 ? message : 'This is not a guest.' };
-  };
-}
-
-/** Reads `{text}` or `{guests}` → `{guests, rejected}`, each with its `line`. */
-export async function readImport({ text, guests }, phoneOptions) {
-  const read = guests ? createRowReader(phoneOptions) : createLineReader(phoneOptions);
-  return sortReadLines(await mapInTurns(guests ?? linesOf(text), read));
+/** Reads `{text, columns?}` or `{guests}` → `{guests, rejected}`, each with its `line`. */
+export async function readImport({ text, columns, guests }, phoneOptions) {
+  const steps = guests ? readGivenRows(guests, phoneOptions) : createPasteReader(phoneOptions)(text, columns);
+  const { rows, isTooLong } = await runInTurns(steps);
+  if (isTooLong) throw overLimit(TOO_MANY_ROWS);
+  return sortRows(rows);
 }
 
 /** Saves those who are new to the list → `{added, rejected}`. Needs the event's lock. */

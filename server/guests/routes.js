@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { LIMITS } from '../../rules/limits.js';
 import { guestSchema, typedGuestSchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange, phoneOptionsOf } from '../access.js';
 import { RosterGuest } from '../door/routes.js';
-import { described, listOf, sendJson, sendNothing, time, withIdempotencyKey } from '../http/route.js';
+import { described, sendJson, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { rewriteWaiting } from '../messages/rewrite.js';
 import { ErrorCode, InviteStatus, Outcome, Trouble } from '../messages/shapes.js';
@@ -22,7 +21,7 @@ import {
   setNotComing,
   unmarkReached,
 } from './guests.js';
-import { readImport, saveImport, TOO_MANY_ROWS } from './import.js';
+import { importBody, Imported, readImport, saveImport } from './import.js';
 
 const Guest = RosterGuest.extend({
   dayId: z.string(),
@@ -45,12 +44,6 @@ const Guest = RosterGuest.extend({
   notComingAt: time.nullable(),
 });
 const changesBody = typedGuestSchema.extend({ notComing: z.boolean('notComing must be true or false.') }).partial();
-
-const importBody = z
-  .object({ guests: listOf(z.unknown(), LIMITS.importRows, TOO_MANY_ROWS), text: z.string() })
-  .partial()
-  .refine(({ guests, text }) => (guests === undefined) !== (text === undefined), 'Give either guests or text.');
-const Imported = z.object({ added: z.int(), rejected: z.array(z.object({ line: z.int(), message: z.string() })) });
 
 export async function guestRoutes(app) {
   const { settings, outbox } = app;

@@ -1,38 +1,35 @@
 import { useEffect, useMemo, useState } from 'react';
-import { readGuestLine } from '@karibu/rules/pasted-line.js';
-import { createLineReader, splitLines } from '@karibu/rules/pasted-list.js';
+import { createPasteReader, runSteps } from '@karibu/rules/pasted-list.js';
+import { shapeOf } from '@/lib/imports/paste-columns';
 
 const SLICE_MS = 40;
+const NOTHING = { text: '', chosen: null, rows: [], table: null, isTooLong: false, isSlow: false };
 
-function rememberingReader(phoneOptions) {
-  const known = new Map();
-  return (content) => {
-    if (!known.has(content)) known.set(content, readGuestLine(content, phoneOptions));
-    return known.get(content);
-  };
+function* readWithChoice(read, text, chosen) {
+  const result = yield* read(text, chosen?.roles);
+  // What was chosen for one sheet says nothing of the next.
+  return chosen && shapeOf(result.table) !== chosen.shape ? yield* read(text) : result;
 }
 
 /**
- * The last `text` that was read to its end, and the `results` of its lines. Thousands of lines would
- * freeze a phone, so they are read in slices while `isReading`, and after an edit only the changed ones again.
+ * The last reading that came to its end: `{rows, table, isTooLong}`, which `isBehind` until it is of this `text` and
+ * these `chosen` columns. Thousands of lines would freeze a phone, so they are read in slices, while `isSlow`.
  */
-export function usePastedLines(text, { country, practice }) {
-  const readGuest = useMemo(() => rememberingReader({ country, practice }), [country, practice]);
-  const [read, setRead] = useState({ text: '', results: [], isReading: false });
+export function usePastedLines(text, chosen, { country, practice }) {
+  const reader = useMemo(() => createPasteReader({ country, practice }), [country, practice]);
+  const [read, setRead] = useState(NOTHING);
 
   useEffect(() => {
-    const [lines, results] = [splitLines(text), []];
-    const readLine = createLineReader({ country, practice }, readGuest);
+    const steps = readWithChoice(reader, text, chosen);
     let timer = setTimeout(readSlice);
     function readSlice() {
-      const endsAt = Date.now() + SLICE_MS;
-      while (results.length < lines.length && Date.now() < endsAt) results.push(readLine(lines[results.length]));
-      if (results.length === lines.length) return setRead({ text, results, isReading: false });
-      setRead((last) => (last.isReading ? last : { ...last, isReading: true }));
+      const { done, value } = runSteps(steps, SLICE_MS);
+      if (done) return setRead({ ...value, text, chosen, isSlow: false });
+      setRead((last) => (last.isSlow ? last : { ...last, isSlow: true }));
       timer = setTimeout(readSlice);
     }
     return () => clearTimeout(timer);
-  }, [text, country, practice, readGuest]);
+  }, [text, chosen, reader]);
 
-  return read;
+  return { ...read, isBehind: read.text !== text || read.chosen !== chosen };
 }

@@ -1,61 +1,67 @@
 import { useMemo, useState } from 'react';
-import { LIMITS } from '@karibu/rules/limits.js';
-import { isEmptyLine, splitLines } from '@karibu/rules/pasted-list.js';
 import { ALREADY_LISTED } from '@karibu/rules/schemas.js';
-import { formatCount } from '@/lib/words';
+import { useGuests } from '@/hooks/guests/useGuests';
 import { usePractice } from '@/hooks/remote/usePractice';
-import { useImportGuests, useListedPhones } from './useImportGuests';
+import { settled } from '@/lib/imports/paste-columns';
+import { sortPaste, textOfRows } from '@/lib/imports/paste-preview';
+import { useImportGuests } from './useImportGuests';
 import { usePastedLines } from './usePastedLines';
 
-const TOO_MANY = `Paste at most ${formatCount(LIMITS.importRows)} lines at a time.`;
+const NOBODY = [];
 
-/** `reasons` holds the server's refusals by the text of their line, so that they follow the line through edits. */
-function preview({ text, results }, listedPhones, reasons) {
-  const [lines, taken] = [splitLines(text), new Set(listedPhones)];
-  const [ready, leftOut] = [[], []];
-  for (const [index, { guest, error } = {}] of results.entries()) {
-    if (!guest && !error) continue;
-    const line = index + 1;
-    const message = error ?? (taken.has(guest.phone) ? ALREADY_LISTED : reasons.get(lines[index]));
-    if (guest) taken.add(guest.phone);
-    if (message) leftOut.push({ line, message, text: lines[index] });
-    else ready.push({ line, ...guest });
-  }
-  return { ready, leftOut };
-}
-
-const isTooLong = (text) => splitLines(text).filter((line) => !isEmptyLine(line)).length > LIMITS.importRows;
-
-/** The paste box: its `text`, who is `ready` and what is `leftOut`. After `add()`, only what was left out stays. */
+/**
+ * The paste box: its `text`, its `table` and the `unsure` columns of it, and its rows as `sortPaste` sorts them.
+ * `choose` takes the host's word on the columns. After `add()`, only the faults stay in the box.
+ */
 export function usePastedList({ country }, dayId) {
-  const practice = usePractice();
-  const listedPhones = useListedPhones(dayId);
   const [text, setText] = useState('');
-  const [last, setLast] = useState({ added: null, leftover: '', reasons: new Map() });
+  const [chosen, choose] = useState(null);
+  const [attempt, setAttempt] = useState(null);
+  const [last, setLast] = useState({ added: null, leftover: '', refusals: new Map() });
   const { mutate, isPending, error } = useImportGuests(dayId);
-  const problem = useMemo(() => isTooLong(text) && TOO_MANY, [text]);
-  const read = usePastedLines(problem ? '' : text, { country, practice });
-  const sorted = useMemo(() => preview(read, listedPhones, last.reasons), [read, listedPhones, last]);
+  const { rows, table, isTooLong, isSlow, isBehind } = usePastedLines(text, chosen, {
+    country,
+    practice: usePractice(),
+  });
+  const stored = useGuests(dayId).data ?? NOBODY;
+  // Until its answer comes, the guests that this very paste added are no repeats.
+  const listed = attempt?.text === text ? attempt.listed : stored;
+  const sorted = useMemo(() => sortPaste(rows, listed, last.refusals), [rows, listed, last]);
 
-  function keepLeftovers({ added, rejected }) {
-    const lines = splitLines(text);
-    const leftOut = rejected.map(({ line, message }) => [lines[line - 1], message]);
-    const leftover = leftOut.map(([content]) => content).join('\n');
+  function keepFaults({ added, rejected }) {
+    const reasons = new Map(rejected.map(({ line, message }) => [line, message]));
+    const isRefused = ({ line }) => reasons.has(line) && reasons.get(line) !== ALREADY_LISTED;
+    const refused = sorted.ready.filter(isRefused);
+    const leftover = textOfRows([...sorted.faults, ...refused].sort((a, b) => a.line - b.line));
+    // A few faulty rows are too little to judge the columns by again.
+    if (table && !table.isPlainList) choose(settled(table));
     setText(leftover);
-    setLast({ added, leftover, reasons: new Map(leftOut) });
+    setAttempt(null);
+    setLast({ added, leftover, refusals: new Map(refused.map((row) => [row.text, reasons.get(row.line)])) });
   }
 
+  function add() {
+    if (isBehind) return;
+    setAttempt({ text, listed });
+    mutate({ text, ...(table?.isChosen && { columns: settled(table).roles }) }, { onSuccess: keepFaults });
+  }
+
+  const isAllListed = sorted.repeats.length > 0 && sorted.ready.length + sorted.faults.length === 0;
   return {
     ...sorted,
-    problem,
-    isReading: read.isReading,
     text,
     setText,
+    table,
+    unsure: table?.columns.filter(({ isUnsure }) => isUnsure) ?? [],
+    choose,
+    isTooLong,
+    isReading: isSlow,
+    isAllListed,
     added: last.added,
     isComplete: last.added !== null && last.leftover === '',
-    isDirty: text.trim() !== '' && text !== last.leftover,
+    isDirty: text.trim() !== '' && text !== last.leftover && !isAllListed,
     busy: isPending,
     error,
-    add: () => mutate({ text }, { onSuccess: keepLeftovers }),
+    add,
   };
 }

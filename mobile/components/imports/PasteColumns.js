@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { columnTitle, ROLE_WORDS, withRole } from '@/lib/imports/paste-columns';
+
+const ColumnTile = ({ column, onPress }) => {
+  const { label } = column.isUnsure ? { label: 'Not sure' } : ROLE_WORDS[column.role];
+  const isAside = column.role === 'notes' || column.role === 'skip';
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${columnTitle(column)}: ${label}`}
+      onPress={onPress}
+      className={`min-h-11 max-w-40 rounded-xl border px-3 py-1.5 active:opacity-60 ${isAside ? 'border-line bg-surface' : 'border-brand bg-blush'}`}
+    >
+      <Text numberOfLines={1} className="text-xs text-label">
+        {column.heading || column.sample}
+      </Text>
+      <View className="flex-row items-center gap-1">
+        <Text className={`text-sm font-semibold ${isAside ? 'text-ink' : 'text-heading'}`}>{label}</Text>
+        <Icon name="chevron-down" size={14} color="label" />
+      </View>
+    </Pressable>
+  );
+};
+
+/** What each column of a pasted `table` was taken for. A tap on one changes that, through `onChoose(columns)`. */
+export const PasteColumns = ({ table, onChoose }) => {
+  const [asking, setAsking] = useState(null);
+  const filled = table.columns.filter(({ sample }) => sample);
+  const choose = (role) => {
+    setAsking(null);
+    onChoose(withRole(table, asking.at, role));
+  };
+  if (filled.length === 0) return null;
+  return (
+    <Section title="Columns">
+      <View className="flex-row flex-wrap gap-2">
+        {filled.map((column) => (
+          <ColumnTile key={column.at} column={column} onPress={() => setAsking(column)} />
+        ))}
+      </View>
+      {asking && (
+        <Sheet open title={`What is in ${columnTitle(asking)}?`} onClose={() => setAsking(null)}>
+          <Text numberOfLines={2} className="text-base text-label">
+            It starts with “{asking.sample}”.
+          </Text>
+          <RowGroup>
+            {Object.entries(ROLE_WORDS).map(([role, { label, detail }]) => (
+              <ListRow
+                key={role}
+                aria-label={label}
+                icon={role === asking.role && !asking.isUnsure ? 'radio-button-on' : 'radio-button-off'}
+                title={label}
+                subtitle={detail}
+                onPress={() => choose(role)}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,33 @@
+import { ALREADY_LISTED } from '@karibu/rules/schemas.js';
+import { wordsOf } from '@karibu/rules/search-words.js';
+
+const isSameName = (one, other) => one === other || wordsOf(one).join() === wordsOf(other).join();
+
+/**
+ * Sorts the `rows` of a paste, for a list that has `listed` guests → `{faults, repeats, ready, passedOver}`.
+ * `refusals` holds the server's reasons by the text of their row, so that they follow the row through edits.
+ */
+export function sortPaste(rows, listed, refusals) {
+  const names = new Map(listed.map(({ phone, name }) => [phone, name]));
+  const sorted = { faults: [], repeats: [], ready: [], passedOver: [] };
+  for (const row of rows) {
+    const { guest, text, notAGuest } = row;
+    const holder = names.get(guest?.phone);
+    if (!guest) sorted[notAGuest ? 'passedOver' : 'faults'].push(row);
+    else if (holder === undefined && refusals.has(text)) sorted.faults.push({ ...row, error: refusals.get(text) });
+    else if (holder === undefined) sorted.ready.push(row);
+    else if (isSameName(holder, guest.name)) sorted.repeats.push(row);
+    // Another name on the same number is someone who would otherwise go without a card, unnoticed.
+    else sorted.faults.push({ ...row, error: `${ALREADY_LISTED}, as ${holder}. Each card needs its own number.` });
+    if (guest && holder === undefined) names.set(guest.phone, guest.name);
+  }
+  return sorted;
+}
+
+/** The text of `rows`, under the headings that they stood under. */
+export const textOfRows = (rows) =>
+  rows
+    .flatMap(({ text, headingRow }, at) =>
+      headingRow && headingRow !== rows[at - 1]?.headingRow ? [headingRow, text] : [text],
+    )
+    .join('\n');

@@ -1,0 +1,50 @@
+// The column headings that we know, in English and Kiswahili. Each is matched whole, in small letters without signs.
+import { wordsOf } from './search-words.js';
+
+const LONGEST_HEADING = 80;
+
+const NO = '(?:no|nos|num|numbers?|namba|nambari)';
+const GUEST = '(?:guests?|invitees?|mgeni|wageni|mwalikwa|waalikwa)';
+const PEOPLE = '(?:people|persons?|pax|guests|seats|invitees|attendees|watu|wageni|waalikwa|viti)';
+const HOW_MANY = `(?:${NO}|total|amount|count|how many|idadi|jumla)(?: of| ya)?`;
+const phoneHeading = (device) =>
+  `(?:${GUEST} |primary )?(?:${NO} (?:ya |za )?)?(?:${device})(?: ?${NO})?(?: \\d)?(?: value)?`;
+
+// The first match decides.
+const KINDS = Object.entries({
+  firstName: '(?:first|given|fore) ?names?|first|jina la kwanza',
+  middleName: '(?:middle|additional|other) ?names?|jina la (?:kati|pili)',
+  lastName: '(?:last|family|sur|second) ?names?|last|jina la (?:mwisho|ukoo|familia)|ukoo',
+  name: `(?:${GUEST} |full ?|display |contact )?names?(?: of(?: the)? ${GUEST}| on(?: the)? card)?|(?:ma)?jina(?: kamili| (?:la|ya) ${GUEST})?|guest|invitee|mgeni|mwalikwa`,
+  mobile: phoneHeading('(?:mobile|mob|cell)(?: ?phone)?|simu ya mkononi'),
+  phone: phoneHeading('(?:tele)?phones?|tel|simu|whats ?app|contacts?|mawasiliano|msisdn'),
+  plusOnes: `(?:${HOW_MANY} )?(?:plus ?(?:ones?|1s?)|(?:extras?|additional|accompanying)(?: ${PEOPLE}| guest)?|companions?|wasindikizaji|(?:watu|wageni) wa ziada)`,
+  partySize: `(?:${HOW_MANY} )?${PEOPLE}(?: invited| allowed| per card| kwa kadi)?|(?:party|group|family) ?size|(?:${NO} )?in party|party|(?:guest|seat|people|head|party) ?count|size|count|qty|quantity|admits?|idadi|single|double|couple`,
+  cardType:
+    '(?:aina ya )?(?:kadi|mwaliko)|(?:card|invitation|invite|ticket)(?: type)?|type(?: of card)?|aina|single (?:or )?double|s d',
+  number: `${NO}|na|n|s ?n|s ?no|sr(?: no)?|serial(?: ${NO})?|row|index|id|guest ${NO}`,
+  // Single and Double mean something else here.
+  lodging: '.*\\b(?:rooms?|beds?|chumba|marital|ndoa)\\b.*',
+  // A number under these is never a party size.
+  other: `.*\\b(?:table|meza|seat|kiti|group|kundi|kikundi|bus|basi|age|umri|gate|geti|zone|year|mwaka|date|tarehe|id|code|amount|kiasi|pledged?|ahadi|mchango|paid|balance|salio|shirt|shoe|(?:card|ticket|invitation) ${NO}|${NO} ya kadi)\\b.*`,
+  likeName: '.*\\b(?:names?|jina|majina)\\b.*',
+  likePhone: '.*\\b(?:phones?|mobile|tel|telephone|simu|whatsapp)\\b.*',
+}).map(([kind, pattern]) => [kind, new RegExp(`^(?:${pattern})$`)]);
+
+/** In the order in which they are joined. */
+export const NAME_KINDS = ['firstName', 'name', 'middleName', 'lastName'];
+/** In the order of preference. */
+export const PHONE_KINDS = ['mobile', 'phone', 'number'];
+
+/** What a heading says of its column: a key of `KINDS`, `blank` or `unknown`. */
+export function kindOfHeading(heading) {
+  if (heading.length > LONGEST_HEADING) return 'unknown';
+  const spelled = heading
+    .replace(/(\S) ?\([^)]*\)/g, '$1')
+    .replace(/['’]s\b/g, '')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/[#№]/g, ' no ')
+    .replace(/\+ ?1/, 'plus 1');
+  const words = wordsOf(spelled).join(' ');
+  return words ? (KINDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown') : 'blank';
+}

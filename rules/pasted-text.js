@@ -1,0 +1,53 @@
+// What keyboards, chat apps and spreadsheets add to a line or a cell, and how to see past it.
+import { plainDigits } from './phone.js';
+
+/** The patterns for a line or a cell never see more than this, which keeps the time linear in the size of a paste. */
+export const LONGEST_LINE = 400;
+export const TOO_LONG = 'This line is too long. Put each guest on a line of their own.';
+export const OPEN_QUOTE = 'A quote on this line is not closed. Put the whole guest on one line.';
+export const NO_PHONE = 'There is no phone number on this line.';
+export const NO_NAME = 'There is no name on this line.';
+
+export const CHAT_STAMP = /^(?:\[[^\]]*\d[:.]\d\d[^\]]*\]|\d+[/.-]\d+[/.-]\d+,? \d+[:.]\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
+export const DIGIT_RUN = /[+(]{0,2}\d(?:[\d ()./\p{Pd}]*\d)?\)?/gu;
+const BULLET = /^(?:[\s|•·▪◦*>\u2460-\u2473\u2776-\u2793🔟\p{Pd}\p{Extended_Pictographic}]|\ufe0f)+/u;
+const LIST_NUMBER =
+  /^(?:(?:\d\ufe0f?\u20e3)+\.?|[#(]?\d{1,5}[.)]+(?=\s*[^\d\s]|\s*0\d{8})|[1-9]\d{0,4}[.)]+\s|[a-z]\))/u;
+const NAME_PADDING = /^[\s*_~=/.)\p{Pd}]+|(?:[\s*_~=/(✅✔✓☑\p{Pd}]|\ufe0f)+$/gu;
+const DATE = /\b(?:\d\d?[/.-]\d\d?[/.-](?:19|20)\d\d|20\d\d-\d\d-\d\d)\b/g;
+
+export const hasLetter = (text) => /\p{L}/u.test(text);
+export const hasOpenQuote = (text) => text.split(/["“”]/).length % 2 === 0;
+export const digitCount = (text) => text.replace(/\D/g, '').length;
+export const mayBePhone = (run) => digitCount(run) >= (run.startsWith('+') ? 4 : 6);
+
+/** Whether `text` has a run of digits that is long enough for a phone, even a faulty one. */
+export const holdsPhone = (text) => Boolean(plainDigits(text).replace(DATE, '').match(DIGIT_RUN)?.some(mayBePhone));
+
+/** `text` on one line, in plain digits, signs and spaces. Tabs stay. */
+export const tidy = (text) =>
+  plainDigits(text)
+    .replace(/(?![\u200c\u200d])\p{Cf}/gu, '')
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\u2212/g, '-')
+    .replace(/\*\*/g, '')
+    .replace(/[^\S\t]+/g, ' ')
+    .trim();
+
+/** Why this text cannot be trusted at all, if so. */
+export function damage(text) {
+  if (text.length > LONGEST_LINE) return TOO_LONG;
+  if (/\d[.,]?\d*E\+\d/i.test(text)) {
+    return 'The spreadsheet shortened this phone number. Set its column to Text there, then copy it again.';
+  }
+  return /(?!\t)[\p{Cc}\ufffd]/u.test(text) ? 'This line was damaged when it was copied. Type it again.' : null;
+}
+
+/** Takes a chat's stamp, a bullet and a list number off the start → `{body, wasNumbered}`. */
+export function unlisted(text) {
+  const plain = text.replace(CHAT_STAMP, '').replace(BULLET, '');
+  const body = plain.replace(LIST_NUMBER, '');
+  return { body: body.replace(/(\d)\ufe0f?\u20e3/gu, '$1'), wasNumbered: body !== plain };
+}
+
+export const unpadded = (name) => name.replace(NAME_PADDING, '').replace(/^["“]([^"“”]*)["”]$/, '$1');
