@@ -8,6 +8,8 @@ module.exports = {
     extend: {
       colors: COLORS,
       spacing: { gutter: '15px' },
+      keyframes: { rise: { from: { transform: 'translateY(100%)' } } },
+      animation: { rise: 'rise 180ms ease-out' },
       maxWidth: { column: '520px' },
       fontSize: { xs: ['13px', '18px'] },
     },

@@ -3,10 +3,12 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
+import { addBrotliCopies } from './compress.js';
 import { root, run } from './run.js';
 
 const NOT_INPUT = /^(node_modules|dist|android|ios|testing|\..*)$|\.test\.js$/;
 const mobile = join(root, 'mobile');
+const icons = join(mobile, 'dist', 'icons');
 const web = join(root, 'web');
 const STAMP = '.inputs-hash';
 
@@ -27,16 +29,22 @@ function hashOfInputs() {
 async function build(inputsHash) {
   // Built aside and moved in whole, so that a failed build leaves the last good one.
   const draft = join(mobile, 'dist', 'web');
+  // These take a second to load, which a start with nothing to build should not pay.
+  const { cutIconFont } = await import('./cut-icon-font.js');
+  const { writeServiceWorker } = await import('./service-worker.js');
+  await cutIconFont(
+    filesUnder(mobile).filter((file) => file.endsWith('.js')),
+    icons,
+  );
   const expo = createRequire(join(mobile, 'package.json')).resolve('expo/bin/cli');
   run(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', draft], {
     cwd: mobile,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', KARIBU_ICON_FONT: icons },
     // `npm pack` prints the tarball's name on stdout, and scripts read it there.
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  // Workbox takes a second to load, which a start with nothing to build should not pay.
-  const { writeServiceWorker } = await import('./service-worker.js');
   await writeServiceWorker(draft);
+  await addBrotliCopies(draft);
   writeFileSync(join(draft, STAMP), inputsHash);
   rmSync(web, { recursive: true, force: true });
   renameSync(draft, web);

@@ -6,7 +6,8 @@ export async function writeServiceWorker(webDir) {
   const { warnings } = await generateSW({
     globDirectory: webDir,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json', 'service-worker.js'],
+    // The router's pictures are for screens of its own, which the app replaces.
+    globIgnores: ['metadata.json', 'service-worker.js', 'favicon.ico', '**/expo-router/**'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     // A name with a hash in it cannot be stale, so the copy that the page just fetched will do.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

@@ -6,8 +6,8 @@ import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DoorSync } from '@/components/door/DoorSync';
+import { GestureRoot } from '@/components/ui/GestureRoot';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
 import { useUser, useUserRefresh } from '@/hooks/account/useUser';
@@ -50,7 +50,7 @@ const RootLayout = () => {
   useEffect(watchConnection, []);
   useEffect(registerOfflineShell, []);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="dark" />
         <View className="flex-1 bg-hairline">
@@ -61,7 +61,7 @@ const RootLayout = () => {
           </View>
         </View>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
 

@@ -5,7 +5,7 @@ import fastifyStatic from '@fastify/static';
 import { notFound, Refusal } from '../refusal.js';
 
 const WEB_BUILD = fileURLToPath(new URL('../../web', import.meta.url));
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br)?$/;
 const hidden = { schema: { hide: true } };
 
 async function serveBuild(app) {
@@ -14,8 +14,12 @@ async function serveBuild(app) {
   await app.register(fastifyStatic, {
     root: WEB_BUILD,
     cacheControl: false,
-    setHeaders: (response, path) =>
-      response.setHeader('cache-control', NAMED_BY_CONTENT.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+    preCompressed: true,
+    setHeaders(response, path) {
+      response.setHeader('cache-control', NAMED_BY_CONTENT.test(path) ? 'max-age=31536000, immutable' : 'no-cache');
+      // This worker answers for the bare address, which is above its own folder.
+      if (path.includes('bare-address.js')) response.setHeader('service-worker-allowed', '/');
+    },
   });
 
   // Screens have addresses of their own, and a reload must open the app there. A missing file is no screen.

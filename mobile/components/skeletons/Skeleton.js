@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { Pulse } from './Pulse';
 
 /** A gray shape, sized by `className`. */
 export const Bone = ({ className }) => <View className={`rounded-full bg-hairline ${className}`} />;
@@ -9,12 +8,9 @@ export const Bone = ({ className }) => <View className={`rounded-full bg-hairlin
 /** Pulses the bones inside it while a screen loads. */
 export const Skeleton = ({ className = '', children }) => {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 750 }), -1, true)), [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View role="progressbar" aria-label={t('common.loading')} style={pulse}>
+    <Pulse role="progressbar" aria-label={t('common.loading')}>
       <View className={className}>{children}</View>
-    </Animated.View>
+    </Pulse>
   );
 };

@@ -1,24 +1,15 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, Text, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
+import { GestureRoot } from './GestureRoot';
 import { IconButton } from './IconButton';
+import { SheetPanel } from './SheetPanel';
 
-const TALL = ['100%'];
 const GAP_ABOVE = 40;
 
 /** iOS does not present a modal while another is leaving, so a sheet that follows a sheet waits this long. */
 export const BETWEEN_SHEETS_MS = 150;
-
-const Surface = ({ style }) => (
-  <View style={style}>
-    <View className="flex-1 rounded-t-[20px] bg-surface" />
-  </View>
-);
-
-const Grip = () => <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />;
 
 /**
  * A bottom sheet as tall as its content, which scrolls. A `tall` one fills the screen and brings its own list.
@@ -52,32 +43,16 @@ export const Sheet = ({ open, title, onClose, tall = false, children }) => {
       aria-label={title}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView>
+      <GestureRoot>
         <AboveKeyboard className="flex-1 bg-black/50">
           <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="absolute inset-0" />
           <View pointerEvents="box-none" className="w-full max-w-column flex-1 self-center">
-            <BottomSheet
-              accessible={false}
-              accessibilityRole="none"
-              accessibilityLabel={null}
-              topInset={insets.top + GAP_ABOVE}
-              snapPoints={tall ? TALL : undefined}
-              enableDynamicSizing={!tall}
-              enableContentPanningGesture={false}
-              enablePanDownToClose
-              backgroundComponent={Surface}
-              handleComponent={Grip}
-              onClose={() => onClose()}
-            >
-              {tall ? (
-                content
-              ) : (
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-              )}
-            </BottomSheet>
+            <SheetPanel tall={tall} gapAbove={insets.top + GAP_ABOVE} onClose={() => onClose()}>
+              {content}
+            </SheetPanel>
           </View>
         </AboveKeyboard>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 };
