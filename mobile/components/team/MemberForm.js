@@ -1,5 +1,7 @@
 import { formatPhone } from '@karibu/rules/phone.js';
 import { memberSchema } from '@karibu/rules/schemas.js';
+import { useWatch } from 'react-hook-form';
+import { UnsentCheckInsWarning } from '@/components/door-hosts/UnsentCheckInsWarning';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { toast } from '@/components/ui/Toast';
@@ -24,12 +26,20 @@ const HandOverButton = ({ event, member }) => {
   );
 };
 
-const RemoveButton = ({ event, member }) => {
+/** For the days that the form, as it stands, takes away from this member. */
+const MoveWarning = ({ control, days, member }) => {
+  const [role, dayIds] = useWatch({ control, name: ['role', 'dayIds'] });
+  const lost = role === 'scanner' ? days.filter(({ id }) => !dayIds.includes(id)) : [];
+  const remedy = 'They are counted only while that day is theirs.';
+  return <UnsentCheckInsWarning days={lost} userId={member.userId} remedy={remedy} />;
+};
+
+const RemoveButton = ({ event, days, member }) => {
   const { mutateAsync } = useRemoveMember(member);
   const loss =
     member.status === 'pending'
       ? `Their invitation to ${event.title} is withdrawn.`
-      : `They lose access to ${event.title} at once. What they recorded stays, but check-ins still waiting on their phone will not sync.`;
+      : `They lose access to ${event.title} at once. What they recorded stays.`;
   return (
     <ConfirmButton
       label="Remove from team"
@@ -38,7 +48,15 @@ const RemoveButton = ({ event, member }) => {
       title={`Remove ${memberName(member)}?`}
       message={loss}
       onConfirm={() => mutateAsync().then(() => toast('Removed from the team'))}
-    />
+    >
+      {member.status === 'active' && (
+        <UnsentCheckInsWarning
+          days={days}
+          userId={member.userId}
+          remedy="They are counted only if you invite them again."
+        />
+      )}
+    </ConfirmButton>
   );
 };
 
@@ -71,8 +89,9 @@ export const MemberForm = ({ member }) => {
       back={team}
     >
       <RoleFields control={form.control} days={days} />
+      {member.status === 'active' && <MoveWarning control={form.control} days={days} member={member} />}
       {member.status === 'active' && <HandOverButton event={event} member={member} />}
-      <RemoveButton event={event} member={member} />
+      <RemoveButton event={event} days={days} member={member} />
     </FormScreen>
   );
 };
