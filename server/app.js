@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits.js';
 import { accountRoutes, signInRoutes } from './accounts/routes.js';
 import { requireSignIn } from './accounts/sessions.js';
+import { routedAddress } from './cards/address.js';
 import { cardImageRoutes, mediaRoutes } from './cards/image-routes.js';
 import { cardPageRoutes } from './cards/routes.js';
 import { changeRoutes } from './changes/routes.js';
@@ -65,6 +66,7 @@ export async function buildApp({ settings, db, outbox, log }) {
     bodyLimit: OPEN_BODY_BYTES,
     requestTimeout: 300_000,
     return503OnClosing: false,
+    rewriteUrl: routedAddress,
     frameworkErrors: answerError,
   });
   app.decorate('settings', settings).decorate('db', db).decorate('outbox', outbox);

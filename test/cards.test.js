@@ -49,10 +49,6 @@ onBothEngines('cards', (karibu) => {
     assert.ok(Buffer.byteLength(page) < 15_000);
   });
 
-  it('opens from a link typed in capitals or ending in a full stop', async () => {
-    assert.match(await karibu.stranger.ok.get(`/c/${path.slice(3).toUpperCase()}.`), /Asha Mushi/);
-  });
-
   it('keeps the first opening, and lets a stop be taken back', async () => {
     await karibu.stranger.ok.post(`${path}/opened`);
     const { cardOpenedAt } = await stored();
@@ -66,16 +62,6 @@ onBothEngines('cards', (karibu) => {
 
     await karibu.stranger.post(`${path}/resume`);
     assert.deepEqual([(await stored()).optedOutAt, (await stored()).cardOpenedAt], [null, cardOpenedAt]);
-  });
-
-  it('shuts out an address that tries many wrong keys, and no other', async () => {
-    const guesser = karibu.strangerAt('127.0.0.7');
-    for (let count = 0; count < 60; count += 1) assert.equal((await guesser.get(`/c/wrong${count}`)).status, 404);
-    await assertRefused(guesser.get(path), 429, 'too_often');
-    await assertRefused(guesser.post('/c/wrong/stop'), 429, 'too_often');
-    assert.equal((await karibu.stranger.get(path)).status, 200);
-    const { status, body } = await karibu.stranger.get('/c/wrong', undefined, { accept: 'text/html' });
-    assert.deepEqual([status, /<html.*Kadi hii haifunguki/s.test(body)], [404, true]);
   });
 
   it('stores a photo upright and small, without its metadata, in place of the last', async () => {

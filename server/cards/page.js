@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
-import QRCode from 'qrcode';
 import { qrPayload } from '../../rules/qr-payload.js';
 import { dayName, spokenDate, spokenTime } from '../../rules/spoken-time.js';
 import { sha256 } from '../secrets.js';
+import { qrImage } from './qr-image.js';
 import { WORDS } from './words.js';
 
 const views = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)), cache: true });
@@ -11,8 +11,8 @@ const views = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)),
 // A link preview fetches the page but runs no script, so only a person marks a card as opened.
 const script = "var r=new XMLHttpRequest;r.open('POST',document.currentScript.getAttribute('data-opened'));r.send()";
 
-// Grey pixels and one row filter make a smaller file, in a third of the time that trying every filter takes.
-const QR_IMAGE = { margin: 4, scale: 8, rendererOpts: { colorType: 0, filterType: 2 } };
+// With more text than this above the QR code, a picture there too would put it over a screen's scroll away.
+const MOST_CHARACTERS_UNDER_A_PICTURE = 200;
 
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
@@ -28,23 +28,34 @@ export const PAGE_HEADERS = {
   ].join('; '),
 };
 
-/** `isPreview` is for a host, who must neither mark the card as opened nor stop its reminders. */
-export async function cardPage(card, { basePath, cardPath, isPreview }) {
-  const { language, startsAt, timeZone } = card;
+/** The query that keeps a guest in the language they chose, if they chose one. */
+export const languageQuery = (chosenLanguage) => (chosenLanguage ? `?lang=${chosenLanguage}` : '');
+
+/** `isPreview` is for a host, who must neither mark the card as opened nor answer for its guest. */
+export function cardPage(card, { basePath, cardPath, chosenLanguage, isPreview }) {
+  const { startsAt, timeZone } = card;
+  const language = chosenLanguage ?? card.language;
+  const other = Object.keys(WORDS).find((code) => code !== language);
   const day = dayName(card, language);
   return views.render('card', {
     card,
     language,
-    basePath,
     cardPath,
     isPreview,
     script,
     words: WORDS[language],
+    query: languageQuery(chosenLanguage),
+    other: {
+      language: other,
+      name: WORDS[other].language,
+      path: cardPath + languageQuery(other) + (isPreview ? '&preview' : ''),
+    },
     title: `${card.hostNames}: ${day}`,
     dayName: day,
     when: startsAt && `${spokenDate(startsAt, timeZone, language)}, ${spokenTime(startsAt, timeZone, language)}`,
-    // A picture with its own white margin: forced dark modes recolour drawn shapes and backgrounds.
-    qrImage: await QRCode.toDataURL(qrPayload(card), QR_IMAGE),
+    picture: card.imageKey && `${basePath}/media/${card.imageKey}`,
+    pictureLeads: (card.hostNames + day + card.name + card.venue).length <= MOST_CHARACTERS_UNDER_A_PICTURE,
+    qrImage: qrImage(qrPayload(card)),
   });
 }
 

@@ -1,75 +1,95 @@
+import { setImmediate } from 'node:timers/promises';
 import rateLimit from '@fastify/rate-limit';
+import pLimit from 'p-limit';
 import { z } from 'zod';
+import { language } from '../../rules/schemas.js';
 import { answerError } from '../http/errors.js';
 import { described, sendNothing } from '../http/route.js';
 import { Refusal } from '../refusal.js';
-import { findCard, markOpened, resumeReminders, stopReminders } from './card.js';
-import { cardPage, PAGE_HEADERS, problemPage } from './page.js';
+import { findCard, markComing, markNotComing, markOpened, resumeReminders, stopReminders } from './card.js';
+import { cardPage, languageQuery, PAGE_HEADERS, problemPage } from './page.js';
 import { WORDS } from './words.js';
 
 const params = z.object({ key: z.string() });
+const querystring = z.object({ lang: language.optional().catch(undefined) });
 const PROBLEM_BY_STATUS = { 404: 'notFound', 429: 'tooOften' };
 
-// A key is typed from a basic phone, or comes with the full stop that followed it in the SMS.
-const keyIn = (typed) => typed.toLowerCase().replace(/[^a-z0-9]/g, '');
+// Each is a form on the card, which the guest is sent back to.
+const BUTTONS = [
+  { action: 'stop', form: 'reminders', summary: 'Stop reminders', change: stopReminders },
+  { action: 'resume', form: 'reminders', summary: 'Resume reminders', change: resumeReminders },
+  { action: 'not-coming', form: 'coming', summary: 'Say that the guest cannot come', change: markNotComing },
+  { action: 'coming', form: 'coming', summary: 'Take back that the guest cannot come', change: markComing },
+];
 
-export async function cardPageRoutes(app) {
+const sendProblem = (reply, status, problem) => reply.code(status).headers(PAGE_HEADERS).send(problemPage(problem));
+
+function answerCardError(error, request, reply) {
+  if (!request.headers.accept?.includes('html')) return answerError(error, request, reply);
+  const status = error.status ?? error.statusCode ?? 503;
+  if (status >= 500) request.log.error({ err: error, req: request }, 'A card could not be shown');
+  return sendProblem(reply, status, PROBLEM_BY_STATUS[status] ?? 'unavailable');
+}
+
+async function cardRoutes(app) {
   const { db, outbox } = app;
   const basePath = new URL(app.settings.publicUrl).pathname.replace(/\/$/, '');
   const pathOf = (card) => `${basePath}/c/${card.cardKey}`;
 
-  // Only wrong keys count, since a carrier puts many guests behind one address.
+  // A carrier puts many guests behind one address, so the limit never touches a right key.
   await app.register(rateLimit, { global: false });
   const wrongKeys = app.createRateLimit({ max: 60, timeWindow: 60_000 });
 
+  // Cards are read one to a turn of the event loop, so however many wait, a check-in is never behind more than one.
+  const inTurn = pLimit(1);
+
   async function cardOf(request) {
-    const card = await findCard(db, keyIn(request.params.key));
-    // Right keys are refused too while the limit holds, or it would not slow a guesser down.
-    const { isExceeded } = await wrongKeys(request, { increment: !card });
-    if (isExceeded) throw new Refusal(429, 'too_often', WORDS.en.tooOften);
-    if (!card) throw new Refusal(404, 'not_found', WORDS.en.notFound);
-    return card;
+    const card = await inTurn(() => setImmediate().then(() => findCard(db, request.params.key)));
+    if (card) return card;
+    const { isExceeded } = await wrongKeys(request);
+    throw isExceeded
+      ? new Refusal(429, 'too_often', WORDS.en.tooOften)
+      : new Refusal(404, 'not_found', WORDS.en.notFound);
   }
 
   app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, _text, done) =>
     done(null, undefined),
   );
-  app.setErrorHandler((error, request, reply) => {
-    const problem = PROBLEM_BY_STATUS[error.status];
-    if (!problem || !request.headers.accept?.includes('text/html')) return answerError(error, request, reply);
-    return reply.code(error.status).headers(PAGE_HEADERS).send(problemPage(problem));
-  });
+  app.setErrorHandler(answerCardError);
+  app.setNotFoundHandler((_request, reply) => sendProblem(reply, 404, 'notFound'));
 
   app.get(
-    '/c/:key',
+    '/:key',
     {
       schema: {
         summary: "A guest's card page; with ?preview it marks nothing",
         params,
-        querystring: z.object({ preview: z.unknown().optional() }),
+        querystring: querystring.extend({ preview: z.unknown().optional() }),
       },
     },
     async (request, reply) => {
+      if (!request.params.key) return reply.callNotFound();
       const card = await cardOf(request);
-      const page = await cardPage(card, { basePath, cardPath: pathOf(card), isPreview: 'preview' in request.query });
-      return reply.headers(PAGE_HEADERS).send(page);
+      const view = { chosenLanguage: request.query.lang, isPreview: 'preview' in request.query };
+      return reply.headers(PAGE_HEADERS).send(cardPage(card, { basePath, cardPath: pathOf(card), ...view }));
     },
   );
 
-  app.post('/c/:key/opened', described('Mark a card as opened', { params }), async (request, reply) => {
+  app.post('/:key/opened', described('Mark a card as opened', { params }), async (request, reply) => {
     await markOpened(db, await cardOf(request));
     return sendNothing(reply);
   });
 
-  for (const [action, summary, change] of [
-    ['stop', 'Stop reminders, and go back to the card', stopReminders],
-    ['resume', 'Resume reminders, and go back to the card', resumeReminders],
-  ]) {
-    app.post(`/c/:key/${action}`, { schema: { summary, params } }, async (request, reply) => {
+  for (const { action, form, summary, change } of BUTTONS) {
+    const schema = { summary: `${summary}, and go back to the card`, params, querystring };
+    app.post(`/:key/${action}`, { schema }, async (request, reply) => {
       const card = await cardOf(request);
-      await change(db, card);
-      await outbox.cancelOutdated(card.eventId);
-      return reply.redirect(`${pathOf(card)}#reminders`, 303);
+      // With no JavaScript, a tap is the only sign that a person has seen the card.
+      await markOpened(db, card);
+      if (await change(db, card)) await outbox.cancelOutdated(card.eventId);
+      return reply.redirect(`${pathOf(card)}${languageQuery(request.query.lang)}#${form}`, 303);
     });
   }
 }
+
+export const cardPageRoutes = async (app) => app.register(cardRoutes, { prefix: '/c' });

@@ -1,5 +1,6 @@
 export const WORDS = {
   en: {
+    language: 'English',
     invites: 'You are invited',
     admits: (people) => (people === 1 ? 'Admits 1 person' : `Admits ${people} people`),
     when: 'When',
@@ -10,10 +11,15 @@ export const WORDS = {
     stop: 'Stop reminders',
     stopped: 'Reminders are stopped. Your card still works.',
     resume: 'Get reminders again',
+    notComing: 'I cannot come',
+    toldNotComing: 'The hosts can see that you cannot come. If that changes, your card still works.',
+    coming: 'I can come after all',
+    unavailable: 'Your card cannot be shown just now. Try again in a moment, or give your name at the door.',
     notFound: 'This card cannot be opened. Check the link, or look for a newer message from the hosts.',
     tooOften: 'Too many wrong links were tried from this network. Wait a minute, then try again.',
   },
   sw: {
+    language: 'Kiswahili',
     invites: 'Umealikwa',
     admits: (people) => (people === 1 ? 'Kadi ya mtu 1' : `Kadi ya watu ${people}`),
     when: 'Lini',
@@ -24,6 +30,10 @@ export const WORDS = {
     stop: 'Sitisha vikumbusho',
     stopped: 'Vikumbusho vimesitishwa. Kadi yako bado inatumika.',
     resume: 'Pokea vikumbusho tena',
+    notComing: 'Sitaweza kuja',
+    toldNotComing: 'Waliokualika wanaona kuwa hutaweza kuja. Mipango ikibadilika, kadi yako bado inatumika.',
+    coming: 'Sasa nitaweza kuja',
+    unavailable: 'Kadi yako haiwezi kuonyeshwa kwa sasa. Jaribu tena baadaye kidogo, au taja jina lako mlangoni.',
     notFound: 'Kadi hii haifunguki. Hakiki kiungo, au tafuta ujumbe mpya kutoka kwa waliokualika.',
     tooOften: 'Viungo vingi visivyo sahihi vimejaribiwa. Subiri dakika moja, kisha ujaribu tena.',
   },
