@@ -2,6 +2,8 @@ import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { unlessDiskFull } from './db/queries.js';
+import { rewriteWaiting } from './messages/rewrite.js';
+import { startTimer } from './planned/timer.js';
 import { purge, PURGE_EVERY_MS } from './purge.js';
 import { repeat } from './repeat.js';
 import { settleSmsMode } from './sms/going-live.js';
@@ -23,15 +25,17 @@ export async function startKaribu({ settings, log, openGateway = gatewayFor(sett
     throw error;
   }
 
-  const outbox = startOutbox({ db, log, openGateway, practice: settings.practice });
+  const rewrite = (tx, eventId) => rewriteWaiting(tx, eventId, settings);
+  const outbox = startOutbox({ db, log, openGateway, rewrite, practice: settings.practice });
+  const timer = startTimer({ db, settings, log, outbox });
   const stopPurging = repeat(PURGE_EVERY_MS, log, () => purge(db));
   const app = await buildApp({ settings, db, outbox, log });
 
   /** Finishes the requests and the sends under way. What is still queued goes out after the next start. */
   async function stop() {
-    await Promise.all([app.close(), outbox.finishSending(), stopPurging()]);
+    await Promise.all([app.close(), timer.stop(), outbox.finishSending(), stopPurging()]);
     await outbox.close();
     await db.close();
   }
-  return { app, db, outbox, stop };
+  return { app, db, outbox, timer, stop };
 }

@@ -4,6 +4,7 @@ import { createGunzip } from 'node:zlib';
 import splitLines from 'split2';
 import { migrationsOn } from '../db/migrate.js';
 import { OperatorError } from '../operator-error.js';
+import { missRestored } from '../planned/planning.js';
 import { goLive, hasHadGateway } from '../sms/going-live.js';
 import { RESULTS } from '../sms/results.js';
 import { describeContents, FORMAT_VERSION, tablesInOrder } from './format.js';
@@ -78,7 +79,13 @@ export async function restore(settings, log, file) {
     // What was queued when the backup was made may have gone out since.
     const { outcome, error } = RESULTS.unknown;
     const queued = await tx.run('update messages set outcome = $1, error = $2 where outcome < $1', [outcome, error]);
-    const restored = `Restored ${await describeContents(tx)}, as of ${heading.createdAt}.`;
-    return queued ? `${restored} Messages that were queued (${queued}) now show as unknown.` : restored;
+    const due = await missRestored(tx);
+    return [
+      `Restored ${await describeContents(tx)}, as of ${heading.createdAt}.`,
+      queued && `Messages that were queued (${queued}) now show as unknown.`,
+      due && `Planned reminders that were already due (${due}) now show as missed.`,
+    ]
+      .filter(Boolean)
+      .join(' ');
   });
 }

@@ -6,6 +6,7 @@ import { hosted, hostedForChange } from '../access.js';
 import { countsOf, described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { rewriteWaiting } from '../messages/rewrite.js';
+import { followDays } from '../planned/planning.js';
 import { addDay, changeDay, deleteDay, listDays, readDay } from './days.js';
 import { withStart } from './start.js';
 import { summariseDay } from './summary.js';
@@ -55,6 +56,7 @@ export async function dayRoutes(app) {
     request.asUser(async (tx) => {
       const day = await hostedForChange(tx, 'day', request.params.id);
       const changed = await changeDay(tx, day, await withStart(tx, day, request.body));
+      await followDays(tx, day.eventId);
       await rewriteWaiting(tx, day.eventId, app.settings);
       return changed;
     }),

@@ -4,6 +4,7 @@ import { hosted, hostedForChange, requireOwner } from '../access.js';
 import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { rewriteWaiting } from '../messages/rewrite.js';
+import { followDays } from '../planned/planning.js';
 import { newId } from '../secrets.js';
 import { changeEvent, createEvent, listEvents, listRestorable, readEvent } from './events.js';
 
@@ -54,6 +55,7 @@ export async function eventRoutes(app) {
   app.patch('/events/:id', described('Change an event', { body: eventSchema.partial(), answer: Event }), (request) =>
     request.asUser(async (tx) => {
       const event = await changeEvent(tx, await hostedForChange(tx, 'event', request.params.id), request.body);
+      await followDays(tx, event.id);
       await rewriteWaiting(tx, event.id, app.settings);
       return event;
     }),

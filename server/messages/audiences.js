@@ -18,19 +18,18 @@ const candidates = ({ named, withLastReminder }) => `
     ${INVITE_STATUS} as invite_status, error_code_of(invitation.outcome) as invite_error_code, ${REACHED} as reached,
     places.reminders as reminders_today, places.invites as invites_today
     ${withLastReminder ? `, ${LAST_REMINDER} as last_reminder` : ''}
-  from guests g ${JOIN_INVITATION} ${joinPlaces(`coalesce($3::date, ${todayIn('$2')})`)}
+  from guests g ${JOIN_INVITATION} ${joinPlaces(todayIn('$2'))}
     ${withLastReminder ? JOIN_REMINDER : ''}
-  where g.day_id = $1 ${named ? 'and g.id = any ($4)' : ''} order by g.position`;
+  where g.day_id = $1 ${named ? 'and g.id = any ($3)' : ''} order by g.position`;
 
 /**
- * A day's guests as the planner sees them: all of them, or those in `guestIds`. The daily limits are judged for
- * `localDate`, or else today. Only the filter `failed` needs `withLastReminder`.
+ * A day's guests as the planner sees them: all of them, or those in `guestIds`.
+ * Only the filter `failed` needs `withLastReminder`.
  */
-export const readCandidates = (tx, day, { guestIds, localDate, withLastReminder = true } = {}) =>
+export const readCandidates = (tx, day, { guestIds, withLastReminder = true } = {}) =>
   tx.rows(candidates({ named: Boolean(guestIds), withLastReminder }), [
     day.id,
     day.eventId,
-    localDate,
     ...(guestIds ? [guestIds] : []),
   ]);
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { FILTERS } from '../../rules/audiences.js';
 import { id, paragraph } from '../../rules/fields.js';
 import { LIMITS } from '../../rules/limits.js';
+import { whenSchema } from '../../rules/planned.js';
 import { language } from '../../rules/schemas.js';
 import { placeholderProblem, TEMPLATE_IDS } from '../../rules/templates.js';
 import { listOf } from '../http/route.js';
@@ -20,8 +21,14 @@ export const orderSchema = z.object({
   language: language.optional(),
 });
 
+// Passed over like any unknown field, a `when` would have the batch go at once.
+export const batchOrderSchema = orderSchema.extend({
+  when: z.never('A batch goes at once. To plan a reminder, post it to /days/:id/sends.').optional(),
+});
+
 /** A host confirms a preview by naming its recipients. Its `skipped` may come along, for the send to remember. */
 export const confirmedOrderSchema = orderSchema.extend({
+  when: whenSchema.optional(),
   skipped: listOf(
     Skip.extend({ guestId: id }),
     LIMITS.guestsPerDay,

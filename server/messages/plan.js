@@ -24,14 +24,18 @@ export function writerFor({ templateId, text, language }, scene, settings) {
     render({ name, link: linkBase + cardKey, code: doorCode, partySize });
 }
 
+/** Refuses a wording that cannot be said of the scene's day. */
+export function requireSayable(order, { day, now }) {
+  const problem = dayProblem(order, day, now);
+  if (problem) throw new Refusal(422, problem.code, problem.message, order.text && { field: 'text' });
+}
+
 /**
  * Who of `guests` would get what, and who would not. `guestIds`, where given, are all who were asked for. It asks
  * nothing of the database, so one reading of the guests can serve several plans.
  */
 export function planFor({ scene, order, guests, guestIds = [], settings, whySkip = reasonToSkip }) {
-  const problem = dayProblem(order, scene.day, scene.now);
-  if (problem) throw new Refusal(422, problem.code, problem.message, order.text && { field: 'text' });
-
+  requireSayable(order, scene);
   const language = order.language ?? scene.event.language;
   const write = writerFor({ ...order, language }, scene, settings);
   const absent = new Set(guestIds);
@@ -72,9 +76,9 @@ export function chosenBy({ kind, filter, guestIds }, guests) {
 }
 
 /** The plan for an order. The preview shows this very plan, and a send queues it. */
-export async function planSend(tx, day, order, settings, { localDate } = {}) {
+export async function planSend(tx, day, order, settings) {
   const { guestIds, filter } = order;
   const scene = await readScene(tx, day, settings);
-  const guests = await readCandidates(tx, day, { guestIds, localDate, withLastReminder: filter === 'failed' });
+  const guests = await readCandidates(tx, day, { guestIds, withLastReminder: filter === 'failed' });
   return planFor({ scene, order, guests: chosenBy(order, guests), guestIds, settings });
 }

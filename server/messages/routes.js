@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { TEMPLATE_IDS } from '../../rules/templates.js';
 import { described, withIdempotencyKey } from '../http/route.js';
+import { plannedRoutes } from '../planned/routes.js';
 import { invalid } from '../refusal.js';
 import { countAudiences } from './audiences.js';
 import { listBatches, listMessages, readBatch } from './history.js';
 import { groupBySend, listTroubles, oneRowAGuest } from './not-reached.js';
-import { asBatchOrder, orderSchema, readOrder } from './order.js';
+import { asBatchOrder, batchOrderSchema, orderSchema, readOrder } from './order.js';
 import { planSend } from './plan.js';
 import { previewOf } from './preview.js';
 import { queueing, reading } from './requests.js';
@@ -17,6 +18,7 @@ import { Audiences, Batch, BriefSend, Delivery, Message, NotReached, Preview, Qu
 export async function messageRoutes(app) {
   const { settings } = app;
   await app.register(sendRoutes);
+  await app.register(plannedRoutes);
 
   app.post(
     '/days/:id/messages/preview',
@@ -30,7 +32,7 @@ export async function messageRoutes(app) {
     '/days/:id/messages',
     described('Queue one batch of invitations or reminders', {
       headers: withIdempotencyKey,
-      body: orderSchema,
+      body: batchOrderSchema,
       answer: Queued.extend({ batchId: z.string() }),
     }),
     queueing('day', (day, { body }) => {

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { hostedForChange } from '../access.js';
 import { described, withIdempotencyKey } from '../http/route.js';
-import { confirmedOrderSchema, orderSchema, readOrder, resendSchema } from './order.js';
-import { planSend } from './plan.js';
-import { previewOf } from './preview.js';
+import { previewAmongPlanned } from '../planned/forecast.js';
+import { planOrders } from '../planned/planning.js';
+import { previewSchema, SendPreview } from '../planned/shapes.js';
+import { confirmedOrderSchema, readOrder, resendSchema } from './order.js';
 import { queueing, reading } from './requests.js';
 import { previewResend, resend } from './resend.js';
 import { sendTo } from './send.js';
-import { listSends, readSend } from './sends.js';
-import { ListedSend, Preview, Queued, Send } from './shapes.js';
+import { listSends, readQueuedSend, readSend } from './sends.js';
+import { ListedSend, Preview, Queued, QueuedSend, Send } from './shapes.js';
 import { stopSend } from './stop.js';
 
 export async function sendRoutes(app) {
@@ -16,30 +17,29 @@ export async function sendRoutes(app) {
 
   app.post(
     '/days/:id/sends/preview',
-    described('Show what a send would do', { body: orderSchema, answer: Preview }),
-    reading('day', async (tx, day, { body }) =>
-      previewOf(tx, await planSend(tx, day, readOrder(body), settings), settings),
-    ),
+    described('Show what a send would do', { body: previewSchema, answer: SendPreview }),
+    reading('day', (tx, day, { body }) => previewAmongPlanned(tx, day, readOrder(body), settings)),
   );
 
   app.post(
     '/days/:id/sends',
-    described('Send one wording to any number of guests', {
+    described('Send one wording to any number of guests, now or when it is planned for', {
       headers: withIdempotencyKey,
       body: confirmedOrderSchema,
-      answer: Send.extend({ queued: z.int() }),
+      answer: QueuedSend,
     }),
     queueing(
       'day',
       (day, { body }) => {
         const order = readOrder(body);
         const queue = async (tx) => {
+          if (order.when) return { sendId: (await planOrders(tx, day, [order], settings))[0], queued: 0 };
           const { sendId, queued } = await sendTo(tx, day, order, settings);
           return { sendId, queued };
         };
         return { asked: ['send', day.id, order], queue };
       },
-      async (tx, { sendId, queued }) => ({ ...(await readSend(tx, sendId)), queued }),
+      readQueuedSend,
     ),
   );
 
@@ -58,12 +58,15 @@ export async function sendRoutes(app) {
     reading('send', (tx, send) => readSend(tx, send.id)),
   );
 
-  app.delete('/sends/:id', described('Stop what has not left of a send', { answer: Send }), (request) =>
-    request.asUser(async (tx) => {
-      const send = await hostedForChange(tx, 'send', request.params.id);
-      await stopSend(tx, send);
-      return readSend(tx, send.id);
-    }),
+  app.delete(
+    '/sends/:id',
+    described('Stop what has not left of a send, cancel a planned one, or dismiss a missed one', { answer: Send }),
+    (request) =>
+      request.asUser(async (tx) => {
+        const send = await hostedForChange(tx, 'send', request.params.id);
+        await stopSend(tx, send);
+        return readSend(tx, send.id);
+      }),
   );
 
   app.post(

@@ -32,7 +32,8 @@ const QUEUE_SEND = `
   insert into sends (id, event_id, day_id, kind, template_id, text, language, filter, total, skipped, state, queued_at)
   values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, 'queued', clock())
   on conflict (id) do update
-    set state = 'queued', queued_at = clock(), total = excluded.total, skipped = excluded.skipped, guest_ids = null`;
+    set state = 'queued', queued_at = clock(), total = excluded.total, skipped = excluded.skipped, guest_ids = null,
+      missed_reason = null`;
 
 function skippedInPreview({ order, messages, skipped }) {
   if (!order.skipped) return [];

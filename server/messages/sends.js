@@ -11,13 +11,14 @@ const COUNTS = `
       'unknown', count(*) filter (where best = 'unknown')
     ) as counts,
     count(*) filter (where best = 'stopped')::int as stopped, count(*) filter (where is_waiting)::int as stoppable,
+    coalesce(bool_or(is_held) or (bool_or(is_waiting) and gateway_is_down()), false) as waiting_for_gateway,
     json_build_object(
       'failed', count(*) filter (where is_open and best = 'failed'),
       'unknown', count(*) filter (where is_open and best = 'unknown')
     ) as open
   from (
     select max(standing_of(m.outcome, m.error)) as best, bool_or(m.outcome = 'waiting') as is_waiting,
-      bool_or(${IS_OPEN}) as is_open
+      bool_or(m.outcome = 'held') as is_held, bool_or(${IS_OPEN}) as is_open
     from messages m where m.send_id = sent.id group by m.guest_id
   ) guest`;
 
@@ -49,6 +50,7 @@ const SKIPPED_NAMES = `(
 
 const sends = (...more) => `
   select sent.id, sent.day_id, sent.kind, sent.template_id, sent.text, sent.language, sent.filter, sent.state,
+    sent.guest_ids, sent.timing as "when", sent.due_at, sent.missed_reason,
     sent.created_at, sent.queued_at, (select display_name from users where id = sent.created_by) as by_name,
     sent.total, jsonb_array_length(sent.skipped) as skipped_count, ${SAMPLE} as sample, ${['tally.*', ...more].join(', ')}
   from sends sent cross join lateral (${COUNTS}) tally`;
@@ -67,6 +69,9 @@ export const readSend = async (tx, id) =>
       [id],
     ),
   );
+
+/** The answer to a request that queued `queued` messages of a send. */
+export const readQueuedSend = async (tx, { sendId, queued }) => ({ ...(await readSend(tx, sendId)), queued });
 
 /** A day's sends without their guests, newest first: all, or those in `ids`. `brief` leaves out `skipped` too. */
 export async function listSends(tx, dayId, { brief = false, ids } = {}) {

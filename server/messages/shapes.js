@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { FILTERS, KINDS, SKIP_REASONS } from '../../rules/audiences.js';
 import { CLOSINGS, ERROR_CODES, SEND_STATES, STATUSES, TROUBLES } from '../../rules/delivery.js';
+import { whenSchema } from '../../rules/planned.js';
 import { language } from '../../rules/schemas.js';
 import { countsOf, time } from '../http/route.js';
 
@@ -48,6 +49,11 @@ export const Batch = Worded.extend({ sendId: z.string(), counts: countsOf(STATUS
 export const BriefSend = Worded.extend({
   filter: z.string().nullable(),
   state: z.enum(SEND_STATES),
+  guestIds: z.array(z.string()).nullable(),
+  when: whenSchema.nullable(),
+  dueAt: time.nullable(),
+  missedReason: z.string().nullable(),
+  waitingForGateway: z.boolean(),
   queuedAt: time.nullable(),
   byName: z.string().nullable(),
   total: z.int(),
@@ -67,6 +73,8 @@ export const Send = BriefSend.extend({
     Delivery.extend({ name: z.string(), open: z.boolean(), closedBy: z.enum(Object.keys(CLOSINGS)).nullable() }),
   ),
 });
+
+export const QueuedSend = Send.extend({ queued: z.int() });
 
 export const Message = Delivery.extend({
   id: z.string(),

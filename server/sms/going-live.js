@@ -6,7 +6,8 @@ const FORGET_PRACTICE = `
   delete from sign_in_codes;
   delete from code_requests;
   delete from messages;
-  delete from sends;
+  delete from sends where state <> 'planned';
+  update sends set state = 'cancelled';
   delete from send_requests;
   delete from daily_places;
   delete from sms_spending;

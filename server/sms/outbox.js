@@ -15,8 +15,9 @@ const MOST_AT_ONCE = 8;
  *
  * `openGateway(record, log, waits)` gives `{send(sms), sendSignInCode(sms), canConnect(), close()}`. Both sends answer
  * one of RESULTS and never throw. The result adds `isOurOwn` when the gateway was not asked.
+ * `rewrite(tx, eventId)` brings the texts of an event's waiting messages up to date.
  */
-export function startOutbox({ db, log, openGateway, practice }) {
+export function startOutbox({ db, log, openGateway, rewrite, practice }) {
   const waits = { ...WAITS };
   const record = createRecorder(db);
   const gateway = openGateway(record, log, waits);
@@ -27,11 +28,11 @@ export function startOutbox({ db, log, openGateway, practice }) {
   let isStopping = false;
   let working;
 
-  function send({ id, secret, phone, body, kind }) {
+  function send({ id, secret, eventId, phone, body, kind }) {
     const sms = { id, secret, kind, to: phone, text: body, validityMinutes: VALIDITY_MINUTES[kind] };
     const call = gateway.send(sms).then((result) => {
       atGateway.delete(call);
-      unstored.push({ id, secret, ...result });
+      unstored.push({ id, secret, eventId, ...result });
       wake();
     });
     atGateway.add(call);
@@ -43,7 +44,7 @@ export function startOutbox({ db, log, openGateway, practice }) {
     const room = isStopping ? 0 : MOST_AT_ONCE - atGateway.size;
     if (results.length + room === 0) return;
 
-    const messages = await takeTurn(db, { results, room, afterEventId: lastEventId, practice, waits });
+    const messages = await takeTurn(db, { results, room, afterEventId: lastEventId, practice, rewrite, waits });
     unstored.splice(0, results.length);
     if (messages.length === 0) return;
     lastEventId = messages.at(-1).eventId;

@@ -68,7 +68,8 @@ export const cancelOutdated = (db, eventId) => db.run(cancelWhere('m.event_id = 
 const FAIL_UNREACHED = `
   update messages m set outcome = $1, error = $2 from gateway_health h
   where (select gateway_is_down()) and m.outcome = 'waiting'
-    and greatest(m.created_at, h.down_since) + $3 * interval '1 millisecond' <= least(clock(), h.next_try_at)`;
+    and least(clock(), h.next_try_at) >= greatest(m.created_at, h.down_since) + interval '1 millisecond'
+      * (select case when timing is null then $3::int else $4::int end from sends where id = m.send_id)`;
 
 // A living sender has stored an outcome by then, so an older claim is that of a process that died.
 const ABANDONED_AFTER_SECONDS = WAITS.answer / 1000 + 5;
@@ -83,5 +84,6 @@ export async function sweep(db, waits) {
     [RESULTS.unknown.outcome, RESULTS.unknown.error, ABANDONED_AFTER_SECONDS, VALIDITY_MINUTES],
   );
   await db.run(cancelWhere("m.created_at < clock() - interval '6 hours'"));
-  await db.run(FAIL_UNREACHED, [RESULTS.unreachable.outcome, RESULTS.unreachable.error, waits.outage]);
+  const { outcome, error } = RESULTS.unreachable;
+  await db.run(FAIL_UNREACHED, [outcome, error, waits.outage, waits.plannedOutage]);
 }

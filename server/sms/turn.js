@@ -1,12 +1,25 @@
 import { isWell, mayTry, noteSigns, noteTry, readHealth, signOf } from './gateway-health.js';
-import { handBack, recordAndClaim } from './queue.js';
+import { cancelOutdated, handBack, recordAndClaim } from './queue.js';
 
 const neverLeft = (result) => signOf(result) === 'cutOff';
 
+// While they were claimed, a stop or a change of venue passed them by.
+async function putBack(tx, results, rewrite) {
+  for (const eventId of new Set(results.map((result) => result.eventId).sort())) {
+    await tx.run('select lock_event($1)', [eventId]);
+    await handBack(
+      tx,
+      results.filter((result) => result.eventId === eventId),
+    );
+    await cancelOutdated(tx, eventId);
+    await rewrite(tx, eventId);
+  }
+}
+
 // The lock on the gateway's health makes "one at a time" hold for all processes together.
-async function takeCarefulTurn(tx, { results, waits, ...claim }) {
+async function takeCarefulTurn(tx, { results, rewrite, waits, ...claim }) {
   const health = await noteSigns(tx, results.map(signOf).filter(Boolean), waits);
-  await handBack(tx, results.filter(neverLeft));
+  await putBack(tx, results.filter(neverLeft), rewrite);
   const messages = await recordAndClaim(tx, { ...claim, results: results.filter((result) => !neverLeft(result)) });
   if (isWell(health) || claim.room === 0 || !(await mayTry(tx, health))) return messages;
 

@@ -23,6 +23,8 @@ export async function fullWedding(server) {
   const failedBatch = await sendAndSettle(owner, party, 'invite', 'not_sent');
   const reminder = { kind: 'reminder', templateId: 'reminder', guestIds: [guests[0].id] };
   await owner.ok.post(`/days/${day.id}/messages`, reminder, { 'idempotency-key': 'first-reminder' });
+  const thanks = { ...reminder, templateId: 'custom', text: 'Asante', when: { at: '2099-01-01T09:00:00Z' } };
+  const planned = await owner.ok.post(`/days/${day.id}/sends`, thanks);
   await server.stranger.post(`${new URL(guests[2].cardUrl).pathname}/stop`);
   await scanner.ok.post(`/guests/${guests[1].id}/checkin`, { count: 1, opId: 'first-arrival' });
   await scanner.ok.get(`/days/${day.id}/scan-roster`);
@@ -53,6 +55,7 @@ export async function fullWedding(server) {
     invitation,
     batch,
     failedBatch,
+    planned,
     contribution,
     cardImageKey,
   };

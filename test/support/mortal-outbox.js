@@ -32,6 +32,7 @@ export function startMortalOutbox(db, onSend) {
     db: Object.fromEntries(['run', 'row', 'rows', 'transaction'].map((method) => [method, fallible(method)])),
     log: SILENT_LOG,
     openGateway: () => ({ send, canConnect: async () => !line.isDown }),
+    rewrite: async () => {},
     practice: true,
   });
 

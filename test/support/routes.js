@@ -5,6 +5,8 @@ const png = await picture().png().toBuffer();
 const cardKey = ({ guests }) => guests[0].cardUrl.split('/').pop();
 const reminder = { kind: 'reminder', filter: 'all', templateId: 'custom', text: 'Karibu {name}', language: 'sw' };
 const confirmed = (cast) => ({ ...reminder, guestIds: [cast.guests[1].id] });
+const planned = (cast) => ({ ...confirmed(cast), when: { at: '2099-01-02T09:00:00Z' } });
+const planning = (cast) => [[cast.day.id], { sends: [planned(cast)] }];
 const resending = (cast) => [[cast.failedBatch.sendId], { guestIds: [cast.partyGuest.id] }];
 const guest = { name: 'Upendo Swai', phone: '0714000001', partySize: 2, notes: 'Cousin' };
 const day = { type: 'send_off', label: 'Send-off', startsAt: '2027-06-10T15:00:00Z', venue: 'Hall', cardMessage: 'Hi' };
@@ -44,6 +46,8 @@ export const ROUTES = {
   'POST /c/{key}/opened': ['anyone', (cast) => [[cardKey(cast)]]],
   'POST /c/{key}/stop': ['anyone', (cast) => [[cardKey(cast)]]],
   'POST /c/{key}/resume': ['anyone', (cast) => [[cardKey(cast)]]],
+  'POST /c/{key}/not-coming': ['anyone', (cast) => [[cardKey(cast)]]],
+  'POST /c/{key}/coming': ['anyone', (cast) => [[cardKey(cast)]]],
   'GET /media/{key}': ['anyone', (cast) => [[cast.cardImageKey]]],
   'GET /sms-reports/{id}/{secret}': ['anyone', () => [['message', 'secret?type=1']]],
 
@@ -88,6 +92,8 @@ export const ROUTES = {
       'not-reached',
       'failures',
       'sends',
+      'planned',
+      'planned/forecasts',
       'batches',
       'door-log',
       'gates',
@@ -101,10 +107,15 @@ export const ROUTES = {
     'hosts',
     (cast) => [[cast.day.id], { ...reminder, filter: undefined, guestIds: [cast.guests[1].id] }],
   ],
-  'POST /days/{id}/sends/preview': ['hosts', (cast) => [[cast.day.id], confirmed(cast)]],
+  'POST /days/{id}/sends/preview': ['hosts', (cast) => [[cast.day.id], { ...planned(cast), sendId: cast.planned.id }]],
+  'POST /days/{id}/plan/preview': ['hosts', planning],
+  'POST /days/{id}/plan': ['hosts', planning],
   'POST /days/{id}/sends': [
     'hosts',
-    (cast) => [[cast.day.id], { ...confirmed(cast), skipped: [{ guestId: cast.guests[2].id, reason: 'opted_out' }] }],
+    (cast) => [
+      [cast.day.id],
+      { ...confirmed(cast), when: undefined, skipped: [{ guestId: cast.guests[2].id, reason: 'opted_out' }] },
+    ],
   ],
   'POST /days/{id}/contributions': ['hosts', (cast) => [[cast.day.id], gift(cast)]],
   'GET /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],
@@ -121,6 +132,8 @@ export const ROUTES = {
   ],
   'DELETE /walk-ins/{id}': ['hostsUnseen', (cast) => [[cast.walkIn.id]]],
   'GET /sends/{id}': ['hostsUnseen', (cast) => [[cast.batch.sendId]]],
+  'PATCH /sends/{id}': ['hostsUnseen', (cast) => [[cast.planned.id], planned(cast)]],
+  'POST /sends/{id}/fire': ['hostsUnseen', (cast) => [[cast.planned.id]]],
   'DELETE /sends/{id}': ['hostsUnseen', (cast) => [[cast.batch.sendId]]],
   'POST /sends/{id}/resend/preview': ['hostsUnseen', resending],
   'POST /sends/{id}/resend': ['hostsUnseen', resending],
