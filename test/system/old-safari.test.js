@@ -1,4 +1,4 @@
-// What Safari 15.0 cannot parse stops the whole app, and no browser that the tests drive would show it.
+// No browser that the tests drive is as old as Safari 15.0, so its limits are put to the build and to Chromium.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,6 +6,10 @@ import { it } from 'node:test';
 import { parse } from 'acorn';
 import { simple as visit } from 'acorn-walk';
 import { root } from '../../scripts/run.js';
+import { needsBrowser, see, tap } from '../support/browser.js';
+import { sharedServer } from '../support/host.js';
+
+const host = sharedServer();
 
 /** All of ES2022 is there but for static blocks, and lookbehind from before it. */
 function tooNewIn(source) {
@@ -29,6 +33,38 @@ it('knows syntax that is too new', () => {
 
 it('builds scripts that Safari 15 can parse', () => {
   const scripts = readdirSync(join(root, 'web'), { recursive: true }).filter((file) => file.endsWith('.js'));
-  assert.ok(scripts.some((file) => file.includes('entry-')));
+  assert.ok(scripts.some((file) => file.startsWith('_expo')));
   for (const file of scripts) assert.deepEqual(tooNewIn(readFileSync(join(root, 'web', file), 'utf8')), [], file);
+});
+
+function forgetLaterBuiltIns() {
+  for (const [owner, names] of [
+    [Array.prototype, 'at findLast findLastIndex toSorted toReversed toSpliced with'],
+    [String.prototype, 'at isWellFormed toWellFormed'],
+    [Object, 'hasOwn groupBy'],
+    [Map, 'groupBy'],
+    [Promise, 'withResolvers'],
+    [URL, 'canParse parse'],
+    [AbortSignal, 'timeout any'],
+    [Navigator.prototype, 'permissions locks wakeLock'],
+    [Intl, 'supportedValuesOf'],
+    [window, 'structuredClone requestIdleCallback BroadcastChannel OffscreenCanvas'],
+  ]) {
+    for (const name of names.split(' ')) delete owner[name];
+  }
+}
+
+it('runs without the built-ins that came after Safari 15.0', needsBrowser, async (t) => {
+  const { open, event } = await host(t, { guests: 2 });
+  const page = await open(`/events/${event.id}`);
+  await page.addInitScript(forgetLaterBuiltIns);
+  await page.reload();
+  for (const [screen, words] of [
+    ['Guests', 'Asha Mushi'],
+    ['Scanner', 'Door code'],
+  ]) {
+    await tap(page, screen);
+    await see(page, words);
+    await tap(page, 'Back');
+  }
 });

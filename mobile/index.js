@@ -1,0 +1,2 @@
+import './lib/shell/polyfills';
+import 'expo-router/entry';
