@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 
 /** A loopback port that is free now. It is below those that the system hands out, so no connection will take it. */
 export async function freePort() {
@@ -16,6 +16,10 @@ export async function freePort() {
     if (isFree) return new Promise((resolve) => probe.close(() => resolve(port)));
   }
 }
+
+/** The path of a program, if it is installed. Debian keeps servers off an ordinary user's PATH. */
+export const findProgram = (name) =>
+  [...process.env.PATH.split(delimiter), '/usr/sbin'].map((folder) => join(folder, name)).find(existsSync);
 
 /** A new folder that goes when this process ends. */
 export function scratchFolder() {
