@@ -45,9 +45,7 @@ export const GatesCard = ({ day }) => {
         <Gate key={member.id} name={memberName(member)} detail="Invited, not joined yet" status={NOT_READY} />
       ))}
       {gates.some(({ isSilent }) => isSilent) && (
-        <Text className="text-sm text-label">
-          A silent gate can still check guests in. They are counted here once it has a signal and the app is open.
-        </Text>
+        <Text className="text-sm text-label">A silent gate&apos;s check-ins are not counted yet.</Text>
       )}
     </Card>
   );

@@ -11,7 +11,7 @@ const DayWarning = ({ day, userId, remedy }) => {
   return (
     <Notice tone="warn">
       Check-ins for {day.label} may still be waiting on {gates.length === 1 ? 'a phone' : `${gates.length} phones`}.{' '}
-      {gates.map((gate) => lastHeard(gate, place)).join(' ')} {remedy}
+      {remedy} {gates.map((gate) => lastHeard(gate, place)).join(' ')}
     </Notice>
   );
 };

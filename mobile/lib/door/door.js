@@ -103,6 +103,7 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     if (!state.isInTouch) return;
     askedAt.set(dayId, deviceNow());
     if (state.phase === 'gone') await sender.expire(dayId);
+    else if (queue.held().length > 0) sender.drain();
   }
 
   const rosterKeys = () => keysUnder(storage, `${prefix}/rosters`).catch(() => []);
