@@ -1,6 +1,14 @@
 // A host at the messaging screens.
+import { after, before } from 'node:test';
+import { instantAt, localDate } from '../../rules/local-time.js';
 import { dayScreen, tap } from './browser.js';
+import { startInProcess } from './in-process.js';
+import { freePort } from './machine.js';
 import { openApp } from './open-app.js';
+import { atAWedding } from './sends.js';
+
+const VENUE_ZONE = 'Africa/Dar_es_Salaam';
+const MONTH_MS = 30 * 86_400_000;
 
 /** Opens `screen` of a day for `host` → the page. `device` is for `openApp`. */
 export const openDayScreen = (t, { server, host, day, screen, ...device }) =>
@@ -23,8 +31,35 @@ export async function sendWith(page, name, question) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-/** How many messages each batch of the day holds, oldest first. */
-export async function batchSizes(host, day) {
-  const batches = await host.ok.get(`/days/${day.id}/batches`);
-  return batches.map(({ counts }) => Object.values(counts).reduce((sum, count) => sum + count)).reverse();
+/** Opens the Send form's line `label`, and takes `option`. */
+export async function choose(page, label, option) {
+  await tap(page, new RegExp(`^${label}: `));
+  await tap(page.getByRole('dialog'), option, 'radio');
+}
+
+/** How many guests each send of the day went to, oldest first. */
+export const sendSizes = async (host, day) =>
+  (await host.ok.get(`/days/${day.id}/sends`)).map(({ total }) => total).reverse();
+
+/**
+ * Gives the enclosing suite a Karibu over the scripted gateway → `start(t, options)`, which is `atAWedding` at 09:00
+ * today, a month before the day, with `karibu` and `open(screen, device)` → the page.
+ */
+export function scriptedScreens() {
+  let karibu, url;
+  before(async () => {
+    const port = await freePort();
+    url = `http://localhost:${port}`;
+    karibu = await startInProcess({ DATA_DIR: ':memory:', PORT: String(port), SMS_PRICE: '22 TZS' });
+    await karibu.app.listen({ host: '127.0.0.1', port });
+  });
+  after(() => karibu.stop());
+
+  return async function start(t, options) {
+    const now = instantAt(localDate(Date.now(), VENUE_ZONE), '09:00', VENUE_ZONE);
+    const startsAt = new Date(Date.parse(now) + MONTH_MS).toISOString();
+    const wedding = await atAWedding(karibu, { now, day: { startsAt }, ...options });
+    const open = (screen, device) => openDayScreen(t, { ...wedding, server: { url }, screen, ...device });
+    return { ...wedding, karibu, now, open };
+  };
 }

@@ -82,7 +82,7 @@ async function fullWedding(server) {
   await owner.ok.patch('/me', { lastEventId: event.id });
   const rows = { eventId: event, dayId: day, guestId: guest, memberId: member, contributionId: contribution };
   const addressOf = (route) =>
-    route.replace(/\[(\w+)\]/g, (_, name) => rows[name].id).replace(/progress$/, `$&?batches=${batch.id}`);
+    route.replace(/\[(\w+)\]/g, (_, name) => rows[name].id).replace(/progress$/, `$&?send=${batch.sendId}`);
   return { owner, guest, addressOf };
 }
 

@@ -57,7 +57,7 @@ async function inviteAndResend(page) {
   await see(page, '2 of 3 delivered');
   await seeButton(page, 'Wrong Number The network refused this number. Failed');
   await sendWith(page, 'Resend failed (1)', 'Resend 1 invitation?');
-  await see(page, '0 of 1 delivered');
+  await see(page, '1 guest not reached.');
   await tap(page, 'Back');
   await seeButton(page, /^1 guest not reached/);
 }
@@ -71,7 +71,7 @@ async function remindUntilRefused(page) {
     await tap(page, 'Back');
   }
   await tap(page, 'Send a reminder');
-  await see(page, 'Reached the limit of 3 reminders today.');
+  await see(page, "2, all at today's limit of 3 reminders.");
   await seeButton(page, 'Send', { disabled: true });
   await tap(page, 'Back');
   await tap(page, 'Back');

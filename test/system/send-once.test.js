@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
-import { assertAccessible, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
-import { batchSizes, confirmation, openDayScreen, sendWith } from '../support/sending.js';
-import { startServer } from '../support/server.js';
-import { createWedding, sendAndSettle } from '../support/wedding.js';
+import { describe, test } from 'node:test';
+import { RESULTS } from '../../server/sms/results.js';
+import { assertAccessible, confirm, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
+import { choose, confirmation, scriptedScreens, sendSizes, sendWith } from '../support/sending.js';
+import { order } from '../support/wedding.js';
 
-const SENDS = '**/days/*/messages';
+const SENDS = '**/days/*/sends';
 
 async function loseAnswer(route) {
   await route.fetch();
@@ -14,85 +14,150 @@ async function loseAnswer(route) {
 
 // Reminders show a repeat best, since nothing but the key stops a second one.
 describe('nobody is texted twice', needsBrowser, () => {
-  let server, host;
-  before(async () => {
-    server = await startServer();
-    host = await server.signIn();
-  });
-  after(() => server.stop());
+  const start = scriptedScreens();
 
   async function confirmingReminders(t) {
-    const { day } = await createWedding(host, { guests: 3 });
-    await sendAndSettle(host, day, 'invite', 'not_sent');
-    const page = await openDayScreen(t, { server, host, day, screen: 'send?kind=reminder' });
+    const wedding = await start(t, { guests: 3 });
+    await wedding.invite();
+    const page = await wedding.open('send?kind=reminder');
     await tap(page, 'Send to 3 guests');
-    return { day, page, sheet: await confirmation(page, 'Send 3 reminders?') };
+    return { ...wedding, page, sheet: await confirmation(page, 'Send 3 reminders?') };
   }
 
   test('Send is tapped twice', async (t) => {
-    const { day, page, sheet } = await confirmingReminders(t);
+    const { host, day, page, sheet } = await confirmingReminders(t);
     await sheet.getByRole('button', { name: 'Send now' }).evaluate((button) => [button.click(), button.click()]);
     await see(page, '3 of 3 delivered');
-    assert.deepEqual(await batchSizes(host, day), [3, 3]);
+    assert.deepEqual(await sendSizes(host, day), [3, 3]);
   });
 
   test('the answer is lost once, and the app asks again by itself', async (t) => {
-    const { day, page, sheet } = await confirmingReminders(t);
+    const { host, day, page, sheet } = await confirmingReminders(t);
     await page.route(SENDS, loseAnswer, { times: 1 });
     await tap(sheet, 'Send now');
     await see(page, '3 of 3 delivered');
-    assert.deepEqual(await batchSizes(host, day), [3, 3]);
+    assert.deepEqual(await sendSizes(host, day), [3, 3]);
   });
 
   test('every answer is lost until the host tries again', async (t) => {
-    const { day, page, sheet } = await confirmingReminders(t);
+    const { host, day, page, sheet } = await confirmingReminders(t);
     await page.route(SENDS, loseAnswer);
     await tap(sheet, 'Send now');
     await see(sheet, 'Nobody will get it twice.');
     await page.unroute(SENDS);
     await tap(sheet, 'Try again');
     await see(page, '3 of 3 delivered');
-    assert.deepEqual(await batchSizes(host, day), [3, 3]);
+    assert.deepEqual(await sendSizes(host, day), [3, 3]);
   });
 
   test('nothing new is sent past a send in doubt, until it is discarded', async (t) => {
-    const { day, page, sheet } = await confirmingReminders(t);
+    const { host, day, page, sheet } = await confirmingReminders(t);
     await page.route(SENDS, (route) => route.fulfill({ status: 403, contentType: 'text/html', body: 'Wi-Fi sign-in' }));
     await tap(sheet, 'Send now');
     await tap(sheet, 'Finish later');
     await page.unroute(SENDS);
-    await see(page, 'Finish or discard the earlier send first.');
-    await seeButton(page, 'Send to 3 guests', { disabled: true });
+    await see(page, 'Finish or discard this before you send anything new.');
+    await seeNo(page, 'Send to 3 guests');
 
     await tap(page, 'Discard');
     await see(page, '3 guests may be left without this reminder.');
-    await tap(page.getByRole('dialog'), 'Discard');
+    await confirm(page, 'Discard');
     await sendWith(page, 'Send to 3 guests', 'Send 3 reminders?');
-    assert.deepEqual(await batchSizes(host, day), [3, 3]);
+    assert.deepEqual(await sendSizes(host, day), [3, 3]);
   });
 
-  test('the app is closed between two batches, and offers to finish', async (t) => {
-    const { event, day } = await createWedding(host, { guests: 700 });
-    const first = await openDayScreen(t, { server, host, day, screen: 'send?kind=invite' });
-    const isSecondBatch = (request) =>
-      request.url().endsWith('/messages') && request.postDataJSON().guestIds.length === 200;
-    await first.route(SENDS, (route) => (isSecondBatch(route.request()) ? undefined : route.continue()));
-    const stuck = first.waitForRequest(isSecondBatch);
-    await tap(first, 'Send to 700 guests');
-    await tap(await confirmation(first, 'Send 700 invitations?'), 'Send now');
-    await stuck;
-    await first.close();
-    assert.deepEqual(await batchSizes(host, day), [500]);
+  test('a send that was cut off shows its text and audience, skips who has arrived since, and leaves no form behind', async (t) => {
+    const { host, guests, invite, open, texts, mendNetwork } = await start(t, { guests: 3 });
+    await invite();
+    mendNetwork();
+    const page = await open('reminders');
+    await tap(page, 'Send a reminder');
+    await choose(page, 'To', 'Not yet arrived, 3');
+    await tap(page, 'Own words', 'radio');
+    await fill(page, 'Your message', 'We are waiting for you');
+    await page.route(SENDS, (route) => route.abort());
+    await tap(page, 'Send to 3 guests');
+    await tap(await confirmation(page, 'Send 3 reminders?'), 'Send now');
+    await tap(page, 'Finish later');
+    await page.unroute(SENDS);
+    await host.ok.post(`/guests/${guests[0].id}/checkin`);
 
-    const page = await first.context().newPage();
-    await page.goto(`/app/events/${event.id}`);
-    await see(page, /You started 700 invitations .* and 200 may not have gone/);
-    await assertAccessible(page);
     await tap(page, 'Finish sending');
-    await see(page, '700 of 700 delivered');
+    const sheet = await confirmation(page, 'Finish sending?');
+    await see(sheet, /^We are waiting for you/);
+    await see(sheet, `Not yet arrived: ${guests.map(({ name }) => name).join(', ')}`);
+    await assertAccessible(page);
+    await tap(sheet, 'Send now');
+    await see(page, '2 of 2 delivered');
+    await see(page, 'No longer in this audience.');
+    assert.equal(texts().length, 2);
     await tap(page, 'Back');
-    await seeButton(page, /^Delivered: 700/);
+    await seeTitle(page, 'Reminders');
+  });
+
+  /** Opens Invitations on a phone that holds these `batches` as release 0.1 stored them. */
+  async function leftByRelease({ open, host, day }, kind, wording, batches) {
+    const page = await open('invitations');
+    const stored = {
+      id: 'old-send',
+      userId: host.user.id,
+      dayId: day.id,
+      kind,
+      wording,
+      batches,
+      createdAt: new Date(),
+    };
+    await page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [`karibu.send.${host.user.id}.${day.id}`, JSON.stringify(stored)],
+    );
+    await page.reload();
+    return page;
+  }
+  const batchOf = (key, guests, answer) => ({ key, guestIds: guests.map(({ id }) => id), answer });
+
+  test('reminders that the released app left unfinished go once, whether or not their batch had arrived', async (t) => {
+    const wedding = await start(t, { guests: 3 });
+    const { host, day, guests, karibu } = wedding;
+    await wedding.invite();
+    wedding.mendNetwork();
+    const wording = { templateId: 'custom', language: 'en', text: 'Bus at noon' };
+    const post = (key, guest) =>
+      host.ok.post(`/days/${day.id}/messages`, order('reminder', [guest], wording), { 'idempotency-key': key });
+    const answered = await post('batch-one', guests[0]);
+    await post('batch-two', guests[1]);
+    const page = await leftByRelease(wedding, 'reminder', wording, [
+      batchOf('batch-one', [guests[0]], answered),
+      batchOf('batch-two', [guests[1]]),
+      batchOf('batch-three', [guests[2]]),
+    ]);
+    await see(page, /^2 reminders that you started/);
+    await sendWith(page, 'Finish sending', 'Finish sending?');
+    await see(page, '1 of 1 delivered');
+    await tap(page, 'Back');
+    await page.getByText('Own words to 1 guest').nth(2).waitFor();
     await seeNo(page, 'A send is not finished');
-    assert.deepEqual(await batchSizes(host, day), [500, 200]);
+    assert.deepEqual(karibu.gateway.sent.map(({ to }) => to).sort(), guests.map(({ phone }) => phone).sort());
+  });
+
+  test('invitations that the released app left unfinished skip those whom a teammate may have reached', async (t) => {
+    const wedding = await start(t, { guests: 3 });
+    const { guests, karibu } = wedding;
+    wedding.failFor(guests.slice(0, 2), RESULTS.unknown);
+    await wedding.invite(guests.slice(0, 2));
+    wedding.mendNetwork();
+    const page = await leftByRelease(wedding, 'invite', { templateId: 'invite', language: 'sw' }, [
+      batchOf('batch-one', guests),
+    ]);
+    await tap(page, 'Finish sending');
+    const sheet = await confirmation(page, 'Finish sending?');
+    await see(sheet, /^Mpendwa /);
+    await tap(sheet, 'Send now');
+    await see(page, '1 of 1 delivered');
+    await see(page, '2 guests skipped');
+    assert.deepEqual(
+      karibu.gateway.sent.map(({ to }) => to),
+      [guests[2].phone],
+    );
   });
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { assertAccessible, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
-import { batchSizes, confirmation, openDayScreen, sendWith } from '../support/sending.js';
+import { choose, confirmation, openDayScreen, sendSizes, sendWith } from '../support/sending.js';
 import { startServer } from '../support/server.js';
 import { addGuests, createWedding, sendAndSettle } from '../support/wedding.js';
 
@@ -48,21 +48,26 @@ describe('invitations and reminders', needsBrowser, () => {
     await see(page, '2 of 3 reminders today');
     await sendWith(page, 'Send reminder', 'Send the reminder?');
     await see(page, '3 of 3 reminders today');
-    await see(page, /The limit is 3 reminders a day\. It lifts at midnight at the venue, in \d+ \w+\./);
+    await see(page, 'Reached the limit of 3 reminders a day. It lifts at midnight at the venue.');
     await seeButton(page, 'Send reminder', { disabled: true });
 
     await tap(page, 'Back');
     await tap(page, /^Select/);
     await tap(page, /^Asha Mushi/, 'checkbox');
     await tap(page, 'Remind');
-    await see(page, 'Reached the limit of 3 reminders today.');
+    await see(page, "1, all at today's limit of 3 reminders.");
     await seeButton(page, 'Send', { disabled: true });
 
-    await tap(page, 'Everyone invited, 1', 'radio');
-    await see(page, '1 segment · TZS 22 · 1 skipped');
-    await see(page, /Last reminded/);
+    await choose(page, 'To', "Everyone invited, 2, 1 at today's limit");
+    await see(page, 'Charged as 1 SMS · TZS 22 · 1 skipped');
     await assertAccessible(page);
-    await sendWith(page, 'Send to 1 guest', 'Send 1 reminder?');
+    await tap(page, 'Send to 1 guest');
+    const sheet = await confirmation(page, 'Send 1 reminder?');
+    await see(sheet, /Last reminded/);
+    await tap(sheet, 'Send now');
+    await see(page, '1 of 1 delivered');
+    await see(page, '1 guest skipped');
+    await see(page, asha.name);
     assert.equal((await messagesOf(asha)).length, 4);
   });
 
@@ -76,7 +81,7 @@ describe('invitations and reminders', needsBrowser, () => {
     await tap(sheet, 'Send now');
     await see(page, '1 of 1 delivered');
     await see(page, '1 guest skipped');
-    await see(page, 'Reached the limit of 3 reminders today.');
+    await see(page, 'Reached the limit of 3 reminders a day.');
   });
 
   test('700 guests go behind one confirmation, and those that fail are fixed and resent', async (t) => {
@@ -84,8 +89,8 @@ describe('invitations and reminders', needsBrowser, () => {
     await addGuests(host, day, 697);
     const guests = await addGuests(host, day, [failing('Second Wrong', 2), failing('Third Wrong', 3)]);
     const page = await open(t, day, 'send?kind=invite');
-    await tap(page, 'Kiswahili', 'radio');
-    await see(page, '1,400 segments · TZS 30,800');
+    await choose(page, 'Language', 'Kiswahili');
+    await see(page, 'Charged as 1,400 SMS · TZS 30,800');
     await sendWith(page, 'Send to 700 guests', 'Send 700 invitations?');
     await see(page, '697 of 700 delivered');
     await sendWith(page, 'Resend failed (3)', 'Resend 3 invitations?');
@@ -108,17 +113,17 @@ describe('invitations and reminders', needsBrowser, () => {
     for (const [index, name] of ['First Wrong', 'Second Wrong', 'Third Wrong'].entries()) {
       await tap(page, `Fix number: ${name}`);
       await fill(page, 'Phone number', `0754 000 00${index}`);
-      await sendWith(page, 'Save number', 'Send the invitation?');
+      await sendWith(page, 'Save number', 'Resend the invitation?');
     }
     await see(page, 'Nothing to put right');
     await tap(page, 'See invitations');
     await see(page, '700 of 700 guests reached');
     await assertAccessible(page);
 
-    await tap(page, /^Invitation to 500 guests/);
-    await see(page, 'Every failure here has since been dealt with.');
+    await tap(page, /^Invitation to 700 guests/);
+    await see(page, 'Everyone has it.');
     await seeNo(page, /Resend failed/);
-    assert.deepEqual(await batchSizes(host, day), [500, 200, 3, 1, 1, 1]);
+    assert.deepEqual(await sendSizes(host, day), [700]);
     assert.match((await messagesOf(guests[0]))[0].body, /^Mpendwa First Wrong/);
   });
 
@@ -130,7 +135,10 @@ describe('invitations and reminders', needsBrowser, () => {
     await tap(page, 'Own words', 'radio');
     await seeButton(page, 'Send', { disabled: true });
     await fill(page, 'Your message', 'Habari {nmae}');
-    await see(page, 'Karibu cannot fill in {nmae}.');
+    await see(page, '{nmae} is not a placeholder.');
+    await fill(page, 'Your message', 'Hi {name, welcome');
+    await see(page, 'Each has one brace on either side');
+    await seeButton(page, 'Send', { disabled: true });
 
     await fill(page, 'Your message', 'Habari, karibu');
     await tap(page, 'Insert venue');
@@ -140,7 +148,7 @@ describe('invitations and reminders', needsBrowser, () => {
     await page.keyboard.type('!');
     const body = `Habari Ng'ang'a {venue} $&!, karibu Msasani Beach Hall\nDoor code ${guests[0].doorCode} ${guests[0].cardUrl}`;
     await see(page, body);
-    await see(page, `${body.length + 2} of 160 characters · 1 segment`);
+    await see(page, `${body.length + 2} of 160 characters · 1 SMS`);
     await assertAccessible(page);
 
     await tap(page, 'Back');
@@ -150,26 +158,34 @@ describe('invitations and reminders', needsBrowser, () => {
     assert.equal((await messagesOf(guests[0]))[0].body, body);
   });
 
-  test('a text that is too long is blocked in the app, before the server is asked', async (t) => {
-    const { day } = await createWedding(host, { guests: 2 });
+  test('a text that is too long is blocked in the app, with the number that makes it fit everyone', async (t) => {
+    const { day } = await createWedding(host, {
+      guests: [
+        { name: 'Eli', phone: '0712000001' },
+        { name: 'Mr and Mrs Emmanuel Mwakipesile', phone: '0712000002' },
+      ],
+    });
     const page = await open(t, day, 'send?kind=invite');
     const asked = [];
     page.on('request', (request) => asked.push(request.postData() ?? ''));
     await tap(page, 'Own words', 'radio');
     await fill(page, 'Your message', `${'a'.repeat(305)}€`);
-    await see(page, 'Too long: an SMS holds at most 306 characters');
+    await see(page, 'Too long: a message holds at most 306 characters');
     await seeButton(page, 'Send', { disabled: true });
 
     await fill(page, 'Your message', `${'a'.repeat(100)}🎉`);
-    await see(page, 'Too long: an SMS holds at most 134 characters');
-    await see(page, 'With 🎉 in it, a segment holds 70 characters');
+    await see(page, 'Too long: a message holds at most 134 characters');
+    await see(page, 'With 🎉 in it, one SMS holds 70 characters');
 
-    await fill(page, 'Your message', 'b'.repeat(200));
+    const greeting = (length) => fill(page, 'Your message', `{name} ${'a'.repeat(length)}`);
+    await greeting(300);
+    const excess = Number(/\d+/.exec((await page.getByText(/Take out at least/).textContent()).split('least')[1]));
+    const refused = asked.filter((body) => body.includes('aaaa'));
+    await greeting(300 - excess + 1);
+    await see(page, 'Too long with some names in it. Take out at least 1,');
+    await greeting(300 - excess);
     await seeButton(page, 'Send to 2 guests', { disabled: false });
-    assert.deepEqual(
-      asked.filter((body) => body.includes('aaaa')),
-      [],
-    );
+    assert.deepEqual(refused, []);
   });
 
   test('Send is disabled offline, says why, and comes back', async (t) => {
@@ -178,7 +194,7 @@ describe('invitations and reminders', needsBrowser, () => {
     await seeButton(page, 'Send to 2 guests', { disabled: false });
     await page.context().setOffline(true);
     await see(page, 'You are offline. Sending needs a connection.');
-    await tap(page, 'Kiswahili', 'radio');
+    await choose(page, 'Language', 'Kiswahili');
     await see(page, /^Mpendwa /);
     await seeButton(page, 'Send to 2 guests', { disabled: true });
 
@@ -226,7 +242,7 @@ describe('invitations and reminders', needsBrowser, () => {
     const page = await open(t, day, 'send?kind=invite');
     await see(page, 'This day has no date or venue yet');
     await seeButton(page, 'Send to 1 guest', { disabled: false });
-    await see(page, 'Wedding of Neema and Baraka. Door code');
+    await see(page, 'Wedding of Neema and Baraka. Admits 1. Door code');
   });
 
   test('adding the missing venue comes back to Send with its draft', async (t) => {
@@ -234,6 +250,8 @@ describe('invitations and reminders', needsBrowser, () => {
     const page = await open(t, day, 'send?kind=invite');
     await tap(page, 'Own words', 'radio');
     await fill(page, 'Your message', 'Karibu {venue}');
+    await see(page, 'This day has no venue yet, so {venue} cannot be filled in.');
+    await seeButton(page, 'Send', { disabled: true });
     await tap(page, 'Add the date and venue');
     await fill(page, 'Venue', 'Mlimani Hall');
     await tap(page, 'Save day');
@@ -250,11 +268,12 @@ describe('invitations and reminders', needsBrowser, () => {
     await tap(page, 'Share card');
     await see(page, 'Invitation copied.');
     assert.ok((await page.evaluate(() => navigator.clipboard.readText())).endsWith(`${doorCode} ${cardUrl}`));
+    await tap(page, 'Not yet');
 
     for (const action of ['opened', 'stop']) await fetch(`${cardUrl}/${action}`, { method: 'POST' });
     await page.reload();
     await see(page, /^Card opened \d/);
-    await see(page, /^Stopped reminders on/);
+    await see(page, 'Stopped reminders on their card.');
     await seeButton(page, 'Send reminder', { disabled: true });
 
     await host.ok.post(`/guests/${id}/card`, {});

@@ -45,8 +45,8 @@ const DayCell = ({ date, marking = {}, onPress }) => (
   </Pressable>
 );
 
-/** A calendar date as `yyyy-MM-dd`, or '' for none. `today` is the date at the venue. */
-export const DatePicker = ({ value, today, onChange, ...button }) => {
+/** A calendar date as `yyyy-MM-dd`, or '' for none unless it is `required`. `today` is the date at the venue. */
+export const DatePicker = ({ value, today, required, onChange, ...button }) => {
   const [open, setOpen] = useState(false);
   const choose = (date) => {
     setOpen(false);
@@ -72,7 +72,7 @@ export const DatePicker = ({ value, today, onChange, ...button }) => {
           markedDates={{ [today]: { today: true }, [value]: { selected: true } }}
           onDayPress={({ dateString }) => choose(dateString)}
         />
-        {value !== '' && <Button label="No date yet" variant="secondary" onPress={() => choose('')} />}
+        {value !== '' && !required && <Button label="No date yet" variant="secondary" onPress={() => choose('')} />}
       </Sheet>
     </>
   );

@@ -1,13 +1,14 @@
 import { Text, View } from 'react-native';
-import { totalOf } from '@/lib/messages/delivery';
 import { formatCount } from '@/lib/words';
 
 const PARTS = [
   { status: 'delivered', words: 'delivered', fill: 'bg-good' },
   { status: 'sent', words: 'sent, no report yet', fill: 'bg-info/40' },
   { status: 'failed', words: 'failed', fill: 'bg-bad' },
-  { status: 'unknown', words: 'may have arrived', fill: 'bg-warn' },
+  { status: 'unknown', words: 'may have arrived', fill: 'bg-caution' },
+  { status: 'closed', words: 'since dealt with', fill: 'bg-muted' },
   { status: 'queued', words: 'queued', fill: 'bg-warn/30' },
+  { status: 'stopped', words: 'stopped', fill: 'bg-line' },
   { status: 'notSent', words: 'not sent', fill: 'bg-hairline' },
 ];
 
@@ -17,14 +18,14 @@ const partsOf = (counts) =>
     phrase: `${formatCount(counts[part.status])} ${part.words}`,
   }));
 
-/** How far messages have come. `counts` has each status, and perhaps `notSent`. */
+/** How far messages have come. `counts` is from `countsOfSend` or `countsOfSummary`. */
 export const DeliveryBar = ({ counts }) => (
   <View
     role="progressbar"
     aria-label="Delivery"
     aria-valuemin={0}
-    aria-valuemax={totalOf(counts) + (counts.notSent ?? 0)}
-    aria-valuenow={counts.delivered + counts.failed}
+    aria-valuemax={partsOf(counts).reduce((total, { status }) => total + counts[status], 0)}
+    aria-valuenow={counts.delivered}
     aria-valuetext={partsOf(counts)
       .map(({ phrase }) => phrase)
       .join(', ')}

@@ -1,17 +1,17 @@
 import { Pill } from '@/components/ui/Pill';
-import { mayHaveArrived } from '@/lib/messages/delivery';
+import { standingOf } from '@/lib/messages/delivery';
 
-const STATUS_LOOKS = {
-  not_sent: { label: 'Not sent', icon: 'mail-outline', tone: 'neutral' },
+/** In the order of a host's concern. */
+export const STANDING_LOOKS = {
+  failed: { label: 'Failed', icon: 'alert-circle', tone: 'bad' },
+  unknown: { label: 'May have arrived', icon: 'help-circle', tone: 'warn' },
   queued: { label: 'Queued', icon: 'time-outline', tone: 'warn' },
   sent: { label: 'Sent, no report yet', icon: 'checkmark', tone: 'info' },
+  closed: { label: 'Dealt with', icon: 'checkmark-circle', tone: 'neutral' },
+  stopped: { label: 'Stopped', icon: 'stop-circle', tone: 'neutral' },
   delivered: { label: 'Delivered', icon: 'checkmark-done', tone: 'good' },
-  failed: { label: 'Failed', icon: 'alert-circle', tone: 'bad' },
+  not_sent: { label: 'Not sent', icon: 'mail-outline', tone: 'neutral' },
 };
 
-const IN_DOUBT = { label: 'May have arrived', icon: 'help-circle', tone: 'warn' };
-
-/** With `errorCode`, a failure whose outcome is unknown is told apart. */
-export const DeliveryPill = ({ status, errorCode }) => (
-  <Pill {...(mayHaveArrived({ status, errorCode }) ? IN_DOUBT : STATUS_LOOKS[status])} />
-);
+/** Takes `status`, and perhaps `errorCode` and `closedBy`, which tell failures apart. */
+export const DeliveryPill = (delivery) => <Pill {...STANDING_LOOKS[standingOf(delivery)]} />;

@@ -5,10 +5,9 @@ import { TEMPLATE_IDS } from '@karibu/rules/templates.js';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
-import { LANGUAGES } from '@/constants/languages';
-import { TEMPLATE_NAMES } from '@/lib/messages/delivery';
-import { costlyCharactersNote } from '@/lib/messages/wording';
-import { countOf, formatCount } from '@/lib/words';
+import { TEMPLATE_NAMES } from '@/lib/messages/send-words';
+import { costlyCharactersNote, shorteningAdvice } from '@/lib/messages/wording';
+import { formatCount } from '@/lib/words';
 import { OwnWordsBox } from './OwnWordsBox';
 import { SmsBubble } from './SmsBubble';
 
@@ -19,33 +18,29 @@ const Sample = ({ name, body, encoding, units, segments, fits }) => (
     </Text>
     <SmsBubble>{body}</SmsBubble>
     <Text className={`text-sm ${fits ? 'text-label' : 'font-semibold text-bad'}`}>
-      {formatCount(units)} of {smsRoom(encoding, Math.min(segments, LIMITS.smsSegments))} characters ·{' '}
-      {countOf(segments, 'segment')}
+      {formatCount(units)} of {smsRoom(encoding, Math.min(segments, LIMITS.smsSegments))} characters · {segments} SMS
     </Text>
     {encoding === 'ucs2' && <Notice tone="warn">{costlyCharactersNote(body)}</Notice>}
   </View>
 );
 
-/** The template or the host's own words, and the real SMS that they make. */
-export const MessageComposer = ({ kind, draft, sample, problem, onChange }) => {
+/** The template or the host's own words, and the real SMS that they make. Takes what `useSendDraft` gives. */
+export const MessageComposer = ({ draft, sample, problem, preview, change }) => {
   const ownWords = draft.templateId === 'custom';
   return (
-    <Card icon="chatbubble" title="Message">
+    <Card>
       <ChoiceChips
-        label="Text"
-        options={TEMPLATE_IDS[kind].map((value) => ({ value, label: TEMPLATE_NAMES[value] ?? 'Own words' }))}
+        label="Message"
+        options={TEMPLATE_IDS[draft.kind].map((value) => ({ value, label: TEMPLATE_NAMES[value] }))}
         value={draft.templateId}
-        onChange={(templateId) => onChange({ templateId })}
+        onChange={(templateId) => change({ templateId })}
       />
-      <ChoiceChips
-        label="Language"
-        options={LANGUAGES}
-        value={draft.language}
-        onChange={(language) => onChange({ language })}
-      />
-      {ownWords && <OwnWordsBox text={draft.text} error={problem} onChange={(text) => onChange({ text })} />}
-      <Sample {...sample} />
+      {ownWords && <OwnWordsBox text={draft.text} error={problem} onChange={(text) => change({ text })} />}
       {problem && !ownWords && <Notice tone="bad">{problem}</Notice>}
+      {!problem && preview?.tooLongBy > 0 && (
+        <Notice tone="warn">Too long with some names in it. {shorteningAdvice(draft, preview.tooLongBy)}</Notice>
+      )}
+      <Sample {...sample} />
     </Card>
   );
 };

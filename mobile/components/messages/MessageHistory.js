@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { useGuestMessages } from '@/hooks/messages/useMessages';
 import { hostView, splitAtCardLink } from '@/lib/messages/card-link';
-import { batchName, momentAt } from '@/lib/messages/delivery';
-import { countOf } from '@/lib/words';
+import { momentAt } from '@/lib/messages/delivery';
+import { sendName } from '@/lib/messages/send-words';
 import { DeliveryPill } from './DeliveryPill';
 import { SmsBubble } from './SmsBubble';
 
@@ -15,7 +15,7 @@ const Message = ({ event, guest, message }) => {
   return (
     <View role="listitem" className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text className="text-sm font-semibold text-ink">{batchName(message)}</Text>
+        <Text className="text-sm font-semibold text-ink">{sendName(message)}</Text>
         <DeliveryPill status={message.status} errorCode={message.errorCode} />
       </View>
       <SmsBubble>
@@ -28,8 +28,8 @@ const Message = ({ event, guest, message }) => {
         {after}
       </SmsBubble>
       <Text className="text-xs text-label">
-        {momentAt(message.createdAt, event)} · {countOf(message.segments, 'segment')}
-        {!link && ' · for an earlier card, which no longer works'}
+        {momentAt(message.createdAt, event)} · {message.segments} SMS
+        {!link && /\/c\/\w/.test(message.body) && ' · for an earlier card, which no longer works'}
       </Text>
       {message.error && <Text className="text-sm text-bad">{message.error}</Text>}
     </View>

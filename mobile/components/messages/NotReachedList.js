@@ -1,108 +1,69 @@
-import { Linking, Pressable, Text, View } from 'react-native';
-import { formatPhone } from '@karibu/rules/phone.js';
+import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
-import { useGuests } from '@/hooks/guests/useGuests';
+import { useGuestsById } from '@/hooks/guests/useGuests';
 import { useOnline } from '@/hooks/remote/useOnline';
-import { batchName, certainlyFailed, momentAt } from '@/lib/messages/delivery';
-import { groupNotReached, reasonFor, remedyFor } from '@/lib/messages/not-reached';
+import { linesOf, REMEDY_NAMES, TROUBLE_WORDS } from '@/lib/messages/not-reached';
+import { sendName } from '@/lib/messages/send-words';
 import { formatCount } from '@/lib/words';
-import { shareCard } from './share-card';
+import { NotReachedGuest } from './NotReachedGuest';
+import { SendByline } from './SendRow';
+import { SmsBubble } from './SmsBubble';
 
-const Action = ({ icon, label, name, disabled, onPress }) => (
-  <Pressable
-    role="button"
-    aria-label={`${label}: ${name}`}
-    disabled={disabled}
-    onPress={() => onPress()}
-    className={`min-h-14 grow items-center justify-center gap-0.5 px-1 active:bg-blush ${disabled ? 'opacity-40' : ''}`}
-  >
-    <Icon name={icon} color="heading" />
-    <Text className="text-xs font-semibold text-heading">{label}</Text>
-  </Pressable>
+const SendHeading = ({ event, send }) => (
+  <View className="gap-1 border-y border-hairline bg-surface p-gutter">
+    <Text role="heading" aria-level={2} className="text-lg font-semibold text-ink">
+      {sendName(send)}
+    </Text>
+    <SendByline event={event} send={send} />
+    <SmsBubble>{send.text ?? send.sample}</SmsBubble>
+  </View>
 );
 
-const GuestCard = ({ event, day, row, guest, online, onFix, onSend }) => {
-  const { name, phone, status, at } = row;
-  const remedy = remedyFor(row);
-  const certain = certainlyFailed(row);
+const TroubleHeading = ({ send, rows, online, onRemedy }) => {
+  const [{ trouble }] = rows;
+  const first = rows.find(({ remedy }) => remedy);
+  const alike = rows.filter(({ remedy }) => remedy === first?.remedy).map(({ guestId }) => guestId);
+  const label = `${REMEDY_NAMES[first?.remedy]} all`;
+  // Naming guests accepts that they may get it twice, so certain failures are left for the server to find.
+  const guestIds = trouble === 'failed' && first?.remedy === 'resend' ? undefined : alike;
   return (
-    <View className="mx-gutter mb-2.5 overflow-hidden rounded-xl border border-line bg-surface">
-      <View className="gap-0.5 px-gutter py-3">
-        <Text numberOfLines={2} className="text-base font-semibold text-ink">
-          {name}
-        </Text>
-        <Text className="text-sm text-label">
-          {formatPhone(phone)} · {batchName(row)}, {momentAt(at, event)}
-        </Text>
-        <View className="mt-1 flex-row gap-1.5">
-          <Icon
-            name={status === 'failed' ? 'alert-circle' : 'time-outline'}
-            size={18}
-            color={certain ? 'bad' : 'warn'}
-          />
-          <Text className={`flex-1 text-sm font-medium ${certain ? 'text-bad' : 'text-warn'}`}>{reasonFor(row)}</Text>
-        </View>
-      </View>
-      <View className="flex-row flex-wrap border-t border-hairline">
-        <Action name={name} icon="create-outline" label="Fix number" disabled={!online} onPress={() => onFix(row)} />
-        <Action
-          name={name}
-          icon="refresh"
-          label={remedy?.resend === false ? 'Remind' : 'Resend'}
-          disabled={!online || !remedy}
-          onPress={() => onSend(remedy)}
+    <View className="min-h-11 flex-row items-center gap-2 px-gutter py-2">
+      <Text role="heading" aria-level={send ? 3 : 2} className="flex-1 text-base font-semibold text-heading">
+        {TROUBLE_WORDS[trouble].title} ({formatCount(rows.length)})
+      </Text>
+      {alike.length > 1 && (
+        <Button
+          small
+          variant={trouble === 'failed' ? 'primary' : 'secondary'}
+          label={label}
+          aria-label={`${label}: ${[TROUBLE_WORDS[trouble].title, send && sendName(send)].filter(Boolean).join(', ')}`}
+          disabled={!online}
+          onPress={() => onRemedy(first, guestIds)}
         />
-        <Action name={name} icon="call-outline" label="Call" onPress={() => Linking.openURL(`tel:${phone}`)} />
-        <Action
-          name={name}
-          icon="share-social-outline"
-          label="Share card"
-          disabled={!guest}
-          onPress={() => shareCard({ event, day, guest })}
-        />
-      </View>
+      )}
     </View>
   );
 };
 
-const GroupHeading = ({ group: { title, rows, resendKind }, online, onSend }) => (
-  <View className="min-h-14 flex-row items-center gap-2 px-gutter py-2">
-    <Text role="heading" aria-level={2} className="flex-1 text-base font-semibold text-heading">
-      {title} ({formatCount(rows.length)})
-    </Text>
-    {resendKind && rows.length > 1 && (
-      <Button
-        small
-        label="Resend all"
-        aria-label={`Resend all: ${title}`}
-        disabled={!online}
-        onPress={() => onSend({ kind: resendKind, guestIds: rows.map(({ guestId }) => guestId), resend: true })}
-      />
-    )}
-  </View>
-);
+const LINES = { send: SendHeading, trouble: TroubleHeading, guest: NotReachedGuest };
 
-/** Who has not been reached and why, in groups, each with what can put it right. */
-export const NotReachedList = ({ rows, ...props }) => {
-  const guests = useGuests(props.day.id).data;
+/** Every open failure under its own send, with what can put it right. */
+export const NotReachedList = ({ failures, ...props }) => {
+  const guests = useGuestsById(props.day.id).data;
   const online = useOnline();
-  // Matched by card, so that a list that is behind cannot share a door code that has ended.
-  const guestOf = ({ cardUrl }) => guests?.find((guest) => guest.cardUrl === cardUrl);
+  const renderLine = ({ item }) => {
+    const Line = LINES[item.type];
+    const guest = guests?.get(item.row?.guestId);
+    // A list that is behind must not share a door code that has ended.
+    return <Line {...props} {...item} online={online} guest={guest?.cardUrl === item.row?.cardUrl ? guest : null} />;
+  };
   return (
     <List
       ItemSeparatorComponent={null}
-      data={groupNotReached(rows).flatMap((group) => [{ group }, ...group.rows.map((row) => ({ row }))])}
-      keyExtractor={({ group, row }) => group?.title ?? `${row.guestId} ${row.kind}`}
-      getItemType={({ group }) => (group ? 'heading' : 'guest')}
-      renderItem={({ item: { group, row } }) =>
-        group ? (
-          <GroupHeading group={group} online={online} onSend={props.onSend} />
-        ) : (
-          <GuestCard {...props} row={row} guest={guestOf(row)} online={online} />
-        )
-      }
+      data={linesOf(failures)}
+      getItemType={({ type }) => type}
+      renderItem={renderLine}
     />
   );
 };

@@ -8,13 +8,15 @@ const EVENT = { id: 'e1', role: 'owner', hostNames: 'Amina & Juma', language: 's
 const DAY = { id: 'd1', eventId: 'e1', type: 'wedding', label: 'Wedding', startsAt: null, venue: 'Mlimani' };
 
 const guest = (name) => ({ id: name, name, phone: '+255712000002', cardUrl: `https://karibu.test/c/${name}` });
-const row = (name, status, error = null) => ({
+const SEND = { id: 's1', kind: 'invite', sample: 'Karibu', queuedAt: '2027-06-01T06:00:00Z' };
+const row = (name, status, trouble, remedy) => ({
   ...guest(name),
   guestId: name,
   kind: 'invite',
   status,
-  error,
-  at: '2027-06-01T06:00:00Z',
+  sendId: SEND.id,
+  trouble,
+  remedy,
 });
 
 const ANSWERS = {
@@ -23,12 +25,17 @@ const ANSWERS = {
   '/events': [EVENT],
   '/events/e1/days': [DAY],
   '/days/d1/guests': [{ ...guest('Asha'), doorCode: '048213' }],
-  '/days/d1/not-reached': [
-    row('Asha', 'failed', 'The network refused this number.'),
-    row('Omari', 'sent'),
-    row('Pendo', 'queued'),
+  '/days/d1/failures': [
+    {
+      send: SEND,
+      guests: [
+        row('Asha', 'failed', 'failed', 'resend'),
+        row('Omari', 'sent', 'no_report', 'remind'),
+        row('Pendo', 'queued', 'no_report', null),
+      ],
+    },
   ],
-  '/days/d1/messages/preview': { guestIds: ['Omari'], skipped: [], segments: 1, sample: { body: 'Kumbusho' } },
+  '/days/d1/sends/preview': { guestIds: ['Omari'], skipped: [], segments: 1, sample: { body: 'Kumbusho' } },
 };
 
 const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
@@ -46,14 +53,17 @@ test("Call opens the phone's dialler", async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await press('Call: Asha');
   expect(openURL).toHaveBeenCalledWith('tel:+255712000002');
+  await screen.findByText('Mark as reached?');
 });
 
 test("Share card hands the phone's share sheet the invitation, with the guest's own link and door code", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await press('Share card: Asha');
   expect(share).toHaveBeenCalledWith({
-    message: 'Mpendwa Asha, unaalikwa kwenye Harusi ya Amina & Juma, Mlimani. Namba 048213 https://karibu.test/c/Asha',
+    message:
+      'Mpendwa Asha, unaalikwa kwenye Harusi ya Amina & Juma, Mlimani. Kadi ya mtu 1. Namba 048213 https://karibu.test/c/Asha',
   });
+  await screen.findByText('Mark as reached?');
 });
 
 test('an invitation with no report is followed by a reminder, and one still waiting by nothing', async () => {

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { PLACEHOLDERS } from '@karibu/rules/templates.js';
 import { Chip } from '@/components/ui/Chips';
 import { TextBox } from '@/components/ui/TextField';
@@ -37,26 +37,25 @@ export const OwnWordsBox = ({ text, error, onChange }) => {
       <TextBox
         ref={input}
         multiline
-        rows={6}
+        rows={4}
         label="Your message"
-        hint="Tap a detail to put it in. The card link and door code are added if you leave them out."
+        placeholder="Tap a detail below to put it in. The card link and door code are added for you."
         value={text}
         error={error}
         selection={steered}
         onChangeText={type}
         onSelectionChange={follow}
       />
-      <View className="flex-row flex-wrap gap-1.5">
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1.5">
         {PLACEHOLDERS.map((placeholder) => (
           <Chip
             key={placeholder}
-
             label={nameOf(placeholder)}
             aria-label={`Insert ${nameOf(placeholder)}`}
             onPress={() => insert(placeholder)}
           />
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 };

@@ -4,72 +4,96 @@ import { Text, View } from 'react-native';
 import { FilterStrip } from '@/components/ui/FilterStrip';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
-import { useGuestsById } from '@/hooks/guests/useGuests';
-import { guestFilter } from '@/lib/guests/guest-filters';
-import { STATUSES, totalOf } from '@/lib/messages/delivery';
+import { Notice } from '@/components/ui/Notice';
+import { countsOfSend, standingOf } from '@/lib/messages/delivery';
 import { dayPath } from '@/lib/shell/routes';
 import { countOf, formatCount } from '@/lib/words';
 import { DeliveryBar } from './DeliveryBar';
-import { DeliveryPill } from './DeliveryPill';
+import { DeliveryPill, STANDING_LOOKS } from './DeliveryPill';
+import { SendByline } from './SendRow';
 import { SkippedGuests } from './SkippedGuests';
+import { SmsBubble } from './SmsBubble';
 
-function standing({ counts, messages }) {
-  const open = messages.filter((message) => message.open).length;
-  if (messages.length === 0) return 'These guests have since been deleted, with their messages.';
-  if (counts.queued > 0) return 'Sending. You can leave this screen: it carries on.';
-  if (open > 0) return `${countOf(open, 'guest')} not reached.`;
-  if (counts.sent > 0) return 'Waiting for delivery reports. A phone that is off reports when it is back.';
-  return counts.failed > 0 ? 'Every failure here has since been dealt with.' : 'Everyone has it.';
+const STANDINGS = Object.keys(STANDING_LOOKS);
+
+const CLOSINGS = {
+  marked: 'Since marked as reached.',
+  checked_in: 'They have since checked in.',
+  reached: 'They have their card all the same.',
+  opted_out: 'They have since stopped reminders.',
+  replaced: 'A later message took its place.',
+};
+
+function outlook({ queued, failed, unknown, sent, stopped, closed, delivered }) {
+  if (queued > 0) return 'Sending. You can leave this screen: it carries on.';
+  if (failed + unknown > 0) return `${countOf(failed + unknown, 'guest')} not reached.`;
+  if (stopped > 0) return `Stopped before it went to ${countOf(stopped, 'guest')}.`;
+  if (sent > 0) return 'Waiting for delivery reports. A phone that is off reports when it is back.';
+  if (closed > 0) return 'Every failure here has since been dealt with.';
+  return delivered > 0 ? 'Everyone has it.' : '';
 }
 
-const Summary = ({ day, progress, skipped }) => (
+const Summary = ({ event, send, counts }) => (
   <View className="gap-3 border-b border-hairline bg-surface p-gutter">
     <Text aria-live="polite" className="text-base text-label">
-      <Text className="text-3xl font-bold text-ink">{formatCount(progress.counts.delivered)}</Text> of{' '}
-      {formatCount(totalOf(progress.counts))} delivered
+      <Text className="text-3xl font-bold text-ink">{formatCount(counts.delivered)}</Text> of{' '}
+      {formatCount(send.guests.length)} delivered
     </Text>
-    <DeliveryBar counts={progress.counts} />
-    <Text className="text-sm text-label">{standing(progress)}</Text>
-    <SkippedGuests dayId={day.id} skipped={skipped} verb="skipped" />
+    <DeliveryBar counts={counts} />
+    {send.waitingForGateway ? (
+      <Notice tone="warn" icon="time-outline">
+        Waiting for the SMS gateway. What is queued goes by itself if it is back soon, and shows as failed if not.
+      </Notice>
+    ) : (
+      <Text className="text-sm text-label">
+        {outlook(counts)}
+        {send.total > send.guests.length && ` It went to ${formatCount(send.total)}; the others have been deleted.`}
+      </Text>
+    )}
+    <View className="gap-1.5">
+      {Boolean(send.text ?? send.sample) && <SmsBubble>{send.text ?? send.sample}</SmsBubble>}
+      <SendByline event={event} send={send} />
+    </View>
+    <SkippedGuests skipped={send.skipped} nameOf={(id) => send.skippedNames[id]} verb="skipped" />
   </View>
 );
 
-const Row = ({ day, guest, message: { guestId, status, error, errorCode, open } }) => (
+const Row = ({ day, guest: { guestId, name, error, open, ...delivery } }) => (
   <ListRow
-    title={guest?.name ?? '…'}
-    right={<DeliveryPill status={status} errorCode={errorCode} />}
+    title={name}
+    right={<DeliveryPill {...delivery} />}
     onPress={() => router.push(dayPath(day, 'guests', guestId))}
   >
     {error && (
       <Text className={`text-sm ${open ? 'text-bad' : 'text-label'}`}>
-        {open ? error : `${error} Since dealt with.`}
+        {error} {CLOSINGS[delivery.closedBy]}
       </Text>
     )}
   </ListRow>
 );
 
-/** A send's bar and counts over each guest's status, failures first. */
-export const ProgressList = ({ day, progress, skipped }) => {
-  const guests = useGuestsById(day.id).data;
+/** A send's bar and text over each guest's status, failures first. */
+export const ProgressList = ({ event, day, send }) => {
   const [filter, setFilter] = useState('all');
-  const { counts, messages } = progress;
+  const counts = countsOfSend(send);
+  const standings = STANDINGS.filter((value) => counts[value] > 0 || value === filter);
   const filters = [
-    { ...guestFilter('all'), count: messages.length },
-    ...STATUSES.map((value) => ({ ...guestFilter(value), count: counts[value] })),
+    { value: 'all', label: 'All', icon: 'people-outline', count: send.guests.length },
+    ...standings.map((value) => ({ ...STANDING_LOOKS[value], value, count: counts[value] })),
   ];
+  const guestsOf = (standing) => send.guests.filter((guest) => standingOf(guest) === standing);
   return (
     <List
-      data={filter === 'all' ? messages : messages.filter(({ status }) => status === filter)}
-      extraData={guests}
+      data={(filter === 'all' ? standings : [filter]).flatMap(guestsOf)}
       keyExtractor={({ guestId }) => guestId}
       ListHeaderComponent={
         <>
-          <Summary day={day} progress={progress} skipped={skipped} />
+          <Summary event={event} send={send} counts={counts} />
           <FilterStrip label="Status" options={filters} value={filter} onChange={setFilter} />
         </>
       }
       empty="Nobody has this status."
-      renderItem={({ item }) => <Row day={day} guest={guests?.get(item.guestId)} message={item} />}
+      renderItem={({ item }) => <Row day={day} guest={item} />}
     />
   );
 };

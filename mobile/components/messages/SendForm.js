@@ -1,98 +1,84 @@
-import { Redirect, router } from 'expo-router';
-import { useState } from 'react';
-import { Text } from 'react-native';
-import { missingDetails } from '@karibu/rules/templates.js';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { SilentGatesWarning } from '@/components/door-hosts/SilentGatesWarning';
+import { RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
-import { useOnline } from '@/hooks/remote/useOnline';
+import { LANGUAGES } from '@/constants/languages';
+import { endSelection } from '@/hooks/guests/useGuestSelection';
 import { useSendDraft } from '@/hooks/messages/useSendDraft';
 import { useUnfinishedSend } from '@/hooks/messages/useStoredSend';
-import { costLine } from '@/lib/messages/delivery';
-import { dayPath, progressPath } from '@/lib/shell/routes';
-import { countOf, formatCount } from '@/lib/words';
-import { AudiencePicker } from './AudiencePicker';
-import { LastReminded } from './LastReminded';
+import { dueWords } from '@/lib/reminders/when';
+import { dayPath, goBack, progressPath } from '@/lib/shell/routes';
+import { AudienceLine } from './AudienceLine';
+import { ChoiceLine } from './ChoiceLine';
 import { MessageComposer } from './MessageComposer';
+import { MissingDetails } from './MissingDetails';
 import { NightNotice } from './NightNotice';
-import { NEEDS_CONNECTION, SendSheet } from './SendSheet';
+import { AtLimitNotice, AudiencePlaces, LimitWarnings } from './ReminderLimit';
+import { SendFooter } from './SendFooter';
+import { SendSheet } from './SendSheet';
 import { SkippedGuests } from './SkippedGuests';
 import { UnfinishedSendCard } from './UnfinishedSendCard';
+import { WhenLine } from './WhenLine';
 
-/** Why Send is disabled, or null when it is not. */
-function obstacle({ problem, unwritten, nobodySelected, error, current, preview }, { online, unfinished }) {
-  if (!online) return NEEDS_CONNECTION;
-  if (unfinished) return 'Finish or discard the earlier send first.';
-  if (unwritten) return 'Write your message first.';
-  if (problem) return 'Correct the message first.';
-  if (nobodySelected) return 'Nobody is selected. Choose another audience.';
-  if (error) return error.message;
-  if (!current) return 'Counting…';
-  if (preview.guestIds.length > 0) return null;
-  return preview.skipped.length > 0
-    ? 'Everyone here would be skipped. The reasons are under the message.'
-    : 'Nobody is in this audience.';
+function leave(sent, { event, day, planned }) {
+  if (!planned) endSelection(day.id);
+  if (sent.state !== 'planned') return router.replace(progressPath(day, sent.id));
+  toast(`Planned for ${dueWords(sent.dueAt, event)}.`);
+  goBack(dayPath(day, 'reminders'));
 }
 
-const totals = (preview) =>
-  costLine(preview) + (preview.skipped.length > 0 ? ` · ${formatCount(preview.skipped.length)} skipped` : '');
-
-const MissingDetails = ({ day }) => {
-  const missing = missingDetails(day);
-  if (missing.length === 0) return null;
-  const add = () => router.push(dayPath(day, 'edit'));
+const Fields = ({ event, day, guests, planned, send }) => {
+  const { draft, change, preview } = send;
+  const isReminder = draft.kind === 'reminder';
+  const placesToday = !draft.when && !preview?.dueAt && preview?.places;
   return (
-    <Notice
-      tone="warn"
-      action={
-        <Button small variant="secondary" label="Add" aria-label={`Add the ${missing.join(' and ')}`} onPress={add} />
-      }
-    >
-      This day has no {missing.join(' or ')} yet, so the SMS leaves {missing.length > 1 ? 'them' : 'it'} out.
-    </Notice>
+    <>
+      {placesToday && <AtLimitNotice {...{ event, day, draft, preview }} onPlan={(when) => change({ when })} />}
+      <RowGroup>
+        <AudienceLine day={day} {...send} />
+        {isReminder && <WhenLine {...{ event, day, planned }} {...send} />}
+        <ChoiceLine
+          label="Language"
+          options={LANGUAGES}
+          value={draft.language}
+          onChange={(language) => change({ language })}
+        />
+        {placesToday && <AudiencePlaces places={placesToday} />}
+      </RowGroup>
+      {preview && <LimitWarnings event={event} preview={preview} />}
+      <MessageComposer {...send} />
+      {!draft.when && draft.audience === 'not_arrived' && <SilentGatesWarning day={day} />}
+      {!draft.when && <NightNotice event={event} />}
+      <MissingDetails day={day} />
+      {preview && !draft.when && <SkippedGuests skipped={preview.skipped} nameOf={(id) => guests.get(id)?.name} />}
+    </>
   );
 };
 
-/** The Send screen once the day's `guests` have loaded. `frame` is for `Screen`. */
-export const SendForm = ({ frame, event, day, kind, guests, audience }) => {
-  const send = useSendDraft({ event, day, kind, guests, audience });
-  const { draft, change, preview, error } = send;
-  const blockedBy = obstacle(send, { online: useOnline(), unfinished: useUnfinishedSend(day.id).send });
-  const [confirming, setConfirming] = useState(null);
+/** The Send screen, from the draft `start`, which may be that of the send `planned`. `frame` is for `Screen`. */
+export const SendForm = ({ frame, start, ...scene }) => {
+  const { event, day, planned } = scene;
+  const send = useSendDraft({ ...scene, start });
+  const [request, setRequest] = useState(null);
   const [sent, setSent] = useState(null);
-  if (sent) return <Redirect href={progressPath(day, sent.batchIds)} />;
+  const unfinished = useUnfinishedSend(day.id).send && !planned && !request;
+  const unsaved = planned ? Object.keys(send.changes).length > 0 : send.draft.text.trim() !== start.text;
+  // Leaving waits for the render in which nothing is unsaved.
+  const onSent = useEffectEvent(() => leave(sent, scene));
+  useEffect(() => void (sent && onSent()), [sent]);
 
-  const count = preview?.guestIds.length;
   const footer = (
-    <>
-      <Text aria-live="polite" className={`text-center text-sm ${blockedBy ? 'text-label' : 'font-semibold text-ink'}`}>
-        {blockedBy ?? totals(preview)}
-      </Text>
-      {error && <Button small variant="secondary" label="Try again" onPress={send.retry} />}
-      <Button
-        label={count ? `Send to ${countOf(count, 'guest')}` : 'Send'}
-        icon="send"
-        disabled={Boolean(blockedBy)}
-        onPress={() => setConfirming(send.request)}
-      />
-    </>
+    <SendFooter {...scene} {...send} onSend={() => setRequest({ order: send.order })} onPlanned={setSent} />
   );
   return (
-    <Screen {...frame} footer={footer}>
-      {!confirming && <UnfinishedSendCard eventId={event.id} dayId={day.id} />}
-      <NightNotice event={event} />
-      <MissingDetails day={day} />
-      <AudiencePicker
-        audiences={send.audiences}
-        value={draft.audience}
-        onChange={(next) => change({ audience: next })}
-      />
-      <MessageComposer kind={kind} draft={draft} sample={send.sample} problem={send.problem} onChange={change} />
-      {preview && <SkippedGuests dayId={day.id} skipped={preview.skipped} />}
-      {preview && kind === 'reminder' && <LastReminded event={event} preview={preview} />}
-      <UnsavedChanges when={draft.text.trim() !== ''} />
-      <SendSheet event={event} day={day} request={confirming} onSent={setSent} onClose={() => setConfirming(null)} />
+    <Screen {...frame} footer={!unfinished && !sent && footer}>
+      {!sent && !request && !planned && <UnfinishedSendCard eventId={event.id} dayId={day.id} onSent={setSent} />}
+      {!sent && !unfinished && <Fields {...scene} send={send} />}
+      {!sent && <UnsavedChanges when={unsaved} />}
+      <SendSheet {...{ event, day, request }} onSent={setSent} onClose={() => setRequest(null)} />
     </Screen>
   );
 };

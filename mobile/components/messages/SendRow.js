@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Text } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
-import { momentAt } from '@/lib/messages/delivery';
+import { countsOfSend, momentAt } from '@/lib/messages/delivery';
 import { audienceWords, firstWords, sendName } from '@/lib/messages/send-words';
 import { progressPath } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
@@ -10,9 +10,7 @@ import { DeliveryLegend } from './DeliveryBar';
 /** To whom, by whom and when a send went. */
 export const SendByline = ({ event, send }) => (
   <Text className="text-sm text-label">
-    {[audienceWords(send), send.byName, momentAt(send.createdAt, event), send.state === 'cancelled' && 'Stopped']
-      .filter(Boolean)
-      .join(' · ')}
+    {[audienceWords(send), send.byName, momentAt(send.queuedAt, event)].filter(Boolean).join(' · ')}
   </Text>
 );
 
@@ -26,6 +24,6 @@ export const SendRow = ({ event, day, send }) => (
       {firstWords(send)}
     </Text>
     <SendByline event={event} send={send} />
-    <DeliveryLegend counts={send.counts} />
+    <DeliveryLegend counts={countsOfSend(send)} />
   </ListRow>
 );

@@ -1,29 +1,18 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { LIMITS } from '@karibu/rules/limits.js';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { useGuestsById } from '@/hooks/guests/useGuests';
+import { SKIP_WORDS } from '@/lib/messages/send-words';
 import { countOf, formatCount } from '@/lib/words';
 
 const [FEW_NAMES, MANY_NAMES] = [3, 200];
-
-const REASONS = {
-  reminder_limit: `Reached the limit of ${LIMITS.remindersPerDay} reminders today. It lifts at midnight at the venue.`,
-  too_long: `Too long for ${LIMITS.smsSegments} segments with their name in it. Shorten the text.`,
-  may_have_arrived: 'The last one may already have arrived. You can resend it from Not reached.',
-  opted_out: 'Stopped reminders on their card.',
-  not_invited: 'Their invitation has not gone out, or it failed.',
-  already_invited: 'Already invited. Only a failed invitation can be resent.',
-  not_found: 'No longer on this list.',
-};
 
 const Reason = ({ reason, names }) => {
   const [shown, setShown] = useState(FEW_NAMES);
   const hidden = names.length - shown;
   return (
     <View className="gap-0.5">
-      <Text className="text-sm font-medium text-warn">{REASONS[reason]}</Text>
+      <Text className="text-sm font-medium text-warn">{SKIP_WORDS[reason]}</Text>
       {names.length > 0 && <Text className="text-sm text-ink">{names.slice(0, shown).join(', ')}</Text>}
       {hidden > 0 && (
         <Button
@@ -39,8 +28,7 @@ const Reason = ({ reason, names }) => {
 };
 
 /** Who a send leaves out, by reason. `verb` is "will be skipped" unless the send is over. */
-export const SkippedGuests = ({ dayId, skipped, verb = 'will be skipped' }) => {
-  const guests = useGuestsById(dayId).data;
+export const SkippedGuests = ({ skipped, nameOf, verb = 'will be skipped' }) => {
   if (skipped.length === 0) return null;
   return (
     <View className="gap-2 rounded-xl bg-warn-soft p-3">
@@ -50,9 +38,9 @@ export const SkippedGuests = ({ dayId, skipped, verb = 'will be skipped' }) => {
           {countOf(skipped.length, 'guest')} {verb}
         </Text>
       </View>
-      {Object.keys(REASONS).map((reason) => {
+      {Object.keys(SKIP_WORDS).map((reason) => {
         const some = skipped.filter((skip) => skip.reason === reason);
-        const names = some.flatMap(({ guestId }) => guests?.get(guestId)?.name ?? []);
+        const names = some.flatMap(({ guestId }) => nameOf(guestId) ?? []);
         return some.length > 0 && <Reason key={reason} reason={reason} names={names} />;
       })}
     </View>

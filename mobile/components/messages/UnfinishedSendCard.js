@@ -1,56 +1,83 @@
 import { router } from 'expo-router';
 import { Text } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useNow } from '@/hooks/ui/useNow';
-import { useOnline } from '@/hooks/remote/useOnline';
-import { useDiscardSend, useRunSend, useUnfinishedSend } from '@/hooks/messages/useStoredSend';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { KIND_NAMES } from '@/lib/messages/delivery';
-import { countGuests } from '@/lib/messages/stored-send';
+import { useGuestsById } from '@/hooks/guests/useGuests';
+import { useDiscardSend, useRunSend, useUnfinishedSend } from '@/hooks/messages/useStoredSend';
+import { useOnline } from '@/hooks/remote/useOnline';
+import { useNow } from '@/hooks/ui/useNow';
+import { audienceWords, KIND_NAMES } from '@/lib/messages/send-words';
+import { isFinal } from '@/lib/messages/stored-send';
+import { ANY_GUEST, smsFor } from '@/lib/messages/wording';
 import { progressPath } from '@/lib/shell/routes';
 import { ago, countOf, formatCount } from '@/lib/words';
 import { NightNotice } from './NightNotice';
+import { SmsBubble } from './SmsBubble';
 
-/** Offers to finish a send that the app could not hand over whole. */
-export const UnfinishedSendCard = ({ eventId, dayId }) => {
-  const { event } = useWorkspace();
+const FEW_NAMES = 3;
+
+const TextAndAudience = ({ event, day, order, now }) => {
+  const list = useGuestsById(day.id).data;
+  const few = order.guestIds.flatMap((id) => list?.get(id) ?? []).slice(0, FEW_NAMES);
+  const more = order.guestIds.length - few.length;
+  return (
+    <>
+      <SmsBubble>{smsFor(few[0] ?? ANY_GUEST, { wording: order, event, day, now }).body}</SmsBubble>
+      <Text className="text-base text-ink">
+        {audienceWords(order)}: {few.map(({ name }) => name).join(', ')}
+        {more > 0 && (few.length > 0 ? ` and ${formatCount(more)} more` : countOf(more, 'guest'))}
+      </Text>
+      <NightNotice event={event} />
+    </>
+  );
+};
+
+/** Offers to finish a send that the server has not answered. By default it then opens its progress. */
+export const UnfinishedSendCard = ({ eventId, dayId, onSent }) => {
+  const { event, days } = useWorkspace();
   const { send, running } = useUnfinishedSend(dayId);
-  const run = useRunSend(dayId);
-  const discard = useDiscardSend(dayId);
-  const [online, now] = [useOnline(), useNow()];
+  const [run, discard, online, now] = [useRunSend(dayId), useDiscardSend(dayId), useOnline(), useNow()];
   if (!send) return null;
 
-  const { total, unconfirmed } = countGuests(send);
-  const kind = KIND_NAMES[send.kind];
-  const show = ({ batchIds, refusal }) =>
-    batchIds.length > 0 ? router.push(progressPath({ id: dayId, eventId }, batchIds)) : toast(refusal, 'warn');
+  const { kind, guestIds } = send.order;
+  const details = (
+    <TextAndAudience event={event} day={days.find(({ id }) => id === dayId)} order={send.order} now={now} />
+  );
+  const show = ({ id }) => router.push(progressPath({ id: dayId, eventId }, id));
+  // A refusal ends the send, and this card with it.
+  const tell = (error) => (isFinal(error) ? toast(error.message, 'warn') : Promise.reject(error));
   return (
     <Card icon="pause" title="A send is not finished">
       <Text className="text-base text-ink">
-        You started {countOf(total, kind)} {ago(send.createdAt, now)}, and {formatCount(unconfirmed)} may not have gone.
-        Finishing sends only what has not: nobody gets it twice.
+        {countOf(guestIds.length, KIND_NAMES[kind])} that you started {ago(send.createdAt, now)} may not have gone.
+        Finish or discard this before you send anything new.
       </Text>
-      <NightNotice event={event} />
-      <Button
+      <ConfirmButton
         label="Finish sending"
         icon="send"
-        busy={running}
-        disabled={!online && !running}
-        onPress={() => run.mutate(send, { onSuccess: show, onError: ({ message }) => toast(message, 'bad') })}
-      />
+        variant="primary"
+        disabled={!online || running}
+        title="Finish sending?"
+        message="Only what has not gone is sent: nobody gets it twice."
+        confirmLabel="Send now"
+        onConfirm={() => run.mutateAsync(send).then(onSent ?? show, tell)}
+      >
+        {details}
+      </ConfirmButton>
       <ConfirmButton
         label="Discard"
         variant="quiet"
         className="-my-1.5"
         disabled={running}
         destructive
-        title="Discard the rest of this send?"
-        message={`${countOf(unconfirmed, 'guest')} may be left without this ${kind}. What already went stays in the history, so look there before you send it again.`}
+        title="Discard this send?"
+        message={`${countOf(guestIds.length, 'guest')} may be left without this ${KIND_NAMES[kind]}. If it did go, it is in the history, so look there before you send it again.`}
         onConfirm={() => discard.mutateAsync(send)}
-      />
+      >
+        {details}
+      </ConfirmButton>
     </Card>
   );
 };

@@ -1,39 +1,27 @@
-import { useIsFocused } from 'expo-router/react-navigation';
-import { useQuery } from '@tanstack/react-query';
-import { api } from '@/lib/remote/api';
-import { joinBatches } from '@/lib/messages/delivery';
-import { keys } from '@/lib/remote/query-client';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { showSavedGuest } from '@/hooks/guests/useGuests';
 import { useLiveQuery } from '@/hooks/remote/useApiQuery';
+import { api } from '@/lib/remote/api';
+import { keys } from '@/lib/remote/query-client';
 
-const PROGRESS_POLL_MS = 2_000;
-const LIST_POLL_MS = 3_000;
+/** How many guests each filter would reach now with this template, by kind of message, and how many are `atLimit`. */
+export const useAudiences = (dayId, templateId) =>
+  useLiveQuery(keys.day(dayId, 'audiences', templateId), `/days/${dayId}/audiences?templateId=${templateId}`, {
+    placeholderData: keepPreviousData,
+  });
 
-const useDayList = (dayId, name) =>
-  useLiveQuery(keys.day(dayId, name), `/days/${dayId}/${name}`, { refetchInterval: LIST_POLL_MS });
+/** One row for each guest who has not been reached. */
+export const useNotReached = (dayId) => useLiveQuery(keys.day(dayId, 'not-reached'), `/days/${dayId}/not-reached`);
 
-/** How many guests each filter would reach now, by kind of message. */
-export const useAudiences = (dayId) => useDayList(dayId, 'audiences');
-
-export const useBatches = (dayId) => useDayList(dayId, 'batches');
-
-export const useNotReached = (dayId) => useDayList(dayId, 'not-reached');
+/** Every open failure, under its send. */
+export const useFailures = (dayId) => useLiveQuery(keys.day(dayId, 'failures'), `/days/${dayId}/failures`);
 
 export const useGuestMessages = ({ id, dayId }) =>
-  useLiveQuery(keys.day(dayId, 'messages', id), `/guests/${id}/messages`, { refetchInterval: LIST_POLL_MS });
+  useLiveQuery(keys.day(dayId, 'messages', id), `/guests/${id}/messages`);
 
-/** The batches of one send, as `joinBatches` gives them, with the first of them as `batch`. */
-export const useProgress = (dayId, batchIds) =>
-  useQuery({
-    queryKey: keys.day(dayId, 'progress', batchIds),
-    subscribed: useIsFocused(),
-    refetchInterval: PROGRESS_POLL_MS,
-    queryFn: async ({ signal }) => {
-      const batches = await Promise.all(
-        batchIds.map((id) => api.get(`/batches/${encodeURIComponent(id)}`, { signal })),
-      );
-      // Read second, so that it knows of every failure in the batches.
-      const anyFailed = batches.some(({ counts }) => counts.failed > 0);
-      const notReached = anyFailed ? await api.get(`/days/${dayId}/not-reached`, { signal }) : [];
-      return { batch: batches[0], ...joinBatches(batches, notReached) };
-    },
+/** Takes `{id, reached}`: marks a guest as reached by hand, or takes that back. */
+export const useMarkReached = () =>
+  useMutation({
+    mutationFn: ({ id, reached }) => api[reached ? 'post' : 'delete'](`/guests/${id}/reached`),
+    onSuccess: showSavedGuest,
   });

@@ -1,12 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { defaultWording, smsFor, wordingOf, wordingProblem } from '@/lib/messages/wording';
-import { useGuestSelection } from '@/hooks/guests/useGuestSelection';
-import { useAudiences } from './useMessages';
+import { useEffect, useMemo, useState } from 'react';
+import { reasonToSkip } from '@karibu/rules/audiences.js';
+import { dueAt, whenProblem } from '@karibu/rules/planned.js';
+import { useNow } from '@/hooks/ui/useNow';
+import { changesBetween, orderOf } from '@/lib/messages/draft';
+import { ANY_GUEST, costliestOf, problemOf, smsFor } from '@/lib/messages/wording';
 import { useSendPreview } from './useSendPreview';
 
 const TYPING_PAUSE_MS = 400;
-const AUDIENCES = { invite: ['not_sent', 'failed'], reminder: ['all', 'not_opened', 'not_arrived', 'failed'] };
 
 function useAfterPause(text) {
   const [settled, setSettled] = useState(text);
@@ -17,54 +18,50 @@ function useAfterPause(text) {
   return settled;
 }
 
+/** The guest to try the text on while it is typed. */
+const useCostliest = (guests, { kind, filter, guestIds }) =>
+  useMemo(() => {
+    const everyone = [...guests.values()];
+    const named = guestIds?.flatMap((id) => guests.get(id) ?? []) ?? everyone;
+    const likely = named.filter((guest) => !reasonToSkip(guest, { kind, filter }));
+    return costliestOf(likely) ?? costliestOf(everyone) ?? ANY_GUEST;
+  }, [guests, kind, filter, guestIds]);
+
 /**
- * A send as the host puts it together. The text is written and checked here at every key, with no network, and the
- * server is asked who would get it only once it could be sent. `guests` is the day's list by id, and is not empty.
+ * The draft `start` as the host changes it. The text is written and checked here at every key, with no network, and
+ * the server is asked who would get it only once it could be sent. `guests` is the day's list by id.
  */
-export function useSendDraft({ event, day, kind, guests, audience }) {
-  const withSelection = audience === 'selected';
-  const [selection] = useState(useGuestSelection(day.id));
-  const counts = useAudiences(day.id).data?.[kind];
-  const [draft, setDraft] = useState({
-    ...defaultWording(kind, event),
-    text: '',
-    audience: withSelection || AUDIENCES[kind].includes(audience) ? audience : AUDIENCES[kind][0],
-  });
+export function useSendDraft({ event, day, guests, start, planned }) {
+  const [edits, setEdits] = useState({});
+  const draft = { ...start, ...edits };
+  const order = orderOf(draft);
+  const now = useNow();
+  const place = { startsAt: day.startsAt, timeZone: event.timeZone };
+  const due = order.when && dueAt(order.when, place);
+  const scene = { wording: order, event, day, now: due ?? now };
 
-  const wording = wordingOf(draft);
-  const context = { wording, event, day };
-  const recipients = draft.audience === 'selected' ? { guestIds: selection } : { filter: draft.audience };
-  const request = { kind, ...recipients, wording };
-  const anyGuest = guests.get(recipients.guestIds?.[0]) ?? guests.values().next().value;
-  const problem = wordingProblem(anyGuest, context);
-  const unwritten = wording.text?.trim() === '';
-  const nobodySelected = recipients.guestIds?.length === 0;
-  const sendable = !problem && !unwritten && !nobodySelected;
+  const costliest = useCostliest(guests, order);
+  const problem = problemOf(costliest, scene);
+  const unready =
+    (order.when && whenProblem(order.when, place, now)?.message) ||
+    (order.text?.trim() === '' && 'Write your message first.') ||
+    (problem && 'Correct the message first.') ||
+    (order.guestIds?.length === 0 && 'Nobody is selected. Choose another audience.');
   const typing = useAfterPause(draft.text) !== draft.text;
-
-  const query = useSendPreview(
-    { event, day, request, version: [counts, day, event] },
-    { enabled: sendable && !typing, placeholderData: keepPreviousData },
-  );
-  const preview = sendable ? query.data : undefined;
-  const tooLongFor = preview?.skipped.find(({ reason }) => reason === 'too_long');
-  const sampleGuest = guests.get(query.data?.sample?.guestId ?? tooLongFor?.guestId) ?? anyGuest;
+  const options = { enabled: !unready && !typing, placeholderData: keepPreviousData };
+  const query = useSendPreview(day.id, { order, planned }, options);
+  const sampleGuest = (!problem && guests.get(query.data?.sample?.guestId)) || costliest;
 
   return {
     draft,
-    change: (changes) => setDraft((current) => ({ ...current, ...changes })),
-    audiences: [
-      ...(withSelection ? [{ value: 'selected', count: selection.length }] : []),
-      ...AUDIENCES[kind].map((value) => ({ value, count: counts?.[value] })),
-    ],
-    sample: { name: sampleGuest.name, ...smsFor(sampleGuest, context) },
+    change: (changes) => setEdits((current) => ({ ...current, ...changes })),
+    order,
+    changes: changesBetween(orderOf(start), order),
+    due,
+    sample: { name: sampleGuest.name, ...smsFor(sampleGuest, scene) },
     problem,
-    unwritten,
-    nobodySelected,
-    request,
-    preview,
-    current: Boolean(preview) && !query.isPlaceholderData,
-    error: sendable ? query.error : null,
-    retry: query.refetch,
+    query,
+    preview: unready ? undefined : query.data,
+    obstacle: unready || query.error?.message || ((!query.data || query.isPlaceholderData) && 'Counting…'),
   };
 }

@@ -1,31 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
+import { draftOf, orderOf } from '@/lib/messages/draft';
 import { api } from '@/lib/remote/api';
-import { defaultWording, wordingOf } from '@/lib/messages/wording';
 import { keys } from '@/lib/remote/query-client';
 
-async function lastWording({ event, day, kind, guestId }) {
-  const [messages, batches] = await Promise.all([
-    api.get(`/guests/${guestId}/messages`),
-    api.get(`/days/${day.id}/batches`),
-  ]);
-  const batchId = messages.find((message) => message.kind === kind)?.batchId;
-  const batch = batches.find(({ id }) => id === batchId);
-  return batch ? wordingOf(batch) : defaultWording(kind, event);
+function questionOf(dayId, { order, planned, resend, guestIds }) {
+  if (resend) return [`/sends/${resend.id}/resend/preview`, { guestIds }];
+  const asked = order ?? orderOf({ ...draftOf(planned), when: null });
+  return [`/days/${dayId}/sends/preview`, { ...asked, sendId: planned?.id }];
 }
 
-/**
- * What the server would do with `request`, `{kind, guestIds | filter, wording?}`, and the wording that it used.
- * Without one, the words are those last sent to the first guest. It is read again whenever `version` changes.
- */
-export const useSendPreview = ({ event, day, request, version }, options) =>
-  useQuery({
-    queryKey: keys.day(day.id, 'preview', request, version),
+/** What the server would do with a `SendSheet` request. With both, `order` is a change to `planned`. */
+export function useSendPreview(dayId, request, options) {
+  const [path, body] = questionOf(dayId, request);
+  return useQuery({
+    queryKey: keys.day(dayId, 'preview', path, body),
+    queryFn: ({ signal }) => api.post(path, body, { signal }),
     gcTime: 0,
-    queryFn: async ({ signal }) => {
-      const { kind, guestIds, filter } = request;
-      const wording = request.wording ?? (await lastWording({ event, day, kind, guestId: guestIds[0] }));
-      const body = { kind, guestIds, filter, ...wording };
-      return { ...(await api.post(`/days/${day.id}/messages/preview`, body, { signal })), wording };
-    },
     ...options,
   });
+}

@@ -1,11 +1,29 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLiveQuery } from '@/hooks/remote/useApiQuery';
+import { useSave } from '@/hooks/remote/useSave';
 import { api } from '@/lib/remote/api';
 import { keys, refreshDay } from '@/lib/remote/query-client';
 
+const FOLLOW_MS = 2_000;
+
 /** The day's sends in every state, newest first. */
-export const useSends = (dayId) => useLiveQuery(keys.day(dayId, 'sends'), `/days/${dayId}/sends`);
+export const useSends = (dayId) => useLiveQuery(keys.day(dayId, 'sends'), `/days/${dayId}/sends?brief=true`);
+
+/** One send with its guests. It changes too often to be saved on the device. */
+export const useSend = (dayId, id) =>
+  useLiveQuery(keys.day(dayId, 'send', id), `/sends/${encodeURIComponent(id)}`, {
+    everyMs: (send) => (send?.counts.queued > 0 || send?.counts.sent > 0 ? FOLLOW_MS : undefined),
+    meta: { saved: false },
+    gcTime: 0,
+  });
 
 /** Takes the send: stops a queued one, cancels a planned one, and dismisses a missed one. */
 export const useStopSend = (dayId) =>
   useMutation({ mutationFn: ({ id }) => api.delete(`/sends/${id}`), onSuccess: () => refreshDay(dayId) });
+
+/** Takes an order with its `when`, or else the changes to the planned send `id`. */
+export const usePlanSend = (dayId, id) =>
+  useSave({
+    send: (body, keyed) => (id ? keyed.patch(`/sends/${id}`, body) : keyed.post(`/days/${dayId}/sends`, body)),
+    onSuccess: () => refreshDay(dayId),
+  });

@@ -1,11 +1,9 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { create } from 'zustand';
+import { useUser } from '@/hooks/account/useUser';
 import { discardSend, readUnfinishedSend, runSend } from '@/lib/messages/stored-send';
 import { keys, queryClient, refreshDay } from '@/lib/remote/query-client';
-import { useUser } from '@/hooks/account/useUser';
 
 const AUTOMATIC_RETRIES = 2;
-const NOBODY = [];
 
 const sendKey = (dayId) => keys.day(dayId, 'unfinished-send');
 
@@ -15,18 +13,12 @@ async function showChange(dayId) {
   refreshDay(dayId);
 }
 
-const useSkips = create(() => ({}));
-
-/** Who the server skipped in a send made since the app started, though the preview had counted them in. */
-export const useLateSkips = (batchIds) => useSkips((skips) => skips[batchIds.join()] ?? NOBODY);
-
-/** Takes a send from `createSend` or `useUnfinishedSend`, and answers as `runSend` does. */
+/** Takes a stored send, or a new one of that shape. */
 export const useRunSend = (dayId) =>
   useMutation({
     mutationKey: sendKey(dayId),
     mutationFn: runSend,
     retry: (failures, error) => error.code === 'unreachable' && failures < AUTOMATIC_RETRIES,
-    onSuccess: ({ batchIds, skipped }) => useSkips.setState({ [batchIds.join()]: skipped }),
     onSettled: () => showChange(dayId),
   });
 

@@ -1,33 +1,39 @@
-import { certainlyFailed, mayHaveArrived } from './delivery';
+import { TROUBLES } from '@karibu/rules/delivery.js';
+import { defaultWording } from './wording';
 
-// `resendKind` marks the groups that can be resent all at once, since none of their messages arrived.
-const GROUPS = [
-  { title: 'Invitation failed', resendKind: 'invite', holds: (row) => certainlyFailed(row) && row.kind === 'invite' },
-  { title: 'Reminder failed', resendKind: 'reminder', holds: (row) => certainlyFailed(row) && row.kind === 'reminder' },
-  { title: 'May have arrived', holds: mayHaveArrived },
-  { title: 'No report after an hour', holds: (row) => row.status !== 'failed' },
-];
+/** Each trouble's name, and the summary's count of the guests whose worst it is. */
+export const TROUBLE_WORDS = {
+  failed: { title: 'Failed', count: 'openFailed' },
+  unknown: { title: 'May have arrived', count: 'openUnknown' },
+  needs_invitation: { title: 'Needs an invitation', count: 'needInvitation' },
+  no_report: { title: 'No report after an hour', count: 'noReport' },
+};
 
-/** The server's not-reached rows in groups that call for the same remedy, leaving out empty ones. */
-export const groupNotReached = (rows) =>
-  GROUPS.map(({ holds, ...group }) => ({ ...group, rows: rows.filter(holds) })).filter(
-    (group) => group.rows.length > 0,
-  );
+export const REMEDY_NAMES = { resend: 'Resend', invite: 'Invite', remind: 'Remind' };
 
-const SILENCES = {
+const REASONS = {
+  not_sent: 'Their number or card has changed, and the new card has not been sent.',
   sent: 'Sent, but the phone has not confirmed. It may be off or out of range.',
   queued: 'Still waiting at the SMS gateway. It goes by itself when the link is back.',
 };
 
-/** Why this row's guest has not been reached. */
-export const reasonFor = (row) => row.error ?? SILENCES[row.status];
+export const reasonFor = ({ status, error, hasNewCard }) =>
+  error ? `${error} ${hasNewCard ? REASONS.not_sent : ''}`.trim() : REASONS[status];
 
-/**
- * The send that would reach this row's guest, or null while their message is still waiting to go.
- * An invitation that was sent cannot be repeated, but a reminder carries the same link and code.
- */
-export function remedyFor({ guestId, name, kind, status }) {
-  if (status === 'queued') return null;
-  const resend = status === 'failed' || kind === 'reminder';
-  return { kind: resend ? kind : 'reminder', guestIds: [guestId], name, resend };
+/** The server's failures as one list: each send, and under it a heading and the guests of each trouble. */
+export const linesOf = (failures) =>
+  failures.flatMap(({ send, guests }) => [
+    ...(send ? [{ type: 'send', id: send.id, send }] : []),
+    ...TROUBLES.flatMap((trouble) => {
+      const rows = guests.filter((row) => row.trouble === trouble);
+      const lines = rows.map((row) => ({ type: 'guest', id: `${row.sendId} ${row.guestId}`, row }));
+      return rows.length > 0 ? [{ type: 'trouble', id: `${send?.id} ${trouble}`, send, rows }, ...lines] : [];
+    }),
+  ]);
+
+/** The `SendSheet` request for the remedy that the server gave a row. */
+export function requestFor({ remedy, sendId, kind }, guestIds, event) {
+  if (remedy === 'resend') return { resend: { id: sendId, kind }, guestIds };
+  const newKind = remedy === 'invite' ? 'invite' : 'reminder';
+  return { order: { kind: newKind, guestIds, ...defaultWording(newKind, event) } };
 }

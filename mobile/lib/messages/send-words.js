@@ -1,7 +1,7 @@
 // A send, as the screens name it.
 import { formatMoney } from '@karibu/rules/amount.js';
-import { countOf, formatCount } from '@/lib/words';
-import { momentAt } from './delivery';
+import { LIMITS } from '@karibu/rules/limits.js';
+import { formatCount } from '@/lib/words';
 
 export const KIND_NAMES = { invite: 'invitation', reminder: 'reminder' };
 
@@ -25,18 +25,30 @@ const AUDIENCE_NAMES = {
 export const sendName = ({ kind, templateId }) => TEMPLATE_NAMES[kind === 'invite' ? kind : templateId];
 
 /** The text on one line, for a row to cut short. */
-export const firstWords = ({ text, sample }) => (text ?? sample ?? '').replace(/\s+/g, ' ');
+export const firstWords = (send) => (send.firstWords ?? '').replace(/\s+/g, ' ');
 
 export const audienceWords = ({ filter }) => AUDIENCE_NAMES[filter] ?? 'Selected guests';
-
-const DAYS_BEFORE = { 0: 'On the day', 1: 'The day before', 7: 'A week before' };
-
-export function whenWords({ at, daysBefore, time, minutesAfterStart }, event) {
-  if (at) return momentAt(at, event);
-  if (time) return `${DAYS_BEFORE[daysBefore] ?? `${daysBefore} days before`}, ${time}`;
-  return minutesAfterStart > 0 ? `${countOf(minutesAfterStart, 'minute')} after the start` : 'At the start';
-}
 
 /** "Charged as 300 SMS · TZS 6,600", from a preview. */
 export const costLine = ({ segments, cost }) =>
   `Charged as ${formatCount(segments)} SMS${cost ? ` · ${formatMoney(String(cost.amount), cost.currency)}` : ''}`;
+
+export const NEEDS_CONNECTION = 'You are offline. Sending needs a connection.';
+
+/** Why a guest is left out, in words that suit one guest or many. */
+export const SKIP_WORDS = {
+  reminder_limit: `Reached the limit of ${LIMITS.remindersPerDay} reminders a day. It lifts at midnight at the venue.`,
+  invite_limit: `Reached the limit of ${LIMITS.invitesPerDay} invitations a day. It lifts at midnight at the venue.`,
+  too_long: 'The text is too long with their name in it.',
+  may_have_arrived: 'The last one may already have arrived. You can resend it from Not reached.',
+  opted_out: 'Stopped reminders on their card.',
+  not_coming: 'Cannot come.',
+  not_invited: 'Reminders can go once their invitation is sent.',
+  already_invited: 'Already invited. Only a failed invitation can be resent.',
+  already_resent: 'It is already on its way, or has arrived.',
+  already_reached: 'Reached another way.',
+  no_longer_fits: 'No longer in this audience.',
+  replaced: 'A later message has taken its place.',
+  stopped: 'It was stopped before it left.',
+  not_found: 'No longer on this list.',
+};

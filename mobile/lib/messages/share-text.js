@@ -1,7 +1,7 @@
 import { Share } from 'react-native';
 
-/** Offers `text` to the phone's other apps → how it was passed on. */
+/** Offers `text` to the phone's other apps → `shared` or `dismissed`. */
 export async function shareText(text) {
-  await Share.share({ message: text });
-  return 'shared';
+  const { action } = await Share.share({ message: text });
+  return action === Share.dismissedAction ? 'dismissed' : 'shared';
 }

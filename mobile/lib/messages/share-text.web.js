@@ -1,11 +1,10 @@
-/** Offers `text` to other apps, or copies it where the browser has no share sheet → how it was passed on. */
+/** Offers `text` to other apps, or copies it where the browser has no share sheet → `shared`, `copied` or `dismissed`. */
 export async function shareText(text) {
-  if (!navigator.share) {
-    await navigator.clipboard.writeText(text);
-    return 'copied';
+  try {
+    await (navigator.share ? navigator.share({ text }) : navigator.clipboard.writeText(text));
+    return navigator.share ? 'shared' : 'copied';
+  } catch (error) {
+    if (error.name === 'AbortError') return 'dismissed';
+    throw error;
   }
-  await navigator.share({ text }).catch((error) => {
-    if (error.name !== 'AbortError') throw error;
-  });
-  return 'shared';
 }

@@ -1,9 +1,9 @@
-// A send is on the device, with a key for each of its batches, before the first of them goes. The server answers a
-// repeated key without queueing anything, so a send can be tried again, even after a restart, and nobody gets it twice.
+// A confirmed send is on the device, with its key, before it goes. The server answers a repeated key without queueing
+// anything, so it can be tried again, even after a restart, and nobody gets it twice.
+// It is `{userId, dayId, key, order, createdAt}`, or else as release 0.1 stored it: see released-send.js.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { LIMITS } from '@karibu/rules/limits.js';
-import { api } from '@/lib/remote/api';
-import { randomId } from '@/lib/remote/random-id';
+import { apiWith } from '@/lib/remote/api';
+import { fromRelease, replayBatches } from './released-send';
 
 const FINAL_STATUSES = [403, 404, 422];
 
@@ -11,76 +11,30 @@ const FINAL_STATUSES = [403, 404, 422];
 const placeOf = ({ userId, dayId }) => `karibu.send.${userId}.${dayId}`;
 
 /** Whether trying again would only bring the same refusal. */
-export const isFinal = (error) => Boolean(error.refused) && FINAL_STATUSES.includes(error.status);
-
-/** Splits a confirmed send into batches. `wording` is `{templateId, text?, language}`. */
-export function createSend({ userId, dayId, kind, wording, guestIds }) {
-  const batches = [];
-  for (let start = 0; start < guestIds.length; start += LIMITS.batchSize) {
-    batches.push({ key: randomId(), guestIds: guestIds.slice(start, start + LIMITS.batchSize) });
-  }
-  return { id: randomId(), userId, dayId, kind, wording, batches, createdAt: new Date().toISOString() };
-}
+export const isFinal = (error) => FINAL_STATUSES.includes(error.status);
 
 /** The send that this user left unfinished on this day, or null. */
-export const readUnfinishedSend = async (owner) => JSON.parse(await AsyncStorage.getItem(placeOf(owner)));
+export async function readUnfinishedSend(owner) {
+  const send = JSON.parse(await AsyncStorage.getItem(placeOf(owner)));
+  return send?.batches ? fromRelease(send) : send;
+}
 
 export const discardSend = (owner) => AsyncStorage.removeItem(placeOf(owner));
 
-/** How many guests a send is for, and for how many of them the server has not answered. */
-export function countGuests({ batches }) {
-  const sum = (some) => some.reduce((total, { guestIds }) => total + guestIds.length, 0);
-  return { total: sum(batches), unconfirmed: sum(batches.filter(({ answer }) => !answer)) };
-}
+const post = ({ dayId, key, order }) => apiWith({ 'Idempotency-Key': key }).post(`/days/${dayId}/sends`, order);
 
-const store = (send) =>
-  AsyncStorage.setItem(placeOf(send), JSON.stringify(send)).catch((cause) => {
-    throw new Error('This device could not save the send, so it has stopped. Free some space and try again.', {
-      cause,
-    });
-  });
-
-async function postBatch({ dayId, kind, wording }, { key, guestIds }) {
-  const headers = { 'Idempotency-Key': key };
-  try {
-    return await api.post(`/days/${dayId}/messages`, { kind, guestIds, ...wording }, { headers });
-  } catch (error) {
-    // That nobody is left in one batch is no reason to hold back the next.
-    if (isFinal(error) && error.body.skipped) return { queued: 0, skipped: error.body.skipped, refusal: error.message };
-    throw error;
-  }
-}
-
-function outcomeOf(batches) {
-  const answers = batches.map(({ answer }) => answer);
-  return {
-    batchIds: answers.flatMap(({ batchId }) => batchId ?? []),
-    queued: answers.reduce((total, { queued }) => total + queued, 0),
-    skipped: answers.flatMap(({ skipped }) => skipped),
-    refusal: answers.find(({ refusal }) => refusal)?.refusal,
-  };
-}
-
-/**
- * Hands the server each batch that it has not answered → `{batchIds, queued, skipped, refusal}`, where `refusal`
- * says why a batch had nobody left. When this throws, the send stays stored, unless it was refused outright.
- */
-export async function runSend(confirmed) {
-  const stored = await readUnfinishedSend(confirmed);
-  if (stored && stored.id !== confirmed.id)
+/** Hands a send to the server → the Send. When this throws, the send stays stored, unless it was refused outright. */
+export async function runSend(send) {
+  const stored = await readUnfinishedSend(send);
+  if (stored && stored.key !== send.key)
     throw new Error('An earlier send is not finished. Finish or discard it first.');
-  const send = stored ?? { ...confirmed, batches: confirmed.batches.map((batch) => ({ ...batch })) };
-
-  for (const [index, batch] of send.batches.entries()) {
-    if (batch.answer) continue;
-    await store(send);
-    try {
-      batch.answer = await postBatch(send, batch);
-    } catch (error) {
-      if (index === 0 && isFinal(error)) await discardSend(send);
-      throw error;
-    }
-  }
+  await AsyncStorage.setItem(placeOf(send), JSON.stringify(send)).catch((cause) => {
+    throw new Error('This device could not save the send. Free some space and try again.', { cause });
+  });
+  const sent = await (send.replays ? replayBatches(send) : post(send)).catch(async (error) => {
+    if (isFinal(error)) await discardSend(send);
+    throw error;
+  });
   await discardSend(send);
-  return outcomeOf(send.batches);
+  return sent;
 }

@@ -1,59 +1,41 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { answerWith, cutNetwork } from '@/testing/fake-network';
-import { countGuests, createSend, readUnfinishedSend, runSend } from './stored-send';
-
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+import { readUnfinishedSend, runSend } from './stored-send';
 
 const OWNER = { userId: 'u1', dayId: 'd1' };
+const WORDING = { templateId: 'reminder', language: 'sw' };
 
-const sendTo = (count) =>
-  createSend({
-    ...OWNER,
-    kind: 'reminder',
-    wording: { templateId: 'reminder', language: 'sw' },
-    guestIds: Array.from({ length: count }, (_, index) => `g${index}`),
-  });
+const sendWithKey = (key) => ({ ...OWNER, key, order: { kind: 'reminder', guestIds: ['g1'], ...WORDING } });
 
-const sizeOf = ({ data }) => JSON.parse(data).guestIds.length;
-const keyOf = ({ headers }) => headers['Idempotency-Key'];
-const requestsTo = (network) => network.mock.calls.map(([request]) => request);
-const accept = (request) => ({
-  status: 200,
-  data: { batchId: `b${sizeOf(request)}`, queued: sizeOf(request), skipped: [] },
-});
+const askedOf = (network) => network.mock.calls.map(([{ headers, data }]) => [headers['Idempotency-Key'], data]);
+const accept = () => ({ status: 200, data: { id: 's1', batchId: 'b1', sendId: 's1' } });
 const refuse = (status, code, rest) => ({ status, data: { code, message: `Refused: ${code}`, ...rest } });
 
 beforeEach(() => AsyncStorage.clear());
 
-test('700 guests are two batches, both stored with their keys before the first goes', async () => {
+test('a send is stored with its key before it goes, and forgotten once it is answered', async () => {
   let storedAtFirst;
-  const network = answerWith(async (request) => {
-    storedAtFirst ??= await readUnfinishedSend(OWNER);
-    return accept(request);
+  answerWith(async () => {
+    storedAtFirst = await readUnfinishedSend(OWNER);
+    return accept();
   });
-  expect(await runSend(sendTo(700))).toMatchObject({ batchIds: ['b500', 'b200'], queued: 700 });
-  const keys = requestsTo(network).map(keyOf);
-  expect(new Set(keys).size).toBe(2);
-  expect(storedAtFirst.batches.map(({ key }) => key)).toEqual(keys);
+  expect(await runSend(sendWithKey('k1'))).toMatchObject({ id: 's1' });
+  expect(storedAtFirst).toEqual(sendWithKey('k1'));
   expect(await readUnfinishedSend(OWNER)).toBeNull();
 });
 
-test('after a restart, only the unanswered batch goes again, with the same key and body', async () => {
-  const before = answerWith((request) => (sizeOf(request) === 500 ? accept(request) : Promise.reject(new Error())));
-  await expect(runSend(sendTo(700))).rejects.toThrow('could not be reached');
-  const unfinished = await readUnfinishedSend(OWNER);
-  expect(countGuests(unfinished)).toEqual({ total: 700, unconfirmed: 200 });
-
+test('after a restart it goes again with the same key and body', async () => {
+  const before = cutNetwork();
+  await expect(runSend(sendWithKey('k1'))).rejects.toThrow('could not be reached');
   const after = answerWith(accept);
-  expect((await runSend(unfinished)).batchIds).toEqual(['b500', 'b200']);
-  const [, lost] = requestsTo(before);
-  expect(requestsTo(after).map((request) => [keyOf(request), request.data])).toEqual([[keyOf(lost), lost.data]]);
+  await runSend(await readUnfinishedSend(OWNER));
+  expect(askedOf(after)).toEqual(askedOf(before));
 });
 
 test('an unfinished send holds back the next on its day, and is hidden from other users', async () => {
   const network = cutNetwork();
-  await expect(runSend(sendTo(2))).rejects.toThrow();
-  await expect(runSend(sendTo(2))).rejects.toThrow('An earlier send is not finished');
+  await expect(runSend(sendWithKey('k1'))).rejects.toThrow();
+  await expect(runSend(sendWithKey('k2'))).rejects.toThrow('An earlier send is not finished');
   expect(network).toHaveBeenCalledTimes(1);
   expect(await readUnfinishedSend({ ...OWNER, userId: 'u2' })).toBeNull();
   expect(await readUnfinishedSend({ ...OWNER, dayId: 'd2' })).toBeNull();
@@ -62,14 +44,8 @@ test('an unfinished send holds back the next on its day, and is hidden from othe
 test('nothing goes when the phone cannot store the send', async () => {
   const network = answerWith(accept);
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-  await expect(runSend(sendTo(2))).rejects.toThrow('could not save the send');
+  await expect(runSend(sendWithKey('k1'))).rejects.toThrow('could not save the send');
   expect(network).not.toHaveBeenCalled();
-});
-
-test('a batch with nobody left does not hold back the next', async () => {
-  const skipped = [{ guestId: 'g0', reason: 'reminder_limit' }];
-  answerWith((request) => (sizeOf(request) === 500 ? refuse(422, 'reminder_limit', { skipped }) : accept(request)));
-  expect(await runSend(sendTo(501))).toMatchObject({ batchIds: ['b1'], queued: 1, skipped });
 });
 
 test.each([
@@ -79,12 +55,30 @@ test.each([
   ['keeps', 401, 'not_signed_in', true],
 ])('a refusal %s the send: %d %s', async (_, status, code, kept) => {
   answerWith(() => refuse(status, code));
-  await expect(runSend(sendTo(2))).rejects.toThrow(code);
+  await expect(runSend(sendWithKey('k1'))).rejects.toThrow(code);
   expect(Boolean(await readUnfinishedSend(OWNER))).toBe(kept);
 });
 
-test('guests left over when the second batch is refused are not forgotten', async () => {
-  answerWith((request) => (sizeOf(request) === 500 ? accept(request) : refuse(403, 'sms_not_enabled')));
-  await expect(runSend(sendTo(700))).rejects.toThrow('sms_not_enabled');
-  expect(countGuests(await readUnfinishedSend(OWNER)).unconfirmed).toBe(200);
+describe('a send that release 0.1 stored', () => {
+  const batches = ['k1', 'k2', 'k3'].map((key) => ({ key, guestIds: [`guest of ${key}`] }));
+  const stored = { id: 'old', ...OWNER, kind: 'reminder', wording: WORDING, batches };
+  const isFor = (key, { headers }) => headers['Idempotency-Key'] === key;
+  const finish = async () => runSend(await readUnfinishedSend(OWNER));
+  beforeEach(() => AsyncStorage.setItem('karibu.send.u1.d1', JSON.stringify(stored)));
+
+  test('a batch with nobody left does not hold back the next', async () => {
+    const network = answerWith((request) =>
+      isFor('k1', request) ? refuse(422, 'opted_out', { skipped: [] }) : accept(),
+    );
+    expect(await finish()).toEqual({ id: 's1' });
+    expect(askedOf(network).map(([key]) => key)).toEqual(['k1', 'k2', 'k3']);
+  });
+
+  test('cut off again, it keeps the key and body of every batch', async () => {
+    const before = answerWith((request) => (isFor('k3', request) ? Promise.reject(new Error()) : accept()));
+    await expect(finish()).rejects.toThrow('could not be reached');
+    const after = answerWith(accept);
+    await finish();
+    expect(askedOf(after)).toEqual(askedOf(before));
+  });
 });

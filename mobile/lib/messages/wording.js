@@ -1,47 +1,50 @@
 // A wording is what a send says: `{templateId, text?, language}`.
 import { LIMITS } from '@karibu/rules/limits.js';
-import { costlyCharacters, smsRoom } from '@karibu/rules/sms-text.js';
-import { createRenderer, unknownPlaceholders } from '@karibu/rules/templates.js';
+import { costlyCharacters, measureSms, plainSms, smsRoom } from '@karibu/rules/sms-text.js';
+import { charactersOver, createRenderer, wordingProblem } from '@karibu/rules/templates.js';
 import { formatCount } from '@/lib/words';
 
 const CHARACTERS_NAMED = 3;
 
+/** Stands in a sample where there is no guest to write it for. */
+export const ANY_GUEST = { name: 'a guest', cardUrl: '{link}', doorCode: '{code}' };
+
 /** Each kind of message has a built-in template of its own name. */
 export const defaultWording = (kind, event) => ({ templateId: kind, language: event.language });
 
-/** The wording of a batch or a draft, with `text` only where it is used. */
-export const wordingOf = ({ templateId, text, language }) => ({
-  templateId,
-  language,
-  ...(templateId === 'custom' && { text }),
-});
+/** The SMS that this guest would get at `now`, as the server would write it. */
+export const smsFor = ({ name, cardUrl, doorCode, partySize }, { wording, ...scene }) =>
+  createRenderer({ ...wording, ...scene })({ name, link: cardUrl, code: doorCode, partySize });
 
-/** The SMS that this guest would get, as the server would write it. */
-export const smsFor = (guest, { wording, event, day }) =>
-  createRenderer({ ...wording, event, day })({ name: guest.name, link: guest.cardUrl, code: guest.doorCode });
+/** The guest whose name leaves the least room, or undefined of none. */
+export function costliestOf(guests) {
+  const weighed = guests.map((guest) => {
+    const { encoding, units } = measureSms(plainSms(guest.name));
+    return { guest, weight: units - smsRoom(encoding, LIMITS.smsSegments) };
+  });
+  return weighed.sort((a, b) => b.weight - a.weight)[0]?.guest;
+}
 
 /** What a text outside the GSM alphabet costs, and which characters are to blame. */
 export function costlyCharactersNote(body) {
-  const costly = costlyCharacters(body).slice(0, CHARACTERS_NAMED).join(' ');
-  return `With ${costly} in it, a segment holds ${smsRoom('ucs2', 1)} characters in place of ${smsRoom('gsm', 1)}.`;
+  const costly = costlyCharacters(body.replace(/\p{Default_Ignorable_Code_Point}/gu, '')).slice(0, CHARACTERS_NAMED);
+  return `With ${costly.join(' ')} in it, one SMS holds ${smsRoom('ucs2', 1)} characters in place of ${smsRoom('gsm', 1)}.`;
 }
 
-function tooLong({ encoding, units }, templateId) {
-  const room = smsRoom(encoding, LIMITS.smsSegments);
-  const advice =
-    templateId === 'custom'
-      ? `Take out at least ${formatCount(Math.max(units - room, 1))}.`
-      : "Shorten the venue or the hosts' names, or use your own words.";
-  return `Too long: an SMS holds at most ${room} characters, with the card link and door code. ${advice}`;
-}
+export const shorteningAdvice = ({ templateId }, characters) =>
+  templateId === 'custom'
+    ? `Take out at least ${formatCount(characters)}, and every guest's will fit.`
+    : "Shorten the venue or the hosts' names, or use your own words.";
 
-/** Why this wording can go to nobody, or null. `guest` is any guest of the day, since all links are equally long. */
-export function wordingProblem(guest, context) {
-  const { templateId, text = '' } = context.wording;
-  const unknown = unknownPlaceholders(text);
-  if (unknown.length > 0) return `Karibu cannot fill in ${unknown.join(', ')}. Tap one of the details below instead.`;
-  const shortest = smsFor({ ...guest, name: '' }, context);
-  return shortest.fits ? null : tooLong(shortest, templateId);
+/** Why this wording can go to nobody, or undefined. `costliest` is the guest whom the advice must suit. */
+export function problemOf(costliest, scene) {
+  const { wording, day, now } = scene;
+  const problem = wordingProblem(wording, day, now);
+  const shortest = smsFor({ ...costliest, name: '' }, scene);
+  if (problem || shortest.fits) return problem?.message;
+  const room = smsRoom(shortest.encoding, LIMITS.smsSegments);
+  const advice = shorteningAdvice(wording, charactersOver(smsFor(costliest, scene)));
+  return `Too long: a message holds at most ${room} characters, with the card link and door code. ${advice}`;
 }
 
 /** Puts `placeholder` in place of the selected part of `text`, apart from the words around it → `{text, caret}`. */

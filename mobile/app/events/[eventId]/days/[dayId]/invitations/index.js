@@ -1,13 +1,16 @@
-import { BatchHistory } from '@/components/messages/BatchHistory';
+import { router } from 'expo-router';
+import { InvitationsCard } from '@/components/messages/InvitationsCard';
 import { NoGuestsYet } from '@/components/messages/NoGuestsYet';
 import { NotReachedCard } from '@/components/messages/NotReachedCard';
-import { StartSendCards } from '@/components/messages/StartSendCards';
+import { SendHistory } from '@/components/messages/SendHistory';
 import { UnfinishedSendCard } from '@/components/messages/UnfinishedSendCard';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useSummary } from '@/hooks/days/useDays';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { dayPath } from '@/lib/shell/routes';
 
 const InvitationsScreen = () => {
   const { event, day } = useWorkspace();
@@ -22,8 +25,15 @@ const InvitationsScreen = () => {
             <NoGuestsYet day={day} />
           ) : (
             <>
-              <StartSendCards day={day} summary={summary} />
-              <BatchHistory event={event} day={day} />
+              <InvitationsCard event={event} day={day} summary={summary} />
+              <RowGroup>
+                <ListRow
+                  icon="notifications-outline"
+                  title="Reminders"
+                  onPress={() => router.push(dayPath(day, 'reminders'))}
+                />
+              </RowGroup>
+              <SendHistory event={event} day={day} />
             </>
           )
         }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FixNumberSheet } from '@/components/messages/FixNumberSheet';
+import { MarkReachedSheet } from '@/components/messages/MarkReachedSheet';
 import { NotReachedList } from '@/components/messages/NotReachedList';
 import { SendSheet, toastQueued } from '@/components/messages/SendSheet';
 import { Button } from '@/components/ui/Button';
@@ -8,22 +9,26 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { BETWEEN_SHEETS_MS } from '@/components/ui/Sheet';
-import { useNotReached } from '@/hooks/messages/useMessages';
+import { useFailures } from '@/hooks/messages/useMessages';
+import { useReachByHand } from '@/hooks/messages/useReachByHand';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { dayPath, progressPath } from '@/lib/shell/routes';
+import { requestFor } from '@/lib/messages/not-reached';
+import { dayPath } from '@/lib/shell/routes';
 
 const NotReachedScreen = () => {
   const { event, day } = useWorkspace();
-  const query = useNotReached(day.id);
+  const query = useFailures(day.id);
+  const byHand = useReachByHand({ event, day });
   const [fixing, setFixing] = useState(null);
   const [request, setRequest] = useState(null);
 
+  const onRemedy = (row, guestIds, name, note) => setRequest({ ...requestFor(row, guestIds, event), name, note });
   const offerInvitation = ({ id, name }) => {
-    setFixing(null);
+    const remedy = fixing.kind === 'invite' && fixing.remedy === 'resend' ? 'resend' : 'invite';
     const note = 'The number is saved. The new card has not been sent yet.';
-    setTimeout(() => setRequest({ kind: 'invite', guestIds: [id], name, note }), BETWEEN_SHEETS_MS);
+    setFixing(null);
+    setTimeout(() => onRemedy({ ...fixing, remedy }, [id], name, note), BETWEEN_SHEETS_MS);
   };
-  const showSent = ({ queued, batchIds }) => (queued > 1 ? router.push(progressPath(day, batchIds)) : toastQueued());
   const empty = (
     <EmptyState
       icon="checkmark-done"
@@ -40,7 +45,7 @@ const NotReachedScreen = () => {
   return (
     <Screen title="Not reached" subtitle={day.label} query={query} scroll={false}>
       <QueryState query={query} empty={empty}>
-        {(rows) => <NotReachedList event={event} day={day} rows={rows} onFix={setFixing} onSend={setRequest} />}
+        {(failures) => <NotReachedList {...{ event, day, failures, byHand, onRemedy }} onFix={setFixing} />}
       </QueryState>
       {fixing && (
         <FixNumberSheet
@@ -51,7 +56,8 @@ const NotReachedScreen = () => {
           onClose={() => setFixing(null)}
         />
       )}
-      <SendSheet event={event} day={day} request={request} onSent={showSent} onClose={() => setRequest(null)} />
+      <SendSheet event={event} day={day} request={request} onSent={toastQueued} onClose={() => setRequest(null)} />
+      <MarkReachedSheet {...byHand.offer} />
     </Screen>
   );
 };

@@ -2,72 +2,76 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ProgressList } from '@/components/messages/ProgressList';
-import { SendSheet } from '@/components/messages/SendSheet';
+import { SendSheet, toastQueued } from '@/components/messages/SendSheet';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useProgress } from '@/hooks/messages/useMessages';
-import { useOnline } from '@/hooks/remote/useOnline';
-import { useLateSkips } from '@/hooks/messages/useStoredSend';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { batchName, momentAt } from '@/lib/messages/delivery';
-import { wordingOf } from '@/lib/messages/wording';
-import { dayPath, progressPath } from '@/lib/shell/routes';
-import { formatCount } from '@/lib/words';
+import { useSend, useStopSend } from '@/hooks/messages/useSends';
+import { useOnline } from '@/hooks/remote/useOnline';
+import { sendName } from '@/lib/messages/send-words';
+import { dayPath } from '@/lib/shell/routes';
+import { countOf, formatCount } from '@/lib/words';
 
-const Progress = ({ event, day, batchIds }) => {
-  const query = useProgress(day.id, batchIds);
-  const skipped = useLateSkips(batchIds);
-  const online = useOnline();
-  const [resend, setResend] = useState(null);
-  const { batch, messages = [], resendIds } = query.data ?? {};
-
-  const footer = messages.some(({ open }) => open) && (
+const Actions = ({ day, send, onResend }) => {
+  const { stoppable, open } = send;
+  const stop = useStopSend(day.id);
+  const button = { className: 'grow', disabled: !useOnline() };
+  return (
     <View className="flex-row flex-wrap gap-2">
-      <Button
-        className="grow"
-        variant="secondary"
-        label="Not reached"
-        onPress={() => router.push(dayPath(day, 'not-reached'))}
-      />
-      {resendIds.length > 0 && (
+      {stoppable > 0 && (
+        <ConfirmButton
+          {...button}
+          destructive
+          label="Stop"
+          title="Stop this send?"
+          message={`${countOf(stoppable, 'guest')} still waiting will not get it. What has left cannot be called back.`}
+          cancelLabel="Keep sending"
+          onConfirm={() => stop.mutateAsync(send)}
+        />
+      )}
+      {open.failed + open.unknown > 0 && (
         <Button
           className="grow"
-          label={`Resend failed (${formatCount(resendIds.length)})`}
-          disabled={!online}
-          onPress={() => setResend({ kind: batch.kind, guestIds: resendIds, wording: wordingOf(batch), resend: true })}
+          variant="secondary"
+          label="Not reached"
+          onPress={() => router.push(dayPath(day, 'not-reached'))}
         />
+      )}
+      {open.failed > 0 && (
+        <Button {...button} label={`Resend failed (${formatCount(open.failed)})`} onPress={onResend} />
       )}
     </View>
   );
+};
+
+const Progress = ({ event, day, id }) => {
+  const query = useSend(day.id, id);
+  const [request, setRequest] = useState(null);
+  const send = query.data;
+  if (send && !send.queuedAt) return <Redirect href={dayPath(day, 'reminders')} />;
+
+  const hasActions = Boolean(send) && send.stoppable + send.open.failed + send.open.unknown > 0;
   return (
     <Screen
       title="Progress"
-      subtitle={batch ? `${batchName(batch)} · ${momentAt(batch.createdAt, event)} · ${day.label}` : day.label}
+      subtitle={send ? `${sendName(send)} · ${day.label}` : day.label}
       back={dayPath(day, 'invitations')}
       query={query}
       scroll={false}
-      footer={footer}
+      footer={hasActions && <Actions day={day} send={send} onResend={() => setRequest({ resend: send })} />}
     >
-      <QueryState query={query}>
-        {(progress) => <ProgressList day={day} progress={progress} skipped={skipped} />}
-      </QueryState>
-      <SendSheet
-        event={event}
-        day={day}
-        request={resend}
-        onSent={(sent) => router.replace(progressPath(day, sent.batchIds))}
-        onClose={() => setResend(null)}
-      />
+      <QueryState query={query}>{() => <ProgressList event={event} day={day} send={send} />}</QueryState>
+      <SendSheet {...{ event, day, request }} onSent={toastQueued} onClose={() => setRequest(null)} />
     </Screen>
   );
 };
 
 const ProgressScreen = () => {
   const { event, day } = useWorkspace();
-  const { send: batches } = useLocalSearchParams();
-  if (!batches) return <Redirect href={dayPath(day, 'invitations')} />;
-  return <Progress event={event} day={day} batchIds={String(batches).split(',')} />;
+  const { send } = useLocalSearchParams();
+  return send ? <Progress event={event} day={day} id={send} /> : <Redirect href={dayPath(day, 'invitations')} />;
 };
 
 export default ProgressScreen;

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+
+const nameOf = ({ label, detail }) => [label, detail].filter(Boolean).join(', ');
+
+const Words = ({ label, detail }) => (
+  <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
+    <Text className="text-base font-medium text-ink">{label}</Text>
+    {Boolean(detail) && <Text className="text-sm text-label">{detail}</Text>}
+  </View>
+);
+
+/**
+ * One of `options`, each `{value, label, detail?}`, folded into a line that reads as `shown` or else as the chosen one.
+ * With `children`, which refine the choice, its sheet stays until Done.
+ */
+export const ChoiceLine = ({ label, title = label, options, value, shown, onChange, children }) => {
+  const [open, setOpen] = useState(false);
+  const chosen = shown ?? options.find((option) => option.value === value);
+  const choose = (next) => {
+    if (next !== value) onChange(next);
+    setOpen(Boolean(children));
+  };
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${nameOf(chosen)}`}
+        onPress={() => setOpen(true)}
+        className="min-h-12 flex-row items-center gap-2 px-gutter py-1.5 active:bg-neutral-soft"
+      >
+        <Text className="min-w-[72px] text-sm font-semibold text-label">{label}</Text>
+        <Words {...chosen} />
+        <Icon name="chevron-down" size={18} color="muted" />
+      </Pressable>
+      <Sheet open={open} title={title} onClose={() => setOpen(false)}>
+        <View role="radiogroup" aria-label={title}>
+          {options.map((option) => (
+            <Pressable
+              key={option.value}
+              role="radio"
+              aria-checked={option.value === value}
+              aria-label={nameOf(option)}
+              onPress={() => choose(option.value)}
+              className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+            >
+              <Icon name={option.value === value ? 'radio-button-on' : 'radio-button-off'} size={22} color="brand" />
+              <Words {...option} />
+            </Pressable>
+          ))}
+        </View>
+        {children}
+        {children && <Button label="Done" onPress={() => setOpen(false)} />}
+      </Sheet>
+    </>
+  );
+};

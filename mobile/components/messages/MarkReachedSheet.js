@@ -1,0 +1,26 @@
+import { Text } from 'react-native';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { useMarkReached } from '@/hooks/messages/useMessages';
+import { Addressee } from './Addressee';
+
+export const MarkReachedSheet = ({ guest, copied, onClose }) => {
+  const mark = useMarkReached();
+  return (
+    <ConfirmSheet
+      open={Boolean(guest)}
+      title="Mark as reached?"
+      confirmLabel="Mark as reached"
+      cancelLabel="Not yet"
+      onConfirm={() => mark.mutateAsync({ id: guest.id, reached: true })}
+      onClose={onClose}
+    >
+      <Addressee name={guest?.name} />
+      {copied && <Notice tone="good">Invitation copied. Paste it into a chat.</Notice>}
+      <Text className="text-base text-label">
+        Do this once they have their card and know all that was sent so far. They then leave Not reached, and get
+        reminders like everyone else.
+      </Text>
+    </ConfirmSheet>
+  );
+};

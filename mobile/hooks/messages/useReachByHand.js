@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import { toast } from '@/components/ui/Toast';
+import { shareText } from '@/lib/messages/share-text';
+import { defaultWording, smsFor } from '@/lib/messages/wording';
+
+/** The ways to a guest that need no SMS. Each ends by offering to mark them: `offer` is for `MarkReachedSheet`. */
+export function useReachByHand({ event, day }) {
+  const [offered, setOffered] = useState(null);
+
+  function call(guest) {
+    Linking.openURL(`tel:${guest.phone}`).then(
+      () => setOffered({ guest }),
+      () => toast('This device cannot make calls.', 'bad'),
+    );
+  }
+
+  function share(guest) {
+    shareText(smsFor(guest, { wording: defaultWording('invite', event), event, day }).body).then(
+      (outcome) => outcome !== 'dismissed' && setOffered({ guest, copied: outcome === 'copied' }),
+      () => toast("The card could not be shared. Copy its link from the guest's messages.", 'bad'),
+    );
+  }
+
+  return {
+    call,
+    share,
+    mark: (guest) => setOffered({ guest }),
+    offer: { ...offered, onClose: () => setOffered(null) },
+  };
+}
