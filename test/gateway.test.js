@@ -82,6 +82,39 @@ onBothEngines('the outbox and its gateway', (karibu) => {
     await untilOutcomes(host, batchId, outcomes({ delivered: 3 }));
   });
 
+  it('stops or writes again a message that comes back after a change passed it by', async () => {
+    let refuse;
+    const noConnection = new Promise((resolve) => (refuse = () => resolve(RESULTS.unreachable)));
+    const [moved, stopped] = [
+      await weddingOf(host, 2, noConnection, karibu.gateway),
+      await weddingOf(host, 2, noConnection, karibu.gateway),
+    ];
+    const [movedId, stoppedId] = [await invite(moved), await invite(stopped)];
+    await untilLength(karibu.gateway.sent, 4);
+    await host.ok.patch(`/days/${moved.day.id}`, { venue: 'Mlimani Hall' });
+    await host.ok.delete(`/sends/${stoppedId}`);
+
+    karibu.gateway.sent.length = 0;
+    karibu.gateway.answers.clear();
+    karibu.gateway.line.isDown = true;
+    refuse();
+    await untilOutcomes(host, stoppedId, outcomes({ cancelled: 2 }));
+    await karibu.gateway.comeBack();
+    await untilOutcomes(host, movedId, outcomes({ delivered: 2 }));
+    assert.deepEqual(
+      karibu.gateway.sent.map((sms) => sms.text.includes('Mlimani Hall')),
+      [true, true],
+    );
+  });
+
+  it('says that a send waits for the gateway while the gateway holds it', async () => {
+    const sendId = await invite(await weddingOf(host, 1, RESULTS.held, karibu.gateway));
+    const isWaiting = async () => (await host.ok.get(`/sends/${sendId}`)).waitingForGateway;
+    await eventually(async () => assert.ok(await isWaiting()));
+    await karibu.outbox.record(karibu.gateway.sent[0], RESULTS.sent);
+    assert.equal(await isWaiting(), false);
+  });
+
   it('goes on at once, one at a time, after one or two calls that end unknown', async () => {
     const wedding = await doubtful(12);
     await untilOutcomes(host, await invite(wedding, wedding.guests.slice(0, 1)), ['unknown']);
