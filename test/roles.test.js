@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
+import { before, it } from 'node:test';
 import { fullWedding } from './support/cast.js';
 import { newPhone } from './support/client.js';
 import { onBothEngines } from './support/in-process.js';
+import { markForRewind } from './support/rewind.js';
 import { requestFor, ROUTES } from './support/routes.js';
 
 const OK = 'allowed';
@@ -29,18 +30,21 @@ onBothEngines('every route against every role', (karibu) => {
     assert.deepEqual(Object.keys(ROUTES).sort(), served.sort());
   });
 
-  // A wedding serves until a call has changed it.
-  let cast;
+  let cast, rewind;
+  before(async () => {
+    const { phone } = await karibu.stranger.ok.post('/auth/code', { phone: newPhone() });
+    cast = { ...(await fullWedding(karibu)), signedOut: karibu.stranger, phoneWithCode: phone };
+    rewind = await markForRewind(karibu.db);
+  });
+
   for (const [route, [who]] of Object.entries(ROUTES)) {
     it(route, async () => {
       const answers = [];
       for (const role of ROLES) {
-        cast ??= { ...(await fullWedding(karibu)), signedOut: karibu.stranger };
-        cast.phoneWithCode = (await karibu.stranger.ok.post('/auth/code', { phone: newPhone() })).phone;
         const { method, path, body } = requestFor(route, cast);
         const { status } = await cast[role].call(method, path, body);
         answers.push(status < 400 ? OK : status);
-        if (status < 400 && method !== 'GET') cast = undefined;
+        if (status < 400 && method !== 'GET') await rewind();
       }
       assert.deepEqual(answers, EXPECTED[who], ROLES.join(', '));
     });

@@ -7,7 +7,8 @@ import { describeContents, FORMAT_VERSION, tablesInOrder } from './format.js';
 const ROWS_A_PIECE = 1_000;
 const IMAGES_A_PIECE = 10;
 
-async function* linesOf(tx, version) {
+/** A backup's lines, its heading first. */
+export async function* linesOf(tx, version) {
   yield `${JSON.stringify({ karibuBackup: FORMAT_VERSION, schemaVersion: version, createdAt: new Date() })}\n`;
   for (const { name, sql } of await tablesInOrder(tx)) {
     await tx.script(

@@ -7,7 +7,8 @@ import { OperatorError } from '../operator-error.js';
 import { missRestored } from '../planned/planning.js';
 import { goLive, hasHadGateway } from '../sms/going-live.js';
 import { RESULTS } from '../sms/results.js';
-import { describeContents, FORMAT_VERSION, tablesInOrder } from './format.js';
+import { describeContents, FORMAT_VERSION } from './format.js';
+import { load } from './load.js';
 import { withStoredDatabase } from './stored-database.js';
 
 /** The lines of `file`, each with its `text` and its parsed `value`. */
@@ -35,30 +36,6 @@ async function prepareEmptyDatabase(tx, heading, migrations) {
     );
   }
   await migrations.migrateTo(heading.schemaVersion);
-}
-
-async function load(tx, lines) {
-  const tables = await tablesInOrder(tx);
-  // The rows already hold what triggers would add, such as the places that reminders take.
-  for (const { sql } of tables)
-    await tx.script(`alter table ${sql.name} disable trigger user; delete from ${sql.name}`);
-
-  for await (const { text, value } of lines) {
-    const { sql } = tables.find(({ name }) => name === value.table);
-    // The database reads the text itself, since JavaScript would round a long amount.
-    await tx.run(
-      `insert into ${sql.name} (${sql.columns})
-       select ${sql.columns} from json_populate_recordset(null::${sql.name}, $1::json -> 'rows')`,
-      [text],
-    );
-  }
-
-  for (const { name, counters, sql } of tables) {
-    await tx.script(`alter table ${sql.name} enable trigger user`);
-    for (const counter of counters) {
-      await tx.run(`select setval(pg_get_serial_sequence($1, $2), max(${counter})) from ${sql.name}`, [name, counter]);
-    }
-  }
 }
 
 /** Loads a backup into an empty database, wholly or not at all → a line for the operator. */

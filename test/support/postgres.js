@@ -30,8 +30,8 @@ export async function queryOnce(url, text, values) {
   }
 }
 
-/** A PostgreSQL server of this process's own, with default settings. Its databases' owner is no superuser. */
-export async function startPostgres() {
+/** A PostgreSQL server of this process's own, with default settings but for `fsync`. Its databases' owner is no superuser. */
+export async function startPostgres({ fsync = false } = {}) {
   const [folder, port] = [scratchFolder(), await freePort()];
   if (account.uid) chownSync(folder, NOBODY, NOBODY);
   const options = { ...account, cwd: folder, env: { LC_ALL: 'C' } };
@@ -39,7 +39,7 @@ export async function startPostgres() {
 
   let isRunning = false;
   async function start() {
-    await run('pg_ctl', 'start', '-l', 'log', '-o', `-p ${port} -h 127.0.0.1 -k ${folder}`);
+    await run('pg_ctl', 'start', '-l', 'log', '-o', `-p ${port} -h 127.0.0.1 -k ${folder} -c fsync=${fsync}`);
     isRunning = true;
   }
   async function stop(mode = 'fast') {

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { it } from 'node:test';
-import { openEmbedded } from '../server/db/embedded.js';
-import { createLog } from '../server/log.js';
-import { freePort, scratchFolder } from './support/machine.js';
-import { runKaribu, spawnKaribu, startServer } from './support/server.js';
-import { eventually } from './support/waiting.js';
-import { createWedding } from './support/wedding.js';
+import { openEmbedded } from '../../server/db/embedded.js';
+import { createLog } from '../../server/log.js';
+import { freePort, scratchFolder } from '../support/machine.js';
+import { runKaribu, spawnKaribu, startServer } from '../support/server.js';
+import { eventually } from '../support/waiting.js';
+import { createWedding } from '../support/wedding.js';
 
 it('syncs each commit to disk, and vacuums and checkpoints on a timer', async (t) => {
   t.mock.timers.enable({ apis: ['setInterval'] });
@@ -52,6 +52,6 @@ it('survives a kill during its first start and a kill after a write, and admits 
 });
 
 it('pins the engine, whose folders do not open in its next minor version', () => {
-  const { dependencies } = JSON.parse(fs.readFileSync(new URL('../package.json', import.meta.url)));
+  const { dependencies } = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url)));
   assert.equal(dependencies['@electric-sql/pglite'], '0.6.2');
 });
