@@ -16,3 +16,6 @@ export const cardsAndPeople = (guests) =>
 /** "5 minutes ago". */
 export const ago = (instant, now) =>
   now - new Date(instant) < 60_000 ? 'less than a minute ago' : `${formatDistanceStrict(instant, now)} ago`;
+
+/** Lines or cells side by side, for a row of a list. */
+export const onOneLine = (text) => text.trim().replace(/\s*[\t\n]\s*/g, ' · ');

@@ -4,6 +4,7 @@ import { formatPhone } from '@karibu/rules/phone.js';
 import { Card, Fact } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { peopleOf } from '@/lib/words';
+import { CannotComeSwitch } from './CannotComeSwitch';
 import { GuestEditor } from './GuestEditor';
 
 /** Who the guest is, edited in place. */
@@ -29,6 +30,7 @@ export const GuestDetails = ({ event, guest }) => {
         <Fact className="grow" label="Party size" value={peopleOf(guest.partySize)} />
       </View>
       {guest.notes !== '' && <Fact label="Notes" value={guest.notes} />}
+      {!guest.checkedInAt && <CannotComeSwitch guest={guest} />}
     </Card>
   );
 };

@@ -1,26 +1,57 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { Text, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
 import { dayPath } from '@/lib/shell/routes';
+import { cardsAndPeople } from '@/lib/words';
 import { GuestRow } from './GuestRow';
 
 const openGuest = (guest) => router.push(dayPath({ id: guest.dayId, eventId: guest.eventId }, 'guests', guest.id));
 
-/** `view` names the search and filter that gave these `guests`; a new one starts at the top. */
-export const GuestList = ({ guests, view, selection: { ids, toggle } }) => {
-  const list = useRef(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+const Heading = ({ shown, isNear, isByName, onSort }) => (
+  <View className="border-b border-hairline">
+    {isNear && (
+      <View className="px-gutter pt-2.5">
+        <Notice tone="warn">No exact match. These are the nearest names.</Notice>
+      </View>
+    )}
+    <View className="flex-row items-center pl-gutter pr-1">
+      <Text className="flex-1 text-sm font-semibold text-label">{cardsAndPeople(shown)}</Text>
+      <Button
+        small
+        variant="quiet"
+        icon="swap-vertical"
+        label={isByName ? 'Sort as added' : 'Sort A to Z'}
+        onPress={() => onSort(!isByName)}
+      />
+    </View>
+  </View>
+);
 
-  if (guests.length === 0)
+/** The guests `shown` for a `query` and a `filter`, under their totals. A new view of them starts at the top. */
+export const GuestList = ({ query, filter, selection: { ids, toggle }, ...view }) => {
+  const { shown, isByName } = view;
+  const list = useRef(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter, isByName]);
+
+  if (shown.length === 0)
     return <EmptyState icon="search" title="No guest matches" message="Try another filter, or fewer letters." />;
   return (
     <List
       ItemSeparatorComponent={null}
+      ListHeaderComponent={<Heading {...view} />}
       ref={list}
-      data={guests}
+      data={shown}
       renderItem={({ item }) => (
-        <GuestRow guest={item} selected={ids?.has(item.id)} onPress={ids ? toggle : openGuest} />
+        <GuestRow
+          guest={item}
+          selected={ids?.has(item.id)}
+          showsNotes={query !== ''}
+          onPress={ids ? toggle : openGuest}
+        />
       )}
     />
   );

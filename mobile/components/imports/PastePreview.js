@@ -4,15 +4,11 @@ import { formatPhone } from '@karibu/rules/phone.js';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { countOf, formatCount, peopleOf } from '@/lib/words';
+import { countOf, formatCount, onOneLine, peopleOf } from '@/lib/words';
 
 const LONGEST_SHOWN = 200;
 
-const shownText = ({ text }) =>
-  text
-    .slice(0, LONGEST_SHOWN)
-    .trim()
-    .replace(/\s*[\t\n]\s*/g, ' · ');
+const shownText = ({ text }) => onOneLine(text.slice(0, LONGEST_SHOWN));
 
 const ITEMS = {
   heading: ({ title, note }) => (
@@ -31,7 +27,7 @@ const ITEMS = {
     <ListRow title={name} subtitle={`${formatPhone(phone)} · ${peopleOf(partySize)}`}>
       {Boolean(notes) && (
         <Text numberOfLines={2} className="text-xs text-label">
-          {notes.replace(/\n+/g, ' · ')}
+          {onOneLine(notes)}
         </Text>
       )}
     </ListRow>

@@ -1,15 +1,19 @@
 import { useDeferredValue, useMemo } from 'react';
-import { createSearch } from '@karibu/rules/name-search.js';
-import { filtersWithCounts } from '@/lib/guests/guest-filters';
+import { createNearSearch } from '@karibu/rules/name-search.js';
+import { filtersWithCounts, sortedByName } from '@/lib/guests/guest-filters';
 
-/** The guests that match the search `text` and the `filter`, and every filter with its count under that search. */
-export function useFoundGuests(guests, text, filter) {
-  const search = useMemo(() => createSearch(guests), [guests]);
+/**
+ * The guests `shown` for the search `text` and the `filter`, and every filter with its count under that search.
+ * With `isNear`, nobody matched, and they are the nearest names.
+ */
+export function useFoundGuests(guests, { text, filter, isByName }) {
+  const search = useMemo(() => createNearSearch(isByName ? sortedByName(guests) : guests), [guests, isByName]);
   // The typed letter shows first, and the list follows.
   const query = useDeferredValue(text);
-  const found = useMemo(() => search(query), [search, query]);
+  const { found, isNear } = useMemo(() => search(query), [search, query]);
   return {
     query,
+    isNear,
     shown: useMemo(() => found.filter(filter.matches), [found, filter]),
     filters: useMemo(() => filtersWithCounts(found), [found]),
   };

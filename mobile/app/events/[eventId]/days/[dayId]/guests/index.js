@@ -10,9 +10,9 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useDoorReady } from '@/hooks/door-hosts/useDoorReady';
-import { useBulkSelect } from '@/hooks/guests/useBulkSelect';
 import { useFoundGuests } from '@/hooks/guests/useFoundGuests';
 import { useGuests } from '@/hooks/guests/useGuests';
+import { useSelecting } from '@/hooks/guests/useGuestSelection';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { guestFilter } from '@/lib/guests/guest-filters';
 
@@ -24,14 +24,16 @@ const GuestListScreen = () => {
   useDoorReady(day.id, guests.data);
   const filter = guestFilter(useLocalSearchParams().filter);
   const [text, setText] = useState('');
-  const { query, shown, filters } = useFoundGuests(guests.data ?? NOT_LOADED, text, filter);
-  const selection = useBulkSelect();
+  const [isByName, setByName] = useState(false);
+  const all = guests.data ?? NOT_LOADED;
+  const { filters, ...found } = useFoundGuests(all, { text, filter, isByName });
+  const selection = useSelecting(day.id);
 
   const hasGuests = guests.data?.length > 0;
   const { action, bar } = selection.ids
     ? {
         action: { label: 'Done', onPress: selection.stop },
-        bar: <SelectionBar day={day} shown={shown} selection={selection} />,
+        bar: <SelectionBar guests={all} shown={found.shown} selection={selection} />,
       }
     : { action: { label: 'Select', onPress: selection.start }, bar: <AddGuestsBar day={day} /> };
 
@@ -48,12 +50,7 @@ const GuestListScreen = () => {
         {() => (
           <>
             <View className="bg-surface px-gutter pb-1 pt-2.5">
-              <SearchBox
-                label="Search guests"
-                placeholder="Search by name or phone"
-                value={text}
-                onChangeText={setText}
-              />
+              <SearchBox label="Search guests" placeholder="Name, phone or notes" value={text} onChangeText={setText} />
             </View>
             <FilterStrip
               label="Status"
@@ -61,7 +58,7 @@ const GuestListScreen = () => {
               value={filter.value}
               onChange={(name) => router.setParams({ filter: name })}
             />
-            <GuestList guests={shown} view={`${filter.value} ${query}`} selection={selection} />
+            <GuestList {...found} filter={filter} isByName={isByName} onSort={setByName} selection={selection} />
           </>
         )}
       </QueryState>
