@@ -8,6 +8,7 @@ import { hasLetter, tidy } from './pasted-text.js';
 export const COLUMN_ROLES = ['name', 'phone', 'partySize', 'plusOnes', 'notes', 'skip'];
 
 const CELLS_TO_JUDGE_BY = 200;
+const SAMPLES = 3;
 const LONGEST_PARTY = 40;
 const SHORTEST_COUNT = 5;
 const ROW_NUMBER = /^[#(]?(\d{1,5})(?:[.,]0+|[.)])?$/;
@@ -129,7 +130,7 @@ function findPlainList(columns) {
 }
 
 /**
- * Judges a table by the cells of its `rows` → `{columns: [{at, heading, kind, sample, role, isUnsure}], isPlainList}`.
+ * Judges a table by the cells of its `rows` → `{columns: [{at, heading, kind, samples, role, isUnsure}], isPlainList}`.
  * A column that `isUnsure` may hold the party size, and only the host can say. The roles `chosen` override ours.
  * It yields after each column.
  */
@@ -154,7 +155,7 @@ export function* readColumns({ headings, kinds, headingRow }, rows, chosen = [])
       at,
       heading,
       kind,
-      sample: cells[0] ?? '',
+      samples: [...new Set(cells.slice(0, CELLS_TO_JUDGE_BY))].slice(0, SAMPLES),
       role: chosen[at] ?? role,
       isUnsure: isUnsure && !chosen[at],
     })),

@@ -68,14 +68,14 @@ function readCells(filled, columns, readPhone) {
   if (isSideBySide && names.filter(({ kind }) => kind === 'name').length > 1) {
     return { error: 'There are two guests in this row. Put each in a row of their own.' };
   }
+  if (holdsPhone(written))
+    return { error: 'There is a phone number in this name. Give each guest a row, and each number a cell.' };
   if (!phoneCell || !/\d/.test(tidy(phoneCell.text))) return { error: NO_PHONE, isUnfilled: !written && !phoneCell };
 
   const digits = phoneInCell(phoneCell.text);
   const { phone, error } = digitCount(digits) > LONGEST_PHONE ? { error: TWO_PHONES } : readPhone(digits);
   if (error) return { error };
   if (!hasLetter(written)) return { error: NO_NAME };
-  if (holdsPhone(written))
-    return { error: 'There is a phone number in this name. Give each guest a row, and each number a cell.' };
 
   const { body } = unlisted(written);
   const { parties, pieces } = filled.some(isPartyColumn) ? { parties: [], pieces: [body] } : takePartyMarks(body);
@@ -87,7 +87,9 @@ function readCells(filled, columns, readPhone) {
 
 // Where a table has other columns, a number out of its place may be a table or an age, so it is never guessed at.
 function isSimple(columns) {
-  const used = columns.filter(({ at, heading, sample, role }) => (heading || sample) && !(at === 0 && role === 'skip'));
+  const used = columns.filter(
+    ({ at, heading, samples, role }) => (heading || samples.length > 0) && !(at === 0 && role === 'skip'),
+  );
   const others = used.filter(({ role }) => role !== 'phone' && role !== 'partySize');
   return others.length === 1 && others[0].role === 'name';
 }

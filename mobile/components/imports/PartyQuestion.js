@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { columnTitle, settled, withRole } from '@/lib/imports/paste-columns';
+import { columnTitle, examplesOf, settled, withRole } from '@/lib/imports/paste-columns';
 
 const quoted = (column) => (column.heading ? `“${column.heading}”` : columnTitle(column).toLowerCase());
 
@@ -22,7 +22,7 @@ export const PartyQuestion = ({ table, unsure, onChoose }) => {
   return (
     <Card icon="help" title={isOne ? `Does ${quoted(first)} count people?` : 'Which column is the party size?'}>
       <Text numberOfLines={4} className="text-sm text-label">
-        {unsure.map((column) => `${columnTitle(column)} starts with “${column.sample}”.`).join(' ')}
+        {unsure.map((column) => `${columnTitle(column)} has ${examplesOf(column)}.`).join('\n')}
       </Text>
       {answers.map(([label, columns], at) => (
         <Button key={at} label={label} variant="secondary" small onPress={() => onChoose(columns)} />

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { columnTitle, ROLE_WORDS, withRole } from '@/lib/imports/paste-columns';
+import { columnTitle, examplesOf, isFilled, ROLE_WORDS, withRole } from '@/lib/imports/paste-columns';
 
 const ColumnTile = ({ column, onPress }) => {
   const { label } = column.isUnsure ? { label: 'Not sure' } : ROLE_WORDS[column.role];
@@ -17,7 +16,7 @@ const ColumnTile = ({ column, onPress }) => {
       className={`min-h-11 max-w-40 rounded-xl border px-3 py-1.5 active:opacity-60 ${isAside ? 'border-line bg-surface' : 'border-brand bg-blush'}`}
     >
       <Text numberOfLines={1} className="text-xs text-label">
-        {column.heading || column.sample}
+        {column.heading || column.samples[0]}
       </Text>
       <View className="flex-row items-center gap-1">
         <Text className={`text-sm font-semibold ${isAside ? 'text-ink' : 'text-heading'}`}>{label}</Text>
@@ -27,10 +26,26 @@ const ColumnTile = ({ column, onPress }) => {
   );
 };
 
+const RoleOption = ({ label, detail, isChosen, onPress }) => (
+  <Pressable
+    role="radio"
+    aria-label={label}
+    aria-checked={isChosen}
+    onPress={onPress}
+    className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-60"
+  >
+    <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} size={24} color={isChosen ? 'brand' : 'muted'} />
+    <View className="flex-1">
+      <Text className="text-base text-ink">{label}</Text>
+      <Text className="text-sm text-label">{detail}</Text>
+    </View>
+  </Pressable>
+);
+
 /** What each column of a pasted `table` was taken for. A tap on one changes that, through `onChoose(columns)`. */
 export const PasteColumns = ({ table, onChoose }) => {
   const [asking, setAsking] = useState(null);
-  const filled = table.columns.filter(({ sample }) => sample);
+  const filled = table.columns.filter(isFilled);
   const choose = (role) => {
     setAsking(null);
     onChoose(withRole(table, asking.at, role));
@@ -46,20 +61,18 @@ export const PasteColumns = ({ table, onChoose }) => {
       {asking && (
         <Sheet open title={`What is in ${columnTitle(asking)}?`} onClose={() => setAsking(null)}>
           <Text numberOfLines={2} className="text-base text-label">
-            It starts with “{asking.sample}”.
+            It has {examplesOf(asking)}.
           </Text>
-          <RowGroup>
-            {Object.entries(ROLE_WORDS).map(([role, { label, detail }]) => (
-              <ListRow
+          <View role="radiogroup" aria-label={columnTitle(asking)}>
+            {Object.entries(ROLE_WORDS).map(([role, words]) => (
+              <RoleOption
                 key={role}
-                aria-label={label}
-                icon={role === asking.role && !asking.isUnsure ? 'radio-button-on' : 'radio-button-off'}
-                title={label}
-                subtitle={detail}
+                {...words}
+                isChosen={role === asking.role && !asking.isUnsure}
                 onPress={() => choose(role)}
               />
             ))}
-          </RowGroup>
+          </View>
         </Sheet>
       )}
     </Section>

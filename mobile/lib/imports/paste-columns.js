@@ -1,7 +1,7 @@
-// What the host says of a pasted table's columns is `{shape, roles}`, with no role for a column that is still in doubt.
 import { missingRole } from '@karibu/rules/pasted-columns.js';
-
+// What the host says of a pasted table's columns is `{shape, roles}`, with no role for a column that is still in doubt.
 const PARTY_ROLES = ['partySize', 'plusOnes'];
+const LONGEST_EXAMPLE = 30;
 const HELD_BY_ONE = ['phone', 'partySize'];
 
 export const ROLE_WORDS = {
@@ -14,6 +14,11 @@ export const ROLE_WORDS = {
 };
 
 export const columnTitle = ({ heading, at }) => heading || `Column ${at + 1}`;
+
+export const isFilled = ({ samples }) => samples.length > 0;
+
+/** “1”, “2”, “4”. */
+export const examplesOf = ({ samples }) => samples.map((cell) => `“${cell.slice(0, LONGEST_EXAMPLE)}”`).join(', ');
 
 export const shapeOf = (table) => table?.headings.join(table.separator);
 
@@ -32,6 +37,4 @@ export const withRole = (table, at, role) =>
 
 /** `name` or `phone`, when a table has rows but no column is known to be that. */
 export const roleToChoose = (table) =>
-  table && !table.isPlainList && table.columns.some(({ sample }) => sample)
-    ? missingRole(settled(table).roles)
-    : undefined;
+  table && !table.isPlainList && table.columns.some(isFilled) ? missingRole(settled(table).roles) : undefined;
