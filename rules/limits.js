@@ -1,6 +1,7 @@
 /** Every limit that the app and the server both state and enforce. */
 export const LIMITS = Object.freeze({
   guestsPerDay: 10_000,
+  eventsPerOwner: 200,
   daysPerEvent: 20,
   membersPerEvent: 100,
   importRows: 5_000,

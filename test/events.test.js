@@ -120,6 +120,30 @@ onBothEngines('events and days', (karibu) => {
     assert.deepEqual(await editor.ok.get(`/days/${day.id}/door-log`), doorLog);
   });
 
+  it('gives an account 200 events at most, whether they are made, restored or handed to it', async () => {
+    const [collector, giver] = [await karibu.signIn(), await karibu.signIn()];
+    const create = () => collector.post('/events', { title: 'Harusi', hostNames: 'Neema' });
+    const { body: deleted } = await create();
+    await collector.ok.delete(`/events/${deleted.id}`);
+    await karibu.db.run(
+      `insert into events (id, title, host_names, time_zone, country, currency, language, owner_id, creator_mark)
+       select 'copy' || n, title, host_names, time_zone, country, currency, language, owner_id, creator_mark
+       from events, generate_series(1, 198) n where id = $1`,
+      [deleted.id],
+    );
+    const answers = await Promise.all(Array.from({ length: 5 }, create));
+    assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 200, 422, 422, 422]);
+    await assertRefused(collector.post(`/events/${deleted.id}/restore`), 422, 'limit_reached', /200 events/);
+
+    const { event: gift } = await createWedding(giver);
+    const member = await giver.ok.post(`/events/${gift.id}/members`, { phone: collector.user.phone, role: 'editor' });
+    await collector.ok.post(`/members/${member.id}/accept`);
+    const handOver = () => giver.patch(`/events/${gift.id}/members/${member.id}`, { role: 'owner' });
+    await assertRefused(handOver(), 422, 'limit_reached');
+    await collector.ok.delete(`/events/${answers.find(({ status }) => status === 200).body.id}`);
+    assert.equal((await handOver()).status, 200);
+  });
+
   it('purges every row of an event 30 days after its deletion', async () => {
     const { owner, event } = await fullWedding(karibu);
     await owner.ok.patch('/me', { lastEventId: event.id });

@@ -1,19 +1,30 @@
 import { Refusal } from '../refusal.js';
 import { sha256 } from '../secrets.js';
 
-const CEILINGS = [
-  ['phoneHour', 5, 'This number has had 5 codes in the last hour. Try again later.'],
+// One address has only half of a phone's codes, so a stranger cannot use them all up.
+const PHONE_LIMITS = [
+  ['phoneHereHour', 5, 'This number has had 5 codes in the last hour. Try again later.'],
   ['phoneDay', 20, 'This number has had 20 codes in the last day. Try again tomorrow.'],
+  ['phoneHereDay', 10, 'This number has had 10 codes from this network in the last day. Try again tomorrow.'],
+];
+
+// Anyone can use these up, so they do not bind those who are needed.
+const SHARED_CEILINGS = [
   ['addressHour', 60, '60 codes were asked for from this network in the last hour. Try again later.'],
   ['everyoneDay', 1000, 'This server has sent its 1,000 codes for the day. Try again tomorrow.'],
 ];
 
 const RECENT_COUNTS = `
-  select count(*) filter (where phone_hash = $1 and at > clock() - interval '1 hour')::int as phone_hour,
+  select count(*) filter (where phone_hash = $1 and address = $2 and at > clock() - interval '1 hour')::int
+      as phone_here_hour,
+    count(*) filter (where phone_hash = $1 and address = $2)::int as phone_here_day,
     count(*) filter (where phone_hash = $1)::int as phone_day,
     count(*) filter (where address = $2 and at > clock() - interval '1 hour')::int as address_hour,
     count(phone_hash) filter (where $3)::int as everyone_day
   from code_requests where at > clock() - interval '1 day'`;
+
+const IS_MEMBER = `
+  select exists (select from users u join members m on m.user_id = u.id where u.phone = $1 and m.status = 'active')`;
 
 const IS_KNOWN = `
   select $1 = any ($2) or exists (select from users where phone = $1) or exists (
@@ -27,7 +38,9 @@ export async function admitCodeRequest(db, { smsOwners, practice }, { phone, add
   const { id, isKnown } = await db.transaction(async (tx) => {
     await tx.run("select pg_advisory_xact_lock(hashtextextended('karibu code requests', 0))");
     const counts = await tx.row(RECENT_COUNTS, [phoneHash, address, !practice && !smsOwners]);
-    const reached = CEILINGS.find(([count, most]) => counts[count] >= most);
+    const isNeeded = smsOwners?.includes(phone) || (await tx.value(IS_MEMBER, [phone]));
+    const limits = isNeeded ? PHONE_LIMITS : [...PHONE_LIMITS, ...SHARED_CEILINGS];
+    const reached = limits.find(([count, most]) => counts[count] >= most);
     if (reached) throw new Refusal(429, 'too_often', reached[2]);
 
     const isKnown = !smsOwners || (await tx.value(IS_KNOWN, [phone, smsOwners]));

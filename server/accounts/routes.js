@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { z } from 'zod';
 import { id, phone } from '../../rules/fields.js';
 import { profileSchema, signInCode } from '../../rules/schemas.js';
@@ -12,23 +13,21 @@ export async function signInRoutes(app) {
   const byPhone = z.object({ phone: phone({ practice: app.settings.practice }) });
   const attemptOf = (request) => ({
     ...request.body,
-    address: request.ip,
+    // One IPv6 customer has a whole /64 to choose from.
+    address: normalizeIP(request.ip, 64),
     mayUsePracticeCode: allowsPracticeCode(app.settings, request),
   });
 
   app.post(
     '/auth/code',
-    described('Send a sign-in code', { body: byPhone, answer: z.object({ phone: z.string() }) }),
-    async (request) => {
-      await sendCode(app, attemptOf(request));
-      return { phone: request.body.phone };
-    },
+    described('Send a sign-in code', { body: byPhone, answer: z.object({ phone: z.string(), requestId: z.string() }) }),
+    async (request) => ({ phone: request.body.phone, requestId: await sendCode(app, attemptOf(request)) }),
   );
 
   app.post(
     '/auth/verify',
     described('Trade a code for a token', {
-      body: byPhone.extend({ code: signInCode }),
+      body: byPhone.extend({ code: signInCode, requestId: id.nullish() }),
       answer: z.object({ token: z.string(), user: User, isNew: z.boolean() }),
     }),
     (request) => verifyCode(app.db, attemptOf(request)),

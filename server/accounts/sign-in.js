@@ -1,60 +1,43 @@
-import { LIMITS } from '../../rules/limits.js';
+import { setTimeout } from 'node:timers/promises';
 import { Refusal } from '../refusal.js';
-import { newId, newSignInCode, sha256 } from '../secrets.js';
+import { newId, newSecret, newSignInCode } from '../secrets.js';
 import { admitCodeRequest, forgiveCodeRequest } from './code-requests.js';
+import { CODE_MINUTES, spendCode, storeCode } from './codes.js';
 import { PRACTICE_CODE } from './practice-code.js';
 import { openSession } from './sessions.js';
 import { USER_COLUMNS } from './user.js';
 
-const CODE_MINUTES = 10;
+// The call goes on after the wait, so the code may still arrive.
+const textCode = (outbox, phone, code) =>
+  Promise.race([
+    outbox.sendSignInCode({
+      to: phone,
+      text: `${code} is your Karibu code. It works for ${CODE_MINUTES} minutes. Do not share it.`,
+      validityMinutes: CODE_MINUTES,
+    }),
+    setTimeout(outbox.waits.signInCode, { outcome: 'unknown' }, { ref: false }),
+  ]);
 
-const codeHash = (phone, code) => sha256(`${phone} ${code}`);
-
-const storeCode = (db, phone, code, isPracticeCode) =>
-  db.run(
-    `insert into sign_in_codes (phone_hash, code_hash, is_practice_code, expires_at)
-     values ($1, $2, $3, clock() + make_interval(mins => $4))
-     on conflict (phone_hash) do update set code_hash = excluded.code_hash, wrong_tries = 0,
-       is_practice_code = excluded.is_practice_code, expires_at = excluded.expires_at`,
-    [sha256(phone), codeHash(phone, code), isPracticeCode, CODE_MINUTES],
-  );
-
-/** Gives `phone` a new code in place of any that it had. */
+/** Sends `phone` a new code → the id of this request, which only its asker knows. */
 export async function sendCode({ db, settings, outbox }, { phone, address, mayUsePracticeCode }) {
-  if (mayUsePracticeCode) return storeCode(db, phone, PRACTICE_CODE, true);
+  const requestId = newSecret();
+  const request = { phone, address, requestId };
+  if (mayUsePracticeCode) {
+    await storeCode(db, request, PRACTICE_CODE, true);
+    return requestId;
+  }
 
-  const requestId = await admitCodeRequest(db, settings, { phone, address });
+  const counted = await admitCodeRequest(db, settings, request);
   const code = newSignInCode();
-  const { outcome } = await outbox.sendSignInCode({
-    to: phone,
-    text: `${code} is your Karibu code. It works for ${CODE_MINUTES} minutes. Do not share it.`,
-    validityMinutes: CODE_MINUTES,
-  });
-  const wasAccepted = outcome === 'sent' || outcome === 'held';
+  const { outcome } = await textCode(outbox, phone, code);
   // A code that certainly never left must not replace one that arrived.
-  if (wasAccepted || outcome === 'unknown') await storeCode(db, phone, code, false);
-  else await forgiveCodeRequest(db, requestId);
-  if (wasAccepted) return;
-  throw new Refusal(503, 'sms_failed', 'The code could not be sent just now. Try again in a minute.');
-}
-
-// Answers the refusal rather than throwing it, since a wrong try must be committed.
-async function spendCode(tx, { phone, code, mayUsePracticeCode }) {
-  const key = [sha256(phone)];
-  const live = await tx.row(
-    'select * from sign_in_codes where phone_hash = $1 and expires_at > clock() for update',
-    key,
-  );
-  if (!live) return new Refusal(410, 'code_expired', 'This code has expired. Ask for a new one.');
-  if (live.wrongTries >= LIMITS.codeTries) {
-    return new Refusal(429, 'too_many_tries', `That was ${LIMITS.codeTries} wrong tries. Ask for a new code.`);
+  if (!['sent', 'held', 'unknown'].includes(outcome)) {
+    await forgiveCodeRequest(db, counted);
+    throw new Refusal(503, 'sms_failed', 'The code could not be sent just now. Try again in a minute.');
   }
-  if (live.codeHash.equals(codeHash(phone, code)) && (mayUsePracticeCode || !live.isPracticeCode)) {
-    await tx.run('delete from sign_in_codes where phone_hash = $1', key);
-    return null;
-  }
-  await tx.run('update sign_in_codes set wrong_tries = wrong_tries + 1 where phone_hash = $1', key);
-  return new Refusal(401, 'wrong_code', 'That code is wrong.', { triesLeft: LIMITS.codeTries - live.wrongTries - 1 });
+  await storeCode(db, request, code, false);
+  if (outcome !== 'unknown') return requestId;
+  throw new Refusal(503, 'sms_failed', 'The SMS service did not answer. The code may still arrive.', { requestId });
 }
 
 /** Signs a phone in, making its account on the first time → `{token, user, isNew}`. */

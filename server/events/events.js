@@ -1,6 +1,7 @@
 import { addDay } from '../days/days.js';
 import { invalid, Refusal } from '../refusal.js';
 import { newId } from '../secrets.js';
+import { checkOwnerLimit } from './owner-limit.js';
 
 const DEFAULTS = { timeZone: 'Africa/Dar_es_Salaam', country: 'TZ', currency: 'TZS', language: 'en' };
 const INVALID_PARAMETER = '22023';
@@ -42,6 +43,7 @@ export async function createEvent(tx, id, given) {
   const details = { ...DEFAULTS, ...given };
   await checkZone(tx, details.timeZone);
   await tx.run('select create_event($1, $2, $3)', [id, newId(), details]);
+  await checkOwnerLimit(tx, id);
   await addDay(tx, id, { type: 'wedding' });
   return id;
 }

@@ -7,6 +7,7 @@ import { rewriteWaiting } from '../messages/rewrite.js';
 import { followDays } from '../planned/planning.js';
 import { newId } from '../secrets.js';
 import { changeEvent, createEvent, listEvents, listRestorable, readEvent } from './events.js';
+import { checkOwnerLimit } from './owner-limit.js';
 
 const ScannerEvent = z.object({ id: z.string(), title: z.string(), role: z.literal('scanner') });
 const Event = ScannerEvent.extend({
@@ -76,6 +77,7 @@ export async function eventRoutes(app) {
       await tx.run('select restore_event($1)', [request.params.id]);
       const event = await hosted(tx, 'event', request.params.id);
       requireOwner(event, request.userId, 'restore this event');
+      await checkOwnerLimit(tx, event.id);
       return readEvent(tx, event.id);
     }),
   );

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../rules/limits.js';
 import { SCANNER_NEEDS_DAY } from '../../rules/schemas.js';
+import { checkOwnerLimit } from '../events/owner-limit.js';
 import { duplicatePhone, invalid, notFound, overLimit, Refusal } from '../refusal.js';
 import { newId } from '../secrets.js';
 
@@ -53,6 +54,7 @@ function keepTheOwner(member) {
 async function handOver(tx, heir) {
   if (heir.status !== 'active') throw invalid('Only a member who has joined can become the owner.', 'role');
   await tx.run('select hand_over($1)', [heir.id]);
+  await checkOwnerLimit(tx, heir.eventId);
 }
 
 export async function changeMember(tx, member, changes) {

@@ -6,8 +6,8 @@ import { HOME_COUNTRY } from '@/lib/events/countries';
 
 const SignInScreen = () => {
   const [country, setCountry] = useState(HOME_COUNTRY);
-  const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
-  if (sentTo) return <CodeStep phone={sentTo} onChangeNumber={() => setNumber({ typed })} />;
+  const [{ typed, request }, setNumber] = useState({ typed: '' });
+  if (request) return <CodeStep firstRequest={request} onChangeNumber={() => setNumber({ typed })} />;
   return <PhoneStep country={country} onCountry={setCountry} typed={typed} onSent={setNumber} />;
 };
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -19,7 +20,9 @@ function blameCodeField(error) {
   throw error.code === 'wrong_code' ? Object.assign(error, { field: 'code' }) : error;
 }
 
-export const CodeStep = ({ phone, onChangeNumber }) => {
+/** Takes the code of `firstRequest`, as `useRequestCode` gave it, or of a later one. */
+export const CodeStep = ({ firstRequest, onChangeNumber }) => {
+  const [{ phone, requestId, isInDoubt }, setRequest] = useState(firstRequest);
   const { t } = useTranslation();
   const practice = usePractice();
   const verify = useVerifyCode();
@@ -27,12 +30,19 @@ export const CodeStep = ({ phone, onChangeNumber }) => {
   const { control, reset, setError, busy, submit } = useSaveForm({
     schema,
     defaultValues: { code: '' },
-    save: ({ code }) => verify.mutateAsync({ phone, code }).catch(blameCodeField),
+    save: ({ code }) => verify.mutateAsync({ phone, code, requestId }).catch(blameCodeField),
   });
   const sendNewCode = () =>
     resend.mutate(phone, {
-      onSuccess: () => reset(),
-      onError: (error) => setError('root', { message: explain(error, t) }),
+      onSuccess: (request) => {
+        setRequest(request);
+        reset();
+      },
+      onError: (error) => {
+        // If only the answer was lost, a new code has replaced ours. With no request named, the newest is tried.
+        if (!error.refused) setRequest({ phone });
+        setError('root', { message: explain(error, t) });
+      },
     });
 
   return (
@@ -42,11 +52,12 @@ export const CodeStep = ({ phone, onChangeNumber }) => {
           {t('account.code.practice')}
         </Notice>
       )}
+      {isInDoubt && <Notice tone="warn">{t('account.code.inDoubt')}</Notice>}
       <TextField
         control={control}
         name="code"
         label={t('account.code.label')}
-        hint={resend.isSuccess && t('account.code.resent')}
+        hint={resend.isSuccess && !isInDoubt && t('account.code.resent')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -21,8 +21,8 @@ export const PhoneStep = ({ country, onCountry, typed, onSent }) => {
   const { control, getValues, busy, submit } = useSaveForm({
     schema: z.object({ phone: phone({ country, practice: usePractice() }) }),
     defaultValues: { phone: typed },
-    save: (values) => requestCode.mutateAsync(values.phone).then(() => values.phone),
-    onSaved: (sentTo) => onSent({ sentTo, typed: getValues('phone') }),
+    save: (values) => requestCode.mutateAsync(values.phone),
+    onSaved: (request) => onSent({ request, typed: getValues('phone') }),
   });
   return (
     <BrandFrame title={t('account.phone.title')} message={t('account.phone.message')}>

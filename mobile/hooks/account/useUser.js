@@ -30,9 +30,19 @@ export function useUserRefresh() {
 /** Takes `{displayName?, lastEventId?}`. */
 export const useUpdateUser = () => useSave({ send: (changes, api) => api.patch('/me', changes), onSuccess: keepUser });
 
-export const useRequestCode = () => useMutation({ mutationFn: (phone) => api.post('/auth/code', { phone }) });
+async function requestCode(phone) {
+  try {
+    return { phone, requestId: (await api.post('/auth/code', { phone })).requestId };
+  } catch (error) {
+    if (!error.body?.requestId) throw error;
+    return { phone, requestId: error.body.requestId, isInDoubt: true };
+  }
+}
 
-/** Takes `{phone, code}`, and signs in. */
+/** Takes a phone → `{phone, requestId, isInDoubt}`. In doubt, the gateway gave no answer, and the code may yet come. */
+export const useRequestCode = () => useMutation({ mutationFn: requestCode });
+
+/** Takes `{phone, code, requestId}`, and signs in. */
 export const useVerifyCode = () =>
   useMutation({ mutationFn: (attempt) => api.post('/auth/verify', attempt), onSuccess: startSession });
 
