@@ -41,8 +41,9 @@ const WAYS_TO_REACH = [
 const firstWay = (give) =>
   `case ${WAYS_TO_REACH.map(([by, holds, at]) => `when ${holds} then ${give(by, at)}`).join(' ')} end`;
 
-/** These two need `invitation`. The second is the API's `{by, at}`, or null. */
-export const IS_REACHED = `(${firstWay(() => 'true')} is not null)`;
+/** These three need `invitation`. The last is the API's `{by, at}`, or null. */
+export const REACHED_BY = firstWay((by) => `'${by}'`);
+export const IS_REACHED = `(${REACHED_BY} is not null)`;
 export const REACHED = firstWay((by, at) => `json_build_object('by', '${by}', 'at', iso(${at}))`);
 
 export const OPTED_OUT_AT = '(select o.at from opt_outs o where (o.day_id, o.phone) = (g.day_id, g.phone))';

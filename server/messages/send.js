@@ -5,14 +5,15 @@ import { newId } from '../secrets.js';
 import { planSend } from './plan.js';
 import { refusalOf } from './refusals.js';
 
+// Ids that begin with their batch's lie together in the index, where random ones would each touch another page.
 const INSERT_MESSAGES = `
   with batch as (
     insert into batches (event_id, day_id, send_id, id) select $1, $2, $3, unnest($5::text[])
   )
   insert into messages (event_id, day_id, send_id, kind, batch_id, id, guest_id, phone, card_version, body, segments)
-  select $1, $2, $3, $4, $5[(n - 1) / ${LIMITS.batchSize} + 1], row ->> 0, row ->> 1, row ->> 2, (row ->> 3)::int,
-    row ->> 4, (row ->> 5)::int
-  from jsonb_array_elements($6) with ordinality as given (row, n)`;
+  select $1, $2, $3, $4, batch_id, batch_id || '-' || n, sms ->> 0, sms ->> 1, (sms -> 2)::int, sms ->> 3, (sms -> 4)::int
+  from jsonb_array_elements($6) with ordinality as given (sms, n)
+  cross join lateral (select $5[(n - 1) / ${LIMITS.batchSize} + 1] as batch_id) part`;
 
 /** Throws the plan's refusal, if it has one. Once it has passed, the plan must be queued in this transaction. */
 export async function requireQueueable(tx, plan, settings) {
@@ -24,7 +25,7 @@ export async function requireQueueable(tx, plan, settings) {
 export function queueMessages(tx, { day, order, messages }, sendId, firstBatchId = newId()) {
   const length = Math.ceil(messages.length / LIMITS.batchSize);
   const batchIds = Array.from({ length }, (_, index) => (index === 0 ? firstBatchId : newId()));
-  const rows = messages.map((sms) => [newId(), sms.guestId, sms.phone, sms.cardVersion, sms.body, sms.segments]);
+  const rows = messages.map((sms) => [sms.guestId, sms.phone, sms.cardVersion, sms.body, sms.segments]);
   return tx.run(INSERT_MESSAGES, [day.eventId, day.id, sendId, order.kind, batchIds, JSON.stringify(rows)]);
 }
 

@@ -4,8 +4,9 @@ import { IS_REACHED, JOIN_INVITATION, OPTED_OUT_AT } from './delivery.js';
 /** The order in which the first of a guest's messages in a send is the one that they stand by. */
 export const BEST_FIRST = 'standing_of(m.outcome, m.error) desc, m.position desc';
 
+// With `=`, a plan made before the statistics know of a send reads all of it, through its index, for each message.
 export const IS_BEST = `not exists (
-  select from messages other where other.guest_id = m.guest_id and other.send_id = m.send_id
+  select from messages other where other.guest_id = m.guest_id and other.send_id is not distinct from m.send_id
     and (standing_of(other.outcome, other.error), other.position) > (standing_of(m.outcome, m.error), m.position)
 )`;
 

@@ -54,6 +54,18 @@ alter table messages alter send_id set not null;
 create index on messages (send_id);
 create index undelivered on messages (day_id) where outcome <> 'delivered';
 
+-- Checking this reference once a row was an eighth of a send's cost. Sends and deletions both hold the event's lock.
+alter table messages drop constraint messages_guest_id_event_id_fkey;
+
+create function delete_their_messages() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from messages where guest_id = any (array(select id from removed));
+  return null;
+end $$;
+create trigger delete_their_messages after delete on guests
+  referencing old table as removed for each statement execute function delete_their_messages();
+
 -- Of several messages that say the same to a guest, the highest here is where that guest stands.
 create type standing as enum ('stopped', 'failed', 'unknown', 'queued', 'sent', 'delivered');
 
