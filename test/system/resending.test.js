@@ -181,7 +181,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await editor.ok.post(`/days/${day.id}/sends`, { kind: 'reminder', filter: 'not_opened', ...UPDATE });
     await wedding.remind('all', ownWords('Wear white 👰‍♀️❤️'));
     const page = await wedding.open('invitations', TALL);
-    await seeButton(page, /^Invitation to 700 guests Dear .* Not yet sent · Neema Host · /);
+    await seeButton(page, /^Invitation to 700 guests Dear .* Everyone not yet invited · Neema Host · /);
     await seeButton(page, /^Change of plan to 700 guests Change of plan: .* Card not opened · Zawadi · /);
     assert.equal(await page.getByRole('button', { name: / to \d+ guests / }).count(), 3);
     await tap(page, /^Own words to 700 guests Wear white 👰‍♀️❤️ Everyone invited · Neema Host · /);

@@ -58,7 +58,7 @@ describe('invitations and reminders', needsBrowser, () => {
     await see(page, "1, all at today's limit of 3 reminders.");
     await seeButton(page, 'Send', { disabled: true });
 
-    await choose(page, 'To', "Everyone invited, 2, 1 at today's limit");
+    await choose(page, 'To', "Everyone invited, 2 (1 at today's limit)");
     await see(page, 'Charged as 1 SMS · TZS 22 · 1 skipped');
     await assertAccessible(page);
     await tap(page, 'Send to 1 guest');
@@ -268,7 +268,6 @@ describe('invitations and reminders', needsBrowser, () => {
     await tap(page, 'Share card');
     await see(page, 'Invitation copied.');
     assert.ok((await page.evaluate(() => navigator.clipboard.readText())).endsWith(`${doorCode} ${cardUrl}`));
-    await tap(page, 'Not yet');
 
     for (const action of ['opened', 'stop']) await fetch(`${cardUrl}/${action}`, { method: 'POST' });
     await page.reload();

@@ -6,7 +6,9 @@ import { ChoiceLine } from './ChoiceLine';
 
 function sizeWords(free, atLimit, { when }) {
   if (when || !atLimit) return formatCount(free + atLimit);
-  return `${formatCount(free + atLimit)}, ${free > 0 ? formatCount(atLimit) : 'all'} at today's limit`;
+  return (
+    formatCount(free + atLimit) + (free > 0 ? ` (${formatCount(atLimit)} at today's limit)` : ", all at today's limit")
+  );
 }
 
 /** Who gets a draft, with the size of each audience once that has loaded. */

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useGuestMessages } from '@/hooks/messages/useMessages';
-import { useReachByHand } from '@/hooks/messages/useReachByHand';
+import { isWorthMarking, useReachByHand } from '@/hooks/messages/useReachByHand';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { hostView } from '@/lib/messages/card-link';
 import { momentAt } from '@/lib/messages/delivery';
@@ -70,11 +70,19 @@ export const GuestMessaging = ({ event, day, guest }) => {
             onPress={() => onSend({ order: invitation })}
           />
         )}
-        <ReachedLine {...{ event, guest, online }} onMark={byHand.mark} />
+        <ReachedLine {...{ event, guest, online }} />
         <View className="flex-row flex-wrap gap-2">
           <SmallButton icon="call-outline" label="Call" onPress={() => byHand.call(guest)} />
           <SmallButton icon="share-social-outline" label="Share card" onPress={() => byHand.share(guest)} />
           <SmallButton icon="open-outline" label="Open card" onPress={() => Linking.openURL(hostView(guest.cardUrl))} />
+          {isWorthMarking(guest) && (
+            <SmallButton
+              icon="checkmark-circle-outline"
+              label="Mark as reached"
+              disabled={!online}
+              onPress={() => byHand.mark(guest)}
+            />
+          )}
         </View>
       </Card>
       <Card icon="notifications" title="Reminders">

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useMarkReached } from '@/hooks/messages/useMessages';
 import { Addressee } from './Addressee';
 
-export const MarkReachedSheet = ({ guest, copied, onClose }) => {
+export const MarkReachedSheet = ({ guest, note, onClose }) => {
   const mark = useMarkReached();
   return (
     <ConfirmSheet
@@ -16,7 +16,7 @@ export const MarkReachedSheet = ({ guest, copied, onClose }) => {
       onClose={onClose}
     >
       <Addressee name={guest?.name} />
-      {copied && <Notice tone="good">Invitation copied. Paste it into a chat.</Notice>}
+      {note && <Notice tone="good">{note}</Notice>}
       <Text className="text-base text-label">
         Do this once they have their card and know all that was sent so far. They then leave Not reached, and get
         reminders like everyone else.

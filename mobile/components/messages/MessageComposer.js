@@ -1,15 +1,36 @@
-import { Text, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { smsRoom } from '@karibu/rules/sms-text.js';
 import { TEMPLATE_IDS } from '@karibu/rules/templates.js';
 import { Card } from '@/components/ui/Card';
-import { ChoiceChips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { TEMPLATE_NAMES } from '@/lib/messages/send-words';
 import { costlyCharactersNote, shorteningAdvice } from '@/lib/messages/wording';
 import { formatCount } from '@/lib/words';
 import { OwnWordsBox } from './OwnWordsBox';
 import { SmsBubble } from './SmsBubble';
+
+// Chips would take a second line, and push the SMS out of view.
+const TemplateTabs = ({ draft, onChange }) => (
+  <View role="radiogroup" aria-label="Message" className="flex-row rounded-xl bg-neutral-soft">
+    {TEMPLATE_IDS[draft.kind].map((id) => {
+      const chosen = id === draft.templateId;
+      return (
+        <Pressable
+          key={id}
+          role="radio"
+          aria-checked={chosen}
+          onPress={() => onChange(id)}
+          className={`min-h-11 shrink grow justify-center rounded-xl border px-1.5 active:opacity-60 ${chosen ? 'border-brand bg-blush' : 'border-transparent'}`}
+        >
+          <Text className={`text-center text-sm font-semibold ${chosen ? 'text-heading' : 'text-label'}`}>
+            {TEMPLATE_NAMES[id]}
+          </Text>
+        </Pressable>
+      );
+    })}
+  </View>
+);
 
 const Sample = ({ name, body, encoding, units, segments, fits }) => (
   <View className="gap-1.5">
@@ -29,12 +50,7 @@ export const MessageComposer = ({ draft, sample, problem, preview, change }) => 
   const ownWords = draft.templateId === 'custom';
   return (
     <Card>
-      <ChoiceChips
-        label="Message"
-        options={TEMPLATE_IDS[draft.kind].map((value) => ({ value, label: TEMPLATE_NAMES[value] }))}
-        value={draft.templateId}
-        onChange={(templateId) => change({ templateId })}
-      />
+      <TemplateTabs draft={draft} onChange={(templateId) => change({ templateId })} />
       {ownWords && <OwnWordsBox text={draft.text} error={problem} onChange={(text) => change({ text })} />}
       {problem && !ownWords && <Notice tone="bad">{problem}</Notice>}
       {!problem && preview?.tooLongBy > 0 && (

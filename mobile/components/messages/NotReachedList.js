@@ -7,16 +7,14 @@ import { linesOf, REMEDY_NAMES, TROUBLE_WORDS } from '@/lib/messages/not-reached
 import { sendName } from '@/lib/messages/send-words';
 import { formatCount } from '@/lib/words';
 import { NotReachedGuest } from './NotReachedGuest';
-import { SendByline } from './SendRow';
-import { SmsBubble } from './SmsBubble';
+import { SentText } from './SendRow';
 
 const SendHeading = ({ event, send }) => (
   <View className="gap-1 border-y border-hairline bg-surface p-gutter">
     <Text role="heading" aria-level={2} className="text-lg font-semibold text-ink">
       {sendName(send)}
     </Text>
-    <SendByline event={event} send={send} />
-    <SmsBubble>{send.text ?? send.sample}</SmsBubble>
+    <SentText event={event} send={send} />
   </View>
 );
 

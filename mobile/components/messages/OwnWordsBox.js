@@ -37,7 +37,7 @@ export const OwnWordsBox = ({ text, error, onChange }) => {
       <TextBox
         ref={input}
         multiline
-        rows={4}
+        rows={3}
         label="Your message"
         placeholder="Tap a detail below to put it in. The card link and door code are added for you."
         value={text}

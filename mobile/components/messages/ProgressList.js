@@ -10,9 +10,8 @@ import { dayPath } from '@/lib/shell/routes';
 import { countOf, formatCount } from '@/lib/words';
 import { DeliveryBar } from './DeliveryBar';
 import { DeliveryPill, STANDING_LOOKS } from './DeliveryPill';
-import { SendByline } from './SendRow';
+import { SentText } from './SendRow';
 import { SkippedGuests } from './SkippedGuests';
-import { SmsBubble } from './SmsBubble';
 
 const STANDINGS = Object.keys(STANDING_LOOKS);
 
@@ -50,10 +49,7 @@ const Summary = ({ event, send, counts }) => (
         {send.total > send.guests.length && ` It went to ${formatCount(send.total)}; the others have been deleted.`}
       </Text>
     )}
-    <View className="gap-1.5">
-      {Boolean(send.text ?? send.sample) && <SmsBubble>{send.text ?? send.sample}</SmsBubble>}
-      <SendByline event={event} send={send} />
-    </View>
+    <SentText event={event} send={send} />
     <SkippedGuests skipped={send.skipped} nameOf={(id) => send.skippedNames[id]} verb="skipped" />
   </View>
 );

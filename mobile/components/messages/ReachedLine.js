@@ -7,9 +7,9 @@ import { momentAt } from '@/lib/messages/delivery';
 // A delivered SMS is said by its own pill.
 const WAYS = { hand: 'Marked as reached', opened: 'Reached: they opened their card', door: 'Reached: they checked in' };
 
-/** How a guest was reached, with the way to say so by hand or take that back. */
-export const ReachedLine = ({ event, guest, online, onMark }) => {
-  const { id, reached, notReached } = guest;
+/** How a guest was reached, with the way to take back a mark by hand. */
+export const ReachedLine = ({ event, guest, online }) => {
+  const { id, reached } = guest;
   const mark = useMarkReached();
   const unmark = () => mark.mutate({ id, reached: false }, { onError: ({ message }) => toast(message, 'bad') });
   const undo = (
@@ -24,22 +24,10 @@ export const ReachedLine = ({ event, guest, online, onMark }) => {
     />
   );
   return (
-    <>
-      {WAYS[reached?.by] && (
-        <Notice tone="good" action={reached.by === 'hand' && undo}>
-          {WAYS[reached.by]}, {momentAt(reached.at, event)}.
-        </Notice>
-      )}
-      {(!reached || notReached) && (
-        <Button
-          small
-          variant="secondary"
-          icon="checkmark-circle-outline"
-          label="Mark as reached"
-          disabled={!online}
-          onPress={() => onMark(guest)}
-        />
-      )}
-    </>
+    WAYS[reached?.by] && (
+      <Notice tone="good" action={reached.by === 'hand' && undo}>
+        {WAYS[reached.by]}, {momentAt(reached.at, event)}.
+      </Notice>
+    )
   );
 };

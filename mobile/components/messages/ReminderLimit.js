@@ -11,11 +11,12 @@ import { countOf, formatCount } from '@/lib/words';
 const MOST = LIMITS.remindersPerDay;
 
 /** Today's places, of which `used` are taken: by the guest who has had most, if `varies`. */
-export const Places = ({ used, varies, className = '' }) => (
+export const Places = ({ used, varies, isLast, className = '' }) => (
   <View className={`flex-row items-center gap-3 ${className}`}>
     <Text className="flex-1 text-sm text-label">
       {varies && 'Up to '}
       {used} of {MOST} reminders today
+      {isLast && <Text className="font-semibold text-warn"> · last one</Text>}
     </Text>
     <View aria-hidden className="flex-row gap-1">
       {Array.from({ length: MOST }, (_, place) => (
@@ -25,9 +26,12 @@ export const Places = ({ used, varies, className = '' }) => (
   </View>
 );
 
+/** It holds its line until `places` has loaded, so that nothing moves under a thumb. */
 export const AudiencePlaces = ({ places }) => {
+  if (!places) return <View className="min-h-10" />;
   const had = places.flatMap((guests, used) => (guests > 0 ? used : []));
-  return <Places used={Math.max(0, ...had)} varies={had.length > 1} className="px-gutter py-2.5" />;
+  const used = Math.max(0, ...had);
+  return <Places used={used} varies={had.length > 1} isLast={used === MOST - 1} className="min-h-10 px-gutter" />;
 };
 
 /** Says who is at the limit, and offers `onPlan(when)` unless a ready-made text would by then come too late. */

@@ -17,7 +17,9 @@ function totals(preview, when) {
 /** The Send form's button, under its cost or else the reason that it is disabled. Takes what `useSendDraft` gives. */
 export const SendFooter = ({ day, planned, order, changes, preview, query, obstacle, onSend, onPlanned }) => {
   const plan = usePlanSend(day.id, planned?.id);
-  const blockedBy = useOnline() ? obstacle || (!order.when && preview.refusal?.message) : NEEDS_CONNECTION;
+  const hasGone =
+    planned && planned.state !== 'planned' && 'This reminder is no longer planned, so it cannot be changed.';
+  const blockedBy = useOnline() ? hasGone || obstacle || (!order.when && preview.refusal?.message) : NEEDS_CONNECTION;
   const count = preview?.guestIds.length;
   const button = order.when
     ? {

@@ -46,10 +46,10 @@ const Fields = ({ event, day, guests, planned, send }) => {
           value={draft.language}
           onChange={(language) => change({ language })}
         />
-        {placesToday && <AudiencePlaces places={placesToday} />}
+        {isReminder && !draft.when && <AudiencePlaces places={send.query.data?.places} />}
       </RowGroup>
-      {preview && <LimitWarnings event={event} preview={preview} />}
       <MessageComposer {...send} />
+      {preview && <LimitWarnings event={event} preview={preview} />}
       {!draft.when && draft.audience === 'not_arrived' && <SilentGatesWarning day={day} />}
       {!draft.when && <NightNotice event={event} />}
       <MissingDetails day={day} />

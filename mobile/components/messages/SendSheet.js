@@ -99,7 +99,12 @@ const Confirmation = ({ event, day, request, onSent, onClose }) => {
           disabled={!busy && (!preview || refusal || blocked || !online)}
           onPress={confirm}
         />
-        <Button label={interrupted ? 'Finish later' : 'Cancel'} variant="secondary" disabled={busy} onPress={onClose} />
+        <Button
+          label={interrupted && request.order ? 'Finish later' : 'Cancel'}
+          variant="secondary"
+          disabled={busy}
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   );

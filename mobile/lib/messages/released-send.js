@@ -17,7 +17,7 @@ export async function replayBatches({ dayId, order, replays }) {
   for (const { key, guestIds } of replays) {
     try {
       const answer = await apiWith({ 'Idempotency-Key': key }).post(`/days/${dayId}/messages`, { ...order, guestIds });
-      id ??= answer.sendId;
+      id ??= answer.batchId;
     } catch (error) {
       if (!error.body?.skipped) throw error;
       nobodyLeft = error;

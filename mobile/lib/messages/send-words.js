@@ -27,7 +27,11 @@ export const sendName = ({ kind, templateId }) => TEMPLATE_NAMES[kind === 'invit
 /** The text on one line, for a row to cut short. */
 export const firstWords = (send) => (send.firstWords ?? '').replace(/\s+/g, ' ');
 
-export const audienceWords = ({ filter }) => AUDIENCE_NAMES[filter] ?? 'Selected guests';
+export function audienceWords({ filter, queuedAt }) {
+  // Beside a send that has gone, "Not yet sent" would read as its status.
+  if (filter === 'not_sent' && queuedAt) return 'Everyone not yet invited';
+  return AUDIENCE_NAMES[filter] ?? 'Selected guests';
+}
 
 /** "Charged as 300 SMS · TZS 6,600", from a preview. */
 export const costLine = ({ segments, cost }) =>

@@ -8,7 +8,7 @@ const WORDING = { templateId: 'reminder', language: 'sw' };
 const sendWithKey = (key) => ({ ...OWNER, key, order: { kind: 'reminder', guestIds: ['g1'], ...WORDING } });
 
 const askedOf = (network) => network.mock.calls.map(([{ headers, data }]) => [headers['Idempotency-Key'], data]);
-const accept = () => ({ status: 200, data: { id: 's1', batchId: 'b1', sendId: 's1' } });
+const accept = () => ({ status: 200, data: { id: 's1', batchId: 's1' } });
 const refuse = (status, code, rest) => ({ status, data: { code, message: `Refused: ${code}`, ...rest } });
 
 beforeEach(() => AsyncStorage.clear());

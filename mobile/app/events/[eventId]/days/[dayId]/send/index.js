@@ -25,7 +25,8 @@ const NewSend = ({ event, day, guests, params }) => {
   const kind = params.kind === 'reminder' ? 'reminder' : 'invite';
   const selection = useGuestSelection(day.id);
   const [start] = useState(() => draftAt(params, { kind, selection, event, day, now: Date.now() }));
-  const frame = { title: start.when ? 'Plan a reminder' : TITLES[kind], subtitle: day.label };
+  const title = start.when ? 'Plan a reminder' : TITLES[kind];
+  const frame = { title: params.template === 'thanks' ? 'Thank your guests' : title, subtitle: day.label };
   if (guests.data?.size > 0 || (guests.data && start.when)) {
     return <SendForm {...{ frame, event, day, start }} guests={guests.data} />;
   }
