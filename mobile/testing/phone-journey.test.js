@@ -57,6 +57,7 @@ const ANSWERS = {
     contributions: { currency: 'TZS', total: '50000', money: '50000', items: '0', pledged: '0' },
   },
   '/days/d1/not-reached': [],
+  '/days/d1/planned': [],
   '/days/d1/guests': [GUEST],
 };
 

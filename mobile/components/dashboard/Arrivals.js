@@ -6,7 +6,7 @@ import { Count } from './Count';
 
 /** Who is in, on the day and after it. */
 export const Arrivals = ({ day, summary, isPast }) => {
-  const { checkedIn, invited, peopleIn, people, peopleExpected = people, walkIns } = summary;
+  const { checkedIn, invited, peopleIn, peopleExpected, walkIns } = summary;
   const heads = `of ${peopleOf(peopleExpected)} ${isPast ? 'came' : 'are in'}`;
   const cards = `Checked in: ${formatCount(checkedIn)} of ${countOf(invited, 'card')}`;
   const others = walkIns > 0 && `${formatCount(walkIns)} more without a card`;

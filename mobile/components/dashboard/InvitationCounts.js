@@ -65,7 +65,7 @@ export const InvitationCounts = ({ day, summary }) => {
         />
         <Column label="Delivered" dot="bg-good" count={delivered} href={guests('delivered')} />
         <Column label="Failed" dot="bg-bad" count={failed} href={guests('failed')} />
-        {unknown > 0 && <Column label="May have arrived" dot="bg-warn" count={unknown} href={guests('unknown')} />}
+        {unknown > 0 && <Column label="May have arrived" dot="bg-caution" count={unknown} href={guests('unknown')} />}
       </View>
       {hasBegun && <DeliveryBar counts={counts} />}
       {hasBegun && notSent + queued + sent > 0 && <DeliveryLegend counts={{ notSent, queued, sent }} />}

@@ -3,7 +3,6 @@ import { DAY_LABELS, DAY_TYPES } from '@karibu/rules/day-types.js';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { ChoiceField } from '@/components/ui/Chips';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
 import { DAY_ICONS } from '@/constants/day-icons';
@@ -15,8 +14,8 @@ import { StartFields } from './StartFields';
 
 const TYPES = DAY_TYPES.map((type) => ({ value: type, label: DAY_LABELS[type], icon: DAY_ICONS[type] }));
 
-/** Edits the day of the address, or adds one where it has none. `invited` says that invitations have gone out. */
-export const DayForm = ({ invited, onSaved, children, ...screen }) => {
+/** Edits the day of the address, or adds one where it has none. */
+export const DayForm = ({ onSaved, children, ...screen }) => {
   const { event, days, day } = useWorkspace();
   const saveDay = useSaveDay(event.id);
   const form = useSaveForm({
@@ -30,7 +29,6 @@ export const DayForm = ({ invited, onSaved, children, ...screen }) => {
   });
   const { control } = form;
   const [type, cardMessage] = useWatch({ control, name: ['type', 'cardMessage'] });
-  const { date, time, venue } = form.formState.dirtyFields;
 
   return (
     <FormScreen form={form} subtitle={event.title} {...screen}>
@@ -50,11 +48,6 @@ export const DayForm = ({ invited, onSaved, children, ...screen }) => {
         placeholder="Diamond Jubilee Hall"
         autoCapitalize="words"
       />
-      {invited && (date || time || venue) && (
-        <Notice tone="info">
-          Cards change at once, but no SMS goes out. Send a reminder to tell the guests you invited.
-        </Notice>
-      )}
       <TextField
         control={control}
         name="cardMessage"

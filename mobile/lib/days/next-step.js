@@ -22,7 +22,7 @@ function reminderStep({ event, day, planned }) {
 
 /** Before the day and on it. `planned` are the reminders still to go, soonest first. */
 export function nextStep({ event, day, summary, daysLeft, planned }) {
-  const { invited, notSent, queued, sent, delivered, reached = 0 } = summary;
+  const { invited, notSent, queued, sent, delivered, reached } = summary;
   if (invited === 0) {
     return step('Start with the people you want there.', 'Add guests', 'person-add', dayPath(day, 'guests'));
   }

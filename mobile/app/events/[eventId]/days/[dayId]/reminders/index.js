@@ -1,19 +1,29 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
+import { ReminderPlan } from '@/components/reminders/ReminderPlan';
+import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { useSends } from '@/hooks/messages/useSends';
 import { sendPath } from '@/lib/shell/routes';
 
 const RemindersScreen = () => {
-  const { day } = useWorkspace();
+  const { event, day } = useWorkspace();
+  const query = useSends(day.id);
+  const write = (options) => router.push(sendPath(day, 'reminder', options));
+  const footer = (
+    <View className="flex-row gap-2.5">
+      <Button label="Plan one" variant="secondary" className="grow" onPress={() => write({ when: 'later' })} />
+      <Button label="Send a reminder" icon="send" className="shrink grow" onPress={() => write()} />
+    </View>
+  );
   return (
-    <Screen
-      title="Reminders"
-      subtitle={day.label}
-      footer={<Button label="Send a reminder" icon="send" onPress={() => router.push(sendPath(day, 'reminder'))} />}
-    >
-      <EmptyState icon="alarm" title="Remind your guests" message="Each guest can get 3 reminders a day." />
+    <Screen title="Reminders" subtitle={day.label} query={query} footer={footer}>
+      <QueryState query={query} skeleton={<CardsSkeleton />}>
+        {(sends) => <ReminderPlan event={event} day={day} sends={sends} />}
+      </QueryState>
     </Screen>
   );
 };

@@ -1,0 +1,34 @@
+import { Text, View } from 'react-native';
+import { wordingProblem } from '@karibu/rules/templates.js';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { useStopSend } from '@/hooks/messages/useSends';
+import { useOnline } from '@/hooks/remote/useOnline';
+import { useNow } from '@/hooks/ui/useNow';
+import { whyMissed } from '@/lib/reminders/missed';
+import { ReminderSummary } from './ReminderSummary';
+
+/** A reminder that did not go, and why. It stays until a host sends or dismisses it. */
+export const MissedReminder = ({ event, day, send, forecast, onSendNow }) => {
+  const dismiss = useStopSend(day.id);
+  const action = { small: true, variant: 'secondary', className: 'flex-1', disabled: !useOnline() };
+  const canStillGo = !wordingProblem(send, day, useNow());
+  return (
+    <View role="group" aria-label="Missed reminder" className="gap-2 rounded-xl bg-warn-soft p-gutter">
+      <View className="flex-row gap-2">
+        <Icon name="warning" size={22} color="warn" />
+        <View className="flex-1">
+          <Text className="text-base font-semibold text-warn">A reminder was missed</Text>
+          <Text className="text-sm text-warn">{whyMissed(send)}</Text>
+        </View>
+      </View>
+      <ReminderSummary event={event} send={send} forecast={forecast} />
+      {dismiss.error && <Notice tone="bad">{dismiss.error.message}</Notice>}
+      <View className="flex-row gap-2.5">
+        <Button {...action} label="Dismiss" busy={dismiss.isPending} onPress={() => dismiss.mutate(send)} />
+        {canStillGo && <Button {...action} label="Send now" icon="send" onPress={() => onSendNow(send)} />}
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLiveQuery } from '@/hooks/remote/useApiQuery';
+import { useSave } from '@/hooks/remote/useSave';
+import { api } from '@/lib/remote/api';
+import { keys, queryClient } from '@/lib/remote/query-client';
+
+/** The day's planned and missed reminders, soonest first. */
+export const usePlanned = (dayId) => useLiveQuery(keys.day(dayId, 'planned'), `/days/${dayId}/planned`);
+
+/** What each of those would do with the guest list as it is now. */
+export const useForecasts = (dayId) => useLiveQuery(keys.day(dayId, 'forecasts'), `/days/${dayId}/planned/forecasts`);
+
+/** The same for `sends` that are not planned yet, with the cost of them all. */
+export const usePlanPreview = (dayId, sends) =>
+  useQuery({
+    queryKey: keys.day(dayId, 'plan-preview', sends),
+    gcTime: 0,
+    queryFn: ({ signal }) => api.post(`/days/${dayId}/plan/preview`, { sends }, { signal }),
+  });
+
+/** Takes the orders, and plans all of them or none. It ends once the screen shows them. */
+export const useSavePlan = (dayId) =>
+  useSave({
+    send: (sends, keyed) => keyed.post(`/days/${dayId}/plan`, { sends }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: keys.day(dayId, 'sends') }),
+  });

@@ -1,0 +1,41 @@
+import { offersFor, timelineOf } from './timeline';
+
+const PLACE = { startsAt: '2027-06-12T13:00:00.000Z', timeZone: 'Africa/Dar_es_Salaam' };
+const reminder = (id, state, fields) => ({ id, kind: 'reminder', filter: 'all', state, ...fields });
+
+test('the timeline holds what is missed, planned and sent, and no plan that was cancelled', () => {
+  const timeline = timelineOf([
+    reminder('morning', 'planned', { dueAt: '2027-06-12T05:00:00Z' }),
+    reminder('evening', 'planned', { dueAt: '2027-06-11T15:00:00Z' }),
+    reminder('week', 'missed', { dueAt: '2027-06-05T07:00:00Z' }),
+    reminder('cancelled', 'cancelled', { dueAt: '2027-06-06T07:00:00Z' }),
+    reminder('sent early', 'queued', { dueAt: '2027-06-10T07:00:00Z', queuedAt: '2027-06-01T07:00:00Z' }),
+    reminder('stopped', 'cancelled', { queuedAt: '2027-06-02T07:00:00Z' }),
+    { id: 'invitation', kind: 'invite', state: 'queued', queuedAt: '2027-05-01T07:00:00Z' },
+  ]);
+  const ids = (part) => timeline[part].map(({ id }) => id);
+  expect([ids('missed'), ids('planned'), ids('sent')]).toEqual([
+    ['week'],
+    ['evening', 'morning'],
+    ['stopped', 'sent early'],
+  ]);
+});
+
+const LATE = reminder('late', 'planned', { filter: 'not_arrived', dueAt: '2027-06-12T13:45:00Z' });
+const EVENING = reminder('evening', 'planned', { dueAt: '2027-06-11T15:00:00Z' });
+
+test.each([
+  ['nothing is planned', [], '2027-05-01T00:00:00Z', [3, 1]],
+  ['the week before has passed', [], '2027-06-08T00:00:00Z', [2, 1]],
+  ['only latecomers are planned for', [LATE], '2027-05-01T00:00:00Z', [3, 0]],
+  ['one is planned before the start', [EVENING], '2027-05-01T00:00:00Z', [0, 1]],
+  ['the doors have just opened', [], '2027-06-12T13:10:00Z', [0, 1]],
+  ['they have long been open', [], '2027-06-12T13:31:00Z', [0, 0]],
+])('when %s, only what is of use is offered', (_, sends, now, counts) => {
+  const { usual, latecomers } = offersFor(timelineOf(sends), PLACE, Date.parse(now));
+  expect([usual.length, latecomers.length]).toEqual(counts);
+});
+
+test('a day without a start is offered nothing', () => {
+  expect(offersFor(timelineOf([]), { ...PLACE, startsAt: null }, 0)).toEqual({ usual: [], latecomers: [] });
+});
