@@ -14,7 +14,7 @@ function sizeWords(free, atLimit, { when }) {
 /** Who gets a draft, with the size of each audience once that has loaded. */
 export const AudienceLine = ({ day, draft, change }) => {
   const { kind, guestIds } = draft;
-  const counts = useAudiences(day.id, draft.templateId).data;
+  const counts = useAudiences(day.id, kind === 'reminder' ? draft.templateId : 'reminder').data;
   const options = Object.keys(FILTERS[kind]).map((filter) => ({
     value: filter,
     label: audienceWords({ filter }),

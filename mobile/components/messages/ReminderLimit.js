@@ -16,7 +16,7 @@ export const Places = ({ used, varies, isLast, className = '' }) => (
     <Text className="flex-1 text-sm text-label">
       {varies && 'Up to '}
       {used} of {MOST} reminders today
-      {isLast && <Text className="font-semibold text-warn"> · last one</Text>}
+      {isLast && <Text className="font-semibold text-warn"> · one left</Text>}
     </Text>
     <View aria-hidden className="flex-row gap-1">
       {Array.from({ length: MOST }, (_, place) => (
