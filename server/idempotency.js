@@ -13,13 +13,13 @@ export async function answerOnce(tx, { key, eventId, asked }, work) {
   // A retry can overtake its first try, and a new event has no lock of its own yet.
   await tx.run("select pg_advisory_xact_lock(hashtextextended(my_id() || ' ' || $1, 0))", [key]);
   const requestHash = sha256(JSON.stringify(asked));
-  const first = await tx.row('select * from send_requests where user_id = my_id() and key = $1', [key]);
+  const first = await tx.row('select * from idempotency_keys where user_id = my_id() and key = $1', [key]);
   if (first && !first.requestHash.equals(requestHash)) throw keyReused();
   if (first) return { status: first.status, answer: first.answer };
 
   const { status, answer } = await work();
   await tx.run(
-    'insert into send_requests (user_id, key, event_id, request_hash, status, answer) values (my_id(), $1, $2, $3, $4, $5)',
+    'insert into idempotency_keys (user_id, key, event_id, request_hash, status, answer) values (my_id(), $1, $2, $3, $4, $5)',
     [key, eventId, requestHash, status, JSON.stringify(answer)],
   );
   return { status, answer };

@@ -7,7 +7,7 @@ import { newPhone } from './support/client.js';
 import { newPostgresDatabase, onBothEngines, startInProcess } from './support/in-process.js';
 import { picture, upload } from './support/photos.js';
 import { needsPostgres } from './support/postgres.js';
-import { addMember, createWedding, sendAndSettle } from './support/wedding.js';
+import { addMember, createWedding, order, sendAndSettle } from './support/wedding.js';
 
 const NOTHING = { everything: false, eventIds: [], dayIds: [], access: null };
 
@@ -27,7 +27,7 @@ onBothEngines('what has changed', (karibu) => {
   let owner, editor, event, day, party, guests;
   beforeEach(async () => {
     owner = await karibu.signIn();
-    ({ event, day, guests } = await createWedding(owner, { guests: 40 }));
+    ({ event, day, guests } = await createWedding(owner, { guests: 100 }));
     party = await owner.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
     editor = await addMember(karibu, owner, { event, role: 'editor' });
   });
@@ -117,9 +117,9 @@ onBothEngines('what has changed', (karibu) => {
       'changes',
       'daily_places',
       'gates',
+      'idempotency_keys',
       'removed_guests',
       'replaced_cards',
-      'send_requests',
     ]);
   });
 
@@ -164,6 +164,27 @@ onBothEngines('what has changed', (karibu) => {
     const { status, body: diff } = await read(first.headers.etag);
     assert.deepEqual([status, diff.length], [226, 3]);
     assert.deepEqual(JSON.parse(applyDiff(first.bytes.toString(), diff)), guests.with(7, changed));
+  });
+
+  it('gives a preview as a diff too, and never as 304', async () => {
+    const preview = (headers) =>
+      owner.post(`/days/${day.id}/sends/preview`, order('invite', 'not_sent'), { 'a-im': DIFF_ENCODING, ...headers });
+    const first = await preview();
+    const again = await preview({ 'if-none-match': first.headers.etag });
+    assert.deepEqual([again.status, JSON.parse(applyDiff(first.bytes.toString(), again.body))], [226, first.body]);
+  });
+
+  it("leaves a page's headers off the answers that need a token, and nowhere else", async () => {
+    const rulesOn = async (client, path) => {
+      const { headers } = await client.get(path);
+      return ['x-content-type-options', 'strict-transport-security', 'content-security-policy'].map(
+        (name) => name in headers,
+      );
+    };
+    assert.deepEqual(await rulesOn(owner, '/changes'), [true, true, false]);
+    for (const path of [new URL(guests[0].cardUrl).pathname, '/nowhere']) {
+      assert.deepEqual(await rulesOn(karibu.stranger, path), [true, true, true]);
+    }
   });
 });
 

@@ -45,7 +45,7 @@ onBothEngines('contributions', (karibu) => {
     const save = () => owner.ok.post(list, { kind: 'item', contributorName: 'Juma' }, { 'idempotency-key': 'old' });
     const first = await save();
     assert.equal(first.id, createHash('sha256').update(`${day.id} old`).digest('hex').slice(0, 16));
-    await karibu.db.run('delete from send_requests where user_id = $1', [owner.user.id]);
+    await karibu.db.run('delete from idempotency_keys where user_id = $1', [owner.user.id]);
     assert.deepEqual([await save(), await owner.ok.get(list)], [first, [first]]);
   });
 

@@ -46,7 +46,7 @@ onBothEngines('saving', (karibu) => {
     const add = () => owner.post(`/days/${day.id}/guests`, guest, keyed('k'));
     await owner.ok.delete(`/guests/${(await add()).body.id}`);
     await assertRefused(add(), 404, 'not_found');
-    assert.ok(!JSON.stringify(await karibu.db.rows('select answer from send_requests')).includes(guest.phone));
+    assert.ok(!JSON.stringify(await karibu.db.rows('select answer from idempotency_keys')).includes(guest.phone));
   });
 
   it("changes a day's date and time apart, on the venue's clocks", async () => {

@@ -17,13 +17,14 @@ const NOW = `
       array(select i::text from my_invitations i order by id)
     ), 'UTF8')), 'hex'), 12) as account`;
 
+// The order holds the planner to the door log's index, where it might hope for an early row in the table.
 const CHANGED = `
   with noted as materialized (select distinct event_id, day_id from changes where ${unseenBy('$1')})
   select array(select event_id from noted where day_id is null) as event_ids,
     array(
       select d.id from days d
       where exists (select from noted where event_id = d.event_id and coalesce(day_id, d.id) = d.id)
-        or (select true from door_log where day_id = d.id and ${unseenBy('$1')} limit 1)
+        or (select true from door_log where day_id = d.id and ${unseenBy('$1')} order by changed_in limit 1)
     ) as day_ids`;
 
 const ACCESS = `

@@ -1,9 +1,5 @@
-// A cursor is the database snapshot that the last answer was read under. Whatever that snapshot could not see is
-// sent next time, whichever order the writes committed in; a time or a sequence number would miss a slow commit.
-import { createHmac } from 'node:crypto';
+import { signedCursors, unseenBy, wentBack } from '../db/cursors.js';
 import { notFound } from '../refusal.js';
-
-const UNSEEN = 'changed_in >= (select pg_snapshot_xmin($3)) and not pg_visible_in_snapshot(changed_in, $3)';
 
 // row_to_json looks up each column's type for every row, and takes twice as long. Ids and tokens need no escaping.
 const GUEST_AS_JSON = `
@@ -22,35 +18,21 @@ const rosterOf = (rows, removedIds) => `
     (select coalesce(string_agg(${GUEST_AS_JSON}, ','), '') from door_guests where ${rows}) as guests
   from door_day_details where id = $1`;
 
-const CHANGED = `day_id = $1 and ${UNSEEN}`;
+const CHANGED = `day_id = $1 and ${unseenBy('$3')}`;
 const WHOLE = rosterOf('day_id = $1', "'{}'::text[]");
 const CHANGES = rosterOf(CHANGED, `array(select id from removed_guests where ${CHANGED})`);
 
-const nextTransaction = (snapshot) => BigInt(snapshot.split(':')[1]);
-
 /** → `read(tx, dayId, {since, standby})`, which gives the roster as JSON, and notes that its gate was heard. */
 export async function rosterReader(db) {
-  const key = await db.value('select key from cursor_key');
+  const cursors = await signedCursors(db);
 
-  function cursorOf(dayId, snapshot) {
-    const signature = createHmac('sha256', key).update(`${dayId} ${snapshot}`).digest('hex').slice(0, 16);
-    return `${signature}.${Buffer.from(snapshot).toString('base64url')}`;
-  }
-
-  // A cursor from another day or another database fails its signature, and gets the whole list.
-  function snapshotIn(cursor, dayId) {
-    const snapshot = Buffer.from(cursor.split('.')[1] ?? '', 'base64url').toString();
-    return cursorOf(dayId, snapshot) === cursor ? snapshot : null;
-  }
-
-  return async function read(tx, dayId, { since = '', standby = false }) {
-    const seen = snapshotIn(since, dayId);
+  return async function read(tx, dayId, { since, standby = false }) {
+    const seen = cursors.read(dayId, since);
     const row = await (seen ? tx.row(CHANGES, [dayId, standby, seen]) : tx.row(WHOLE, [dayId, standby]));
     if (!row) throw notFound('day');
     const { snapshot, guests, ...details } = row;
-    // A database that was put back to an earlier state has lost changes that the device still holds.
-    if (seen && nextTransaction(seen) > nextTransaction(snapshot)) return read(tx, dayId, { standby });
-    const head = JSON.stringify({ ...details, heard: undefined, cursor: cursorOf(dayId, snapshot), full: !seen });
+    if (seen && wentBack(seen, snapshot)) return read(tx, dayId, { standby });
+    const head = JSON.stringify({ ...details, heard: undefined, cursor: cursors.write(dayId, snapshot), full: !seen });
     // Joined as text, the list would be copied once more, and then measured before it is encoded.
     return Buffer.concat([`${head.slice(0, -1)},"guests":[`, guests, ']}'].map((text) => Buffer.from(text)));
   };

@@ -12,11 +12,12 @@ export async function setBrowserRules(app) {
     maxAge: 600,
   });
 
+  const strictTransportSecurity = { includeSubDomains: false };
   // Fastify's plugin for helmet builds the policy anew for every request.
-  const setHeaders = helmet({
+  const setPageHeaders = helmet({
     // The app's development server shows card images from another port.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
-    strictTransportSecurity: { includeSubDomains: false },
+    strictTransportSecurity,
     contentSecurityPolicy: {
       // The defaults upgrade every request to HTTPS, which breaks a server on a home network.
       useDefaults: false,
@@ -30,5 +31,14 @@ export async function setBrowserRules(app) {
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
+  const [insistOnHttps, trustTheType] = [
+    helmet.strictTransportSecurity(strictTransportSecurity),
+    helmet.xContentTypeOptions(),
+  ];
+
+  // An answer that needs a token is never a page, and a page's headers would be a third of each poll's bytes.
+  app.addHook('onRequest', ({ raw, routeOptions }, reply, done) => {
+    if (!routeOptions.schema?.security) return setPageHeaders(raw, reply.raw, done);
+    insistOnHttps(raw, reply.raw, () => trustTheType(raw, reply.raw, done));
+  });
 }

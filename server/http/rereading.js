@@ -29,7 +29,7 @@ function createMemory() {
 
 const opaqueTags = (header = '') => header.match(/"[^"]*"/g) ?? [];
 
-/** Gives an ETag to every GET that is added to `app` after this, except those that have a cursor of their own. */
+/** Gives an ETag to every GET and preview that is added to `app` after this, but for those that have a cursor. */
 export function answerRereads(app) {
   const memory = createMemory();
 
@@ -42,7 +42,7 @@ export function answerRereads(app) {
     return JSON.stringify(diffOf(pieces, marks, oldMarks));
   }
 
-  async function onSend({ headers }, reply, payload) {
+  async function onSend({ method, headers }, reply, payload) {
     if (reply.statusCode !== 200) return payload;
     const etag = `"${hash('sha1', payload, 'base64url')}"`;
     const known = opaqueTags(headers['if-none-match']);
@@ -50,7 +50,7 @@ export function answerRereads(app) {
     // Weak, since the same answer may go compressed or not.
     reply.header('etag', `W/${etag}`);
 
-    if (known.includes(etag)) {
+    if (method === 'GET' && known.includes(etag)) {
       if (oldMarks) memory.keep(known[0], oldMarks);
       reply.code(304).removeHeader('content-type');
       return null;
@@ -60,7 +60,8 @@ export function answerRereads(app) {
   }
 
   app.addHook('onRoute', (route) => {
-    if (route.method !== 'GET' || route.schema.querystring?.shape.since) return;
+    const onlyReads = route.method === 'GET' || route.url.endsWith('/preview');
+    if (!onlyReads || route.schema.querystring?.shape.since) return;
     // Before the hook that compresses.
     route.onSend = [onSend, route.onSend ?? []].flat();
   });

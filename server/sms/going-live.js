@@ -8,7 +8,7 @@ const FORGET_PRACTICE = `
   delete from messages;
   delete from sends where state <> 'planned';
   update sends set state = 'cancelled';
-  delete from send_requests;
+  delete from idempotency_keys;
   delete from daily_places;
   delete from sms_spending;
   delete from opt_outs;

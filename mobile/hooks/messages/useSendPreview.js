@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { draftOf, orderOf } from '@/lib/messages/draft';
-import { api } from '@/lib/remote/api';
 import { keys } from '@/lib/remote/query-client';
+import { reread } from '@/lib/remote/reread';
 
 function questionOf(dayId, { order, planned, resend, guestIds }) {
   if (resend) return [`/sends/${resend.id}/resend/preview`, { guestIds }];
@@ -14,7 +14,7 @@ export function useSendPreview(dayId, request, options) {
   const [path, body] = questionOf(dayId, request);
   return useQuery({
     queryKey: keys.day(dayId, 'preview', path, body),
-    queryFn: ({ signal }) => api.post(path, body, { signal }),
+    queryFn: (context) => reread(context, { method: 'post', url: path, data: body }),
     gcTime: 0,
     ...options,
   });

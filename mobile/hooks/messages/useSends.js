@@ -5,6 +5,16 @@ import { api } from '@/lib/remote/api';
 import { keys, refreshDay } from '@/lib/remote/query-client';
 
 const FOLLOW_MS = 2_000;
+// Some reports never come, and a screen that is left open must not go on paying for them.
+const REPORT_WAIT_MS = 30_000;
+
+// An answer that has not changed keeps its identity.
+const firstSeen = new WeakMap();
+
+function isUnderWay(send) {
+  if (!firstSeen.has(send)) firstSeen.set(send, Date.now());
+  return send.counts.queued > 0 || (send.counts.sent > 0 && Date.now() - firstSeen.get(send) < REPORT_WAIT_MS);
+}
 
 /** The day's sends in every state, newest first. */
 export const useSends = (dayId) => useLiveQuery(keys.day(dayId, 'sends'), `/days/${dayId}/sends?brief=true`);
@@ -12,7 +22,7 @@ export const useSends = (dayId) => useLiveQuery(keys.day(dayId, 'sends'), `/days
 /** One send with its guests. It changes too often to be saved on the device. */
 export const useSend = (dayId, id) =>
   useLiveQuery(keys.day(dayId, 'send', id), `/sends/${encodeURIComponent(id)}`, {
-    everyMs: (send) => (send?.counts.queued > 0 || send?.counts.sent > 0 ? FOLLOW_MS : undefined),
+    everyMs: (send) => (send && isUnderWay(send) ? FOLLOW_MS : undefined),
     meta: { saved: false },
     gcTime: 0,
   });

@@ -13,7 +13,7 @@ const RECHECK_MS = 60_000;
 export const useApiQuery = (queryKey, path, { timeout, ...options } = {}) =>
   useQuery({
     queryKey,
-    queryFn: ({ client, signal }) => reread(client.getQueryCache().find({ queryKey }), path, { signal, timeout }),
+    queryFn: (context) => reread(context, { url: path, timeout }),
     meta: { saved: true },
     gcTime: Infinity,
     ...options,

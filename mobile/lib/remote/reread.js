@@ -1,15 +1,17 @@
 import { applyDiff, DIFF_ENCODING } from '@karibu/rules/text-diff.js';
 import { request } from './api';
+import { queryClient } from './query-client';
 
 // By query, so that an answer is forgotten with it. The query's own data will not do: a save changes that in place.
 const lastAnswers = new WeakMap();
 
-/** GETs `url` for `query` → the body. Of an answer that it has had before, only what has changed is downloaded. */
-export async function reread(query, url, config) {
+/** A query's function, for a GET or a preview as axios's `config`. After its first answer it downloads only changes. */
+export async function reread({ queryKey, signal }, config) {
+  const query = queryClient.getQueryCache().find({ queryKey });
   const last = lastAnswers.get(query);
   const response = await request({
     ...config,
-    url,
+    signal,
     headers: { 'A-IM': DIFF_ENCODING, 'If-None-Match': last?.etag },
   });
   if (response.status === 304) return last.data;

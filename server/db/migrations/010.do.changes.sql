@@ -1,3 +1,6 @@
+-- Every route that adds something now keeps its keys here.
+alter table send_requests rename to idempotency_keys;
+
 -- A note for each statement that changed an event, or one of its days. Notes are only ever added, so no two writers
 -- wait for each other here. The purge clears them after an hour, so they need no reference to cascade from.
 create table changes (
@@ -51,7 +54,7 @@ begin
     select c.oid from pg_class c join pg_attribute a on a.attrelid = c.oid and a.attname = 'event_id'
     where c.relnamespace = 'public'::regnamespace and c.relkind = 'r'
       and c.relname not in (
-        'changes', 'send_requests', 'daily_places', 'removed_guests', 'replaced_cards', 'gates'
+        'changes', 'idempotency_keys', 'daily_places', 'removed_guests', 'replaced_cards', 'gates'
       )
   loop
     call follow_changes(followed);
