@@ -1,4 +1,4 @@
-// Redraws the app's icon, splash mark and favicon from mobile/assets/mark.svg.
+// Redraws the app's icons, splash mark and favicon from mobile/assets/mark.svg.
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { root } from './run.js';
@@ -15,3 +15,8 @@ const icon = (size, margin) =>
 await mark().toFile(asset('mark.png'));
 await icon(1024, 128).toFile(asset('icon.png'));
 await icon(64, 208).toFile(asset('favicon.png'));
+for (const size of [192, 512]) {
+  await icon(size, 64)
+    .png({ colours: 16 })
+    .toFile(join(root, 'mobile', 'public', `icon-${size}.png`));
+}

@@ -39,16 +39,25 @@ async function signedInStorage(origin, token) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
+/** In the page: saving the app costs seconds, so a test that never starts offline takes it as done. */
+function skipOfflineCopy() {
+  const register = async () => ({ active: { state: 'activated' }, update() {} });
+  if (navigator.serviceWorker) navigator.serviceWorker.register = register;
+}
+
 /**
  * Opens the app on a new phone-sized device → `{page, problems}`, which collects page errors and requests to other hosts.
- * `token` starts it signed in, `path` is under /app, and other options are those of Playwright's `newContext`.
+ * `token` starts it signed in, `path` is under /app, and `scripts` run in each page before the app does.
+ * Other options are those of Playwright's `newContext`.
  */
-export async function openDevice(browser, server, { token, path = '/', ...options } = {}) {
+export async function openDevice(browser, server, { token, path = '/', scripts = [], ...options } = {}) {
   const { origin } = new URL(server.url);
   const storageState = token && (await signedInStorage(origin, token));
   const defaults = { viewport: PHONE, baseURL: origin, reducedMotion: 'reduce', serviceWorkers: 'block' };
   const context = await browser.newContext({ ...defaults, storageState, ...options });
   context.setDefaultTimeout(PATIENCE_MS);
+  if (options.serviceWorkers !== 'allow') await context.addInitScript(skipOfflineCopy);
+  for (const script of scripts) await context.addInitScript(script);
 
   const problems = [];
   context.on('weberror', (thrown) => problems.push(`The page threw ${thrown.error().stack}`));
