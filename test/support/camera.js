@@ -21,7 +21,7 @@ export async function film(picture) {
 }
 
 /** In the page: a camera that films a canvas. Chromium's own fake camera cannot change what it shows. */
-function filmCanvas() {
+export function filmCanvas() {
   if (location.href === 'about:blank') return;
   const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 240 });
   const pen = canvas.getContext('2d');
@@ -38,7 +38,6 @@ function filmCanvas() {
     window.camera.tracks.push(...stream.getTracks());
     return stream;
   };
-  navigator.permissions.query = async () => ({ state: 'granted' });
 }
 
 /** Gives a device a camera that sees whatever is held up. The app's own camera code and decoder still do the work. */
@@ -55,3 +54,18 @@ export function holdUp(page, text) {
 
 export const camerasRunning = (page) =>
   page.evaluate(() => window.camera.tracks.filter(({ readyState }) => readyState === 'live').length);
+
+/** Opens a guest's card on their own phone, and films its screen. */
+export async function filmCard(browser, guest, { width, darkened }) {
+  const context = await browser.newContext({ viewport: { width, height: 480 } });
+  const page = await context.newPage();
+  if (darkened) {
+    await page.emulateMedia({ colorScheme: 'dark', forcedColors: 'active' });
+    await (await context.newCDPSession(page)).send('Emulation.setAutoDarkModeOverride', { enabled: true });
+  }
+  await page.goto(guest.cardUrl);
+  await page.getByRole('img', { name: /QR/ }).evaluate((code) => code.scrollIntoView({ block: 'center' }));
+  const picture = await page.screenshot();
+  await context.close();
+  return film(picture);
+}

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { qrPayload } from '../../rules/qr-payload.js';
 import { fill, launchBrowser, needsBrowser, openDevice, see, tap } from './browser.js';
-import { fitCamera, holdUp } from './camera.js';
+import { filmCanvas, holdUp } from './camera.js';
 import { startServer } from './server.js';
 import { addGuests, addMember, createWedding } from './wedding.js';
 
@@ -12,7 +12,12 @@ const GUESTS = [
   { name: 'Juma Ng’ang’a', phone: '+255712000002', partySize: 2 },
   { name: 'Wanjirũ José', phone: '+255712000003', partySize: 4 },
 ];
-const GROUNDS = { green: 'rgb(22, 101, 52)', amber: 'rgb(251, 191, 36)', red: 'rgb(185, 28, 28)' };
+const COLOURS = {
+  'rgb(22, 101, 52)': 'solid green',
+  'rgb(220, 252, 231)': 'pale green',
+  'rgb(251, 191, 36)': 'amber',
+  'rgb(185, 28, 28)': 'red',
+};
 
 /** A server and a browser for all the tests of a file. */
 export function shareVenue() {
@@ -47,10 +52,8 @@ export async function openAs(t, { browser, server }, user, options) {
 
 /** The same, with a camera for `scan`, once the roster and the decoder are in. */
 export async function openGate(t, venue, user, options) {
-  const page = await openAs(t, venue, user, options);
+  const page = await openAs(t, venue, user, { ...options, scripts: [filmCanvas, ...(options?.scripts ?? [])] });
   await see(page, /^Ready offline/);
-  await fitCamera(page);
-  await see(page, "Point at the guest's QR code");
   await see(page, 'Synced just now');
   return page;
 }
@@ -69,10 +72,11 @@ export async function restart(page) {
 
 export const resultCard = (page) => page.getByRole('group', { name: 'Result' });
 
-/** Waits for a result card that says all of `texts`, and checks that it is green, amber or red. */
+/** Waits for a result card that says all of `texts`, and checks that it is amber, red or green: solid or pale, if named. */
 export async function seeResult(page, colour, ...texts) {
   for (const text of texts) await see(resultCard(page), text);
-  assert.equal(await resultCard(page).evaluate((card) => getComputedStyle(card).backgroundColor), GROUNDS[colour]);
+  const ground = await resultCard(page).evaluate((card) => getComputedStyle(card).backgroundColor);
+  assert.match(COLOURS[ground] ?? ground, new RegExp(`${colour}$`));
 }
 
 export const scan = (page, guest) => holdUp(page, qrPayload(guest));

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Cover } from '@/components/events/Cover';
 import { Icon } from '@/components/ui/Icon';
@@ -18,30 +19,33 @@ export const DayFact = ({ icon, children }) => (
 );
 
 /** The picture, from edge to edge, under a card that says when and where the day is and goes on with `children`. */
-export const DayHeader = ({ event, day, daysLeft, facts, children }) => (
-  <View className="-mx-gutter -mt-gutter">
-    <Cover event={event} icon={DAY_ICONS[day.type]} className="aspect-[21/10] w-full px-gutter py-3">
-      {day.startsAt && <Pill label={countdown(daysLeft)} tone="brand" />}
-    </Cover>
-    <View className="mx-gutter -mt-7 gap-3 rounded-xl border border-line bg-surface p-gutter">
-      <View className="flex-row">
-        <View className="flex-1 gap-1">
-          <Text role="heading" aria-level={2} numberOfLines={2} className="text-xl font-semibold text-heading">
-            {day.label}
-          </Text>
-          <DayFact icon="calendar-outline">{day.startsAt ? startWords(day, event.timeZone) : 'No date yet'}</DayFact>
-          <DayFact icon="location-outline">{day.venue || 'No venue yet'}</DayFact>
-          {facts}
+export const DayHeader = ({ event, day, daysLeft, facts, children }) => {
+  const { t } = useTranslation();
+  return (
+    <View className="-mx-gutter -mt-gutter">
+      <Cover event={event} icon={DAY_ICONS[day.type]} className="aspect-[21/10] w-full px-gutter py-3">
+        {day.startsAt && <Pill label={countdown(daysLeft, t)} tone="brand" />}
+      </Cover>
+      <View className="mx-gutter -mt-7 gap-3 rounded-xl border border-line bg-surface p-gutter">
+        <View className="flex-row">
+          <View className="flex-1 gap-1">
+            <Text role="heading" aria-level={2} numberOfLines={2} className="text-xl font-semibold text-heading">
+              {day.label}
+            </Text>
+            <DayFact icon="calendar-outline">{day.startsAt ? startWords(day, event.timeZone) : 'No date yet'}</DayFact>
+            <DayFact icon="location-outline">{day.venue || 'No venue yet'}</DayFact>
+            {facts}
+          </View>
+          <IconButton
+            icon="create-outline"
+            color="heading"
+            label="Edit day"
+            className="-mr-2 -mt-2"
+            onPress={() => router.push(dayPath(day, 'edit'))}
+          />
         </View>
-        <IconButton
-          icon="create-outline"
-          color="heading"
-          label="Edit day"
-          className="-mr-2 -mt-2"
-          onPress={() => router.push(dayPath(day, 'edit'))}
-        />
+        {children}
       </View>
-      {children}
     </View>
-  </View>
-);
+  );
+};

@@ -1,21 +1,29 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { DoorNotices } from './DoorNotices';
 
 /** The top bar and the notices around the door. `params` are the address's: the event, and the day once known. */
-export const DoorFrame = ({ title, params, gate, children }) => (
-  <Screen
-    title={title}
-    subtitle={gate.event?.title}
-    back={gate.isHost}
-    banners={false}
-    scroll={false}
-    actions={
-      <IconButton icon="menu" label="Menu" onPress={() => router.push({ pathname: '/events/door-menu', params })} />
-    }
-  >
-    <DoorNotices />
-    {children}
-  </Screen>
-);
+export const DoorFrame = ({ title, params, gate, children }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={title}
+      subtitle={gate.event?.title}
+      back={gate.isHost}
+      banners={false}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="menu"
+          label={t('door.menu.title')}
+          onPress={() => router.push({ pathname: '/events/door-menu', params })}
+        />
+      }
+    >
+      <DoorNotices />
+      {children}
+    </Screen>
+  );
+};

@@ -1,14 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBacklog, useDoor } from '@/hooks/door/useDoor';
+import { usePlace } from '@/hooks/door/usePlace';
 import { describeNotice } from '@/lib/scanner/wording';
-import { countOf } from '@/lib/words';
 
 const DoorNotice = ({ notice, lines }) => {
   const door = useDoor();
+  const place = usePlace();
   return (
     <View className="flex-row items-center gap-2.5 bg-warn-soft py-1.5 pl-gutter pr-1">
       <Icon name="warning" color="warn" />
@@ -16,12 +19,12 @@ const DoorNotice = ({ notice, lines }) => {
         <Text numberOfLines={lines} className="text-sm font-bold text-warn">
           {notice.name}
         </Text>
-        <Text className="text-xs text-warn">{describeNotice(notice, door.now())}</Text>
+        <Text className="text-xs text-warn">{describeNotice(notice, place)}</Text>
       </View>
       <IconButton
         icon="close"
         color="warn"
-        label={`Dismiss the notice about ${notice.name}`}
+        label={place.t('door.notices.dismiss', { name: notice.name })}
         onPress={() => door.dismiss(notice.id)}
       />
     </View>
@@ -29,6 +32,8 @@ const DoorNotice = ({ notice, lines }) => {
 };
 
 const Several = ({ notices }) => {
+  const { t } = useTranslation();
+  const door = useDoor();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -39,14 +44,20 @@ const Several = ({ notices }) => {
       >
         <Icon name="warning" color="warn" />
         <View className="flex-1">
-          <Text className="text-sm font-bold text-warn">{countOf(notices.length, 'check-in')} to look at</Text>
+          <Text className="text-sm font-bold text-warn">{t('door.notices.several', { count: notices.length })}</Text>
           <Text numberOfLines={1} className="text-xs text-warn">
             {notices.map(({ name }) => name).join(', ')}
           </Text>
         </View>
         <Icon name="chevron-forward" color="warn" />
       </Pressable>
-      <Sheet open={open} title="Check-ins to look at" onClose={() => setOpen(false)}>
+      <Sheet open={open} title={t('door.notices.title')} onClose={() => setOpen(false)}>
+        <Button
+          label={t('door.notices.dismissAll')}
+          icon="checkmark-done"
+          variant="secondary"
+          onPress={door.dismissAll}
+        />
         <View className="gap-0.5 overflow-hidden rounded-xl">
           {notices.map((notice) => (
             <DoorNotice key={notice.id} notice={notice} />

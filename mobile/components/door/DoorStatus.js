@@ -1,11 +1,14 @@
+import { Trans } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/tones';
-import { useBacklog, useDoor } from '@/hooks/door/useDoor';
+import { useDecoder } from '@/hooks/door/useDecoder';
+import { useBacklog } from '@/hooks/door/useDoor';
+import { usePlace } from '@/hooks/door/usePlace';
 import { useIsKeyboardShown } from '@/hooks/forms/useIsKeyboardShown';
 import { useNow } from '@/hooks/ui/useNow';
-import { describeStatus } from '@/lib/scanner/wording';
-import { countOf, formatCount, peopleOf } from '@/lib/words';
+import { describeStatus } from '@/lib/scanner/status';
+import { useIsAppSaved } from '@/lib/shell/offline-shell';
 
 const TICK_MS = 2_000;
 const ROW = 'flex-row flex-wrap items-center justify-between gap-x-3';
@@ -17,11 +20,15 @@ const Part = ({ tone, icon, text }) => (
   </View>
 );
 
+const Large = ({ children }) => <Text className="text-3xl font-bold text-heading">{children}</Text>;
+
 /** The counter, and whether this phone can be trusted without a signal. */
 export const DoorStatus = ({ day }) => {
   // "Synced just now" has to lapse even when nothing else changes.
   useNow(TICK_MS);
-  const { list, sync, backlog } = describeStatus(day, useBacklog(), useDoor().now());
+  const place = usePlace(day);
+  const device = { canDecode: useDecoder(), isAppSaved: useIsAppSaved() };
+  const { readiness, sync, backlog } = describeStatus({ day, device, backlog: useBacklog() }, place);
   // A small phone has room for the keyboard and the names found, but not for this too.
   if (useIsKeyboardShown()) return null;
 
@@ -32,20 +39,24 @@ export const DoorStatus = ({ day }) => {
       <View className="gap-0.5 px-gutter py-2">
         {counts && (
           <Text className="text-base font-medium text-ink">
-            <Text className="text-3xl font-bold text-heading">{formatCount(counts.guestsIn)}</Text> of{' '}
-            {countOf(counts.guests, 'guest')} in
+            <Trans
+              i18nKey={'door.status.guestsIn'}
+              count={counts.guests}
+              values={{ inside: counts.guestsIn }}
+              components={{ large: <Large /> }}
+            />
           </Text>
         )}
         <View className={ROW}>
           {counts && (
             <Text className="text-sm text-label">
-              {formatCount(counts.peopleIn)} of {peopleOf(counts.people)}
+              {place.t('door.status.peopleIn', { inside: counts.peopleIn, count: counts.people })}
             </Text>
           )}
           {backlog && <Part {...backlog} />}
         </View>
         <View className={ROW}>
-          <Part {...list} />
+          <Part {...readiness} />
           {sync && <Part {...sync} />}
         </View>
       </View>

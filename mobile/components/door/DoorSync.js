@@ -1,22 +1,37 @@
 import { usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InLanguage } from '@/components/language/translated';
 import { useBacklog, useDoorSync } from '@/hooks/door/useDoor';
 import { useUser } from '@/hooks/account/useUser';
+import { useLanguageByRole } from '@/hooks/language/useLanguageByRole';
 import { DoorNotices } from './DoorNotices';
 
 const SignedInSync = () => {
+  const { t } = useTranslation();
   useDoorSync();
   const { notices } = useBacklog();
   const { bottom } = useSafeAreaInsets();
   const isAtDoor = usePathname().endsWith('/door');
   if (isAtDoor || notices.length === 0) return null;
   return (
-    <View role="region" aria-label="Door notices" className="bg-warn-soft" style={{ paddingBottom: bottom }}>
+    <View
+      role="region"
+      aria-label={t('door.notices.region')}
+      className="bg-warn-soft"
+      style={{ paddingBottom: bottom }}
+    >
       <DoorNotices />
     </View>
   );
 };
 
+const SignedIn = () => (
+  <InLanguage language={useLanguageByRole()}>
+    <SignedInSync />
+  </InLanguage>
+);
+
 /** Syncs the user's check-ins under every screen, and shows their notices where Scanner home is not there to. */
-export const DoorSync = () => (useUser() ? <SignedInSync /> : null);
+export const DoorSync = () => (useUser() ? <SignedIn /> : null);

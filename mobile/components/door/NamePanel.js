@@ -1,50 +1,79 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, Text, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { formatCount } from '@/lib/words';
+import { codeEnding, countNamesakes } from '@/lib/scanner/namesakes';
 
 // Nobody scrolls far with a queue waiting; another letter is quicker.
 const MOST_ROWS = 15;
+// Namesakes are looked for well past the last row, but not through thousands at each letter.
+const MOST_COMPARED = 300;
 
-const Hint = ({ children }) => <Text className="py-4 text-center text-base text-label">{children}</Text>;
+const Hint = ({ children }) => <Text className="py-2 text-center text-base text-label">{children}</Text>;
 
-const Arrival = ({ checkedInCount, partySize }) =>
-  checkedInCount < partySize ? (
-    <Pill tone="warn" icon="people" label={`${checkedInCount} of ${partySize} in`} />
-  ) : (
-    <Pill tone="good" icon="checkmark" label="In" />
+const Match = ({ guest, namesakes, onPress }) => {
+  const { t } = useTranslation();
+  const { name, partySize, checkedInAt, checkedInCount } = guest;
+  const arrival =
+    checkedInCount < partySize ? (
+      <Pill tone="warn" icon="people" label={t('door.name.someIn', { inside: checkedInCount, size: partySize })} />
+    ) : (
+      <Pill tone="good" icon="checkmark" label={t('door.name.allIn')} />
+    );
+  return (
+    <ListRow
+      title={name}
+      subtitle={t('door.party', { count: partySize })}
+      right={checkedInAt && arrival}
+      onPress={onPress}
+    >
+      {namesakes > 1 && (
+        <>
+          <Text className="text-sm font-semibold text-warn">{t('door.name.namesakes', { count: namesakes })}</Text>
+          <Text className="text-sm font-semibold text-ink">
+            {t('door.name.codeEnds', { digits: codeEnding(guest) })}
+          </Text>
+        </>
+      )}
+    </ListRow>
   );
+};
 
 const Matches = ({ day, query, onPick }) => {
-  if (day.phase !== 'ready') return <Hint>Names can be searched once the guest list is on this phone.</Hint>;
-  if (day.counts.guests === 0) return <Hint>This day has no guests yet. Ask the host to add them.</Hint>;
-  if (query.trim() === '') return <Hint>Type the start of any of their names, in any order.</Hint>;
+  const { t } = useTranslation();
+  if (day.phase !== 'ready') return <Hint>{t('door.name.noList')}</Hint>;
+  if (day.counts.guests === 0) return <Hint>{t('door.name.noGuests')}</Hint>;
+  if (query.trim() === '') return <Hint>{t('door.name.hint')}</Hint>;
 
-  const { ids } = day.search(query);
-  if (ids.length === 0)
-    return <Hint>Nobody by that name on this list. Try fewer letters, or another of their names.</Hint>;
-  const guests = ids.slice(0, MOST_ROWS).map(day.byId);
+  const { ids, isNear } = day.search(query);
+  if (ids.length === 0) return <Hint>{t('door.name.nobody')}</Hint>;
+  const guests = ids.slice(0, MOST_COMPARED).map(day.byId);
+  const namesakes = countNamesakes(guests).slice(0, MOST_ROWS);
   return (
     <>
+      {isNear && <Notice icon="search">{t('door.name.nearest')}</Notice>}
       <RowGroup>
-        {guests.map((guest) => (
-          <ListRow
-            key={guest.id}
-            title={guest.name}
-            subtitle={`Party of ${guest.partySize}`}
-            right={guest.checkedInAt && <Arrival {...guest} />}
-            onPress={() => onPick(guest.id)}
-          />
+        {guests.slice(0, MOST_ROWS).map((guest, at) => (
+          <Match key={guest.id} guest={guest} namesakes={namesakes[at]} onPress={() => onPick(guest.id)} />
         ))}
       </RowGroup>
-      {ids.length > MOST_ROWS && <Hint>{formatCount(ids.length - MOST_ROWS)} more. Type more of the name.</Hint>}
+      {namesakes.some((count) => count > 1) && (
+        <Notice tone="warn" icon="people">
+          {t('door.name.tellApart')}
+        </Notice>
+      )}
+      {ids.length > MOST_ROWS && <Hint>{t('door.name.more', { count: ids.length - MOST_ROWS })}</Hint>}
     </>
   );
 };
 
-export const NamePanel = ({ day, onPick, onStart }) => {
+/** `onWalkIn`, which only hosts are given, gets the name that was typed. */
+export const NamePanel = ({ day, onPick, onStart, onWalkIn }) => {
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
 
   function change(text) {
@@ -57,11 +86,16 @@ export const NamePanel = ({ day, onPick, onStart }) => {
     onPick(guestId);
   }
 
+  function walkIn() {
+    Keyboard.dismiss();
+    onWalkIn(query);
+  }
+
   return (
     <>
       <View className="border-b border-hairline bg-surface px-gutter py-2.5">
         <SearchBox
-          label="Search by name"
+          label={t('door.name.search')}
           value={query}
           onChangeText={change}
           onFocus={onStart}
@@ -69,8 +103,11 @@ export const NamePanel = ({ day, onPick, onStart }) => {
           selectTextOnFocus
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-gutter">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2.5 p-gutter">
         <Matches day={day} query={query} onPick={pick} />
+        {onWalkIn && (
+          <Button label={t('door.offers.walkIn')} icon="person-add-outline" variant="secondary" onPress={walkIn} />
+        )}
       </ScrollView>
     </>
   );

@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { RolePill } from '@/components/team/RolePill';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
@@ -9,19 +11,21 @@ import { Cover } from './Cover';
 
 // A scanner is told neither the event's dates nor its zone, but may read their own days, and stands at the venue.
 function useNextDate(event) {
+  const { t, i18n } = useTranslation();
   const now = useNow();
   const { data: ownDays } = useDays(event.id, { enabled: !event.dates });
   const days = event.dates ?? ownDays;
   if (!days) return {};
   const day = currentDay(days, event.timeZone, now);
-  if (!day?.startsAt) return { date: 'No date yet' };
+  if (!day?.startsAt) return { date: t('events.noDate') };
   return {
-    date: `${day.label} · ${startWords(day, event.timeZone)}`,
-    left: countdown(daysUntil(day, event.timeZone, now)),
+    date: `${dayName(day, i18n.language)} · ${startWords(day, event.timeZone, i18n.language)}`,
+    left: countdown(daysUntil(day, event.timeZone, now), t),
   };
 }
 
 export const EventCard = ({ event, current, onPress }) => {
+  const { t } = useTranslation();
   const { date, left } = useNextDate(event);
   return (
     <Pressable
@@ -48,7 +52,7 @@ export const EventCard = ({ event, current, onPress }) => {
         )}
         <View className="mt-1.5 flex-row flex-wrap gap-2">
           <RolePill role={event.role} />
-          {current && <Pill label="Current" icon="checkmark" />}
+          {current && <Pill label={t('events.current')} icon="checkmark" />}
         </View>
       </View>
       {/* Last, in a reversed column, so that a screen reader starts with the title. */}

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { cardFor, createDesk } from '@/lib/door/desk';
+import { createDesk } from '@/lib/door/desk';
+import { cardFor } from '@/lib/door/result-card';
 import { isOnline, onOnlineChange } from '@/lib/remote/online';
 import { useSession } from '@/lib/account/session';
 import { doorOf } from '@/lib/scanner/session-door';

@@ -1,10 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { chooseDay } from '@/lib/door/choose-day';
 import { keys, queryClient } from '@/lib/remote/query-client';
 import { useDays } from '@/hooks/days/useDays';
+import { prefer } from '@/lib/shell/preferences';
 import { useDoor } from './useDoor';
 import { useEvent, useRememberEvent } from '@/hooks/events/useEvents';
+
+const NOTE_EVERY_MS = 5 * 60_000;
+
+const lastGateOf = async (door, eventId) => (await door.gates.load()).find(({ id }) => id === eventId) ?? null;
 
 /** What the door's screens show of an event. They work without any of it. */
 export function useGate(eventId) {
@@ -18,27 +23,52 @@ export function useDayToOpen(eventId, days) {
   const door = useDoor();
   const { data: last, isPending } = useQuery({
     queryKey: keys.event(eventId, 'last-gate'),
-    queryFn: async () => (await door.gates.load()).find(({ id }) => id === eventId) ?? null,
+    queryFn: () => lastGateOf(door, eventId),
     networkMode: 'always',
     gcTime: 0,
   });
   return days && !isPending ? chooseDay(days, last, door.now()) : undefined;
 }
 
-/** Makes this the gate that the app opens on, and saves a scanner's other days so that they can switch offline. */
-export function useKeepGate({ event, isHost, days }, dayId, phase) {
+/** Makes this the event that the app opens on, in its language, and saves a scanner's other days so that they can switch offline. */
+export function useKeepGate({ event, isHost, days }, dayId, { phase, language }) {
   const door = useDoor();
   const eventId = phase === 'ready' ? event?.id : undefined;
   useRememberEvent(eventId);
 
-  useEffect(() => {
-    if (eventId) door.gates.save({ id: eventId, dayId, openedAt: door.now() });
-  }, [door, eventId, dayId]);
+  useEffect(() => void (language && prefer('doorLanguage', language)), [language]);
 
   useEffect(() => {
-    if (eventId && !isHost) days?.forEach(({ id }) => id !== dayId && door.refresh(id));
+    if (eventId && !isHost) days?.forEach(({ id }) => id !== dayId && door.prepare(id));
   }, [door, eventId, isHost, days, dayId]);
 
   // The lists of events and days are behind then, and would lead back to this door.
   useEffect(() => void (phase === 'gone' && queryClient.invalidateQueries()), [phase]);
+}
+
+/**
+ * Notes that this day's door is being kept, while it `isKept`. A scanner who comes back to it after a long break, as to
+ * a tab left open since the kitchen party, is sent on with `onSwitch(dayId)` if another of their days is nearer.
+ */
+export function useShift({ event, isHost, days }, dayId, isKept, onSwitch) {
+  const door = useDoor();
+  const eventId = isKept && days ? event?.id : undefined;
+  const note = useEffectEvent(() => door.gates.save({ id: eventId, dayId, openedAt: door.now() }));
+  const resume = useEffectEvent((last) => {
+    const due = !isHost && last?.dayId === dayId ? chooseDay(days, last, door.now()) : dayId;
+    if (due && due !== dayId) onSwitch(due);
+    else note();
+  });
+
+  useEffect(() => {
+    if (!eventId) return;
+    let isCurrent = true;
+    const check = () => lastGateOf(door, eventId).then((last) => isCurrent && resume(last));
+    check();
+    const timer = setInterval(check, NOTE_EVERY_MS);
+    return () => {
+      isCurrent = false;
+      clearInterval(timer);
+    };
+  }, [door, eventId, dayId]);
 }

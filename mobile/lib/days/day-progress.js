@@ -1,5 +1,5 @@
 import { formatLocal, localDate } from '@karibu/rules/local-time.js';
-import { countOf } from '@/lib/words';
+import { shortDate, spokenTime } from '@karibu/rules/spoken-time.js';
 
 const DAY_MS = 86_400_000;
 // A party that starts in the evening is still on after midnight.
@@ -13,14 +13,14 @@ export function daysUntil({ startsAt }, timeZone, now) {
   return (Date.parse(localDate(startsAt, timeZone)) - Date.parse(localDate(now, timeZone))) / DAY_MS;
 }
 
-export function countdown(days) {
-  if (days === 0) return 'Today';
-  if (Math.abs(days) === 1) return days > 0 ? 'Tomorrow' : 'Yesterday';
-  return days > 0 ? `In ${countOf(days, 'day')}` : `${countOf(-days, 'day')} ago`;
+export function countdown(days, t) {
+  if (days === 0) return t('events.countdown.today');
+  return t(days > 0 ? 'events.countdown.ahead' : 'events.countdown.past', { count: Math.abs(days) });
 }
 
 /** "Sat 12 Jun 2027, 16:00", by the clocks at the venue. */
-export const startWords = ({ startsAt }, timeZone) => formatLocal(startsAt, timeZone, 'EEE d MMM yyyy, HH:mm');
+export const startWords = ({ startsAt }, timeZone, language = 'en') =>
+  `${shortDate(startsAt, timeZone, language)} ${formatLocal(startsAt, timeZone, 'yyyy')}, ${spokenTime(startsAt, timeZone, language)}`;
 
 /** Earliest first, and then those without a date, as they were added. */
 export const inDateOrder = (days) => [

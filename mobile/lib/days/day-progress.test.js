@@ -1,3 +1,4 @@
+import { TRANSLATORS } from '@/lib/language/translators';
 import { countdown, currentDay, daysUntil, inDateOrder } from './day-progress';
 
 const ZONE = 'Africa/Dar_es_Salaam';
@@ -12,7 +13,7 @@ test.each([
   ['2027-06-13T01:30:00+03:00', 'Today'],
   ['2027-06-13T09:00:00+03:00', 'Yesterday'],
 ])('at %s an evening wedding on 12 June is "%s"', (now, words) => {
-  expect(countdown(daysUntil(WEDDING, ZONE, Date.parse(now)))).toBe(words);
+  expect(countdown(daysUntil(WEDDING, ZONE, Date.parse(now)), TRANSLATORS.en.t)).toBe(words);
 });
 
 test('days stand in date order, and those without a date last', () => {

@@ -19,3 +19,23 @@ test('with no dates the last choice stands, and with no days there is none', () 
   expect(chooseDay(undated, { dayId: 'second', openedAt: '2027-01-01T00:00:00Z' }, NOW)).toBe('second');
   expect(chooseDay([], undefined, NOW)).toBeUndefined();
 });
+
+test.each([12, 15, 20, 22])('at a kitchen party, 11 hours later, and just before a wedding %i hours on', (gap) => {
+  const at = (hours) => new Date(Date.parse(NOW) + hours * 3_600_000).toISOString();
+  const days = [
+    { id: 'kitchen', startsAt: at(0) },
+    { id: 'wedding', startsAt: at(gap) },
+  ];
+  let gate;
+  const opened = [0, 11, gap - 0.25].map((hours) => {
+    gate = { dayId: chooseDay(days, gate, at(hours)), openedAt: at(hours) };
+    return gate.dayId;
+  });
+  expect([opened[0], opened[2]]).toEqual(['kitchen', 'wedding']);
+});
+
+test('a day with no date is kept until a dated one is at hand', () => {
+  const gate = { dayId: 'undated', openedAt: '2027-06-07T12:00:00Z' };
+  expect(chooseDay(DAYS, gate, '2027-06-08T12:00:00Z')).toBe('undated');
+  expect(chooseDay(DAYS, gate, NOW)).toBe('wedding');
+});

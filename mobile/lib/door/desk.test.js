@@ -1,10 +1,14 @@
 import { memoryStorage } from '@/testing/door/memory-storage';
 import { cardOf, DAY, guestNumber, hanging, refusal, rosterAnswer, scriptedPhone } from '@/testing/door/scripted-door';
-import { cardFor, createDesk } from './desk';
+import { doorCode } from '@karibu/rules/door-code.js';
+import { TRANSLATORS } from '@/lib/language/translators';
 import { describeCard } from '@/lib/scanner/wording';
+import { createDesk } from './desk';
+import { cardFor } from './result-card';
 
 const { dayId } = DAY;
 const [asha, juma] = [guestNumber(1, { name: 'Asha' }), guestNumber(2, { name: 'Juma', partySize: 4 })];
+const IN_AT = '2027-06-12T14:00:00.000Z';
 const accepts = ({ body }) => ({ status: 200, body: { ...asha, checkedInAt: body.scannedAt, checkedInCount: 2 } });
 
 beforeEach(() => jest.useFakeTimers());
@@ -18,7 +22,12 @@ async function atTheDoor({ guests = [asha, juma], storage } = {}) {
   function card() {
     const day = door.view(dayId);
     const found = shown && cardFor(shown, day);
-    return found && { ...describeCard(found, { ...day, now: door.now() }), name: found.guest?.name };
+    return (
+      found && {
+        ...describeCard(found, { ...day, language: 'en', t: TRANSLATORS.en.t, now: door.now() }),
+        name: found.guest?.name,
+      }
+    );
   }
   async function pass(milliseconds) {
     phone.time += milliseconds;
@@ -34,7 +43,7 @@ test('five reports of one code and two taps make one check-in, which stays green
     desk.scan(cardOf(asha));
     if (report === 4) [1, 1].forEach(desk.admit);
     await pass(600);
-    expect(card().tone).toBe('go');
+    expect(card().tone).toBe(report < 4 ? 'go' : 'done');
   }
   expect(card().title).toBe('Checked in');
   expect(phone.posts()).toHaveLength(1);
@@ -146,4 +155,96 @@ test('a used card reaches the door log once a signal is back, as no waiting chec
   await door.drain();
   expect(phone.posts()).toMatchObject([{ path: `/guests/${asha.id}/checkin`, body: { repeat: true } }]);
   expect(door.backlog().notices).toEqual([]);
+});
+
+describe('a card with a button stays when the next code comes into view', () => {
+  const partlyIn = { ...juma, partySize: 5, checkedInAt: IN_AT, checkedInCount: 2 };
+  const kitchenCard = cardOf(juma, { ...DAY, dayId: 'kitchen1' });
+  test.each([
+    ['"Admit 3 more"', cardOf(partlyIn), {}, 'Already checked in at 17:00'],
+    ['a switch to another of their days', kitchenCard, { dayIds: [dayId, 'kitchen1'] }, 'Invited to Kitchen party'],
+    ['a host\'s "Admit without a card"', 'hello', { isHost: true }, 'Invalid code'],
+    ['but one with no button does not', kitchenCard, { dayIds: [dayId] }, 'On the list'],
+  ])('%s', async (_, text, role, title) => {
+    const { desk, card, pass } = await atTheDoor({ guests: [asha, partlyIn] });
+    desk.scan(text, role);
+    await pass(5_000);
+    desk.scan(cardOf(asha), role);
+    expect(card().title).toBe(title);
+    desk.close();
+    await pass(1_000);
+    desk.scan(cardOf(asha), role);
+    expect(card().name).toBe('Asha');
+  });
+});
+
+test('a green card closed by mistake is back within 2 s, and a finished one is not', async () => {
+  const { phone, desk, card, pass } = await atTheDoor();
+  async function keepPointing(milliseconds) {
+    for (let waited = 0; waited < milliseconds; waited += 500) {
+      await pass(500);
+      desk.scan(cardOf(asha));
+    }
+  }
+  await keepPointing(1_000);
+  desk.close();
+  await keepPointing(500);
+  expect(card()).toBeNull();
+  await keepPointing(1_000);
+  expect(card().title).toBe('On the list');
+
+  phone.answer = accepts;
+  await desk.admit(2);
+  desk.close();
+  await keepPointing(5_000);
+  expect(card()).toBeNull();
+});
+
+test('a replaced card and its door code are red, and reach the door log once for each showing', async () => {
+  const { phone, door, desk, card, pass } = await atTheDoor();
+  const old = guestNumber(9);
+  phone.answer = ({ method }) =>
+    method === 'post'
+      ? refusal(422, 'card_replaced')
+      : rosterAnswer([asha], { replacedCards: [{ qrToken: old.qrToken, guestId: asha.id }] });
+  // The gate learns of the new card only when it asks about the old one.
+  desk.scan(cardOf(old));
+  await pass(1_000);
+  expect(card()).toMatchObject({
+    tone: 'stop',
+    title: 'This card was replaced',
+    detail: 'Ask the host.',
+    name: 'Asha',
+  });
+  desk.enterCode(doorCode(old.qrToken));
+  expect(card().title).toBe('This card was replaced');
+  await pass(1_000);
+  expect(phone.posts()).toMatchObject([{ body: { repeat: true, qrToken: old.qrToken } }]);
+  expect(door.backlog().notices).toEqual([]);
+});
+
+test('a check-in that a host undoes leaves its card, and can be made again', async () => {
+  const { phone, door, desk, card } = await atTheDoor();
+  phone.answer = accepts;
+  desk.scan(cardOf(asha));
+  await desk.admit(2);
+  phone.answer = () => rosterAnswer([asha, juma]);
+  await door.refresh(dayId);
+  expect(card()).toMatchObject({ title: 'On the list', detail: 'A host took their check-in back.' });
+  phone.answer = accepts;
+  await desk.admit(2);
+  expect(card().title).toBe('Checked in');
+});
+
+test.each([
+  [2, { tone: 'done', title: 'Checked in' }],
+  [1, { tone: 'caution', detail: 'The card had room for only 1 of your 2. Ask the host about the rest.' }],
+  [0, { tone: 'caution', detail: 'Do not let them in yet. Ask the host.' }],
+])('when another gate had the party first, and %i of 2 fitted', async (counted, expected) => {
+  const { phone, desk, card } = await atTheDoor();
+  const guest = { ...juma, checkedInAt: IN_AT, checkedInCount: 4 };
+  phone.answer = () => refusal(409, 'already_checked_in', { guest, counted });
+  desk.scan(cardOf(juma));
+  await desk.admit(2);
+  expect(card()).toMatchObject(expected);
 });

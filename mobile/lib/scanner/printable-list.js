@@ -1,5 +1,7 @@
-import { countOf, peopleOf } from '@/lib/words';
+import { doorCode } from '@karibu/rules/door-code.js';
+import { dayName, spokenDate, spokenTime } from '@karibu/rules/spoken-time.js';
 
+const COLUMNS = ['name', 'party', 'code', 'arrived'];
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const text = (value) => String(value).replace(/[&<>"]/g, (sign) => ENTITIES[sign]);
 
@@ -14,25 +16,36 @@ const STYLE = `
   td:first-child { width: 100%; white-space: normal; overflow-wrap: anywhere }
   td:nth-child(3) { font-family: monospace; font-size: 12pt }`;
 
-function row({ name, partySize, doorCode, checkedInCount }) {
-  const mark = checkedInCount === 0 ? '☐' : `${checkedInCount} in`;
-  return `<tr>${[name, partySize, doorCode, mark].map((cell) => `<td>${text(cell)}</td>`).join('')}</tr>`;
-}
+const row = (tag, cells) => `<tr>${cells.map((cell) => `<${tag}>${text(cell)}</${tag}>`).join('')}</tr>`;
 
-/** The day's guests as a page of HTML, in alphabetical order, with a box to tick for each. */
-export function printableList({ title, guests, asOf }) {
+/** A day's saved list as a page of HTML, in alphabetical order, with a box to tick for each guest. */
+export function printableList(eventTitle, day, { t, language }) {
+  const { counts, syncedAt, timeZone } = day;
+  const title = `${eventTitle}: ${dayName(day, language)}`;
+  const summary = t('door.print.summary', {
+    cards: counts.guests,
+    people: counts.people,
+    date: spokenDate(syncedAt, timeZone, language),
+    time: spokenTime(syncedAt, timeZone, language),
+  });
+  const headings = COLUMNS.map((column) => t(`door.print.columns.${column}`));
+  const cellsOf = ({ name, partySize, qrToken, checkedInCount: count }) => [
+    name,
+    partySize,
+    doorCode(qrToken),
+    count === 0 ? '☐' : t('door.print.inside', { count }),
+  ];
   const collator = new Intl.Collator('en', { numeric: true });
-  const sorted = [...guests].sort((a, b) => collator.compare(a.name, b.name));
-  const people = guests.reduce((sum, { partySize }) => sum + partySize, 0);
+  const guests = day.all().sort((a, b) => collator.compare(a.name, b.name));
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <head><meta charset="utf-8"><title>${text(title)}</title><style>${STYLE}</style></head>
 <body>
 <h1>${text(title)}</h1>
-<p>${countOf(guests.length, 'guest')}, ${peopleOf(people)}. As the list stood on ${text(asOf)}.</p>
+<p>${text(summary)}</p>
 <table>
-<thead><tr><th>Name</th><th>Party</th><th>Door code</th><th>Arrived</th></tr></thead>
-<tbody>${sorted.map(row).join('\n')}</tbody>
+<thead>${row('th', headings)}</thead>
+<tbody>${guests.map((guest) => row('td', cellsOf(guest))).join('\n')}</tbody>
 </table>
 </body>
 </html>`;

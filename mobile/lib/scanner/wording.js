@@ -1,103 +1,80 @@
-// What the door says, kept apart from how it is drawn.
-import { formatLocal, localDate } from '@karibu/rules/local-time.js';
-import { countOf } from '@/lib/words';
+// What the door says, kept apart from how it is drawn. `place` is `{t, language, now, timeZone, syncedAt}`.
+import { localDate } from '@karibu/rules/local-time.js';
+import { dayName, shortDate, spokenTime } from '@karibu/rules/spoken-time.js';
 
 /** "17:42" at the venue, or "17:42 on Fri 11 Jun" when that is not today there. */
-export function doorTime(instant, { timeZone, now }) {
+export function doorTime(instant, { t, language, timeZone, now }) {
+  const time = spokenTime(instant, timeZone, language);
   const isToday = localDate(instant, timeZone) === localDate(now, timeZone);
-  return formatLocal(instant, timeZone, isToday ? 'HH:mm' : "HH:mm 'on' EEE d MMM");
+  return isToday ? time : t('door.onDate', { time, date: shortDate(instant, timeZone, language) });
 }
 
-export const partyLine = ({ partySize, checkedInCount }) =>
+export const partyLine = ({ partySize, checkedInCount }, t) =>
   checkedInCount > 0 && checkedInCount < partySize
-    ? `Party of ${partySize}: ${checkedInCount} in, ${partySize - checkedInCount} still outside`
-    : `Party of ${partySize}`;
+    ? t('door.partlyIn', { size: partySize, inside: checkedInCount, outside: partySize - checkedInCount })
+    : t('door.party', { count: partySize });
 
-const ADMITTED = {
-  posting: { tone: 'go', icon: 'ellipsis-horizontal-circle', title: 'Checking in…' },
-  synced: { tone: 'go', icon: 'checkmark-done-circle', title: 'Checked in' },
-  queued: { tone: 'go', icon: 'checkmark-done-circle', title: 'Checked in, will sync' },
-  unsaved: {
-    tone: 'caution',
-    icon: 'warning',
-    title: 'Not saved on this phone',
-    detail: 'Its storage is full. Let them in, and keep the app open until it syncs.',
-  },
+const reasonFor = ({ code }, t) => t([`door.reasons.${code}`, 'door.reasons.other']);
+
+const TONES = {
+  go: { tone: 'go', icon: 'person-circle' },
+  done: { tone: 'done', icon: 'checkmark-circle' },
+  caution: { tone: 'caution', icon: 'warning' },
+  stop: { tone: 'stop', icon: 'close-circle' },
+  neutral: { tone: 'neutral', icon: 'cloud-offline' },
 };
+const say = (tone, title, detail) => ({ ...TONES[tone], title, detail });
 
-const REFUSALS = {
-  card_replaced: 'This card has been replaced by a new one.',
-  not_found: 'They are no longer on the list, or this day is no longer yours.',
-  party_complete: 'The party had no room left for that many.',
-  not_checked_in: 'Their first check-in was refused or undone.',
-};
-const reasonFor = ({ code, message }) => REFUSALS[code] ?? message;
+function admitted({ stage, isWalkIn }, { t }) {
+  if (stage === 'unsaved') return say('caution', t('door.card.unsaved'), t('door.card.storageFull'));
+  const said = say('done', t(`door.card.stages.${stage}`), isWalkIn ? t('door.card.withoutCard') : undefined);
+  return stage === 'posting' ? { ...said, icon: 'ellipsis-horizontal-circle' } : said;
+}
 
-const stop = (title, detail) => ({ tone: 'stop', icon: 'close-circle', title, detail });
+function alreadyIn({ guest, outside, count, counted }, place) {
+  const { t } = place;
+  const title = t('door.card.alreadyIn', { time: doorTime(guest.checkedInAt, place) });
+  if (counted > 0) return say('caution', title, t('door.card.someFitted', { counted, wanted: count }));
+  return say('caution', title, t(outside > 0 ? 'door.card.admitTheRest' : 'door.card.allInside'));
+}
+
+function unknown({ code, isListFresh }, place) {
+  const { t } = place;
+  const onOldList = () => t('door.card.notOnSavedList', { time: doorTime(place.syncedAt, place) });
+  if (code)
+    return say('stop', t('door.card.noSuchCode', { code }), isListFresh ? t('door.card.checkDigits') : onOldList());
+  if (isListFresh) return say('stop', t('door.card.invalid'), t('door.card.notOnList'));
+  return say('stop', t('door.card.notFound'), onOldList());
+}
 
 const CARDS = {
-  admit: () => ({ tone: 'go', icon: 'checkmark-circle', title: 'On the list' }),
-  admitted: ({ stage }) => ADMITTED[stage],
-  already_in: ({ guest }, place) => ({
-    tone: 'caution',
-    icon: 'warning',
-    title: `Already checked in at ${doorTime(guest.checkedInAt, place)}`,
-  }),
-  other_day: ({ label }) => stop(`Invited to ${label}`, 'This card is for another day of the celebration.'),
-  other_event: () => stop('Invalid code', 'This card is for another event.'),
-  invalid: () => stop('Invalid code', 'This is not an invitation card. Ask for the door code in their SMS.'),
-  unknown: ({ isListFresh }, place) =>
-    isListFresh
-      ? stop('Invalid code', "Not on this day's list. Search by name, or ask the host.")
-      : stop('Not found', `Not on the list saved at ${doorTime(place.syncedAt, place)}. Ask the host.`),
-  refused: ({ refusal }) => stop('Not checked in', `${reasonFor(refusal)} Ask the host.`),
-  checking: () => ({ tone: 'neutral', icon: 'search', title: 'Checking the list…' }),
-  no_roster: () => ({
-    tone: 'neutral',
-    icon: 'cloud-offline',
-    title: 'Cannot check this card yet',
-    detail: 'No guest list is saved on this phone. Find a signal once, or use the printed list.',
-  }),
+  admit: ({ wasUndone }, { t }) => say('go', t('door.card.onList'), wasUndone ? t('door.card.undone') : undefined),
+  admitted,
+  already_in: alreadyIn,
+  unknown,
+  replaced: (_, { t }) => say('stop', t('door.card.replaced'), t('door.card.askHost')),
+  other_day: (day, { t, language }) =>
+    say('stop', t('door.card.invitedTo', { day: dayName(day, language) }), t('door.card.otherDay')),
+  other_event: (_, { t }) => say('stop', t('door.card.invalid'), t('door.card.otherEvent')),
+  invalid: (_, { t }) => say('stop', t('door.card.invalid'), t('door.card.notACard')),
+  refused: ({ refusal }, { t }) =>
+    say('stop', t('door.card.refused'), `${reasonFor(refusal, t)} ${t('door.card.askHost')}`),
+  checking: (_, { t }) => ({ ...say('neutral', t('door.card.checking')), icon: 'search' }),
+  no_roster: (_, { t }) => say('neutral', t('door.card.cannotCheck'), t('door.card.noList')),
 };
 
-/** `{tone, icon, title, detail?}` for a card of the desk. `place` is `{timeZone, now, syncedAt}`. */
+/** `{tone, icon, title, detail?}` for a card of the desk. */
 export const describeCard = (card, place) => CARDS[card.kind](card, place);
 
-export function describeNotice({ refusal, checkedInAt, scannedAt, timeZone }, now) {
-  const time = (instant) => doorTime(instant, { timeZone, now });
-  return refusal.code === 'already_checked_in'
-    ? `Already checked in at ${time(checkedInAt)} on another device. Yours was at ${time(scannedAt)}.`
-    : `Your check-in at ${time(scannedAt)} was not recorded. ${reasonFor(refusal)}`;
-}
-
-// Polls come every 2 s, so this is a few of them in a row with no answer.
-const OUT_OF_TOUCH_MS = 7_000;
-
-function describeList({ phase, saveFailed, counts }) {
-  if (phase === 'loading') return { tone: 'neutral', icon: 'cloud-download-outline', text: 'Getting the guest list…' };
-  if (phase !== 'ready') return { tone: 'warn', icon: 'warning', text: 'No guest list saved on this phone' };
-  if (saveFailed) return { tone: 'bad', icon: 'alert-circle', text: 'Storage full: list not saved' };
-  return { tone: 'good', icon: 'checkmark-circle', text: `Ready offline, ${countOf(counts.guests, 'guest')}` };
-}
-
-function describeSync({ phase, isInTouch, syncedAt, timeZone }, now) {
-  if (phase !== 'ready') return null;
-  return isInTouch && Date.parse(now) - Date.parse(syncedAt) < OUT_OF_TOUCH_MS
-    ? { tone: 'neutral', icon: 'cloud-done-outline', text: 'Synced just now' }
-    : { tone: 'warn', icon: 'cloud-offline-outline', text: `Last synced ${doorTime(syncedAt, { timeZone, now })}` };
-}
-
-function describeBacklog({ waiting, unsaved }) {
-  if (unsaved > 0) {
-    const text = `${countOf(unsaved, 'check-in')} not saved: keep the app open`;
-    return { tone: 'bad', icon: 'alert-circle', text };
+export function describeNotice({ refusal, count, counted, checkedInAt, scannedAt, timeZone }, place) {
+  const { t } = place;
+  const timeOf = (instant) => doorTime(instant, { ...place, timeZone });
+  const time = timeOf(scannedAt);
+  const fitted = t('door.notices.fitted', { counted, wanted: count });
+  if (refusal.code === 'no_access') return t('door.notices.held', { time });
+  if (refusal.code === 'already_checked_in') {
+    const elsewhere = t('door.notices.elsewhere', { earlier: timeOf(checkedInAt), time });
+    return counted > 0 ? `${elsewhere} ${fitted}` : elsewhere;
   }
-  return waiting > 0 && { tone: 'warn', icon: 'time-outline', text: `${countOf(waiting, 'check-in')} waiting` };
+  return `${counted > 0 ? fitted : t('door.notices.notRecorded', { time })} ${reasonFor(refusal, t)}`;
 }
-
-/** The parts of the status line, each `{tone, icon, text}` where there is something to say. */
-export const describeStatus = (day, backlog, now) => ({
-  list: describeList(day),
-  sync: describeSync(day, now),
-  backlog: describeBacklog(backlog),
-});

@@ -8,7 +8,9 @@ import { act, fireEvent, fireEventAsync, renderRouter, screen } from 'expo-route
 import { Linking } from 'react-native';
 import { printPage } from '@/lib/scanner/print';
 import { endSession, startSession } from '@/lib/account/session';
+import { prefer } from '@/lib/shell/preferences';
 import { answerWith, cutNetwork } from '../fake-network';
+import { played } from '../fake-speaker';
 import { cardOf, DAY, guestNumber, rosterAnswer } from './scripted-door';
 
 jest.mock('expo-haptics', () => ({
@@ -16,6 +18,9 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   notificationAsync: jest.fn(),
 }));
+jest.mock('@/assets/sounds/go.wav', () => 'go');
+jest.mock('@/assets/sounds/caution.wav', () => 'caution');
+jest.mock('@/assets/sounds/stop.wav', () => 'stop');
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-camera', () => {
@@ -39,7 +44,8 @@ const ANSWERS = {
   [`/guests/${juma.id}/checkin`]: juma,
 };
 
-const connect = () => answerWith(({ url }) => ({ status: 200, data: ANSWERS[url.split('?')[0]] }));
+const connect = (changes) =>
+  answerWith(({ url }) => ({ status: 200, data: { ...ANSWERS, ...changes }[url.split('?')[0]] }));
 const camera = () => screen.UNSAFE_getByType('CameraView');
 const scan = (data) => act(async () => camera().props.onBarcodeScanned({ data }));
 const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -61,7 +67,7 @@ afterEach(async () => {
   jest.clearAllMocks();
 });
 
-test('green, amber and red each vibrate in their own way, and the screen stays awake', async () => {
+test('green, amber and red each vibrate and sound in their own way, and the screen stays awake', async () => {
   await openDoor();
   await scan(cardOf(asha));
   expect(Haptics.impactAsync.mock.calls).toEqual([['heavy']]);
@@ -70,13 +76,12 @@ test('green, amber and red each vibrate in their own way, and the screen stays a
   await scan('hello');
   expect(Haptics.notificationAsync.mock.calls).toEqual([['warning'], ['error']]);
   expect(useKeepAwake).toHaveBeenCalled();
-});
+  await scan('hello again');
+  expect(played).toEqual(['go', 'caution', 'stop', 'stop']);
 
-test('the torch button lights the torch', async () => {
-  await openDoor();
-  expect(camera().props.enableTorch).toBe(false);
-  await press('Torch', 'switch');
-  expect(camera().props.enableTorch).toBe(true);
+  await act(async () => prefer('isSoundOn', false));
+  await scan('and again');
+  expect(played).toHaveLength(4);
 });
 
 test('the camera is asked for once, and a refusal for good leads to Settings', async () => {
@@ -86,10 +91,20 @@ test('the camera is asked for once, and a refusal for good leads to Settings', a
   expect(system.requestMethod).toHaveBeenCalledTimes(1);
 });
 
-test('a camera that does not start says so, and can be tried again', async () => {
+test('the torch lights, and a camera that does not start says so and can be tried again', async () => {
   await openDoor();
+  expect(camera().props.enableTorch).toBe(false);
+  await press('Torch', 'switch');
+  expect(camera().props.enableTorch).toBe(true);
+
   await act(async () => camera().props.onMountError({ message: 'In use' }));
   await press('Try again');
+  // Android says nothing at all while another app holds the camera.
+  await act(() => jest.advanceTimersByTimeAsync(6_000));
+  expect(screen.getByText('The camera did not start')).toBeTruthy();
+  await press('Try again');
+  await act(async () => camera().props.onCameraReady());
+  await act(() => jest.advanceTimersByTimeAsync(6_000));
   await scan(cardOf(asha));
   await screen.findByText('On the list');
 });
@@ -105,14 +120,15 @@ test('the queue drains when the server answers, though netinfo says nothing of i
   await screen.findByText('Checked in, will sync', {}, { timeout: 2_000 });
   expect(screen.getByText('1 check-in waiting')).toBeTruthy();
 
-  connect();
+  connect({ [`/days/${dayId}/scan-roster`]: rosterAnswer([ANSWERS[`/guests/${asha.id}/checkin`], juma]).body });
   await act(() => jest.advanceTimersByTimeAsync(2_000));
   expect(screen.queryByText('1 check-in waiting')).toBeNull();
   expect(screen.getByText('Checked in')).toBeTruthy();
 });
 
-test("closing the system's print dialog is no failure", async () => {
+test("the list prints on A4 with margins, and closing the system's dialog is no failure", async () => {
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' }).mockRejectedValueOnce(new Error('No printer'));
   await expect(printPage('<p>List</p>')).resolves.toBeUndefined();
   await expect(printPage('<p>List</p>')).rejects.toThrow('No printer');
+  expect(printAsync.mock.calls[0][0]).toMatchObject({ width: 595, height: 842, margins: { left: 40, top: 40 } });
 });

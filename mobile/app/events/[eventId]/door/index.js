@@ -1,5 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { DoorFrame } from '@/components/door/DoorFrame';
+import { translated } from '@/components/language/translated';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,6 +11,7 @@ import { dayPath } from '@/lib/shell/routes';
 
 /** Finds the day whose door to open, without waiting for the network when one is saved. */
 const ChooseDoorScreen = () => {
+  const { t } = useTranslation();
   const { eventId } = useLocalSearchParams();
   const gate = useGate(eventId);
   const { days, daysQuery } = gate;
@@ -18,12 +21,12 @@ const ChooseDoorScreen = () => {
   if (dayId) return <Redirect href={dayPath({ eventId, id: dayId }, 'door')} />;
 
   const noDays = (
-    <EmptyState icon="calendar-outline" title="No day to scan for" message="Ask the host to give you a day.">
-      <Button label="Look again" icon="refresh" busy={daysQuery.isFetching} onPress={daysQuery.refetch} />
+    <EmptyState icon="calendar-outline" title={t('door.noDay.title')} message={t('door.noDay.message')}>
+      <Button label={t('door.noDay.again')} icon="refresh" busy={daysQuery.isFetching} onPress={daysQuery.refetch} />
     </EmptyState>
   );
   return (
-    <DoorFrame title="Door" params={{ eventId }} gate={gate}>
+    <DoorFrame title={t('door.title')} params={{ eventId }} gate={gate}>
       <QueryState query={daysQuery} skeleton={<CardsSkeleton />} empty={noDays}>
         {() => <CardsSkeleton />}
       </QueryState>
@@ -31,4 +34,4 @@ const ChooseDoorScreen = () => {
   );
 };
 
-export default ChooseDoorScreen;
+export default translated(ChooseDoorScreen);

@@ -1,45 +1,51 @@
 import { useIsFocused } from 'expo-router/react-navigation';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { DoorDesk } from '@/components/door/DoorDesk';
 import { DoorFrame } from '@/components/door/DoorFrame';
-import { DoorStatus } from '@/components/door/DoorStatus';
+import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useDoorDay, useIsInForeground } from '@/hooks/door/useDoor';
-import { useGate, useKeepGate } from '@/hooks/door/useGate';
+import { Notice } from '@/components/ui/Notice';
+import { useBacklog, useDoorDay, useIsInForeground } from '@/hooks/door/useDoor';
+import { useGate, useKeepGate, useShift } from '@/hooks/door/useGate';
 import { startAt } from '@/lib/shell/routes';
 
-const Gone = () => (
-  <EmptyState
-    icon="lock-closed-outline"
-    title="This door is no longer yours"
-    message="The host changed the team or removed this day, so its guest list was taken off this phone."
-  >
-    <Button label="See my events" onPress={() => startAt('/events')} />
-  </EmptyState>
-);
+const Gone = () => {
+  const { t } = useTranslation();
+  const { held } = useBacklog();
+  return (
+    <EmptyState icon="lock-closed-outline" title={t('door.gone.title')} message={t('door.gone.message')}>
+      {held > 0 && <Notice tone="warn">{t('door.gone.held', { count: held })}</Notice>}
+      <Button label={t('door.gone.events')} onPress={() => startAt('/events')} />
+    </EmptyState>
+  );
+};
 
 const ScannerHome = () => {
+  const { t, i18n } = useTranslation();
   const { eventId, dayId } = useLocalSearchParams();
   const [isFocused, isInForeground] = [useIsFocused(), useIsInForeground()];
   const isInView = isFocused && isInForeground;
   const day = useDoorDay(dayId, isInView);
   const gate = useGate(eventId);
-  useKeepGate(gate, dayId, day.phase);
+  const switchTo = (id) => router.setParams({ dayId: id });
+  useKeepGate(gate, dayId, day);
+  useShift(gate, dayId, isInView && day.phase === 'ready', switchTo);
 
-  const title = day.label ?? gate.days?.find(({ id }) => id === dayId)?.label ?? 'Door';
+  const named = day.type ? day : (gate.days?.find(({ id }) => id === dayId) ?? day);
+  const title = named.label ? dayName(named, i18n.language) : t('door.title');
+  const role = { isHost: gate.isHost, dayIds: gate.days?.map(({ id }) => id) };
   return (
     <DoorFrame title={title} params={{ eventId, dayId }} gate={gate}>
       {day.phase === 'gone' ? (
         <Gone />
       ) : (
-        <>
-          <DoorStatus day={day} />
-          <DoorDesk key={dayId} dayId={dayId} day={day} isActive={isInView} />
-        </>
+        <DoorDesk key={dayId} dayId={dayId} day={day} role={role} isActive={isInView} onSwitch={switchTo} />
       )}
     </DoorFrame>
   );
 };
 
-export default ScannerHome;
+export default translated(ScannerHome);

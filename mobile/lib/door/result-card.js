@@ -1,0 +1,42 @@
+import { guestVerdict } from '@karibu/rules/scan-verdict.js';
+
+const RED_KINDS = ['other_day', 'other_event', 'invalid', 'unknown', 'replaced'];
+
+/** Whether the server may know better. */
+export const isMiss = ({ kind }) => kind === 'unknown' || kind === 'no_roster';
+
+/**
+ * The result card for what the desk has `shown`, against the day as it is now. To the verdicts' kinds it adds
+ * `checking`, `no_roster`, `admitted` (with its `stage`: `posting`, `queued`, `unsaved` or `synced`) and `refused`.
+ */
+export function cardFor({ judge, admission, lookUp }, day) {
+  if (admission) return cardAfterAdmission(admission, day);
+  const verdict = day.phase === 'ready' ? judge(day) : { kind: 'no_roster' };
+  if (lookUp === 'running' && isMiss(verdict)) return { kind: 'checking' };
+  return verdict.kind === 'unknown' ? { ...verdict, isListFresh: lookUp === 'answered' } : verdict;
+}
+
+function cardAfterAdmission({ guest, count, stage, outcome }, day) {
+  const current = day.byId?.(guest.id);
+  const admitted = { kind: 'admitted', guest: current ?? guest, count, stage, isWalkIn: !guest.id };
+  if (!outcome) return admitted;
+
+  const { refusal, counted, checkIn } = outcome;
+  if (current && checkIn?.checkedInAt && !current.checkedInAt) return { ...guestVerdict(current), wasUndone: true };
+  // When another gate had the party first, there may still have been room for all of these.
+  if (!refusal || counted === count) return { ...admitted, stage: 'synced' };
+  if (current?.checkedInAt && checkIn) return { ...guestVerdict(current), count, counted };
+  return { kind: 'refused', guest, refusal };
+}
+
+/** What a red card lets this user do next: `switch`, `search`, `walkIn`. `dayIds` are the days that they may open. */
+export function offersOn({ kind, dayId, code }, { isHost = false, dayIds = [] } = {}) {
+  if (!RED_KINDS.includes(kind)) return [];
+  return [
+    kind === 'other_day' && dayIds.includes(dayId) && 'switch',
+    kind === 'unknown' && code && 'search',
+    isHost && 'walkIn',
+  ].filter(Boolean);
+}
+
+export const hasButton = (card, role) => card.outside > 0 || offersOn(card, role).length > 0;

@@ -1,2 +1,0 @@
-/** Phones decode QR codes themselves. */
-export const loadDecoder = async () => true;

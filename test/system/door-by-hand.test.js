@@ -1,0 +1,117 @@
+// Finding guests without the camera, and letting in people who have no card.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, dayScreen, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { holdUp } from '../support/camera.js';
+import { checkIn, openAs, openGate, prepareWedding, resultCard, seeResult, shareVenue } from '../support/gate.js';
+import { eventually } from '../support/waiting.js';
+import { addGuests } from '../support/wedding.js';
+
+const venue = shareVenue();
+const SMALL_PHONE = { width: 320, height: 568 };
+
+test('with the camera refused, names still find every guest', needsBrowser, async (t) => {
+  const { day, guests, owner, scanner } = await prepareWedding(venue.server);
+  const page = await openAs(t, venue, scanner, { viewport: SMALL_PHONE });
+  await see(page, "allow the camera in this site's settings");
+  await assertAccessible(page);
+  await tap(page, 'Search by name');
+
+  const queries = [
+    ['Asha Binti Said Mushi', 'asha mushi', 'mushi asha', 'mus ash', 'Asha '],
+    ["ng'ang'a", 'nganga'],
+    ['wanjiru', 'JOSE'],
+  ];
+  const rows = page.getByRole('button', { name: /Party of/ });
+  for (const [index, { name, partySize }] of guests.entries()) {
+    for (const query of queries[index]) {
+      await page.getByRole('searchbox').fill('0712 000');
+      await see(page, 'Nobody by that name');
+      await page.getByRole('searchbox').fill(query);
+      await rows.first().waitFor();
+      assert.match((await rows.allTextContents()).join('|'), new RegExp(`^${name}Party of ${partySize}[^|]*$`));
+    }
+  }
+  await assertAccessible(page);
+  await checkIn(page, guests[2], () => rows.click());
+
+  await page.getByRole('searchbox').fill('Mr Juma');
+  await see(page, 'No exact match. The nearest names:');
+  await see(rows, guests[1].name);
+  assert.equal(await page.getByText('Admit without a card').count(), 0);
+
+  const namesakes = ['John Mushi', 'john  mushi'].map((name, at) => ({ name, phone: `+25571200001${at}` }));
+  const johns = (await addGuests(owner, day, namesakes)).filter(({ name }) => /^john/i.test(name));
+  await page.getByRole('searchbox').fill('mushi');
+  await see(page, '2 guests have this name');
+  await see(page, 'To tell them apart, ask for the door code');
+  for (const { doorCode } of johns) await see(page, `Door code ends in ${doorCode.slice(-3)}`);
+  assert.equal(await page.getByText('Door code ends in').count(), 2);
+});
+
+test('the keypad stays up from guest to guest, and takes a hardware keyboard too', needsBrowser, async (t) => {
+  const { guests, scanner } = await prepareWedding(venue.server);
+  const page = await openAs(t, venue, scanner, { viewport: SMALL_PHONE });
+  const keypad = page.getByRole('group', { name: 'Keypad' });
+  async function press(digits) {
+    for (const digit of digits) await tap(keypad, digit);
+  }
+  await see(page, /^Ready offline/);
+  await tap(page, 'Door code', 'tab');
+  const place = await keypad.boundingBox();
+
+  await press('99');
+  await tap(keypad, 'Clear');
+  await press('9');
+  await tap(keypad, 'Delete last digit');
+  await press(guests[2].doorCode);
+  await seeResult(page, 'solid green', guests[2].name);
+  const card = await resultCard(page).boundingBox();
+  assert.deepEqual(await keypad.boundingBox(), place);
+  assert.ok(card.y + card.height <= place.y, 'the card covers no key');
+  await assertAccessible(page);
+  await press('7');
+  await see(page, 'Check in or close first');
+  await tap(page, 'Check in');
+  await see(resultCard(page), /^Checked in/);
+
+  await checkIn(page, guests[1], () => page.keyboard.type(guests[1].doorCode));
+  await checkIn(page, guests[0], async () => {
+    await fill(page, 'Door code', '12345678');
+    await see(page, 'A door code is 6 digits.');
+    await fill(page, 'Door code', ` ${guests[0].doorCode.replace(/^.../, '$& ')}`);
+  });
+
+  const wrong = ['000000', '111111'].find((code) => guests.every(({ doorCode }) => doorCode !== code));
+  await page.keyboard.type(wrong);
+  await seeResult(page, 'red', `No guest has code ${wrong}`);
+  await tap(page, 'Search by name');
+  await page.getByRole('searchbox').waitFor();
+  await see(page, '3 of 3 guests in');
+});
+
+test('a host admits people without a card, from a red result and from Name, offline too', needsBrowser, async (t) => {
+  const { day, owner } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, owner, { path: dayScreen(day, 'door') });
+  const sheet = page.getByRole('dialog');
+  await holdUp(page, 'hello');
+  await tap(resultCard(page), 'Admit without a card');
+  await holdUp(page, null);
+  await tap(sheet, 'Admit 1 person');
+  await see(sheet, 'Enter a name');
+  await fill(sheet, 'Their name', 'Mzee Kimaro');
+  await tap(sheet, 'One more');
+  await assertAccessible(page);
+  await tap(sheet, 'Admit 2 people');
+  await seeResult(page, 'green', /^Checked in$/, 'Mzee Kimaro', 'Party of 2', 'without a card');
+
+  await page.context().setOffline(true);
+  await tap(page, 'Name', 'tab');
+  await page.getByRole('searchbox').fill(' Bibi  Zuhura');
+  await tap(page, 'Admit without a card');
+  await tap(sheet, 'Admit 1 person');
+  await seeResult(page, 'green', 'Checked in, will sync', 'Bibi Zuhura');
+  await page.context().setOffline(false);
+  await seeNo(page, '1 check-in waiting');
+  await eventually(async () => assert.equal((await owner.ok.get(`/days/${day.id}/summary`)).walkIns, 3));
+});
