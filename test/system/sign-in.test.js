@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { assertAccessible, fill, needsBrowser, see, seeTitle, tap } from '../support/browser.js';
+import { startGatewayStandIn } from '../support/gateway-stand-in.js';
+import { startLiveKaribu } from '../support/live.js';
 import { openApp } from '../support/open-app.js';
 import { startServer } from '../support/server.js';
+import { eventually } from '../support/waiting.js';
 
 const PRACTICE_CODE = '123456';
 
@@ -127,4 +130,26 @@ describe('signing in and starting up', needsBrowser, () => {
     await seeTitle(page, 'Your events');
     await page.getByRole('button', { name: /Second wedding/ }).waitFor();
   });
+});
+
+test("a gateway that hangs leads to the code step, and a stranger's guesses spoil no code", needsBrowser, async (t) => {
+  const gateway = await startGatewayStandIn();
+  const karibu = await startLiveKaribu(gateway);
+  const page = await openApp(t, { url: karibu.env.PUBLIC_URL });
+  t.after(() => gateway.stop().then(karibu.stop));
+  const phone = '+255712100007';
+  assert.ok(karibu.waits.signInCode < 20_000, 'the app must hear from the server before it gives up');
+  karibu.waits.signInCode = 200;
+  gateway.onCode = () => {};
+
+  await askForCode(page, phone);
+  await seeTitle(page, 'Enter your code');
+  await see(page, 'The SMS service is slow to answer. Your code may still arrive');
+  await assertAccessible(page);
+
+  const [lateCode] = await eventually(() => /^\d{6}/.exec(gateway.textsTo(phone)[0]));
+  const guess = { phone, code: lateCode === '000000' ? '000001' : '000000' };
+  for (let count = 0; count < 5; count += 1) await karibu.stranger.post('/auth/verify', guess);
+  await fill(page, '6-digit code', lateCode);
+  await seeTitle(page, 'What is your name?');
 });
