@@ -23,7 +23,7 @@ export async function setBrowserRules(app) {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'", 'blob:', 'data:'],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        scriptSrc: ["'self'"],
         workerSrc: ["'self'", 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         objectSrc: ["'none'"],
