@@ -4,10 +4,11 @@ import { crc32, deflateSync } from 'node:zlib';
 import QRCode from 'qrcode';
 
 const [SCALE, MARGIN] = [8, 4];
+const [BLACK, WHITE] = [0x00, 0xff];
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const ONE_BIT_GREY = Buffer.from([1, 0, 0, 0, 0]);
 // A mask is there to break up patterns, and random ids have none, so trying all eight would gain nothing.
-const OPTIONS = { maskPattern: 2 };
+const OPTIONS = { errorCorrectionLevel: 'M', maskPattern: 2 };
 
 function uint32(number) {
   const bytes = Buffer.alloc(4);
@@ -24,20 +25,19 @@ function chunk(type, ...parts) {
 export function qrImage(text) {
   const { modules } = QRCode.create([{ data: text, mode: 'byte' }], OPTIONS);
   const across = modules.size + 2 * MARGIN;
-  const rows = [];
-  for (let y = -MARGIN; y < modules.size + MARGIN; y += 1) {
-    // A row's first byte names its filter, and 0 is none.
-    const row = Buffer.allocUnsafe(1 + across)
-      .fill(0xff)
-      .fill(0, 0, 1);
-    const isInCode = y >= 0 && y < modules.size;
-    for (let x = 0; isInCode && x < modules.size; x += 1) if (modules.get(y, x)) row[1 + MARGIN + x] = 0;
-    rows.push(...Array(SCALE).fill(row));
-  }
+  // Each row of pixels starts with a byte that names its filter, and 0 is none.
+  const rowBytes = 1 + across;
+  const pixels = Buffer.alloc(rowBytes * across * SCALE, WHITE);
+  for (let row = 0; row < across * SCALE; row += 1) pixels[row * rowBytes] = 0;
+  modules.data.forEach((isDark, index) => {
+    if (!isDark) return;
+    const [x, y] = [MARGIN + (index % modules.size), MARGIN + Math.floor(index / modules.size)];
+    for (let row = y * SCALE; row < (y + 1) * SCALE; row += 1) pixels[row * rowBytes + 1 + x] = BLACK;
+  });
   const png = Buffer.concat([
     SIGNATURE,
     chunk('IHDR', uint32(across * SCALE), uint32(across * SCALE), ONE_BIT_GREY),
-    chunk('IDAT', deflateSync(Buffer.concat(rows), { level: 1 })),
+    chunk('IDAT', deflateSync(pixels, { level: 1, chunkSize: 2_048 })),
     chunk('IEND'),
   ]);
   return `data:image/png;base64,${png.toString('base64')}`;

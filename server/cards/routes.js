@@ -1,12 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
 import rateLimit from '@fastify/rate-limit';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { language } from '../../rules/schemas.js';
 import { answerError } from '../http/errors.js';
 import { described, sendNothing } from '../http/route.js';
 import { Refusal } from '../refusal.js';
 import { findCard, markComing, markNotComing, markOpened, resumeReminders, stopReminders } from './card.js';
+import { createLane } from './lane.js';
 import { cardPage, languageQuery, PAGE_HEADERS, problemPage } from './page.js';
 import { WORDS } from './words.js';
 
@@ -40,11 +39,10 @@ async function cardRoutes(app) {
   await app.register(rateLimit, { global: false });
   const wrongKeys = app.createRateLimit({ max: 60, timeWindow: 60_000 });
 
-  // Cards are read one to a turn of the event loop, so however many wait, a check-in is never behind more than one.
-  const inTurn = pLimit(1);
+  const inTurn = createLane();
 
   async function cardOf(request) {
-    const card = await inTurn(() => setImmediate().then(() => findCard(db, request.params.key)));
+    const card = await inTurn(() => findCard(db, request.params.key));
     if (card) return card;
     const { isExceeded } = await wrongKeys(request);
     throw isExceeded
@@ -61,6 +59,8 @@ async function cardRoutes(app) {
   app.get(
     '/:key',
     {
+      // For a page this small, a stream would cost more than the compressing.
+      compress: { syncThreshold: 16_384, zlibOptions: { level: 1, chunkSize: 4_000 } },
       schema: {
         summary: "A guest's card page; with ?preview it marks nothing",
         params,
