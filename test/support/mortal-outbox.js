@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { rewriteWaiting } from '../../server/messages/rewrite.js';
 import { startOutbox } from '../../server/sms/outbox.js';
 
 const SILENT_LOG = { error() {} };
@@ -7,7 +8,7 @@ const SILENT_LOG = { error() {} };
  * An outbox that can be killed, or lose its database for a statement. Each SMS goes to `onSend(sms)`, and stays
  * in `unanswered` until the test answers it. While `line.isDown`, looking for the gateway finds nothing.
  */
-export function startMortalOutbox(db, onSend) {
+export function startMortalOutbox(db, onSend, settings) {
   const [unanswered, line] = [[], { isDown: false }];
   let [statements, isDead, fault] = [0, false, undefined];
 
@@ -32,7 +33,7 @@ export function startMortalOutbox(db, onSend) {
     db: Object.fromEntries(['run', 'row', 'rows', 'transaction'].map((method) => [method, fallible(method)])),
     log: SILENT_LOG,
     openGateway: () => ({ send, canConnect: async () => !line.isDown }),
-    rewrite: async () => {},
+    rewrite: (tx, eventId) => rewriteWaiting(tx, eventId, settings),
     practice: true,
   });
 
