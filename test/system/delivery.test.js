@@ -78,7 +78,7 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
     );
 
     await page.goto(`/app/events/${day.eventId}`);
-    await tap(page, '1 guest not reached');
+    await tap(page, /^1 guest not reached/);
     await seeButton(page, `Call: ${inDoubt.name}`);
     await assertAccessible(page);
     await tap(page, `Resend: ${inDoubt.name}`);

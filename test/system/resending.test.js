@@ -100,7 +100,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await wedding.invite();
     wedding.mendNetwork();
     const page = await wedding.open('invitations', TALL);
-    await seeButton(page, '4 guests not reached May have arrived: 4');
+    await seeButton(page, '4 guests not reached 4 may have arrived');
     await tap(page, /^Invitation to 5 guests .* 1 delivered 4 may have arrived$/);
     await page.getByRole('radio', { name: 'May have arrived, 4' }).waitFor();
     await see(page, '4 guests not reached.');

@@ -32,12 +32,14 @@ describe('the Send form', needsBrowser, () => {
     return wedding;
   }
 
-  test('warns before the last reminder, and at the limit offers to plan a change of plan for the morning', async (t) => {
-    const { open, get, event, now } = await reminded(t, 2);
+  test('warns before the last reminder and of one that it crowds out, and at the limit offers to plan a change of plan for the morning', async (t) => {
+    const { open, get, queue, event, now } = await reminded(t, 2);
+    await queue('reminder', 'all', { when: { at: new Date(Date.parse(now) + 9 * 3_600_000).toISOString() } });
     const page = await open('reminders');
     await tap(page, 'Send a reminder');
     await see(page, '2 of 3 reminders today');
     await see(page, "This is the last of today's 3 reminders for 3 guests.");
+    await see(page, 'The reminder planned for 18:00 would then miss 3 guests.');
     await assertSmsInView(page, /^Reminder: /);
     await tap(page, 'Send to 3 guests');
     const sheet = await confirmation(page, 'Send 3 reminders?');
@@ -56,23 +58,18 @@ describe('the Send form', needsBrowser, () => {
     await see(page, '3 guests as things stand');
     await tap(page, 'Plan reminder');
     await seeTitle(page, 'Reminders');
-    const [planned] = await get('planned');
+    const [, planned] = await get('planned');
     assert.deepEqual([planned.templateId, planned.dueAt], ['update', nextMorning(now, event.timeZone).at]);
   });
 
-  test('warns when a send by hand would crowd out a planned one', async (t) => {
-    const { open, queue, now } = await reminded(t, 2);
-    await queue('reminder', 'all', { when: { at: new Date(Date.parse(now) + 9 * 3_600_000).toISOString() } });
-    const page = await open('send?kind=reminder');
-    await see(page, 'The reminder planned for 18:00 would then miss 3 guests.');
-  });
-
-  test("plans own words before anyone is invited, and a change leaves a teammate's alone", async (t) => {
+  test("refuses a past time, plans own words before anyone is invited, and a change leaves a teammate's alone", async (t) => {
     const { open, get, host, event, day } = await start(t, { guests: 3 });
-    const page = await open('send?kind=reminder');
+    const page = await open(`send?kind=reminder&when=${encodeURIComponent('{"daysBefore":60,"time":"10:00"}')}`);
+    await see(page, 'That time has already passed at the venue.');
+    await seeButton(page, 'Plan reminder', { disabled: true });
     await tap(page, 'Own words', 'radio');
     await fill(page, 'Your message', 'The bus leaves from the church at noon, {name}.');
-    await choose(page, 'When', 'Before or on the day');
+    await tap(page, /^When: /);
     await tap(page, /^Day: /);
     await tap(page, /^3 days before/, 'radio');
     await assertAccessible(page);
@@ -82,7 +79,7 @@ describe('the Send form', needsBrowser, () => {
     await tap(page, 'Plan reminder');
     await seeTitle(page, 'Reminders');
     const [{ id, ...planned }] = await get('planned');
-    assert.equal(planned.dueAt, dueAt({ daysBefore: 3, time: '18:00' }, { ...event, ...day }));
+    assert.equal(planned.dueAt, dueAt({ daysBefore: 3, time: '10:00' }, { ...event, ...day }));
 
     await page.goto(page.url().replace('reminders', `send?change=${id}`));
     await seeButton(page, /^When: 3 days before/);
@@ -94,13 +91,6 @@ describe('the Send form', needsBrowser, () => {
     await seeTitle(page, 'Reminders');
     const [{ when, filter, text }] = await get('planned');
     assert.deepEqual([when, filter, text], [{ minutesAfterStart: 30 }, 'not_arrived', 'The bus is full.']);
-  });
-
-  test('refuses a time that has passed, beside the button', async (t) => {
-    const { open } = await reminded(t, 0);
-    const page = await open(`send?kind=reminder&when=${encodeURIComponent('{"daysBefore":60,"time":"10:00"}')}`);
-    await see(page, 'That time has already passed at the venue.');
-    await seeButton(page, 'Plan reminder', { disabled: true });
   });
 
   test('after the day, thanks go to those who came with no link, and ready-made words are refused', async (t) => {

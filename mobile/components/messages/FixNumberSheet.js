@@ -8,7 +8,6 @@ import { TextField } from '@/components/ui/TextField';
 import { useSaveGuest } from '@/hooks/guests/useGuests';
 import { usePractice } from '@/hooks/remote/usePractice';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
-import { Addressee } from './Addressee';
 
 /** Corrects the number of a not-reached `row`, and calls `onFixed(guest)`. */
 export const FixNumberSheet = ({ event, day, row, onFixed, onClose }) => {
@@ -24,8 +23,7 @@ export const FixNumberSheet = ({ event, day, row, onFixed, onClose }) => {
     onSaved: onFixed,
   });
   return (
-    <Sheet open title="Fix number" onClose={onClose}>
-      <Addressee name={row.name} />
+    <Sheet open title="Fix number" subtitle={row.name} onClose={onClose}>
       <TextField
         control={control}
         name="phone"

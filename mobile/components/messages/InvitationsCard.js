@@ -8,6 +8,7 @@ import { countsOfSummary } from '@/lib/messages/delivery';
 import { dayPath, progressPath, sendPath } from '@/lib/shell/routes';
 import { countOf, formatCount } from '@/lib/words';
 import { DeliveryBar, DeliveryLegend } from './DeliveryBar';
+import { NotReachedStrip } from './NotReachedStrip';
 import { SendSheet } from './SendSheet';
 
 /** Where the day's invitations stand, and what is left to send. */
@@ -18,7 +19,8 @@ export const InvitationsCard = ({ event, day, summary }) => {
   const resend = () =>
     failing.length > 1 ? router.push(dayPath(day, 'not-reached')) : setRequest({ resend: failing[0] });
   return (
-    <Card icon="mail" title="Invitations">
+    <Card className="overflow-hidden">
+      <NotReachedStrip day={day} />
       <Text className="text-base text-label">
         <Text className="text-2xl font-bold text-ink">{formatCount(summary.reached)}</Text> of{' '}
         {countOf(summary.invited, 'guest')} reached

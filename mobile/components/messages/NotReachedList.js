@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { useGuestsById } from '@/hooks/guests/useGuests';
 import { useOnline } from '@/hooks/remote/useOnline';
-import { linesOf, REMEDY_NAMES, TROUBLE_WORDS } from '@/lib/messages/not-reached';
+import { linesOf, REMEDY_NAMES, TROUBLE_NAMES } from '@/lib/messages/not-reached';
 import { sendName } from '@/lib/messages/send-words';
 import { formatCount } from '@/lib/words';
 import { NotReachedGuest } from './NotReachedGuest';
@@ -28,14 +28,14 @@ const TroubleHeading = ({ send, rows, online, onRemedy }) => {
   return (
     <View className="min-h-11 flex-row items-center gap-2 px-gutter py-2">
       <Text role="heading" aria-level={send ? 3 : 2} className="flex-1 text-base font-semibold text-heading">
-        {TROUBLE_WORDS[trouble].title} ({formatCount(rows.length)})
+        {TROUBLE_NAMES[trouble]} ({formatCount(rows.length)})
       </Text>
       {alike.length > 1 && (
         <Button
           small
           variant={trouble === 'failed' ? 'primary' : 'secondary'}
           label={label}
-          aria-label={`${label}: ${[TROUBLE_WORDS[trouble].title, send && sendName(send)].filter(Boolean).join(', ')}`}
+          aria-label={`${label}: ${[TROUBLE_NAMES[trouble], send && sendName(send)].filter(Boolean).join(', ')}`}
           disabled={!online}
           onPress={() => onRemedy(first, guestIds)}
         />

@@ -13,7 +13,6 @@ import { useOnline } from '@/hooks/remote/useOnline';
 import { costLine, KIND_NAMES, NEEDS_CONNECTION } from '@/lib/messages/send-words';
 import { dayPath } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
-import { Addressee } from './Addressee';
 import { LastReminded } from './LastReminded';
 import { NightNotice } from './NightNotice';
 import { LimitWarnings } from './ReminderLimit';
@@ -72,8 +71,7 @@ const Confirmation = ({ event, day, request, onSent, onClose }) => {
     router.navigate(dayPath(day, 'invitations'));
   };
   return (
-    <Sheet open title={question(request, preview?.guestIds.length)} onClose={onClose}>
-      {request.name && <Addressee name={request.name} />}
+    <Sheet open title={question(request, preview?.guestIds.length)} subtitle={request.name} onClose={onClose}>
       {request.note && <Notice tone="good">{request.note}</Notice>}
       {preview?.sample && <Details {...{ event, day, request, preview }} />}
       {preview?.sample && preview.skipped.length > 0 && <Skipped day={day} skipped={preview.skipped} />}

@@ -34,8 +34,8 @@ const Answers = ({ confirmLabel, cancelLabel, destructive, disabled, onConfirm, 
 };
 
 /** A question. It awaits `onConfirm()` and closes; if that throws, it stays and shows why. */
-export const ConfirmSheet = ({ open, title, message, children, ...answers }) => (
-  <Sheet open={open} title={title} onClose={answers.onClose}>
+export const ConfirmSheet = ({ open, title, subtitle, message, children, ...answers }) => (
+  <Sheet open={open} title={title} subtitle={subtitle} onClose={answers.onClose}>
     {message && <Text className="text-base text-label">{message}</Text>}
     {children}
     <Answers {...answers} />

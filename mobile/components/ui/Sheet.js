@@ -13,9 +13,10 @@ export const BETWEEN_SHEETS_MS = 150;
 
 /**
  * A bottom sheet as tall as its content, which scrolls. A `tall` one fills the screen and brings its own list.
+ * A name belongs in the `subtitle`, since a long one would swamp the title.
  * The modal around it holds the focus, and closes on Escape or Android's back button.
  */
-export const Sheet = ({ open, title, onClose, tall = false, children }) => {
+export const Sheet = ({ open, title, subtitle, onClose, tall = false, children }) => {
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!open) return null;
@@ -32,6 +33,11 @@ export const Sheet = ({ open, title, onClose, tall = false, children }) => {
         </Text>
         <IconButton icon="close" color="label" label={t('common.close')} onPress={onClose} className="self-start" />
       </View>
+      {subtitle && (
+        <Text numberOfLines={2} className="-mt-3 text-base text-label">
+          {subtitle}
+        </Text>
+      )}
       {children}
     </View>
   );

@@ -1,12 +1,11 @@
 import { TROUBLES } from '@karibu/rules/delivery.js';
 import { defaultWording } from './wording';
 
-/** Each trouble's name, and the summary's count of the guests whose worst it is. */
-export const TROUBLE_WORDS = {
-  failed: { title: 'Failed', count: 'openFailed' },
-  unknown: { title: 'May have arrived', count: 'openUnknown' },
-  needs_invitation: { title: 'Needs an invitation', count: 'needInvitation' },
-  no_report: { title: 'No report after an hour', count: 'noReport' },
+export const TROUBLE_NAMES = {
+  failed: 'Failed',
+  unknown: 'May have arrived',
+  needs_invitation: 'Needs an invitation',
+  no_report: 'No report after an hour',
 };
 
 export const REMEDY_NAMES = { resend: 'Resend', invite: 'Invite', remind: 'Remind' };

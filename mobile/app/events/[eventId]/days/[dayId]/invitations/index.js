@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
+import { NoGuests } from '@/components/guests/AddGuests';
 import { InvitationsCard } from '@/components/messages/InvitationsCard';
-import { NoGuestsYet } from '@/components/messages/NoGuestsYet';
-import { NotReachedCard } from '@/components/messages/NotReachedCard';
 import { SendHistory } from '@/components/messages/SendHistory';
 import { UnfinishedSendCard } from '@/components/messages/UnfinishedSendCard';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
@@ -18,11 +17,10 @@ const InvitationsScreen = () => {
   return (
     <Screen title="Invitations" subtitle={day.label} query={query}>
       <UnfinishedSendCard eventId={event.id} dayId={day.id} />
-      <NotReachedCard eventId={event.id} dayId={day.id} />
       <QueryState query={query} skeleton={<CardsSkeleton />}>
         {(summary) =>
           summary.invited === 0 ? (
-            <NoGuestsYet day={day} />
+            <NoGuests day={day} />
           ) : (
             <>
               <InvitationsCard event={event} day={day} summary={summary} />

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { NoGuestsYet } from '@/components/messages/NoGuestsYet';
+import { NoGuests } from '@/components/guests/AddGuests';
 import { SendForm } from '@/components/messages/SendForm';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
@@ -32,7 +32,7 @@ const NewSend = ({ event, day, guests, params }) => {
   }
   return (
     <Waiting frame={frame} query={guests}>
-      <NoGuestsYet day={day} />
+      <NoGuests day={day} />
     </Waiting>
   );
 };
