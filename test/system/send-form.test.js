@@ -17,7 +17,7 @@ import { choose, confirmation, scriptedScreens, sendWith } from '../support/send
 const topOf = async (locator) => (await locator.boundingBox()).y;
 
 async function assertSmsInView(page, start) {
-  const sms = await page.getByText(start).filter({ hasText: '/c/' }).boundingBox();
+  const sms = await page.getByText(start).filter({ hasText: '/c/', visible: true }).boundingBox();
   const footer = await topOf(page.locator('[role=main] > div').last());
   assert.ok(sms.y > 0 && sms.y + sms.height <= footer, `The SMS ends at ${sms.y + sms.height}, under ${footer}`);
 }

@@ -21,7 +21,7 @@ const TemplateTabs = ({ draft, onChange }) => (
           role="radio"
           aria-checked={chosen}
           onPress={() => onChange(id)}
-          className={`min-h-11 shrink grow justify-center rounded-xl border px-1.5 active:opacity-60 ${chosen ? 'border-brand bg-blush' : 'border-transparent'}`}
+          className={`min-h-11 grow justify-center rounded-xl border px-1.5 active:opacity-60 ${id === draft.kind ? '' : 'shrink'} ${chosen ? 'border-brand bg-blush' : 'border-transparent'}`}
         >
           <Text className={`text-center text-sm font-semibold ${chosen ? 'text-heading' : 'text-label'}`}>
             {TEMPLATE_NAMES[id]}

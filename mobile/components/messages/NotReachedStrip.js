@@ -11,7 +11,7 @@ export const NotReachedStrip = ({ day }) => {
   if (rows.length === 0) return null;
   const parts = [
     [rows.filter(({ trouble }) => trouble === 'unknown'), 'may have arrived'],
-    [rows.filter(({ kind }) => kind === 'reminder'), 'of them by a reminder'],
+    [rows.filter(({ kind }) => kind === 'reminder'), 'missed a reminder'],
   ].flatMap(([{ length }, words]) => (length > 0 ? `${formatCount(length)} ${words}` : []));
   return (
     <Pressable

@@ -16,7 +16,7 @@ export const Places = ({ used, varies, isLast, className = '' }) => (
     <Text className="flex-1 text-sm text-label">
       {varies && 'Up to '}
       {used} of {MOST} reminders today
-      {isLast && <Text className="font-semibold text-warn"> · one left</Text>}
+      {isLast && <Text className="font-semibold text-warn">, one&nbsp;left</Text>}
     </Text>
     <View aria-hidden className="flex-row gap-1">
       {Array.from({ length: MOST }, (_, place) => (
@@ -31,7 +31,9 @@ export const AudiencePlaces = ({ places }) => {
   if (!places) return <View className="min-h-10" />;
   const had = places.flatMap((guests, used) => (guests > 0 ? used : []));
   const used = Math.max(0, ...had);
-  return <Places used={used} varies={had.length > 1} isLast={used === MOST - 1} className="min-h-10 px-gutter" />;
+  return (
+    <Places used={used} varies={had.length > 1} isLast={used === MOST - 1} className="min-h-10 px-gutter py-1.5" />
+  );
 };
 
 /** Says who is at the limit, and offers `onPlan(when)` unless a ready-made text would by then come too late. */

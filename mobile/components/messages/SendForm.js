@@ -6,7 +6,6 @@ import { Screen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
 import { LANGUAGES } from '@/constants/languages';
-import { endSelection } from '@/hooks/guests/useGuestSelection';
 import { useSendDraft } from '@/hooks/messages/useSendDraft';
 import { useUnfinishedSend } from '@/hooks/messages/useStoredSend';
 import { dueWords } from '@/lib/reminders/when';
@@ -23,12 +22,15 @@ import { SkippedGuests } from './SkippedGuests';
 import { UnfinishedSendCard } from './UnfinishedSendCard';
 import { WhenLine } from './WhenLine';
 
-function leave(sent, { event, day, planned }) {
-  if (!planned) endSelection(day.id);
+function leave(sent, { event, day }) {
   if (sent.state !== 'planned') return router.replace(progressPath(day, sent.id));
   toast(`Planned for ${dueWords(sent.dueAt, event)}.`);
   goBack(dayPath(day, 'reminders'));
 }
+
+// Guests are often invited after their reminders are planned.
+const skipsOf = ({ skipped }, { when }) =>
+  when ? { skipped: skipped.filter(({ reason }) => reason !== 'not_invited'), verb: 'would be skipped' } : { skipped };
 
 const Fields = ({ event, day, guests, planned, send }) => {
   const { draft, change, preview } = send;
@@ -53,7 +55,7 @@ const Fields = ({ event, day, guests, planned, send }) => {
       {!draft.when && draft.audience === 'not_arrived' && <SilentGatesWarning day={day} />}
       {!draft.when && <NightNotice event={event} />}
       <MissingDetails day={day} />
-      {preview && !draft.when && <SkippedGuests skipped={preview.skipped} nameOf={(id) => guests.get(id)?.name} />}
+      {preview && <SkippedGuests {...skipsOf(preview, draft)} nameOf={(id) => guests.get(id)?.name} />}
     </>
   );
 };

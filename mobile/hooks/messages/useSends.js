@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { endSelection } from '@/hooks/guests/useGuestSelection';
 import { useLiveQuery } from '@/hooks/remote/useApiQuery';
 import { useSave } from '@/hooks/remote/useSave';
 import { api } from '@/lib/remote/api';
@@ -35,5 +36,8 @@ export const useStopSend = (dayId) =>
 export const usePlanSend = (dayId, id) =>
   useSave({
     send: (body, keyed) => (id ? keyed.patch(`/sends/${id}`, body) : keyed.post(`/days/${dayId}/sends`, body)),
-    onSuccess: () => refreshDay(dayId),
+    onSuccess() {
+      endSelection(dayId);
+      refreshDay(dayId);
+    },
   });

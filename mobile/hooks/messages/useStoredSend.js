@@ -1,5 +1,6 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useUser } from '@/hooks/account/useUser';
+import { endSelection } from '@/hooks/guests/useGuestSelection';
 import { discardSend, readUnfinishedSend, runSend } from '@/lib/messages/stored-send';
 import { keys, queryClient, refreshDay } from '@/lib/remote/query-client';
 
@@ -19,6 +20,7 @@ export const useRunSend = (dayId) =>
     mutationKey: sendKey(dayId),
     mutationFn: runSend,
     retry: (failures, error) => error.code === 'unreachable' && failures < AUTOMATIC_RETRIES,
+    onSuccess: () => endSelection(dayId),
     onSettled: () => showChange(dayId),
   });
 

@@ -17,7 +17,7 @@ import { countOf, formatCount } from '@/lib/words';
 const Actions = ({ day, send, onResend }) => {
   const { stoppable, open } = send;
   const stop = useStopSend(day.id);
-  const button = { className: 'grow', disabled: !useOnline() };
+  const button = { small: true, className: 'grow', disabled: !useOnline() };
   return (
     <View className="flex-row flex-wrap gap-2">
       {stoppable > 0 && (
@@ -33,6 +33,7 @@ const Actions = ({ day, send, onResend }) => {
       )}
       {open.failed + open.unknown > 0 && (
         <Button
+          small
           className="grow"
           variant="secondary"
           label="Not reached"
