@@ -9,3 +9,8 @@
     min-width: 0;
   }
 }
+
+/* Pulling a list down reads it again. The browser's own gesture would reload the page, and download it whole. */
+html {
+  overscroll-behavior-y: none;
+}

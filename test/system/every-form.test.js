@@ -8,7 +8,7 @@ import { confirm, dayScreen, fill, needsBrowser, see, seeButton, tap } from '../
 import { newPhone } from '../support/client.js';
 import { sharedServer } from '../support/host.js';
 import { eventually } from '../support/waiting.js';
-import { addGuests, addMember, sendAndSettle } from '../support/wedding.js';
+import { addGuests, addMember, order, sendAndSettle } from '../support/wedding.js';
 
 const host = sharedServer();
 const POLL_MS = 5_000;
@@ -77,6 +77,15 @@ const EDITS = {
     mine: { note: 'By hand' },
     theirs: { kind: 'cash', amount: '1500000' },
   }),
+  'components/messages/SendForm.js': ({ day, planned }) => ({
+    screen: dayScreen(day, `send?change=${planned.id}`),
+    type: (page) => fill(page, 'Your message', 'The bus is full.'),
+    show: (page) => seeButton(page, 'Language: Kiswahili'),
+    button: 'Save changes',
+    path: `/sends/${planned.id}`,
+    mine: { text: 'The bus is full.' },
+    theirs: { language: 'sw' },
+  }),
   // Only the owner changes a member, and only a user their name, so here the teammate is their other phone.
   'components/team/MemberForm.js': ({ owner, event, party, member }) => ({
     teammate: owner,
@@ -132,6 +141,13 @@ const ADDITIONS = {
     list: `/days/${day.id}/guests`,
     told: '1 guest added',
   }),
+  'components/messages/SendForm.js': ({ day }) => ({
+    screen: dayScreen(day, 'send?kind=reminder&when="later"'),
+    type: (page) => tap(page, 'Own words', 'radio').then(() => fill(page, 'Your message', 'Karibu sana')),
+    button: 'Plan reminder',
+    list: `/days/${day.id}/sends`,
+    told: 'Planned for',
+  }),
   'components/contributions/ContributionForm.js': ({ day }) => ({
     screen: dayScreen(day, 'contributions/new'),
     type: (page) => fill(page, 'From', 'Mjomba').then(() => fill(page, 'Amount', '50,000')),
@@ -148,11 +164,13 @@ const ADDITIONS = {
   }),
 };
 
-const NOTHING_SHARED = {
+const EXCUSED = {
   'components/account/PhoneStep.js': 'Before sign-in',
   'components/account/CodeStep.js': 'Before sign-in',
   'app/profile/index.js': 'Before the first event',
   'components/imports/ContactSheet.js': 'It only ticks a contact',
+  'app/events/[eventId]/days/[dayId]/guests/contacts/index.js': 'A browser has no contacts; it saves as Paste does',
+  'components/ui/FormScreen.js': 'The frame of other forms',
 };
 
 test('no form of the app is left out here', () => {
@@ -161,11 +179,9 @@ test('no form of the app is left out here', () => {
       readdirSync(join(root, 'mobile', folder), { recursive: true }).map((file) => join(folder, file)),
     )
     .filter((file) => file.endsWith('.js') && !file.endsWith('useSaveForm.js'))
-    .filter((file) =>
-      /useSaveForm\(|useForm\(|= usePastedList\(/.test(readFileSync(join(root, 'mobile', file), 'utf8')),
-    )
+    .filter((file) => /useSaveForm\(|useForm\(|<UnsavedChanges/.test(readFileSync(join(root, 'mobile', file), 'utf8')))
     .map((file) => file.replaceAll(sep, '/'));
-  assert.deepEqual(forms.sort(), Object.keys({ ...EDITS, ...ADDITIONS, ...NOTHING_SHARED }).sort());
+  assert.deepEqual(forms.sort(), Object.keys({ ...EDITS, ...ADDITIONS, ...EXCUSED }).sort());
 });
 
 async function weddingWithEverything(t) {
@@ -186,6 +202,10 @@ async function weddingWithEverything(t) {
       role: 'scanner',
       dayIds: [day.id],
     }),
+    planned: await owner.ok.post(
+      `/days/${day.id}/sends`,
+      order('reminder', 'all', { templateId: 'custom', text: 'Bus at noon', when: { at: '2100-01-01T09:00:00Z' } }),
+    ),
     editor: await addMember(server, owner, { event, role: 'editor' }),
   };
 }

@@ -35,11 +35,10 @@ export function useRememberEvent(eventId) {
     onSuccess: keepUser,
   });
   useEffect(() => {
-    const userId = useSession.getState().user?.id;
-    if (!eventId || !userId) return;
-    isAnotherEvent(userId, eventId).then((isAnother) => {
+    if (!eventId) return;
+    isAnotherEvent(eventId).then((isAnother) => {
       const { user } = useSession.getState();
-      if (user?.id !== userId || user.lastEventId === eventId || (!isAnother && isMine(user.lastEventId))) return;
+      if (!user || user.lastEventId === eventId || (!isAnother && isMine(user.lastEventId))) return;
       keepUser({ ...user, lastEventId: eventId });
       mutate(eventId);
     });

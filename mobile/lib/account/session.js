@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { forgetLastOpened } from '@/lib/events/last-opened';
 import { closeSavedQueries, openSavedQueries } from '@/lib/remote/saved-queries';
 import { eraseToken, readToken, writeToken } from './token-store';
 
@@ -39,7 +40,7 @@ export async function keepUser(user) {
 /** Forgets the user and their lists on this device. `expired` says that the server ended the session. */
 export async function endSession({ expired = false } = {}) {
   useSession.setState({ token: null, user: null, expired });
-  await Promise.all([eraseToken(), AsyncStorage.removeItem(USER_KEY), closeSavedQueries()]);
+  await Promise.all([eraseToken(), AsyncStorage.removeItem(USER_KEY), forgetLastOpened(), closeSavedQueries()]);
 }
 
 /** Ends the session of a deleted account, with what a sign-out keeps: waiting check-ins, notices and stored sends. */
