@@ -21,6 +21,7 @@ for (const [engine, options, newDatabase] of [
     const { owner, day, guests, contribution } = await during({}, async (karibu) => {
       const cast = await fullWedding(karibu);
       await karibu.stranger.ok.post(`${new URL(cast.guests[0].cardUrl).pathname}/opened`);
+      await cast.owner.ok.post(`/guests/${cast.guests[0].id}/reached`);
       return cast;
     });
 

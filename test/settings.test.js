@@ -37,6 +37,7 @@ for (const [name, values] of Object.entries({
   KANNEL_URL: ['127.0.0.1:13013', 'http://127.0.0.1:13013/cgi-bin/sendsms?username=a&password=hunter2'],
   SMS_OWNERS: ['', '0754000001', ','],
   SMS_PRICE: ['22', '1,500 TZS'],
+  SMS_DAILY_LIMIT: ['0', '-5', 'many', '2.5'],
   TRUST_PROXY: ['1', 'nginx', '127.0.0.1/40'],
 })) {
   it(`names ${name} in one line when it is bad or missing`, () => {

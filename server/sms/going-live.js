@@ -12,7 +12,8 @@ const FORGET_PRACTICE = `
   delete from daily_places;
   delete from sms_spending;
   delete from opt_outs;
-  update guests set card_opened_at = null where card_opened_at is not null;`;
+  update guests set card_opened_at = null, marked_at = null, marked_card_version = null
+  where card_opened_at is not null or marked_at is not null;`;
 
 /** The answer holds until `tx` ends. The lock is no row's, so a database with a full disk can be asked too. */
 export async function hasHadGateway(tx) {
