@@ -40,13 +40,7 @@ export function filmCanvas() {
   };
 }
 
-/** Gives a device a camera that sees whatever is held up. The app's own camera code and decoder still do the work. */
-export async function fitCamera(page) {
-  await page.context().addInitScript(filmCanvas);
-  await page.reload();
-}
-
-/** Holds the QR code of `text` in front of a fitted camera, or with null takes it away. */
+/** Holds the QR code of `text` in front of `filmCanvas`'s camera, or with null takes it away. */
 export function holdUp(page, text) {
   const { size, data } = text ? QRCode.create(text).modules : {};
   return page.evaluate((modules) => void (window.camera.modules = modules), text && { size, data: [...data] });

@@ -1,8 +1,10 @@
 // The door's camera and decoder in a browser.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { metered } from '../../bench/support/metered.js';
 import { needsBrowser, see, tap } from '../support/browser.js';
 import { camerasRunning, filmCard, holdUp } from '../support/camera.js';
+import { prepareFirstScan, scanFirstCard } from '../support/first-scan.js';
 import {
   checkIn,
   openGate,
@@ -93,4 +95,14 @@ test("codes are read whatever the browser's own decoder and permissions do", nee
   await see(page, 'The camera did not start');
   await tap(page, 'Try again');
   await checkIn(page, guests[2]);
+});
+
+test('from an empty cache to a green result and "Ready offline" is at most 800 KB', needsBrowser, async (t) => {
+  const { phone, camera } = await prepareFirstScan(venue);
+  const link = await metered(venue.server);
+  t.after(link.stop);
+  const page = await openApp(t, link, { camera, serviceWorkers: 'allow' });
+  await scanFirstCard(page, phone);
+  await see(page, 'Ready offline, 600 guests');
+  assert.ok(link.bytes() <= 800_000, `${link.bytes()} bytes`);
 });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { root } from '../../scripts/run.js';
@@ -22,6 +22,8 @@ function installCopy() {
 async function release(web, name) {
   const page = join(web, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace('<body', `<body data-release="${name}"`));
+  // The server would send the last release's compressed copy.
+  rmSync(join(web, 'service-worker.js.br'));
   await writeServiceWorker(web);
 }
 
