@@ -22,6 +22,8 @@ function readAnswer(status, text) {
   // A 200 without Kannel's words comes from something else at that address, such as its admin port.
   if (status === 202 || (status === 200 && /^[03]: /.test(text)))
     return text.startsWith('3:') ? RESULTS.held : RESULTS.sent;
+  // Kannel says this to every message, at once, while it shuts down or its queue is full.
+  if (status === 503 && text.startsWith('Temporal failure')) return { ...RESULTS.gatewayRefused, isBusy: true };
   return (status >= 300 && status < 500) || status === 503 ? RESULTS.gatewayRefused : RESULTS.unknown;
 }
 

@@ -14,7 +14,8 @@ const MOST_AT_ONCE = 8;
  * again only if no connection was made for it: after a crash it is `unknown`, and never sent twice.
  *
  * `openGateway(record, log, waits)` gives `{send(sms), sendSignInCode(sms), canConnect(), close()}`. Both sends answer
- * one of RESULTS and never throw. The result adds `isOurOwn` when the gateway was not asked.
+ * one of RESULTS and never throw. The result adds `isOurOwn` when the gateway was not asked, and `isBusy` when it
+ * refuses everything for now.
  * `rewrite(tx, eventId)` brings the texts of an event's waiting messages up to date.
  */
 export function startOutbox({ db, log, openGateway, rewrite, practice }) {
@@ -23,6 +24,7 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
   const gateway = openGateway(record, log, waits);
   const atGateway = new Set();
   const unstored = [];
+  let atOnce = MOST_AT_ONCE;
   let lastEventId;
   let isDue = false;
   let isStopping = false;
@@ -31,6 +33,8 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
   function send({ id, secret, eventId, phone, body, kind }) {
     const sms = { id, secret, kind, to: phone, text: body, validityMinutes: VALIDITY_MINUTES[kind] };
     const call = gateway.send(sms).then((result) => {
+      // A busy gateway would fail the whole queue in seconds, so it gets one message after each sweep.
+      atOnce = result.isBusy ? 0 : MOST_AT_ONCE;
       atGateway.delete(call);
       unstored.push({ id, secret, eventId, ...result });
       wake();
@@ -41,7 +45,7 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
   // The commit that stores a message's outcome is the one that claims the next, which bounds what a crash leaves unknown.
   async function storeAndSend() {
     const results = [...unstored];
-    const room = isStopping ? 0 : MOST_AT_ONCE - atGateway.size;
+    const room = isStopping ? 0 : Math.max(0, atOnce - atGateway.size);
     if (results.length + room === 0) return;
 
     const messages = await takeTurn(db, { results, room, afterEventId: lastEventId, practice, rewrite, waits });
@@ -50,7 +54,7 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
     lastEventId = messages.at(-1).eventId;
     for (const message of messages) if (message.outcome === 'claimed') send(message);
     // An event may have had fewer messages than places, or some that were cancelled.
-    if (atGateway.size < MOST_AT_ONCE) isDue = true;
+    if (atGateway.size < atOnce) isDue = true;
   }
 
   async function work() {
@@ -78,7 +82,10 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
   const sweepNow = () =>
     lookForGateway()
       .then(() => sweep(db, waits))
-      .finally(wake);
+      .finally(() => {
+        atOnce ||= 1;
+        wake();
+      });
   const stopSweeping = repeat(waits.sweep, log, sweepNow);
   wake();
 

@@ -15,6 +15,3 @@ export const RESULTS = {
 };
 
 export const VALIDITY_MINUTES = { invite: 48 * 60, reminder: 6 * 60 };
-
-/** How long a gateway gets to answer one request. */
-export const ANSWER_WITHIN_MS = 30_000;

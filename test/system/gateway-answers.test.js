@@ -114,6 +114,20 @@ describe('the gateway', () => {
     assert.equal(new Set(held.map((call) => call.to)).size, held.length);
   });
 
+  test('that refuses everything while it shuts down is offered one message a sweep, and the rest go after', async () => {
+    const { day } = await createWedding(suite.host, { guests: 200 });
+    suite.gateway.onCall = (call) => call.answer(503, 'Temporal failure, try again later.');
+    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+    await eventually(async () => {
+      await suite.karibu.outbox.sweep();
+      assert.ok((await suite.host.ok.get(`/batches/${batchId}`)).counts.failed >= 10);
+    });
+
+    suite.gateway.onCall = (call) => call.accept();
+    await suite.karibu.outbox.sweep();
+    assert.ok((await settledBatch(suite.host, batchId, ['queued'])).counts.sent >= 180);
+  });
+
   test('behind a proxy that answers 502 leaves a few of 200 in doubt; the rest wait, then certainly fail', async () => {
     suite.karibu.waits.firstPause = WAITS.firstPause;
     const { day } = await createWedding(suite.host, { guests: 200 });
