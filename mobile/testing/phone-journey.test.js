@@ -2,6 +2,7 @@ import { act, fireEvent, fireEventAsync, renderRouter, screen, waitFor } from 'e
 import * as SecureStore from 'expo-secure-store';
 import { Modal } from 'react-native';
 import { endSession, startSession } from '@/lib/account/session';
+import { rosterAnswer } from './door/scripted-door';
 import { answerWith } from './fake-network';
 
 const USER = { id: 'u1', phone: '+255712000001', displayName: 'Amina', lastEventId: 'e1' };
@@ -48,9 +49,11 @@ const ANSWERS = {
   '/auth/code': {},
   '/auth/verify': { token: 'secret', user: USER },
   '/me': USER,
+  '/me/invitations': [],
   '/changes': { cursor: 'c', everything: false, eventIds: [], dayIds: [], access: null },
   '/events': [EVENT],
   '/events/e1/days': [DAY],
+  '/events/e1/members': [],
   '/days/d1': DAY,
   '/days/d1/summary': {
     ...COUNTS,
@@ -59,6 +62,7 @@ const ANSWERS = {
   '/days/d1/not-reached': [],
   '/days/d1/planned': [],
   '/days/d1/guests': [GUEST],
+  '/days/d1/scan-roster?standby=true': rosterAnswer([]).body,
 };
 
 const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));

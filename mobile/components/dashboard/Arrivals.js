@@ -8,27 +8,27 @@ import { Count } from './Count';
 export const Arrivals = ({ day, summary, isPast }) => {
   const { checkedIn, invited, peopleIn, peopleExpected, walkIns } = summary;
   const heads = `of ${peopleOf(peopleExpected)} ${isPast ? 'came' : 'are in'}`;
-  const cards = `Checked in: ${formatCount(checkedIn)} of ${countOf(invited, 'card')}`;
-  const others = walkIns > 0 && `${formatCount(walkIns)} more without a card`;
+  const others = walkIns > 0 ? `, and ${peopleOf(walkIns)} without a card` : '';
+  const cards = `${formatCount(checkedIn)} of ${countOf(invited, 'card')}${others}`;
   return (
     <Count
       label="Checked in"
-      value={formatCount(checkedIn)}
-      detail={[`${formatCount(peopleIn)} ${heads}`, others].filter(Boolean).join(', ')}
+      value={cards}
+      detail={`${formatCount(peopleIn)} ${heads}`}
       href={dayPath(day, 'guests?filter=checked_in')}
-      className="gap-2 border-t border-hairline pt-2"
+      className="flex-col-reverse gap-2 border-t border-hairline pt-2"
     >
+      <Text className="text-xs text-label">Checked in: {cards}</Text>
+      <View className="h-2.5 flex-row overflow-hidden rounded-full bg-petal">
+        <View className="rounded-full bg-brand" style={{ flex: peopleIn }} />
+        <View style={{ flex: Math.max(peopleExpected - peopleIn, 0) }} />
+      </View>
       <View className="flex-row items-center">
         <Text className="flex-1 text-base text-label">
           <Text className="text-4xl font-bold text-ink">{formatCount(peopleIn)}</Text> {heads}
         </Text>
         <Icon name="chevron-forward" size={18} color="muted" />
       </View>
-      <View className="h-2.5 flex-row overflow-hidden rounded-full bg-petal">
-        <View className="rounded-full bg-brand" style={{ flex: peopleIn }} />
-        <View style={{ flex: Math.max(peopleExpected - peopleIn, 0) }} />
-      </View>
-      <Text className="text-xs text-label">{[cards, others].filter(Boolean).join(' · ')}</Text>
     </Count>
   );
 };

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { Pressable } from 'react-native';
 
-/** "Checked in: 32, 50 people": how a figure is read out, however it is drawn. */
-export const countLabel = ({ label, value, detail }) => [`${label}: ${value}`, detail].filter(Boolean).join(', ');
-
-/** A figure that leads to the rows behind it. */
-export const Count = ({ href, className, children, ...figure }) => (
+/**
+ * A figure that leads to the rows behind it, read out as "Checked in: 32, 50 people". So that voice control finds it,
+ * `children` give their words in that order too, and are reversed where the value is drawn first.
+ */
+export const Count = ({ label, value, detail, href, className, children }) => (
   <Pressable
     role="button"
-    aria-label={countLabel(figure)}
+    aria-label={[`${label}: ${value}`, detail].filter(Boolean).join(', ')}
     onPress={() => router.push(href)}
     className={`active:opacity-60 ${className}`}
   >

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { dayPath, eventPath } from '@/lib/shell/routes';
 import { formatCount, peopleOf } from '@/lib/words';
-import { countLabel } from './Count';
+import { Count } from './Count';
 
 const Shortcut = ({ label, icon, href }) => (
   <Pressable role="button" onPress={() => router.push(href)} className="flex-1 items-center gap-1 active:opacity-60">
@@ -18,14 +18,16 @@ const Shortcut = ({ label, icon, href }) => (
 
 const LinkRow = ({ href, ...row }) => <ListRow {...row} onPress={() => router.push(href)} />;
 
-const CountRow = ({ label, value, detail, ...row }) => (
-  <LinkRow
-    {...row}
-    aria-label={countLabel({ label, value, detail })}
-    title={label}
-    subtitle={detail}
-    right={<Text className="text-base font-bold text-ink">{value}</Text>}
-  />
+const CountRow = ({ icon, ...figure }) => (
+  <Count {...figure} className="min-h-14 flex-row items-center gap-3 px-gutter py-2.5">
+    <Icon name={icon} size={22} color="brand" />
+    <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+      <Text className="text-base font-medium text-ink">{figure.label}</Text>
+      <Text className="text-base font-bold text-ink">{figure.value}</Text>
+      {figure.detail && <Text className="w-full text-sm text-label">{figure.detail}</Text>}
+    </View>
+    <Icon name="chevron-forward" size={18} color="muted" />
+  </Count>
 );
 
 /** Where hosts go most, in reach without scrolling. */

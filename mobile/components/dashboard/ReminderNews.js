@@ -33,8 +33,8 @@ export const NextReminder = ({ event, day, send }) => (
   <RowGroup>
     <ListRow
       icon="alarm-outline"
-      title={`Next reminder: ${dueWords(send.dueAt, event)}`}
-      subtitle={audienceWords(send)}
+      title="Next reminder"
+      subtitle={`${dueWords(send.dueAt, event)} · ${audienceWords(send)}`}
       onPress={() => openReminders(day)}
     />
   </RowGroup>

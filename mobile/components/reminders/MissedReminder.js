@@ -16,12 +16,12 @@ export const MissedReminder = ({ event, day, send, forecast, onSendNow }) => {
   const canStillGo = !wordingProblem(send, day, useNow());
   return (
     <View role="group" aria-label="Missed reminder" className="gap-2 rounded-xl bg-warn-soft p-gutter">
-      <View className="flex-row gap-2">
-        <Icon name="warning" size={22} color="warn" />
-        <View className="flex-1">
-          <Text className="text-base font-semibold text-warn">A reminder was missed</Text>
-          <Text className="text-sm text-warn">{whyMissed(send)}</Text>
+      <View>
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="warning" color="warn" />
+          <Text className="flex-1 text-base font-semibold text-warn">A reminder was missed</Text>
         </View>
+        <Text className="text-sm text-warn">{whyMissed(send)}</Text>
       </View>
       <ReminderSummary event={event} send={send} forecast={forecast} />
       {dismiss.error && <Notice tone="bad">{dismiss.error.message}</Notice>}

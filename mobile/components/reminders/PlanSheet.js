@@ -1,4 +1,5 @@
 import { Text, View } from 'react-native';
+import { LATECOMERS } from '@karibu/rules/planned.js';
 import { SmsBubble } from '@/components/messages/SmsBubble';
 import { Bone, Skeleton } from '@/components/skeletons/Skeleton';
 import { Button } from '@/components/ui/Button';
@@ -7,26 +8,28 @@ import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/Toast';
 import { usePlanPreview, useSavePlan } from '@/hooks/reminders/usePlan';
 import { useOnline } from '@/hooks/remote/useOnline';
-import { audienceWords, costLine } from '@/lib/messages/send-words';
+import { costLine } from '@/lib/messages/send-words';
 import { countOf } from '@/lib/words';
 import { PlanTimes } from './PlanOffers';
 
+function guestsWords({ filter }, { guests, onceInvited }) {
+  const whom = `For ${countOf(onceInvited.guests, 'guest')}`;
+  if (filter === LATECOMERS.filter) return `${whom} at most. Those who are checked in by then are left out.`;
+  const condition = onceInvited.guests > guests ? ', once you have invited them all' : '';
+  return `${whom}${condition}. Guests whom you add and invite later get it too.`;
+}
+
 const Cost = ({ orders, preview }) => {
   const [first] = preview.sends;
-  const whole = preview.onceInvited;
-  const { guests, sample } = first.onceInvited;
+  const { sample } = first.onceInvited;
   const problem = preview.sends.find((send) => send.problem)?.problem;
   if (!sample) return <Notice>There is nobody to remind yet. It will go to the guests who are invited by then.</Notice>;
   return (
     <>
       <SmsBubble>{sample.body}</SmsBubble>
       <View className="gap-0.5">
-        <Text className="text-base font-semibold text-ink">{costLine(whole)}</Text>
-        <Text className="text-sm text-label">
-          {audienceWords(orders[0])}: {countOf(guests, 'guest')}
-          {guests > first.guests ? ', once you have invited them all' : ' as things stand'}. Who gets it is decided when
-          it goes.
-        </Text>
+        <Text className="text-base font-semibold text-ink">{costLine(preview.onceInvited)}</Text>
+        <Text className="text-sm text-label">{guestsWords(orders[0], first)}</Text>
       </View>
       {problem && <Notice tone="warn">{problem.message}</Notice>}
     </>

@@ -22,5 +22,5 @@ export const usePlanPreview = (dayId, sends) =>
 export const useSavePlan = (dayId) =>
   useSave({
     send: (sends, keyed) => keyed.post(`/days/${dayId}/plan`, { sends }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: keys.day(dayId, 'sends') }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: keys.day(dayId) }),
   });

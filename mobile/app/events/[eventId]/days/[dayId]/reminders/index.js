@@ -16,7 +16,7 @@ const RemindersScreen = () => {
   const footer = (
     <View className="flex-row gap-2.5">
       <Button label="Plan one" variant="secondary" className="grow" onPress={() => write({ when: 'later' })} />
-      <Button label="Send a reminder" icon="send" className="shrink grow" onPress={() => write()} />
+      <Button label="Send a reminder" variant="secondary" className="shrink grow" onPress={() => write()} />
     </View>
   );
   return (
