@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openDatabase } from '../server/db/database.js';
-import { migrate, migrationsOn } from '../server/db/migrate.js';
+import { migrate } from '../server/db/migrate.js';
 import { listDoorLog } from '../server/door/log.js';
-import { createLog } from '../server/log.js';
-import { newPostgresDatabase } from './support/in-process.js';
 import { needsPostgres } from './support/postgres.js';
+import { releasedDatabase } from './support/released-database.js';
 
-const RELEASED_SCHEMA = 5;
 const WEDDING = `
   insert into users (id, phone, display_name) values ('neema', '+255712000100', 'Neema');
   set local karibu.user_id = 'neema';
@@ -22,12 +19,8 @@ const WEDDING = `
   select admit('asha', 'first', 'old-card', 3, '2020-06-12T14:20:00Z', 'older');`;
 
 test('a door log of release 0.1.0 is kept whole, and its opIds still change nothing', needsPostgres, async (t) => {
-  const db = await openDatabase({ databaseUrl: (await newPostgresDatabase()).DATABASE_URL }, createLog());
+  const { db } = await releasedDatabase(WEDDING);
   t.after(db.close);
-  await db.transaction(async (tx) => {
-    await (await migrationsOn(tx)).migrateTo(RELEASED_SCHEMA);
-    await tx.script(WEDDING);
-  });
   await migrate(db);
 
   const replay = (opId) =>

@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openDatabase } from '../server/db/database.js';
-import { migrationsOn } from '../server/db/migrate.js';
-import { createLog } from '../server/log.js';
-import { LIVE, newPostgresDatabase, startInProcess } from './support/in-process.js';
+import { LIVE, startInProcess } from './support/in-process.js';
 import { needsPostgres } from './support/postgres.js';
+import { releasedDatabase } from './support/released-database.js';
 import { assertRefused } from './support/refusals.js';
 import { settledSend } from './support/sends.js';
 
-const RELEASED_SCHEMA = 5;
 const PHONE = '+255712000100';
 
 // Every failure as release 0.1.0 stored it.
@@ -56,12 +53,7 @@ const WEDDING = `
     ('neema', 'tap', 'event', sha256('${JSON.stringify(['day', BUS])}'), 200, '${JSON.stringify(BUS_ANSWER)}');`;
 
 test('the batches of release 0.1.0 become sends, whole', needsPostgres, async (t) => {
-  const env = await newPostgresDatabase();
-  const db = await openDatabase({ databaseUrl: env.DATABASE_URL }, createLog());
-  await db.transaction(async (tx) => {
-    await (await migrationsOn(tx)).migrateTo(RELEASED_SCHEMA);
-    await tx.script(WEDDING);
-  });
+  const { db, env } = await releasedDatabase(WEDDING);
   await db.close();
   const karibu = await startInProcess({ ...LIVE, ...env, SMS_DAILY_LIMIT: '33' });
   t.after(karibu.stop);
