@@ -9,11 +9,12 @@ const TOTAL = 'This is a total, not a guest.';
 
 const TOTAL_WORD = /^(?:jumla|totals?|subtotal|sum)$/;
 const BESIDE_TOTAL =
-  /^(?:\d+|grand|sub|kuu|ndogo|ya|of|all|wote|wageni|guests|watu|people|kadi|cards|rows|ahadi|pledges|michango|single|double|tshs?|tzs|kshs?|kes|ugx)$/;
+  /^(?:\d+|grand|sub|kuu|ndogo|ya|of|all|wote|wageni|waalikwa|invited|guests|watu|people|kadi|cards|rows|ahadi|pledges|michango|single|double|tshs?|tzs|kshs?|kes|ugx)$/;
 const OPENS_SECTION = /\b(?:upande|side|orodha|list|wageni|waalikwa|guests)\b/;
 const OPENS_LIST =
-  /\b(?:harusi|wedding|send ?off|kitchen party|sherehe|kamati|committee|mialiko|invitations?|majina|jina|names?|hi|hello|habari|tafadhali|please|20\d\d)\b/;
+  /\b(?:harusi|wedding|weds|send ?off|kitchen party|sherehe|kamati|committee|mialiko|invitations?|majina|jina|names?|hi|hello|habari|tafadhali|please|20\d\d)\b/;
 const FILE_MARK = /^\W?(?:sep=|```)/;
+const DIALLED = /(?:^|[^\d,])0\d\d|\+\d|\d{9}/;
 const NUMBERED = /^\W*\d{1,4}\W/;
 
 const isTotal = (words) =>
@@ -34,17 +35,18 @@ function isTitle(text, words, isAtTop) {
  */
 export function* findAsides(rows) {
   const firstHeading = rows.findIndex((row) => row.isHeading);
-  const phones = rows.map((row) => row.holdsPhone);
+  // Above the headings, a long number is more often a date or a budget.
+  const phones = rows.map((row, at) => row.holdsPhone && (at > firstHeading || DIALLED.test(row.text)));
   const [firstPhone, lastPhone] = [phones.indexOf(true), phones.lastIndexOf(true)];
   const asides = [];
   let isAfterLastTotal = false;
-  for (const [at, { text, holdsPhone, isHeading }] of rows.entries()) {
+  for (const [at, { text, isHeading }] of rows.entries()) {
     const words = text.length > LONGEST_ROW ? [] : wordsOf(text);
     const isAboveHeadings = at < firstHeading && (firstPhone < 0 || at <= firstPhone || firstPhone > firstHeading);
     const isAtTop = at < firstPhone || rows[at + 1]?.isHeading;
     if (isHeading) asides.push(HEADINGS);
     else if (isTotal(words)) asides.push(TOTAL);
-    else if (holdsPhone) asides.push(null);
+    else if (phones[at]) asides.push(null);
     else asides.push(isAboveHeadings || isAfterLastTotal || isTitle(text, words, isAtTop) ? NO_PHONE : null);
     isAfterLastTotal ||= asides[at] === TOTAL && at >= lastPhone;
     yield;

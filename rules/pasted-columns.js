@@ -1,37 +1,23 @@
 // What each column of a table is for, judged by its heading and its cells.
 import { LIMITS } from './limits.js';
-import { isPhoneCell, isSurelyPhoneCell } from './pasted-cells.js';
+import { firstCells, isFilled, isMostly, isPhoneCell, isSurelyPhoneCell } from './pasted-cells.js';
 import { NAME_KINDS, PHONE_KINDS } from './pasted-headings.js';
-import { partiesInCell, plusOnesInCell, sizeOfWord, takePartyMarks } from './pasted-party.js';
+import { findParties, findPlainList, sizeInCell } from './pasted-party-columns.js';
 import { hasLetter, tidy } from './pasted-text.js';
 
 export const COLUMN_ROLES = ['name', 'phone', 'partySize', 'plusOnes', 'notes', 'skip'];
 
-const CELLS_TO_JUDGE_BY = 200;
 const SAMPLES = 3;
-const LONGEST_PARTY = 40;
 const SHORTEST_COUNT = 5;
 const ROW_NUMBER = /^[#(]?(\d{1,5})(?:[.,]0+|[.)])?$/;
-const SMALL_NUMBER = /^-?\d{1,3}(?:[.,]\d\d?)?$/;
 const FULL_NAME = /^\D+ [^\p{Ll}\d\s][^\d\s]*$/u;
-const MAY_HOLD_SIZE = ['unknown', 'blank', 'number', 'cardType', 'likeName', 'likePhone'];
 
-const isMostly = (cells, test) =>
-  cells.slice(0, CELLS_TO_JUDGE_BY).filter(test).length * 2 > Math.min(cells.length, CELLS_TO_JUDGE_BY);
-const isFilled = ({ cells }) => cells.length > 0;
 const distinctCount = ({ cells }) => new Set(cells).size;
-const sizeInCell = (cell) => (cell.length > LONGEST_PARTY ? undefined : partiesInCell(tidy(cell), '')[0]?.size);
-const isWordCell = (cell) => cell.length <= LONGEST_PARTY && Boolean(sizeOfWord(cell));
-
-/** Whether a cell would pass for a party size, or has one in it. */
-export function mayBeSize(cell) {
-  if (cell.length > LONGEST_PARTY) return false;
-  const size = sizeInCell(cell);
-  return (size >= 1 && size <= LIMITS.partySize) || takePartyMarks(tidy(cell)).parties.length > 0;
-}
 
 function isRowNumbers({ at, kind, cells }, isFirst) {
-  if (!['number', 'unknown', 'blank'].includes(kind) || !isMostly(cells, (cell) => ROW_NUMBER.test(cell))) return false;
+  if (!['serial', 'number', 'unknown', 'blank'].includes(kind) || !isMostly(cells, (cell) => ROW_NUMBER.test(cell)))
+    return false;
+  if (kind === 'serial') return true;
   const numbers = cells.map((cell) => Number(ROW_NUMBER.exec(cell)?.[1])).filter((number) => number >= 0);
   const steps = numbers.filter((number, row) => number === numbers[row - 1] + 1).length;
   const counts = steps * 5 >= (numbers.length - 1) * 4;
@@ -78,57 +64,6 @@ function findNames(columns, phones) {
     : [];
 }
 
-function isSizeByWords({ kind, cells }) {
-  if (cells.length === 0 || kind === 'lodging') return false;
-  if (kind === 'cardType') return cells.some(isWordCell);
-  // Table D is no double.
-  return cells.every((cell) => isWordCell(cell) && (kind !== 'other' || cell.length > 1));
-}
-
-function* findParties(columns, rows) {
-  const open = columns.filter(({ role }) => !role);
-  const headed = open.filter(({ kind }) => kind === 'partySize');
-  const plusOnes = open.filter(({ kind }) => kind === 'plusOnes');
-  const worded = open.filter((column) => !plusOnes.includes(column) && isSizeByWords(column));
-  const sizes = [
-    ...headed,
-    ...worded.filter(({ kind }) => kind === 'cardType' || (kind !== 'partySize' && !headed.some(isFilled))),
-  ];
-  for (const column of sizes) column.role = 'partySize';
-
-  for (const column of plusOnes) {
-    const size = sizes.find(isFilled);
-    const isOnTop = (cells) => {
-      const more = plusOnesInCell(cells[column.at] ?? '');
-      return more > 0 && sizeInCell(cells[size.at] ?? '') !== 1 + more;
-    };
-    // Beside a party size, plus ones are either a part of it or on top of it.
-    if (size) column.isUnsure = rows.some(isOnTop);
-    else column.role = 'plusOnes';
-  }
-  if ([...sizes, ...plusOnes].some(isFilled)) return;
-  for (const column of open.filter(({ kind }) => MAY_HOLD_SIZE.includes(kind))) {
-    column.isUnsure = [...new Set(column.cells)].some(mayBeSize);
-    yield;
-  }
-}
-
-// A name, a phone and perhaps a number, with no headings, is what a free line is, and there the number is the party.
-function findPlainList(columns) {
-  const others = columns.filter(({ role, cells }) => !['name', 'phone', 'skip'].includes(role) && cells.length > 0);
-  const [other] = others;
-  const count = (role) => columns.filter((column) => column.role === role).length;
-  if (count('phone') > 1) return true;
-  if (count('name') !== 1 || others.length > 1) return false;
-  if (!other) return true;
-  const tooLarge = other.cells.filter((cell) => Number(cell) > LIMITS.partySize).length;
-  const isSizes =
-    other !== columns.find(isFilled) && other.cells.some((cell) => mayBeSize(cell) || SMALL_NUMBER.test(cell));
-  if (!isSizes || (tooLarge >= 3 && tooLarge * 5 >= other.cells.length)) return false;
-  Object.assign(other, { role: 'partySize', isUnsure: false });
-  return true;
-}
-
 /**
  * Judges a table by the cells of its `rows` → `{columns: [{at, heading, kind, samples, role, isUnsure}], isPlainList}`.
  * A column that `isUnsure` may hold the party size, and only the host can say. The roles `chosen` override ours.
@@ -155,7 +90,7 @@ export function* readColumns({ headings, kinds, headingRow }, rows, chosen = [])
       at,
       heading,
       kind,
-      samples: [...new Set(cells.slice(0, CELLS_TO_JUDGE_BY))].slice(0, SAMPLES),
+      samples: [...new Set(firstCells(cells))].slice(0, SAMPLES),
       role: chosen[at] ?? role,
       isUnsure: isUnsure && !chosen[at],
     })),

@@ -3,6 +3,9 @@ import { wordsOf } from './search-words.js';
 
 const LONGEST_HEADING = 80;
 
+// What stands in brackets is passed over, unless it says that the guest is not counted.
+const COUNTS_OTHERS = /\([^)]*(?:\+ ?1\)|plus|excl|extra|besides|other|not |bila)/i;
+
 const NO = '(?:no|nos|num|numbers?|namba|nambari)';
 const GUEST = '(?:guests?|invitees?|mgeni|wageni|mwalikwa|waalikwa)';
 const PEOPLE = '(?:people|persons?|pax|guests|seats|invitees|attendees|watu|wageni|waalikwa|viti)';
@@ -22,11 +25,13 @@ const KINDS = Object.entries({
   partySize: `(?:${HOW_MANY} )?${PEOPLE}(?: invited| allowed| per card| kwa kadi)?|(?:party|group|family) ?size|(?:${NO} )?in party|party|(?:guest|seat|people|head|party) ?count|size|count|qty|quantity|admits?|idadi|single|double|couple`,
   cardType:
     '(?:aina ya )?(?:kadi|mwaliko)|(?:card|invitation|invite|ticket)(?: type)?|type(?: of card)?|aina|single (?:or )?double|s d',
-  number: `${NO}|na|n|s ?n|s ?no|sr(?: no)?|serial(?: ${NO})?|row|index|id|guest ${NO}`,
-  // Single and Double mean something else here.
-  lodging: '.*\\b(?:rooms?|beds?|chumba|marital|ndoa)\\b.*',
-  // A number under these is never a party size.
-  other: `.*\\b(?:table|meza|seat|kiti|group|kundi|kikundi|bus|basi|age|umri|gate|geti|zone|year|mwaka|date|tarehe|id|code|amount|kiasi|pledged?|ahadi|mchango|paid|balance|salio|shirt|shoe|(?:card|ticket|invitation) ${NO}|${NO} ya kadi)\\b.*`,
+  serial: `na|s ?n|s ?no|sr(?: no)?|serial(?: ${NO})?|row|index|guest ${NO}`,
+  // A row's number, a phone or a party size.
+  number: NO,
+  // Single, Double, S and D mean something else here.
+  noCard: '.*\\b(?:rooms?|beds?|chumba|marital|ndoa|initials?|shirt)\\b.*',
+  // A number under these is never a party size, unless the heading speaks of a count too.
+  other: `(?!.*\\b(?:${PEOPLE}|count|idadi|${NO} in)\\b).*\\b(?:table|meza|seat|kiti|group|kundi|kikundi|bus|basi|age|umri|gate|geti|zone|year|mwaka|date|tarehe|id|code|kiasi|pledged?|ahadi|mchango|paid|balance|salio|shoe|(?:card|ticket|invitation) ${NO}|${NO} ya kadi)\\b.*`,
   likeName: '.*\\b(?:names?|jina|majina)\\b.*',
   likePhone: '.*\\b(?:phones?|mobile|tel|telephone|simu|whatsapp)\\b.*',
 }).map(([kind, pattern]) => [kind, new RegExp(`^(?:${pattern})$`)]);
@@ -39,7 +44,9 @@ export const PHONE_KINDS = ['mobile', 'phone', 'number'];
 /** What a heading says of its column: a key of `KINDS`, `blank` or `unknown`. */
 export function kindOfHeading(heading) {
   if (heading.length > LONGEST_HEADING) return 'unknown';
+  if (COUNTS_OTHERS.test(heading)) return 'unknown';
   const spelled = heading
+    .replace(/\(s\)/gi, 's')
     .replace(/(\S) ?\([^)]*\)/g, '$1')
     .replace(/['’]s\b/g, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')

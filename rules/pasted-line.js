@@ -1,7 +1,7 @@
 // One free line, as in a chat: cut it into cells, then find one phone, one name and at most one party size.
 import { LIMITS } from './limits.js';
 import { readPastedNumber } from './pasted-number.js';
-import { agreedSize, cardWordIn, partyOf, sizeOfWord, takePartyMarks } from './pasted-party.js';
+import { agreedSize, cardWordIn, NUMBER_AFTER_NAME, partyOf, sizeOfWord, takePartyMarks } from './pasted-party.js';
 import {
   damage,
   DIGIT_RUN,
@@ -20,12 +20,12 @@ const LABEL = /\b(?:name|jina|phone|tel|mobile|simu|namba)(?: no| number)? ?:|\b
 const NUMBER_IN_THOUSANDS = /(?:^|[\t";])\d{3}(?:,\d{3}){2,3}(?=$|[\t";])/g;
 const QUOTED_NUMBER = /=?["“]([+(\d][\d ().-]*)["”](?!")/g;
 const CELL = /\s*=?["“”]((?:[^"“”]|"")*)["“”] *(?=$|[\t,;|:\p{Pd}]|[+(\d])|((?:(?! \p{Pd}|\p{Pd} )[^\t,;|:])+)/gu;
-const NUMBER_SIGN = '(?:no\\.?|na\\.|namba|number|#)';
+const NUMBER_SIGN = '(?:no\\.?|na\\.|namba|number|ya|#)';
 const NUMBERED = `(?:(?:meza|table|tbl|group|kundi|kikundi|bus|basi|seat|kiti|room|chumba|gate|geti|zone|row|age|umri) ?${NUMBER_SIGN}?|(?:card|kadi) ?${NUMBER_SIGN}):? ?[1-9]\\d{0,2}`;
 const MONEY =
   '(?:(?:ahadi|mchango|pledge|paid):? )?(?:(?:tshs?|tzs|kshs?|kes|ugx)\\.? ?)?[1-9]\\d{0,2}(?:,\\d{3})?,[05]00(?! [1-9]\\d\\d)(?:/[=-])?';
 const NOTE = new RegExp(`([\\s,;|])\\(?(${NUMBERED}|${MONEY})\\)?(?!\\d|,\\d{3}\\b|\\p{L})`, 'giu');
-const NUMBER_AFTER_NAME = /^(.*\p{L}\.?) ([1-9]\d?)$/u;
+const NAMES_A_NUMBER = / (kadi|cards?|no\.?|namba|number|#)$/i;
 
 function problemOf(line) {
   if (damage(line)) return damage(line);
@@ -140,7 +140,7 @@ export function readGuestLine(content, readPhone, otherNumber) {
 
 function doubtOf(name, numbers, parties, otherNumber) {
   if (numbers.length > 1) return `Is the party size ${numbers[0]} or ${numbers[1]}? Keep only that number.`;
-  const meaning = otherNumber ?? / (kadi|cards?)$/i.exec(name)?.[1];
+  const meaning = otherNumber ?? NAMES_A_NUMBER.exec(name)?.[1];
   if (numbers.length > 0 && meaning) {
     return `Is ${numbers[0]} the party size, or "${meaning}"? Write a party size as x${numbers[0]}, or take the number out.`;
   }

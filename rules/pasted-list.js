@@ -13,6 +13,8 @@ import { typedGuestSchema } from './schemas.js';
 const MOST_ROWS = 2 * LIMITS.importRows;
 const TOO_MANY = { rows: [], table: null, isTooLong: true };
 
+const holdsOtherNumbers = ({ kind, role }) => role === 'plusOnes' || (role === 'notes' && kind === 'other');
+
 function checked({ notes, ...fields }) {
   const { data, error } = typedGuestSchema.safeParse(
     notes.length > 0 ? { ...fields, notes: notes.join('\n') } : fields,
@@ -70,7 +72,8 @@ export function createPasteReader(phoneOptions) {
         : ((table && readTableRow(row, table, readKnownPhone)) ?? readGuestLine(row.text, readKnownPhone, otherNumber));
       const aside = asides[at] ?? (isUnfilled && error);
       const result = fields ? checked(fields) : aside ? { error: aside, notAGuest: true } : { error };
-      if (result.notAGuest && !row.isHeading) otherNumber ??= otherNumberIn(row.text);
+      if (row.isHeading) otherNumber = table.columns.find(holdsOtherNumbers)?.heading;
+      else if (result.notAGuest) otherNumber ??= otherNumberIn(row.text);
       rows.push({ line: row.line, text: row.text, headingRow: table?.headingRow ?? null, ...result });
       yield;
     }

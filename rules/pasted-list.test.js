@@ -135,6 +135,7 @@ describe('never guesses at', () => {
     ['Asha 0712000001 Double +1', /party size \+1 or Double/],
     ['Asha (3) 0712000001 double', /party size/],
     ['Double Asha 0712000001', /part of the name/],
+    ['Asha #5 0712000001', /5 the party size/],
     ['Asha kadi 12 0712000001', /12 the party size, or "kadi"/],
     ['Asha,2.55712E+11', /spreadsheet shortened/],
     ['Jos\ufffd,0712000001', /damaged/],
@@ -152,6 +153,7 @@ describe('never guesses at', () => {
 describe('keeps in the notes', () => {
   for (const [line, notes, partySize = 1] of [
     ['John Massawe meza 5 0712000001', 'meza 5'],
+    ['John Massawe meza ya 5 0712000001', 'meza ya 5'],
     ['John Massawe, 0712000001, Table No. 12, 2', 'Table No. 12', 2],
     ['John Massawe 0712000001 (card #7) double', 'card #7', 2],
     ['John Massawe 0712000001 ahadi 10,000/=', 'ahadi 10,000/='],

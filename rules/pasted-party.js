@@ -20,6 +20,7 @@ const MARKS = [
 ].map((mark) => new RegExp(mark, 'giu'));
 const CARD_WORD_INSIDE = new RegExp(`(?:^|[^\\p{L}])(${CARD_WORD})(?!\\p{L})`, 'iu');
 
+export const NUMBER_AFTER_NAME = /^(.*\p{L}\.?) ([1-9]\d?)$/u;
 const WHOLE_NUMBER = /^(\d+)(?:[.,]0{1,2})?$/;
 const NOTHING = /^(?:\p{Pd}*|n\/?a)$/iu;
 const TICK_AFTER = /(\S) ?[✓✔✅☑]\ufe0f?$/u;

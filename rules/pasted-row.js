@@ -1,10 +1,11 @@
 // One row of a table, read by the roles of its columns.
 import { isPhoneCell, isSurelyPhoneCell, phoneInCell } from './pasted-cells.js';
-import { columnName, mayBeSize, missingRole } from './pasted-columns.js';
+import { columnName, missingRole } from './pasted-columns.js';
 import { NAME_KINDS, PHONE_KINDS } from './pasted-headings.js';
 import { isProse } from './pasted-layout.js';
 import { LONGEST_PHONE, TWO_PHONES } from './pasted-number.js';
-import { agreedSize, partiesInCell, plusOnesInCell, takePartyMarks } from './pasted-party.js';
+import { mayBeSize } from './pasted-party-columns.js';
+import { agreedSize, NUMBER_AFTER_NAME, partiesInCell, plusOnesInCell, takePartyMarks } from './pasted-party.js';
 import {
   damage,
   digitCount,
@@ -113,5 +114,7 @@ export function readTableRow({ text, cells }, table, readPhone) {
   const isChatLine = isProse(text, separator) && !filled.some(isPartyColumn);
   if (isSimple(columns) && (overflows || isChatLine || !(hasPhone || isChosen))) return null;
   if (overflows || (!hasPhone && cells.some(isSurelyPhoneCell))) return { error: OUT_OF_LINE };
-  return readCells(filled, columns, readPhone);
+  const read = readCells(filled, columns, readPhone);
+  const [, , afterName] = (isChatLine && NUMBER_AFTER_NAME.exec(read.fields?.name)) || [];
+  return afterName ? { error: `Is ${afterName} the party size? Write it as (${afterName}), or take it out.` } : read;
 }

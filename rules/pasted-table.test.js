@@ -36,6 +36,8 @@ describe('the party size', () => {
     ['+1', ['Yes', 'No'], [2, 1]],
     ['Amount of guests', ['4'], [4]],
     ['Seat count', ['4'], [4]],
+    ['Seat(s)', ['4'], [4]],
+    ['Party', ['4', '2'], [4, 2]],
     ['No. of People', ['2.0', '3 people', 'x4', ''], [2, 3, 4, 1]],
     ['Idadi ya wageni', ['wawili', '3'], [2, 3]],
     ['AINA YA KADI', ['Couple'], [2]],
@@ -53,6 +55,8 @@ describe('the party size', () => {
     ['Seat no', '4'],
     ['Table', 'D'],
     ['Room', 'Double'],
+    ['Initial', 'D'],
+    ['Party', 'Bride'],
   ]) {
     test(`is never ${cell} under ${heading}`, () => {
       const [{ partySize, notes }] = read(under(heading, [cell])).guests;
@@ -64,6 +68,12 @@ describe('the party size', () => {
     const list = read(under('Heads', ['3', '']));
     assert.deepEqual(sizesOf(list), [1]);
     assert.deepEqual(faultsOf(list), [{ line: 2, message: 'Is 3 the party size? Say what is in "Heads".' }]);
+  });
+
+  test('is asked about under a heading that could mean it, or could leave the guest out of it', () => {
+    for (const heading of ['No. in group', 'Seats at table', 'Amount', 'Guests (excluding self)', 'KADI']) {
+      assert.ok(faultsOf(read(under(heading, ['4'])))[0].message.includes(heading), heading);
+    }
   });
 
   test('is not looked for elsewhere once a column has it', () => {
@@ -97,6 +107,7 @@ describe('reads Asha Mushi', () => {
     ['past a row and a card number', ['Namba,Jina,Card no,Simu', '3,Asha Mushi,4,0712000001'], 1, 'Card no: 4'],
     ['with the party size first', ['Party size,Name,Phone', '3,Asha Mushi,0712000001'], 3],
     ['with the party size in the name', ['Name→Phone→Side', '1. Asha Mushi (Double)→0712000001→'], 2],
+    ['under a title with a long number', ['Bajeti 15000000', 'Jina→Simu', 'Asha Mushi→0712000001']],
     ['under Guests and Number', ['Guests→Number', 'Asha Mushi→0712000001']],
     ['under headings in another language', ['Nom→Portable→Table', 'Asha Mushi→0712000001→5'], 1, 'Table: 5'],
     ['under headings between dashes', ['Jina - Simu - Meza', 'Asha Mushi - 0712000001 - 5'], 1, 'Meza: 5'],
@@ -155,6 +166,8 @@ describe('hands back', () => {
     ['two guests side by side', ['Name→Phone→Name→Phone', 'Asha→0712000001→Juma→0712000002'], /two guests/],
     ['two phones in a cell', ['Name→Phone→Side', 'Asha→0712000001/0713000001→Bride'], /more than one/],
     ['a phone that a spreadsheet shortened', ['Name→Phone→Side', 'Asha→2.55712E+11→Bride'], /shortened/],
+    ['a typed line whose number may be the table', ['Name→Phone→Table', 'Asha 0712000001 5'], /or "Table"/],
+    ['a typed name that ends in a number', ['Jina - Simu - Meza', 'Asha 2 - 0712000001 - 5'], /Is 2 the party/],
     ['a sheet with no column of names', ['Phone→Side', '0712000001→Bride', '0712000002→Bride'], /holds the name/],
     ['a name in two columns without headings', ['Asha→Mushi→0712000001'], /which column holds the name/],
     ['a number among other columns without headings', ['Asha Mushi→0712000001→Bride→5'], /column 4/],

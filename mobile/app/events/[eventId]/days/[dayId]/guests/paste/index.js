@@ -17,7 +17,7 @@ import { dayPath, goBack } from '@/lib/shell/routes';
 import { cardsAndPeople, countOf, formatCount } from '@/lib/words';
 
 const EXAMPLE = 'Asha Mushi, 0712 000 001, 2\nJuma Said, 0754 000 002';
-const HINT = 'Copy a sheet with its headings, or lines from a chat: a name, a phone and perhaps the party size.';
+const HINT = 'Copy a sheet with its headings, or a chat. One guest a line: a name, a phone and perhaps the party size.';
 const TOO_LONG = `Paste at most ${formatCount(LIMITS.importRows)} lines at a time.`;
 
 const Footer = ({ paste, question, onDone }) => {
