@@ -1,13 +1,10 @@
 import { LIMITS } from '../../rules/limits.js';
-import { ALREADY_LISTED } from '../../rules/schemas.js';
 import { DatabaseUnavailable, DiskFull } from '../db/queries.js';
 import { invalid, keyReused, notFound, Refusal } from '../refusal.js';
 
 const NOT_AN_OBJECT = 'The body must be a JSON object.';
 
 const BY_CONSTRAINT = {
-  one_guest_a_phone: new Refusal(409, 'duplicate_phone', ALREADY_LISTED, { field: 'phone' }),
-  one_membership_a_phone: new Refusal(409, 'duplicate_phone', 'Already on this team', { field: 'phone' }),
   party_holds_those_inside: invalid('The party size cannot go below the people already checked in.', 'partySize'),
   three_reminders_a_day: new Refusal(422, 'reminder_limit', 'A guest can get at most 3 reminders a day.'),
   one_answer_a_key: keyReused(),
