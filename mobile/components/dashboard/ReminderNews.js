@@ -21,7 +21,7 @@ export const MissedReminders = ({ event, day, missed }) => {
       {missed.length === 1 && <MissedReminder event={event} day={day} send={missed[0]} onSendNow={setSendingNow} />}
       {missed.length > 1 && (
         <Notice tone="warn" action={seeThem}>
-          {countOf(missed.length, 'reminder')} were missed, and did not go.
+          {countOf(missed.length, 'reminder')} were missed.
         </Notice>
       )}
       <SendNowSheet event={event} day={day} send={sendingNow} onClose={() => setSendingNow(null)} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
-import { dayName } from '@karibu/rules/spoken-time.js';
+import { dayName, spokenDate } from '@karibu/rules/spoken-time.js';
 import { RolePill } from '@/components/team/RolePill';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
@@ -9,7 +9,8 @@ import { useNow } from '@/hooks/ui/useNow';
 import { countdown, currentDay, daysUntil, startWords } from '@/lib/days/day-progress';
 import { Cover } from './Cover';
 
-// A scanner is told neither the event's dates nor its zone, but may read their own days, and stands at the venue.
+// A scanner is told neither the event's dates nor its zone, but may read their own days.
+// Without the zone, the hour could mislead.
 function useNextDate(event) {
   const { t, i18n } = useTranslation();
   const now = useNow();
@@ -18,8 +19,12 @@ function useNextDate(event) {
   if (!days) return {};
   const day = currentDay(days, event.timeZone, now);
   if (!day?.startsAt) return { date: t('events.noDate') };
+  const { language } = i18n;
+  const start = event.timeZone
+    ? startWords(day, event.timeZone, language)
+    : spokenDate(day.startsAt, undefined, language);
   return {
-    date: `${dayName(day, i18n.language)} · ${startWords(day, event.timeZone, i18n.language)}`,
+    date: `${dayName(day, language)} · ${start}`,
     left: countdown(daysUntil(day, event.timeZone, now), t),
   };
 }

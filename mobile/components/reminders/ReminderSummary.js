@@ -5,7 +5,7 @@ import { countOf, formatCount } from '@/lib/words';
 
 function reachWords({ guests, onceInvited }) {
   const now = `Would reach ${countOf(guests, 'guest')} now`;
-  return onceInvited.guests > guests ? `${now}, and ${formatCount(onceInvited.guests)} once all are invited` : now;
+  return onceInvited.guests > guests ? `${now}, ${formatCount(onceInvited.guests)} once invited` : now;
 }
 
 /** A reminder that has not gone: when, to whom and in what words, and with its `forecast`, how many it would reach. */

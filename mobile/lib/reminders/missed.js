@@ -2,7 +2,7 @@ const REASONS = {
   day_moved: 'The day was moved, and this time had already passed.',
   too_late: 'The server could not send it in time, so it was held back.',
   day_over: 'The day was over by then.',
-  no_recipients: 'Nobody could be sent it at that time.',
+  no_recipients: 'Nobody was left to get it: its guests were not invited yet, had arrived, or could get no more.',
   restored: 'The server was restored from a backup. It may have gone out before that, so ask a guest first.',
   event_deleted: 'The event was deleted at that time.',
   sms_budget: 'It would have passed the day’s limit of SMS on this server.',
@@ -12,4 +12,6 @@ const REASONS = {
 
 /** Why a planned reminder did not go. */
 export const whyMissed = ({ missedReason, dueAt }) =>
-  dueAt ? (REASONS[missedReason] ?? 'Sending was refused at that time.') : 'The day no longer has a date.';
+  dueAt
+    ? (REASONS[missedReason] ?? 'Sending was refused at that time.')
+    : 'The day no longer has a date. Give it one, and this is planned again.';
