@@ -124,11 +124,13 @@ update events e set creator_id = (
 create table sms_spending (payer bytea not null, segments int not null, at timestamptz not null);
 create index on sms_spending (payer, at);
 
-create function payer_of(event text) returns bytea language sql stable
+create function payer_of(event text) returns bytea language plpgsql stable as $$
+begin
   return (
     select sha256(convert_to(coalesce(u.phone, e.creator_id, e.id), 'UTF8'))
     from events e left join users u on u.id = e.creator_id where e.id = event
   );
+end $$;
 
 insert into sms_spending (payer, segments, at)
 select payer_of(event_id), sum(segments), created_at from messages
