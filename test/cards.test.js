@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { onBothEngines } from './support/in-process.js';
 import { picture, upload } from './support/photos.js';
 import { assertRefused } from './support/refusals.js';
-import { createWedding } from './support/wedding.js';
+import { createWedding, WEDDING_YEAR } from './support/wedding.js';
 
 onBothEngines('cards', (karibu) => {
   let owner, event, day, guest, path;
@@ -45,7 +45,7 @@ onBothEngines('cards', (karibu) => {
     await owner.ok.patch(`/guests/${guest.id}`, { name: text(100) });
     const page = await karibu.stranger.ok.get(path);
     assert.equal(page.match(/<script/g).length, 1);
-    assert.match(page, /Jumamosi 12 Juni 2027, saa 10:00 jioni/);
+    assert.match(page, new RegExp(`Jumamosi 12 Juni ${WEDDING_YEAR}, saa 10:00 jioni`));
     assert.ok(Buffer.byteLength(page) < 15_000);
   });
 

@@ -9,7 +9,11 @@ onBothEngines('three reminders a day', (karibu) => {
   async function invitedGuest(at, timeZone) {
     await karibu.travelTo(at);
     const owner = await karibu.signIn();
-    const { event, day, guests } = await createWedding(owner, { guests: 1, event: { timeZone } });
+    const { event, day, guests } = await createWedding(owner, {
+      guests: 1,
+      event: { timeZone },
+      day: { startsAt: null },
+    });
     await sendAndSettle(owner, day, 'invite', 'not_sent');
     return {
       owner,

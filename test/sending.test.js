@@ -3,7 +3,7 @@ import { beforeEach, it } from 'node:test';
 import { RESULTS } from '../server/sms/results.js';
 import { onBothEngines } from './support/in-process.js';
 import { assertRefused } from './support/refusals.js';
-import { createWedding, order, sendAndSettle, settledBatch } from './support/wedding.js';
+import { createWedding, order, sendAndSettle, settledBatch, WEDDING_YEAR } from './support/wedding.js';
 
 const reasons = ({ skipped }) => skipped.map(({ reason }) => reason);
 
@@ -169,12 +169,15 @@ onBothEngines(
     });
 
     it("says 01:00 on the venue's date in the preview, the SMS and the card", async () => {
-      await start({ guests: 1, day: { startsAt: '2027-06-11T22:00:00Z' } });
+      await start({ guests: 1, day: { startsAt: `${WEDDING_YEAR}-06-11T22:00:00Z` } });
       const { sample } = await preview(order('invite', 'not_sent'));
       await sendAndSettle(owner, day, 'invite', 'not_sent');
       assert.match(sample.body, /Sat 12 Jun at 01:00/);
       assert.equal(karibu.gateway.sent[0].text, sample.body);
-      assert.match(await karibu.stranger.ok.get(new URL(guests[0].cardUrl).pathname), /Saturday 12 June 2027, 01:00/);
+      assert.match(
+        await karibu.stranger.ok.get(new URL(guests[0].cardUrl).pathname),
+        new RegExp(`Saturday 12 June ${WEDDING_YEAR}, 01:00`),
+      );
     });
   },
   { SMS_PRICE: '22.50 TZS' },

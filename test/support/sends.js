@@ -26,7 +26,10 @@ export async function atAWedding(karibu, { now = '2027-05-01T06:00:00Z', host: g
   const { gateway } = karibu;
   await karibu.travelTo(now);
   const host = given ?? (await karibu.signIn());
-  const { event, day, guests } = await createWedding(host, wedding);
+  const { event, day, guests } = await createWedding(host, {
+    ...wedding,
+    day: { startsAt: '2027-06-12T13:00:00Z', ...wedding.day },
+  });
   const get = (list) => host.ok.get(`/days/${day.id}/${list}`);
   const naming = (some) => ({ guestIds: some?.map((guest) => guest.id) });
   const placeOf = (guestId) => guests.findIndex(({ id }) => id === guestId);

@@ -4,6 +4,9 @@ import { madeUpGuests } from '../../server/demo/guests.js';
 import { newPhone } from './client.js';
 import { eventually } from './waiting.js';
 
+/** The next year in which 12 June is a Saturday, since ready-made texts are refused for a day that is over. */
+export const WEDDING_YEAR = [2027, 2032, 2038, 2049].find((year) => Date.UTC(year, 5, 1) > Date.now());
+
 /** Adds `guests`, a list of them or how many to make up → the day's whole list. */
 export async function addGuests(client, day, guests) {
   const rows = Array.isArray(guests) ? guests : madeUpGuests(guests);
@@ -25,7 +28,7 @@ export async function createWedding(client, { guests = 0, event: eventFields, da
   });
   const [first] = await client.ok.get(`/events/${event.id}/days`);
   const day = await client.ok.patch(`/days/${first.id}`, {
-    startsAt: '2027-06-12T13:00:00Z',
+    startsAt: `${WEDDING_YEAR}-06-12T13:00:00Z`,
     venue: 'Msasani Beach Hall',
     ...dayFields,
   });

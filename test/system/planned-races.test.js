@@ -26,7 +26,7 @@ describe('planned reminders, with two processes on PostgreSQL', needsPostgres, (
     await here.travelTo('2027-06-01T06:00:00Z');
     const weddings = [];
     while (weddings.length < count) {
-      const wedding = await createWedding(host, { guests });
+      const wedding = await createWedding(host, { guests, day: { startsAt: '2027-06-12T13:00:00Z' } });
       await sendAndWait(host, wedding.day, 'invite', 'not_sent');
       weddings.push({
         ...wedding,

@@ -5,7 +5,7 @@ import { needsPostgres, queryOnce, startPostgres } from '../support/postgres.js'
 import { assertRefused } from '../support/refusals.js';
 import { runKaribu, startServer } from '../support/server.js';
 import { eventually } from '../support/waiting.js';
-import { createWedding, order, settledBatch } from '../support/wedding.js';
+import { createWedding, order, settledBatch, WEDDING_YEAR } from '../support/wedding.js';
 
 describe('two processes on one PostgreSQL', needsPostgres, () => {
   let postgres, env, servers, owner, gates;
@@ -46,7 +46,7 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
 
   it('invite nobody twice when hosts send at once', async () => {
     const { day } = await createWedding(owner, { guests: 300 });
-    assert.equal(day.startsAt, '2027-06-12T13:00:00.000Z');
+    assert.equal(day.startsAt, `${WEDDING_YEAR}-06-12T13:00:00.000Z`);
     const answers = await race(4, (gate) => gate.post(`/days/${day.id}/messages`, order('invite', 'not_sent')));
     assert.deepEqual([countOf(answers, 200), countOf(answers, 422)], [1, 3]);
   });

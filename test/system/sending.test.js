@@ -3,7 +3,7 @@ import { after, before, describe, test } from 'node:test';
 import { assertAccessible, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
 import { choose, confirmation, openDayScreen, sendSizes, sendWith } from '../support/sending.js';
 import { startServer } from '../support/server.js';
-import { addGuests, createWedding, sendAndSettle } from '../support/wedding.js';
+import { addGuests, createWedding, sendAndSettle, WEDDING_YEAR } from '../support/wedding.js';
 
 const REFUSED = 'The network refused this number.';
 const failing = (name, digit) => ({ name, phone: `+0001234${digit}` });
@@ -221,7 +221,10 @@ describe('invitations and reminders', needsBrowser, () => {
   });
 
   test('01:00 in Dar es Salaam is 01:00 in the preview, the SMS and the card, for an editor in London', async (t) => {
-    const { day, guests } = await createWedding(host, { guests: 1, day: { startsAt: '2027-06-11T22:00:00Z' } });
+    const { day, guests } = await createWedding(host, {
+      guests: 1,
+      day: { startsAt: `${WEDDING_YEAR}-06-11T22:00:00Z` },
+    });
     const page = await open(t, day, 'send?kind=invite', { timezoneId: 'Europe/London' });
     await see(page, 'Sat 12 Jun at 01:00');
     await sendWith(page, 'Send to 1 guest', 'Send 1 invitation?');
@@ -231,7 +234,7 @@ describe('invitations and reminders', needsBrowser, () => {
     const opening = page.context().waitForEvent('page');
     await tap(page, guests[0].cardUrl, 'link');
     const card = await opening;
-    await see(card, 'Saturday 12 June 2027');
+    await see(card, `Saturday 12 June ${WEDDING_YEAR}`);
     await see(card, '01:00');
     await card.waitForLoadState('networkidle');
     assert.equal((await host.ok.get(`/days/${day.id}/guests`))[0].cardOpenedAt, null);
