@@ -169,10 +169,10 @@ onBothEngines('counting at the door', (karibu) => {
     await roster('standby=true', owner);
     assert.deepEqual(await gates(), [{ userId: scanner.user.id, name: 'Zawadi', lastSeenAt: null, isSilent: false }]);
 
-    const [{ cursor }] = [await roster(), await roster('', owner)];
+    const [{ cursor }] = [await roster('standby=true'), await roster('', owner)];
     await karibu.travelBy('15 seconds');
     const now = await ago('0');
-    await roster(`since=${cursor}&standby=true`);
+    await roster(`since=${cursor}`);
     const heard = (await gates()).map(({ userId, lastSeenAt }) => [userId, lastSeenAt >= now]);
     assert.deepEqual(heard, [
       [owner.user.id, false],
@@ -184,6 +184,9 @@ onBothEngines('counting at the door', (karibu) => {
       (await gates()).map(({ isSilent }) => isSilent),
       [true, false],
     );
+
+    await roster('standby=true', owner);
+    assert.equal((await gates())[0].isSilent, false);
 
     await owner.ok.patch(`/events/${event.id}/members/${scanner.member.id}`, { dayIds: [party.id] });
     assert.deepEqual(

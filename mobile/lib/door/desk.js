@@ -47,7 +47,8 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
 
   /** A used or replaced card may have been forwarded, which the hosts can learn only from the door log. */
   function reportIfTurnedAway({ kind, guest, outside, qrToken }, hasCard) {
-    const token = qrToken ?? guest?.qrToken;
+    // A card that was good a moment ago is news again once it has been replaced.
+    const token = kind === 'replaced' ? `replaced ${qrToken}` : guest?.qrToken;
     const isSameHand = token && lastCard?.token === token && isRecent(lastCard.at, SAME_HAND_MS);
     const isTurnedAway = kind === 'replaced' || (kind === 'already_in' && outside === 0);
     if (hasCard && isTurnedAway && !isSameHand) door.reportRepeat(dayId, guest, qrToken);

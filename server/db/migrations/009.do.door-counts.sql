@@ -82,13 +82,15 @@ create or replace view door_day_details with (security_barrier) as
     d.type, e.language
   from my_days d join events e on e.id = d.event_id;
 
--- A gate asks every 2 s, and is written down every 10. One on `standby` is heard only if it has opened this door.
+-- A gate asks every 2 s, and is written down every 10. A host's request on `standby` does not make them a gate.
 create function hear_gate(day text, standby boolean) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   heard_at timestamptz := (select last_seen_at from gates where day_id = day and user_id = my_id());
 begin
-  if heard_at < clock() - interval '10 seconds' or (heard_at is null and not standby) then
+  if heard_at < clock() - interval '10 seconds' or (heard_at is null and not (standby and exists (
+    select from days where id = day and event_id = any (hosted_events())
+  ))) then
     begin
       insert into gates (event_id, day_id, user_id) select event_id, id, my_id() from my_days where id = day
       on conflict (day_id, user_id) do update set last_seen_at = clock();
