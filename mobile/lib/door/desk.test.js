@@ -223,7 +223,7 @@ test('a replaced card and its door code are red, and reach the door log once for
   expect(door.backlog().notices).toEqual([]);
 });
 
-test('a check-in that a host undoes leaves its card, and can be made again', async () => {
+test('a check-in that a host undoes leaves its card, and can be made again unless that card is replaced', async () => {
   const { phone, door, desk, card } = await atTheDoor();
   phone.answer = accepts;
   desk.scan(cardOf(asha));
@@ -234,6 +234,11 @@ test('a check-in that a host undoes leaves its card, and can be made again', asy
   phone.answer = accepts;
   await desk.admit(2);
   expect(card().title).toBe('Checked in');
+
+  const replacedCards = [{ qrToken: asha.qrToken, guestId: asha.id }];
+  phone.answer = () => rosterAnswer([{ ...asha, qrToken: guestNumber(9).qrToken }], { replacedCards });
+  await door.refresh(dayId);
+  expect(card().title).toBe('This card was replaced');
 });
 
 test.each([

@@ -10,19 +10,19 @@ export const isMiss = ({ kind }) => kind === 'unknown' || kind === 'no_roster';
  * `checking`, `no_roster`, `admitted` (with its `stage`: `posting`, `queued`, `unsaved` or `synced`) and `refused`.
  */
 export function cardFor({ judge, admission, lookUp }, day) {
-  if (admission) return cardAfterAdmission(admission, day);
+  if (admission) return cardAfterAdmission(admission, judge, day);
   const verdict = day.phase === 'ready' ? judge(day) : { kind: 'no_roster' };
   if (lookUp === 'running' && isMiss(verdict)) return { kind: 'checking' };
   return verdict.kind === 'unknown' ? { ...verdict, isListFresh: lookUp === 'answered' } : verdict;
 }
 
-function cardAfterAdmission({ guest, count, stage, outcome }, day) {
+function cardAfterAdmission({ guest, count, stage, outcome }, judge, day) {
   const current = day.byId?.(guest.id);
   const admitted = { kind: 'admitted', guest: current ?? guest, count, stage, isWalkIn: !guest.id };
   if (!outcome) return admitted;
 
   const { refusal, counted, checkIn } = outcome;
-  if (current && checkIn?.checkedInAt && !current.checkedInAt) return { ...guestVerdict(current), wasUndone: true };
+  if (current && checkIn?.checkedInAt && !current.checkedInAt) return { ...judge(day), wasUndone: true };
   // When another gate had the party first, there may still have been room for all of these.
   if (!refusal || counted === count) return { ...admitted, stage: 'synced' };
   if (current?.checkedInAt && checkIn) return { ...guestVerdict(current), count, counted };
