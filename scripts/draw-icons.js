@@ -12,7 +12,7 @@ const icon = (size, margin) =>
     .resize(size)
     .flatten({ background: BRAND });
 
-await mark().toFile(asset('mark.png'));
+await mark().png({ colours: 16 }).toFile(asset('mark.png'));
 await icon(1024, 128).toFile(asset('icon.png'));
 await icon(64, 208).toFile(asset('favicon.png'));
 for (const size of [192, 512]) {

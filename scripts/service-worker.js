@@ -6,8 +6,8 @@ export async function writeServiceWorker(webDir) {
   const { warnings } = await generateSW({
     globDirectory: webDir,
     globPatterns: ['**/*'],
-    // The router's pictures are for screens of its own, which the app replaces.
-    globIgnores: ['metadata.json', 'service-worker.js', 'favicon.ico', '**/expo-router/**'],
+    // The router's and the navigator's pictures are for screens and headers of their own, which the app replaces.
+    globIgnores: ['metadata.json', 'service-worker.js', 'favicon.ico', '**/expo-router/**', '**/@react-navigation/**'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     // A name with a hash in it cannot be stale, so the copy that the page just fetched will do.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

@@ -8,6 +8,12 @@ const WEB_BUILD = fileURLToPath(new URL('../../web', import.meta.url));
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br)?$/;
 const hidden = { schema: { hide: true } };
 
+function cacheRuleFor(path) {
+  if (NAMED_BY_CONTENT.test(path)) return 'max-age=31536000, immutable';
+  // A browser would ask about the icon again at every change of screen.
+  return path.includes('favicon.ico') ? 'max-age=86400' : 'no-cache';
+}
+
 async function serveBuild(app) {
   // The API's no-store would outrank the header set below.
   app.addHook('onRequest', async (_request, reply) => void reply.removeHeader('cache-control'));
@@ -16,7 +22,7 @@ async function serveBuild(app) {
     cacheControl: false,
     preCompressed: true,
     setHeaders(response, path) {
-      response.setHeader('cache-control', NAMED_BY_CONTENT.test(path) ? 'max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('cache-control', cacheRuleFor(path));
       // This worker answers for the bare address, which is above its own folder.
       if (path.includes('bare-address.js')) response.setHeader('service-worker-allowed', '/');
     },
