@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, seeTitle, tap } from '../support/browser.js';
+import { assertAccessible, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
 import { startGatewayStandIn } from '../support/gateway-stand-in.js';
 import { startLiveKaribu } from '../support/live.js';
 import { openApp } from '../support/open-app.js';
@@ -50,7 +50,7 @@ describe('signing in and starting up', needsBrowser, () => {
     await assertAccessible(page);
   });
 
-  test('a wrong code counts down the tries, and a new code starts afresh', async (t) => {
+  test('a wrong code counts down the tries, a spent one has expired, and a new one starts afresh', async (t) => {
     const page = await openApp(t, server);
     await askForCode(page, '0712 100 002');
     for (const [attempt, left] of ['4 tries', '3 tries', '2 tries', '1 try', 'No tries'].entries()) {
@@ -62,17 +62,14 @@ describe('signing in and starting up', needsBrowser, () => {
 
     await tap(page, 'Send a new code');
     await see(page, 'A new code is on its way.');
-    await fill(page, '6-digit code', '123 456');
-    await seeTitle(page, 'What is your name?');
-  });
-
-  test('a code that is no longer live says that it has expired', async (t) => {
-    const page = await openApp(t, server);
-    await askForCode(page, '0712 100 003');
-    await seeTitle(page, 'Enter your code');
-    await server.signIn('+255712100003', 'Elsewhere');
+    await server.signIn('+255712100002', 'Elsewhere');
     await fill(page, '6-digit code', PRACTICE_CODE);
     await see(page, /expired/);
+
+    await tap(page, 'Send a new code');
+    await seeNo(page, /expired/);
+    await fill(page, '6-digit code', '123 456');
+    await seeTitle(page, 'Your events');
   });
 
   test('a bad number or no network is explained, and the number stays for the next try', async (t) => {

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { COLORS } from '@/constants/colors';
 import { useRefresh } from '@/hooks/remote/useRefresh';
@@ -7,6 +8,7 @@ const PULL_PX = 90;
 
 /** The web's own `RefreshControl` does nothing. The scroll view hands this one its style and itself. */
 export const PullToRefresh = ({ style, children }) => {
+  const { t } = useTranslation();
   const { refreshing, onRefresh } = useRefresh();
   const start = useRef(null);
   const [pulled, setPulled] = useState(0);
@@ -42,7 +44,7 @@ export const PullToRefresh = ({ style, children }) => {
           style={{ top: shown * 16, opacity: shown }}
         >
           <View className="rounded-full border border-line bg-surface p-2">
-            <ActivityIndicator aria-label="Refreshing" color={COLORS.brand} />
+            <ActivityIndicator aria-label={t('common.refreshing')} color={COLORS.brand} />
           </View>
         </View>
       )}

@@ -4,6 +4,6 @@ import { useLanguage } from './useLanguage';
 /** For screens that hosts and volunteers share: English for a host, like the rest of their screens. */
 export function useLanguageByRole() {
   const language = useLanguage();
-  const isHost = useEvents().data?.some(({ role }) => role !== 'scanner');
+  const isHost = useEvents({ enabled: false }).data?.some(({ role }) => role !== 'scanner');
   return isHost ? 'en' : language;
 }

@@ -1,6 +1,7 @@
 import TUNES from './tunes.json';
 
 const LOUDNESS = 0.25;
+const LATEST_MS = 500;
 let audio;
 
 /** A browser plays nothing until the page is touched, and Safari stops again after a call or a locked screen. */
@@ -13,9 +14,11 @@ export function prepareSounds() {
 const wake = () => audio.resume().catch(() => {});
 
 /** Plays the tone's notes, each `[hertz, milliseconds]`. One that cannot sound now is dropped, not played late. */
-export function playSound(tone) {
+export async function playSound(tone) {
   prepareSounds();
-  if (audio.state !== 'running') return void wake();
+  const askedAt = performance.now();
+  if (audio.state !== 'running') await wake();
+  if (performance.now() - askedAt > LATEST_MS) return;
   const voice = new OscillatorNode(audio, { type: 'square' });
   voice.connect(new GainNode(audio, { gain: LOUDNESS })).connect(audio.destination);
   let at = audio.currentTime;
