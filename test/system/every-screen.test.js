@@ -8,7 +8,8 @@ import { assertAccessible, fill, needsBrowser, see, tap } from '../support/brows
 import { openApp } from '../support/open-app.js';
 import { newPhone } from '../support/client.js';
 import { startServer } from '../support/server.js';
-import { addMember, createWedding, sendAndSettle } from '../support/wedding.js';
+import { ownWords } from '../support/sends.js';
+import { addMember, createWedding, order, sendAndSettle } from '../support/wedding.js';
 
 const NARROW = { width: 320, height: 640 };
 const [EVENT, DAY] = ['/events/[eventId]', '/events/[eventId]/days/[dayId]'];
@@ -35,7 +36,7 @@ const SCREENS = {
   [`${DAY}/guests/contacts`]: 'A browser has no contacts',
   [`${DAY}/guests/[guestId]`]: '/c/',
   [`${DAY}/invitations`]: 'Invitation to 2 guests',
-  [`${DAY}/reminders`]: 'Send a reminder',
+  [`${DAY}/reminders`]: 'Would reach',
   [`${DAY}/send`]: 'Too long',
   [`${DAY}/progress`]: '1 of 2 delivered',
   [`${DAY}/not-reached`]: 'Fix number',
@@ -76,6 +77,8 @@ async function fullWedding(server) {
   const [guest] = guests;
   const batch = await sendAndSettle(owner, day, 'invite', 'not_sent', { templateId: 'custom', text: 'Karibu {name}' });
   await owner.ok.post(`/guests/${guest.id}/checkin`, { count: 2 });
+  const planned = order('reminder', 'all', { ...ownWords(longName('Words')), when: { daysBefore: 1, time: '18:00' } });
+  await owner.ok.post(`/days/${day.id}/sends`, planned);
   const pledge = { kind: 'pledge', amount: '999999999', guestId: guest.id };
   const contribution = await owner.ok.post(`/days/${day.id}/contributions`, pledge);
   const { member } = await addMember(server, owner, { event, role: 'scanner', dayIds: [day.id] });
