@@ -133,7 +133,8 @@ describe('through a real Kannel', needsKannel, () => {
 
     test('keeps every character of the GSM alphabet and its extension', async () => {
       const text = `${GSM_ALPHABET} ^ } { \\ [ ~ ] | €`;
-      const { body, segments } = await assertOwnWordsArrive(text);
+      // A host's own words may hold no stray brace, but a name may.
+      const { body, segments } = await assertOwnWordsArrive(text.replace('} {', '{name}'), '} {');
       assert.ok(body.startsWith(text));
       assert.equal(segments[0].encoding, 'gsm');
     });

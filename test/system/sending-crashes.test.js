@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { openDatabase } from '../../server/db/database.js';
-import { createLog } from '../../server/log.js';
 import { startGatewayStandIn, untilLength } from '../support/gateway-stand-in.js';
 import { newPostgresDatabase } from '../support/in-process.js';
 import { needsKannel, startKannel } from '../support/kannel.js';
@@ -58,12 +56,6 @@ async function assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests }) {
   assert.deepEqual(shown.map(outcomeOf), Array(4).fill('unknown'));
 }
 
-async function onFolder(dataDir, script) {
-  const db = await openDatabase({ dataDir }, createLog());
-  await db.script(script);
-  await db.close();
-}
-
 // A restart has 45 s to settle what was under way. The sweep takes up to 2 of them.
 const after43Seconds = () => stopClock('43 seconds', new Date());
 
@@ -79,9 +71,9 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
     await untilLength(relay.stalled, 8);
 
     await server.stop('SIGKILL');
-    await onFolder(server.env.DATA_DIR, after43Seconds());
     relay.flow();
-    await during(t, startLiveServer(relay, server.env));
+    const restarted = await during(t, startLiveKaribu(relay, server.env));
+    await restarted.db.script(after43Seconds());
     await assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests });
   });
 
