@@ -48,7 +48,7 @@ export const send = (client, query) =>
   });
 
 // As one string, 10,000 guests would be copied several times over, at twice the size if one name has a curly quote.
-function joinAsJsonArray(rows) {
+export function joinAsJsonArray(rows) {
   const bytes = Buffer.alloc(
     rows.reduce((size, [json]) => size + Buffer.byteLength(json) + 1, rows.length ? 1 : 2),
     ',',
@@ -69,6 +69,8 @@ export function queriesOver(run) {
     value,
     row: async (text, values) => (await rows(text, values))[0],
     run: async (text, values) => (await prepared(text, values)).rowCount,
+    /** The rows as arrays of their values. */
+    tuples: async (text, values) => (await prepared(text, values)).rows,
     /** The rows as the bytes of a JSON array. The database encodes them, which keeps long lists off the event loop. */
     json: async (select, values) =>
       joinAsJsonArray((await prepared(`select row_to_json(item)::text from (${select}) item`, values)).rows),

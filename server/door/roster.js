@@ -1,4 +1,5 @@
 import { signedCursors, unseenBy, wentBack } from '../db/cursors.js';
+import { joinAsJsonArray } from '../db/queries.js';
 import { notFound } from '../refusal.js';
 
 // row_to_json looks up each column's type for every row, and takes twice as long. Ids and tokens need no escaping.
@@ -10,13 +11,18 @@ const GUEST_AS_JSON = `
         || coalesce('"' || checked_in_by || '"', 'null') || ',"checkedInCount":' || checked_in_count::text || '}'
     end)`;
 
+// One statement, so that the cursor is that of the list. The first row is the day. A guest is a row of their own,
+// which this process reads while the database is still writing the next.
 const rosterOf = (rows, removedIds) => `
-  select event_id, id as day_id, label, type, time_zone, language, other_days, clock() as server_time,
-    pg_current_snapshot()::text as snapshot, hear_gate(id, $2) as heard, ${removedIds} as removed_ids,
-    (select coalesce(json_agg(json_build_object('qrToken', qr_token, 'guestId', guest_id) order by replaced_at), '[]')
-     from replaced_cards where ${rows}) as replaced_cards,
-    (select coalesce(string_agg(${GUEST_AS_JSON}, ','), '') from door_guests where ${rows}) as guests
-  from door_day_details where id = $1`;
+  select json_build_object(
+    'eventId', event_id, 'dayId', id, 'label', label, 'type', type, 'timeZone', time_zone, 'language', language,
+    'otherDays', other_days, 'serverTime', iso(clock()), 'snapshot', pg_current_snapshot()::text,
+    'removedIds', ${removedIds}, 'replacedCards', array(
+      select json_build_object('qrToken', qr_token, 'guestId', guest_id) from replaced_cards
+      where ${rows} order by replaced_at
+    )
+  )::text from door_day_details, hear_gate(id, $2) where id = $1
+  union all select ${GUEST_AS_JSON} from door_guests where ${rows}`;
 
 const CHANGED = `day_id = $1 and ${unseenBy('$3')}`;
 const WHOLE = rosterOf('day_id = $1', "'{}'::text[]");
@@ -28,12 +34,15 @@ export async function rosterReader(db) {
 
   return async function read(tx, dayId, { since, standby = false }) {
     const seen = cursors.read(dayId, since);
-    const row = await (seen ? tx.row(CHANGES, [dayId, standby, seen]) : tx.row(WHOLE, [dayId, standby]));
-    if (!row) throw notFound('day');
-    const { snapshot, guests, ...details } = row;
+    const rows = await (seen ? tx.tuples(CHANGES, [dayId, standby, seen]) : tx.tuples(WHOLE, [dayId, standby]));
+    if (rows.length === 0) throw notFound('day');
+    const { snapshot, ...details } = JSON.parse(rows[0][0]);
     if (seen && wentBack(seen, snapshot)) return read(tx, dayId, { standby });
-    const head = JSON.stringify({ ...details, heard: undefined, cursor: cursors.write(dayId, snapshot), full: !seen });
-    // Joined as text, the list would be copied once more, and then measured before it is encoded.
-    return Buffer.concat([`${head.slice(0, -1)},"guests":[`, guests, ']}'].map((text) => Buffer.from(text)));
+    const head = JSON.stringify({ ...details, cursor: cursors.write(dayId, snapshot), full: !seen });
+    return Buffer.concat([
+      Buffer.from(`${head.slice(0, -1)},"guests":`),
+      joinAsJsonArray(rows.slice(1)),
+      Buffer.from('}'),
+    ]);
   };
 }
