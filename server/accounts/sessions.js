@@ -43,12 +43,12 @@ export const inOneTrip = {
 };
 
 /**
- * The row of `call`, a database function that is given `user_id` and has `values` from $2 on.
+ * The `columns` of `call`, a database function that is given `user_id` and has `values` from $2 on.
  * While the session is in steady use, one statement both finds it and makes the call.
  */
-export async function rowForUser(request, call, values) {
+export async function rowForUser(request, columns, call, values) {
   const rowWhile = (condition) =>
-    request.server.db.row(`select answer.* from sessions, ${call} answer where token_hash = $1 and ${condition}`, [
+    request.server.db.row(`select ${columns} from sessions, ${call} where token_hash = $1 and ${condition}`, [
       tokenHashOf(request),
       ...values,
     ]);

@@ -1,5 +1,6 @@
 import { rowForUser } from '../accounts/sessions.js';
 import { notFound, Refusal } from '../refusal.js';
+import { GUEST_AS_JSON } from './roster.js';
 
 const REFUSALS = {
   already_checked_in: [409, 'Already checked in.'],
@@ -19,15 +20,21 @@ async function missingGuest(request) {
   return new Refusal(status, body.code, body.message, removed && { deleted: true });
 }
 
-/** Checks a guest in (`first`), admits `more` of their party, or logs a `repeat` of their card → the roster guest. */
+/** Checks a guest in (`first`), admits `more` of their party, or logs a `repeat` of their card → the roster guest, as JSON. */
 export async function admit(request, intent) {
   const { opId, count, scannedAt, qrToken, admitted } = request.body ?? {};
   const values = [request.params.id, intent, opId, count, inUtc(scannedAt), qrToken, admitted];
-  const row = await rowForUser(request, 'admit_as(user_id, $2, $3, $4, $5, $6, $7, $8)', values);
+  const row = await rowForUser(
+    request,
+    `refusal, counted, ${GUEST_AS_JSON} as json`,
+    'admit_as(user_id, $2, $3, $4, $5, $6, $7, $8)',
+    values,
+  );
   if (!row) throw await missingGuest(request);
 
-  const { refusal, counted, ...guest } = row;
-  if (!refusal) return guest;
+  const { refusal, counted, json } = row;
+  if (!refusal) return json;
+  const guest = JSON.parse(json);
   const [status, message] = REFUSALS[refusal];
   throw new Refusal(status, refusal, message, { checkedInAt: guest.checkedInAt, counted, guest });
 }

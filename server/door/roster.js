@@ -3,7 +3,7 @@ import { joinAsJsonArray } from '../db/queries.js';
 import { notFound } from '../refusal.js';
 
 // row_to_json looks up each column's type for every row, and takes twice as long. Ids and tokens need no escaping.
-const GUEST_AS_JSON = `
+export const GUEST_AS_JSON = `
   '{"id":"' || id || '","name":' || to_json(name)::text || ',"partySize":' || party_size::text
     || (',"qrToken":"' || qr_token || case
       when checked_in_at is null then '","checkedInAt":null,"checkedInBy":null,"checkedInCount":0}'

@@ -85,13 +85,13 @@ export async function doorRoutes(app) {
         answer: RosterGuest,
       }),
     },
-    (request) => admit(request, request.body?.repeat ? 'repeat' : 'first'),
+    async (request, reply) => sendJson(reply, await admit(request, request.body?.repeat ? 'repeat' : 'first')),
   );
 
   app.post(
     '/guests/:id/checkin/more',
     { ...inOneTrip, ...described('Admit more of a party that is partly in', { body: admission, answer: RosterGuest }) },
-    (request) => admit(request, 'more'),
+    async (request, reply) => sendJson(reply, await admit(request, 'more')),
   );
 
   app.delete(
