@@ -20,8 +20,7 @@ function bodyOf({ status, body }) {
 }
 
 /** The app's own door logic on a phone whose network can fail, whose clock is off by `skew`, and that can be killed. */
-export function createGateDevice(client, { skew }) {
-  const disk = memoryStorage();
+export function createGateDevice(client, { skew = 0, disk = memoryStorage() }) {
   const device = { restart, setNetwork, wait: (ms) => (skew += ms) };
   let [life, network, changed, announceChange] = [0];
 
@@ -41,7 +40,7 @@ export function createGateDevice(client, { skew }) {
         return work(...given).finally(() => (life === ownLife ? null : NEVER));
       };
     device.door = createDoor({
-      userId: 'volunteer',
+      userId: 'juma',
       storage: Object.fromEntries(Object.entries(disk).map(([name, call]) => [name, whileAlive(call)])),
       api: {
         get: whileAlive((path) => network(() => client.get(path), changed).then(bodyOf)),

@@ -1,7 +1,9 @@
 // The app's own door engine on three phones, against the real server.
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
+import { memoryStorage } from '../../mobile/testing/door/memory-storage.js';
 import { qrPayload } from '../../rules/qr-payload.js';
 import { scanVerdict } from '../../rules/scan-verdict.js';
 import { createGateDevice, NETWORKS } from '../support/gate-device.js';
@@ -164,4 +166,24 @@ test('three gates on and off line, under hosts who undo, replace cards and move 
   });
   await fc.assert(property, { seed: 4, numRuns: 20 });
   assert.deepEqual([...seen].sort(), ['card_replaced', 'checked_in', 'duplicate', 'held', 'more', 'walk_in']);
+});
+
+test('check-ins that release 0.1.0 left unsent on a phone arrive', async () => {
+  const { day, guests } = await createWedding(owner, { guests: PARTIES });
+  const stored = readFileSync(new URL('../../mobile/testing/door/storage-0.1.0.json', import.meta.url), 'utf8')
+    .replaceAll('wedding1', day.id)
+    .replace(/guest(\d)/g, (_, number) => guests[number - 1].id)
+    .replace(/token(\d)_+/g, (_, number) => guests[number - 1].qrToken);
+  const disk = memoryStorage();
+  for (const [key, text] of Object.entries(JSON.parse(stored))) await disk.setItem(key, text);
+
+  const gate = createGateDevice(owner, { disk });
+  await gate.door.drain();
+  await gate.door.refresh(day.id);
+  const arrived = await owner.ok.get(`/days/${day.id}/guests`);
+  assert.deepEqual(
+    arrived.map(({ checkedInCount }) => checkedInCount),
+    [2, 3, 0],
+  );
+  await assertAgrees(gate, day.id, arrived, { checkedIn: 2, peopleIn: 5 });
 });
