@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 
+const ON_WHITE = { text: 'text-ink', color: 'ink', border: 'border-line' };
+
 /** How many are coming in now, from 1 to `most`. `look` has the `text` and `border` classes, and the icons' `color`. */
-export const HeadCount = ({ count, most, look, onChange }) => {
+export const HeadCount = ({ count, most, look = ON_WHITE, onChange }) => {
   const { t } = useTranslation();
   const step = (icon, label, next) => (
     <IconButton

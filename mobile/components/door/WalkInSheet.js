@@ -8,7 +8,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextBox } from '@/components/ui/TextField';
 import { HeadCount } from './HeadCount';
 
-const LOOK = { text: 'text-ink', color: 'ink', border: 'border-line' };
 const nameSchema = requiredLine('The name');
 
 /** Asks a host who is being let in without a card, and how many. `onAdmit` gets `{name, count}`. */
@@ -31,7 +30,7 @@ export const WalkInSheet = ({ suggestedName, onAdmit, onClose }) => {
         autoComplete="off"
         autoFocus={!suggestedName}
       />
-      <HeadCount count={count} most={LIMITS.partySize} look={LOOK} onChange={setCount} />
+      <HeadCount count={count} most={LIMITS.partySize} onChange={setCount} />
       <Button label={t('door.walkIn.admit', { count })} onPress={admit} />
     </Sheet>
   );
