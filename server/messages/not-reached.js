@@ -54,9 +54,10 @@ export const worstTroublesOf = (scope) =>
 const ROWS = `
   select t.guest_id, t.send_id, t.kind, coalesce(status_of(t.outcome), 'not_sent') as status,
     ${inWords('t.error')} as error, error_code_of(t.outcome) as error_code, iso(t.at) as at, t.trouble, guest.name,
-    guest.phone, $2 || guest.card_key as card_url, guest.has_new_card, guest.invite_status, guest.reached
+    guest.phone, $2 || guest.card_key as card_url, guest.door_code, guest.party_size, guest.has_new_card,
+    guest.invite_status, guest.reached
   from (${troublesOf('day')}) t cross join lateral (
-    select g.position, g.name, g.phone, g.card_key, ${HAS_NEW_CARD} as has_new_card,
+    select g.position, g.name, g.phone, g.card_key, g.door_code, g.party_size, ${HAS_NEW_CARD} as has_new_card,
       ${INVITE_STATUS} as invite_status, ${REACHED} as reached
     from guests g ${JOIN_INVITATION} where g.id = t.guest_id limit 1
   ) guest

@@ -94,6 +94,8 @@ export const NotReached = Delivery.extend({
   name: z.string(),
   phone: z.string(),
   cardUrl: z.string(),
+  doorCode: z.string(),
+  partySize: z.int(),
   kind: Kind,
   sendId: z.string(),
   at: time,

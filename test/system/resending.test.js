@@ -147,7 +147,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await see(page, 'Nothing to put right');
 
     await tap(page, 'See invitations');
-    await tap(page, /^Invitation to 5 guests .* 3 since dealt with$/);
+    await tap(page, /^Invitation to 5 guests .* 1 delivered 3 dealt with 1 sent, no report yet$/);
     await tap(page, new RegExp(`^${marked.name} .* Since marked as reached. Dealt with`));
     await seeButton(page, 'Call');
     await seeButton(page, 'Send reminder', { disabled: false });

@@ -85,7 +85,8 @@ describe('nobody is texted twice', needsBrowser, () => {
     await tap(page, 'Finish sending');
     const sheet = await confirmation(page, 'Finish sending?');
     await see(sheet, /^We are waiting for you/);
-    await see(sheet, `Not yet arrived: ${guests.map(({ name }) => name).join(', ')}`);
+    await see(sheet, 'Not yet arrived');
+    await see(sheet, guests.map(({ name }) => name).join(', '));
     await assertAccessible(page);
     await tap(sheet, 'Send now');
     await see(page, '2 of 2 delivered');

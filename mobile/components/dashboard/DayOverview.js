@@ -56,7 +56,7 @@ export const DayOverview = ({ event, day, query }) => {
       <DayShortcuts day={day} />
       <MissedReminders event={event} day={day} missed={missed} />
       <CardImageRetry event={event} />
-      <UnfinishedSendCard eventId={event.id} dayId={day.id} />
+      <UnfinishedSendCard event={event} day={day} />
       <PendingInvitations />
       {planned.length > 0 && !isLoading && !step?.isDone && <NextReminder event={event} day={day} send={planned[0]} />}
       {isToday && <GatesCard day={day} />}

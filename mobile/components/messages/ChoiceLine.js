@@ -2,16 +2,10 @@ import { useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Option } from '@/components/ui/Picker';
 import { Sheet } from '@/components/ui/Sheet';
 
 const nameOf = ({ label, detail }) => [label, detail].filter(Boolean).join(', ');
-
-const Words = ({ label, detail }) => (
-  <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
-    <Text className="text-base font-medium text-ink">{label}</Text>
-    {Boolean(detail) && <Text className="text-sm text-label">{detail}</Text>}
-  </View>
-);
 
 /**
  * One of `options`, each `{value, label, detail?}`, folded into a line that reads as `shown` or else as the chosen one.
@@ -33,23 +27,16 @@ export const ChoiceLine = ({ label, title = label, options, value, shown, onChan
         className="min-h-12 flex-row items-center gap-2 px-gutter py-1.5 active:bg-neutral-soft"
       >
         <Text className="min-w-[72px] text-sm font-semibold text-label">{label}</Text>
-        <Words {...chosen} />
+        <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text className="text-base font-medium text-ink">{chosen.label}</Text>
+          {Boolean(chosen.detail) && <Text className="text-sm text-label">{chosen.detail}</Text>}
+        </View>
         <Icon name="chevron-down" size={18} color="muted" />
       </Pressable>
       <Sheet open={open} title={title} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label={title}>
-          {options.map((option) => (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-checked={option.value === value}
-              aria-label={nameOf(option)}
-              onPress={() => choose(option.value)}
-              className="min-h-12 flex-row items-center gap-3 active:opacity-60"
-            >
-              <Icon name={option.value === value ? 'radio-button-on' : 'radio-button-off'} size={22} color="brand" />
-              <Words {...option} />
-            </Pressable>
+          {options.map(({ value: id, ...words }) => (
+            <Option key={id} {...words} aria-label={nameOf(words)} chosen={id === value} onPress={() => choose(id)} />
           ))}
         </View>
         {children}

@@ -1,22 +1,13 @@
 import { Text, View } from 'react-native';
 import { formatCount } from '@/lib/words';
+import { STANDINGS } from './DeliveryPill';
 
-const PARTS = [
-  { status: 'delivered', words: 'delivered', fill: 'bg-good' },
-  { status: 'sent', words: 'sent, no report yet', fill: 'bg-info/40' },
-  { status: 'failed', words: 'failed', fill: 'bg-bad' },
-  { status: 'unknown', words: 'may have arrived', fill: 'bg-caution' },
-  { status: 'closed', words: 'since dealt with', fill: 'bg-muted' },
-  { status: 'queued', words: 'queued', fill: 'bg-warn/30' },
-  { status: 'stopped', words: 'stopped', fill: 'bg-line' },
-  { status: 'notSent', words: 'not sent', fill: 'bg-hairline' },
-];
+const phraseOf = (count, label) => `${formatCount(count)} ${label.toLowerCase()}`;
 
 const partsOf = (counts) =>
-  PARTS.filter(({ status }) => counts[status] > 0).map((part) => ({
-    ...part,
-    phrase: `${formatCount(counts[part.status])} ${part.words}`,
-  }));
+  Object.entries(STANDINGS)
+    .filter(([status]) => counts[status] > 0)
+    .map(([status, { label, fill }]) => ({ status, fill, phrase: phraseOf(counts[status], label) }));
 
 /** How far messages have come. `counts` is from `countsOfSend` or `countsOfSummary`. */
 export const DeliveryBar = ({ counts }) => (

@@ -1,17 +1,17 @@
 import { Pill } from '@/components/ui/Pill';
 import { standingOf } from '@/lib/messages/delivery';
 
-/** In the order of a host's concern. */
-export const STANDING_LOOKS = {
-  failed: { label: 'Failed', icon: 'alert-circle', tone: 'bad' },
-  unknown: { label: 'May have arrived', icon: 'help-circle', tone: 'warn' },
-  queued: { label: 'Queued', icon: 'time-outline', tone: 'warn' },
-  sent: { label: 'Sent, no report yet', icon: 'checkmark', tone: 'info' },
-  closed: { label: 'Dealt with', icon: 'checkmark-circle', tone: 'neutral' },
-  stopped: { label: 'Stopped', icon: 'stop-circle', tone: 'neutral' },
-  delivered: { label: 'Delivered', icon: 'checkmark-done', tone: 'good' },
-  not_sent: { label: 'Not sent', icon: 'mail-outline', tone: 'neutral' },
+/** Where a guest can stand, from the best news to the worst: as a pill or a filter, and as the `fill` of a bar. */
+export const STANDINGS = {
+  delivered: { label: 'Delivered', icon: 'checkmark-done', tone: 'good', fill: 'bg-good' },
+  closed: { label: 'Dealt with', icon: 'checkmark-circle', tone: 'neutral', fill: 'bg-muted' },
+  stopped: { label: 'Stopped', icon: 'stop-circle', tone: 'neutral', fill: 'bg-line' },
+  sent: { label: 'Sent, no report yet', icon: 'checkmark', tone: 'info', fill: 'bg-info/40' },
+  queued: { label: 'Queued', icon: 'time-outline', tone: 'warn', fill: 'bg-warn/30' },
+  unknown: { label: 'May have arrived', icon: 'help-circle', tone: 'warn', fill: 'bg-caution' },
+  failed: { label: 'Failed', icon: 'alert-circle', tone: 'bad', fill: 'bg-bad' },
+  notSent: { label: 'Not sent', icon: 'mail-outline', tone: 'neutral', fill: 'bg-hairline' },
 };
 
 /** Takes `status`, and perhaps `errorCode` and `closedBy`, which tell failures apart. */
-export const DeliveryPill = (delivery) => <Pill {...STANDING_LOOKS[standingOf(delivery)]} />;
+export const DeliveryPill = (delivery) => <Pill {...STANDINGS[standingOf(delivery)]} />;

@@ -5,12 +5,14 @@ import { FormError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useSaveGuest } from '@/hooks/guests/useGuests';
 import { usePractice } from '@/hooks/remote/usePractice';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
 
 /** Corrects the number of a not-reached `row`, and calls `onFixed(guest)`. */
-export const FixNumberSheet = ({ event, day, row, onFixed, onClose }) => {
+export const FixNumberSheet = ({ row, onFixed, onClose }) => {
+  const { event, day } = useWorkspace();
   const saveGuest = useSaveGuest(day.id);
   const newNumber = phone({ country: event.country, practice: usePractice() }).refine(
     (number) => number !== row.phone,

@@ -10,7 +10,7 @@ import { useOnline } from '@/hooks/remote/useOnline';
 import { hostView } from '@/lib/messages/card-link';
 import { momentAt } from '@/lib/messages/delivery';
 import { NEEDS_CONNECTION, sendName, SKIP_WORDS } from '@/lib/messages/send-words';
-import { defaultWording } from '@/lib/messages/wording';
+import { readyMade } from '@/lib/messages/wording';
 import { DeliveryPill } from './DeliveryPill';
 import { MarkReachedSheet } from './MarkReachedSheet';
 import { ReachedLine } from './ReachedLine';
@@ -39,17 +39,10 @@ export const GuestMessaging = ({ event, day, guest }) => {
   const byHand = useReachByHand({ event, day });
   const online = useOnline();
   const messages = useGuestMessages(guest).data;
-  const openOf = (kind) => {
-    const open = messages?.filter((message) => message.open && message.kind === kind) ?? [];
-    return open.filter((message) => message === open.find(({ sendId }) => sendId === message.sendId));
-  };
+  const openOf = (kind) => messages?.filter((message) => message.open && message.kind === kind) ?? [];
   const guestIds = [guest.id];
   const onSend = (what) => setRequest({ ...what, guestIds, name: guest.name });
-  const [invitation, reminder] = ['invite', 'reminder'].map((kind) => ({
-    kind,
-    guestIds,
-    ...defaultWording(kind, event),
-  }));
+  const [invitation, reminder] = [readyMade('invite', event, guestIds), readyMade('reminder', event, guestIds)];
   const noReminder = online ? SKIP_WORDS[reasonToSkip(guest, reminder)] : NEEDS_CONNECTION;
   return (
     <>

@@ -3,9 +3,10 @@ import { formatPhone } from '@karibu/rules/phone.js';
 import { Icon } from '@/components/ui/Icon';
 import { reasonFor, REMEDY_NAMES } from '@/lib/messages/not-reached';
 
-/** One guest of Not reached, with every way to put it right. `guest` is theirs in the guest list, once that loads. */
-export const NotReachedGuest = ({ row, guest, online, byHand, onFix, onRemedy }) => {
+/** One guest of Not reached, with every way to put it right. */
+export const NotReachedGuest = ({ row, online, byHand, onFix, onRemedy }) => {
   const { guestId: id, name, phone, remedy } = row;
+  const guest = { ...row, id };
   const action = (label, icon, enabled, onPress, place = 'grow') => (
     <Pressable
       role="button"
@@ -30,13 +31,13 @@ export const NotReachedGuest = ({ row, guest, online, byHand, onFix, onRemedy })
             {reasonFor(row)}
           </Text>
         </View>
-        {action('Mark as reached', 'checkmark-circle-outline', online, () => byHand.mark({ id, name }), 'w-20')}
+        {action('Mark as reached', 'checkmark-circle-outline', online, () => byHand.mark(guest), 'w-20')}
       </View>
       <View className="flex-row flex-wrap border-t border-hairline">
         {action('Fix number', 'create-outline', online, () => onFix(row))}
         {action(REMEDY_NAMES[remedy ?? 'resend'], 'refresh', online && remedy, () => onRemedy(row, [id], name))}
-        {action('Call', 'call-outline', true, () => byHand.call({ id, name, phone }))}
-        {action('Share card', 'share-social-outline', guest, () => byHand.share(guest))}
+        {action('Call', 'call-outline', true, () => byHand.call(guest))}
+        {action('Share card', 'share-social-outline', true, () => byHand.share(guest))}
       </View>
     </View>
   );

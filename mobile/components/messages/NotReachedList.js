@@ -1,7 +1,6 @@
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
-import { useGuestsById } from '@/hooks/guests/useGuests';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { linesOf, REMEDY_NAMES, TROUBLE_NAMES } from '@/lib/messages/not-reached';
 import { sendName } from '@/lib/messages/send-words';
@@ -48,13 +47,10 @@ const LINES = { send: SendHeading, trouble: TroubleHeading, guest: NotReachedGue
 
 /** Every open failure under its own send, with what can put it right. */
 export const NotReachedList = ({ failures, ...props }) => {
-  const guests = useGuestsById(props.day.id).data;
   const online = useOnline();
   const renderLine = ({ item }) => {
     const Line = LINES[item.type];
-    const guest = guests?.get(item.row?.guestId);
-    // A list that is behind must not share a door code that has ended.
-    return <Line {...props} {...item} online={online} guest={guest?.cardUrl === item.row?.cardUrl ? guest : null} />;
+    return <Line {...props} {...item} online={online} />;
   };
   return (
     <List

@@ -12,6 +12,7 @@ const SEND = { id: 's1', kind: 'invite', sample: 'Karibu', queuedAt: '2027-06-01
 const row = (name, status, trouble, remedy) => ({
   ...guest(name),
   guestId: name,
+  doorCode: '048213',
   kind: 'invite',
   status,
   sendId: SEND.id,
@@ -24,7 +25,6 @@ const ANSWERS = {
   '/me': USER,
   '/events': [EVENT],
   '/events/e1/days': [DAY],
-  '/days/d1/guests': [{ ...guest('Asha'), doorCode: '048213' }],
   '/days/d1/failures': [
     {
       send: SEND,

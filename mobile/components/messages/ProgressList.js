@@ -9,11 +9,11 @@ import { countsOfSend, standingOf } from '@/lib/messages/delivery';
 import { dayPath } from '@/lib/shell/routes';
 import { countOf, formatCount } from '@/lib/words';
 import { DeliveryBar } from './DeliveryBar';
-import { DeliveryPill, STANDING_LOOKS } from './DeliveryPill';
+import { DeliveryPill, STANDINGS } from './DeliveryPill';
 import { SentText } from './SendRow';
 import { SkippedGuests } from './SkippedGuests';
 
-const STANDINGS = Object.keys(STANDING_LOOKS);
+const WORST_FIRST = Object.keys(STANDINGS).reverse();
 
 const CLOSINGS = {
   marked: 'Since marked as reached.',
@@ -32,7 +32,7 @@ function outlook({ queued, failed, unknown, sent, stopped, closed, delivered }) 
   return delivered > 0 ? 'Everyone has it.' : '';
 }
 
-const Summary = ({ event, send, counts }) => (
+const Summary = ({ event, day, send, counts }) => (
   <View className="gap-3 border-b border-hairline bg-surface p-gutter">
     <Text aria-live="polite" className="text-base text-label">
       <Text className="text-3xl font-bold text-ink">{formatCount(counts.delivered)}</Text> of{' '}
@@ -50,7 +50,7 @@ const Summary = ({ event, send, counts }) => (
       </Text>
     )}
     <SentText event={event} send={send} />
-    <SkippedGuests skipped={send.skipped} nameOf={(id) => send.skippedNames[id]} verb="skipped" />
+    <SkippedGuests day={day} skipped={send.skipped} names={send.skippedNames} verb="skipped" />
   </View>
 );
 
@@ -72,10 +72,10 @@ const Row = ({ day, guest: { guestId, name, error, open, ...delivery } }) => (
 export const ProgressList = ({ event, day, send }) => {
   const [filter, setFilter] = useState('all');
   const counts = countsOfSend(send);
-  const standings = STANDINGS.filter((value) => counts[value] > 0 || value === filter);
+  const standings = WORST_FIRST.filter((value) => counts[value] > 0 || value === filter);
   const filters = [
     { value: 'all', label: 'All', icon: 'people-outline', count: send.guests.length },
-    ...standings.map((value) => ({ ...STANDING_LOOKS[value], value, count: counts[value] })),
+    ...standings.map((value) => ({ ...STANDINGS[value], value, count: counts[value] })),
   ];
   const guestsOf = (standing) => send.guests.filter((guest) => standingOf(guest) === standing);
   return (
@@ -84,7 +84,7 @@ export const ProgressList = ({ event, day, send }) => {
       keyExtractor={({ guestId }) => guestId}
       ListHeaderComponent={
         <>
-          <Summary event={event} send={send} counts={counts} />
+          <Summary event={event} day={day} send={send} counts={counts} />
           <FilterStrip label="Status" options={filters} value={filter} onChange={setFilter} />
         </>
       }

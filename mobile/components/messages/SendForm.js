@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { SilentGatesWarning } from '@/components/door-hosts/SilentGatesWarning';
 import { RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/Toast';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
 import { LANGUAGES } from '@/constants/languages';
 import { useSendDraft } from '@/hooks/messages/useSendDraft';
-import { useUnfinishedSend } from '@/hooks/messages/useStoredSend';
+import { useStoredSend } from '@/hooks/messages/useStoredSend';
 import { dueWords } from '@/lib/reminders/when';
 import { dayPath, goBack, progressPath } from '@/lib/shell/routes';
 import { AudienceLine } from './AudienceLine';
 import { ChoiceLine } from './ChoiceLine';
 import { MessageComposer } from './MessageComposer';
-import { MissingDetails } from './MissingDetails';
-import { NightNotice } from './NightNotice';
 import { AtLimitNotice, AudiencePlaces, LimitWarnings } from './ReminderLimit';
 import { SendFooter } from './SendFooter';
+import { MissingDetails, MomentWarnings } from './SendNotices';
 import { SendSheet } from './SendSheet';
 import { SkippedGuests } from './SkippedGuests';
 import { UnfinishedSendCard } from './UnfinishedSendCard';
@@ -32,7 +30,7 @@ function leave(sent, { event, day }) {
 const skipsOf = ({ skipped }, { when }) =>
   when ? { skipped: skipped.filter(({ reason }) => reason !== 'not_invited'), verb: 'would be skipped' } : { skipped };
 
-const Fields = ({ event, day, guests, planned, send }) => {
+const Fields = ({ event, day, planned, send }) => {
   const { draft, change, preview } = send;
   const isReminder = draft.kind === 'reminder';
   const placesToday = !draft.when && !preview?.dueAt && preview?.places;
@@ -52,10 +50,9 @@ const Fields = ({ event, day, guests, planned, send }) => {
       </RowGroup>
       <MessageComposer {...send} />
       {preview && <LimitWarnings event={event} preview={preview} />}
-      {!draft.when && draft.audience === 'not_arrived' && <SilentGatesWarning day={day} />}
-      {!draft.when && <NightNotice event={event} />}
+      {!draft.when && <MomentWarnings event={event} day={day} filter={draft.audience} />}
       <MissingDetails day={day} />
-      {preview && <SkippedGuests {...skipsOf(preview, draft)} nameOf={(id) => guests.get(id)?.name} />}
+      {preview && <SkippedGuests day={day} {...skipsOf(preview, draft)} />}
     </>
   );
 };
@@ -66,7 +63,7 @@ export const SendForm = ({ frame, start, ...scene }) => {
   const send = useSendDraft({ ...scene, start });
   const [request, setRequest] = useState(null);
   const [sent, setSent] = useState(null);
-  const unfinished = useUnfinishedSend(day.id).send && !planned && !request;
+  const unfinished = useStoredSend(day.id).unfinished && !planned && !request;
   const unsaved = planned ? Object.keys(send.changes).length > 0 : send.draft.text.trim() !== start.text;
   // Leaving waits for the render in which nothing is unsaved.
   const onSent = useEffectEvent(() => leave(sent, scene));
@@ -77,7 +74,7 @@ export const SendForm = ({ frame, start, ...scene }) => {
   );
   return (
     <Screen {...frame} footer={!unfinished && !sent && footer}>
-      {!sent && !request && !planned && <UnfinishedSendCard eventId={event.id} dayId={day.id} onSent={setSent} />}
+      {!sent && !request && !planned && <UnfinishedSendCard event={event} day={day} onSent={setSent} />}
       {!sent && !unfinished && <Fields {...scene} send={send} />}
       {!sent && <UnsavedChanges when={unsaved} />}
       <SendSheet {...{ event, day, request }} onSent={setSent} onClose={() => setRequest(null)} />

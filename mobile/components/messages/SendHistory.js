@@ -14,7 +14,7 @@ const PAGE = 20;
 export const SendHistory = ({ event, day }) => {
   const [shown, setShown] = useState(PAGE);
   const query = useSends(day.id);
-  const sends = query.data?.filter(({ queuedAt }) => queuedAt).sort((a, b) => b.queuedAt.localeCompare(a.queuedAt));
+  const sends = query.data?.filter(({ queuedAt }) => queuedAt);
   return (
     <Section title="History">
       <QueryState

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Text, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { countsOfSend, momentAt } from '@/lib/messages/delivery';
-import { audienceWords, firstWords, sendName } from '@/lib/messages/send-words';
+import { audienceWords, sendName } from '@/lib/messages/send-words';
 import { progressPath } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
 import { DeliveryLegend } from './DeliveryBar';
@@ -33,7 +33,7 @@ export const SendRow = ({ event, day, send }) => (
     onPress={() => router.push(progressPath(day, send.id))}
   >
     <Text numberOfLines={1} className="text-sm text-ink">
-      {firstWords(send)}
+      {send.firstWords}
     </Text>
     <SendByline event={event} send={send} />
     <DeliveryLegend counts={countsOfSend(send)} />

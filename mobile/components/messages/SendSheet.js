@@ -1,21 +1,18 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { Text, View } from 'react-native';
-import { SilentGatesWarning } from '@/components/door-hosts/SilentGatesWarning';
-import { Bone, Skeleton } from '@/components/skeletons/Skeleton';
+import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { toast } from '@/components/ui/Toast';
-import { useGuestsById } from '@/hooks/guests/useGuests';
 import { useSendConfirmation } from '@/hooks/messages/useSendConfirmation';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { costLine, KIND_NAMES, NEEDS_CONNECTION } from '@/lib/messages/send-words';
 import { dayPath } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
-import { LastReminded } from './LastReminded';
-import { NightNotice } from './NightNotice';
 import { LimitWarnings } from './ReminderLimit';
+import { LastReminded, MomentWarnings } from './SendNotices';
 import { SkippedGuests } from './SkippedGuests';
 import { SmsBubble } from './SmsBubble';
 
@@ -29,13 +26,8 @@ function question({ order, planned, resend, name }, count) {
   return count ? `${verb} ${countOf(count, kind)}?` : `${verb} ${kind}s`;
 }
 
-const Skipped = ({ day, skipped }) => {
-  const guests = useGuestsById(day.id).data;
-  return <SkippedGuests skipped={skipped} nameOf={(id) => guests?.get(id)?.name} />;
-};
-
 const Details = ({ event, day, request, preview }) => {
-  const { guestIds, inDoubt, newer } = preview;
+  const { guestIds, inDoubt, newer, lastRemindedAt } = preview;
   const { kind, filter } = request.order ?? request.planned ?? request.resend;
   const some = (count) => (guestIds.length === 1 ? 'this guest' : countOf(count, 'guest'));
   return (
@@ -55,56 +47,44 @@ const Details = ({ event, day, request, preview }) => {
         </Notice>
       )}
       <LimitWarnings event={event} preview={preview} />
-      {filter === 'not_arrived' && <SilentGatesWarning day={day} />}
-      {kind === 'reminder' && !request.resend && <LastReminded event={event} preview={preview} />}
-      <NightNotice event={event} />
+      {kind === 'reminder' && !request.resend && lastRemindedAt && <LastReminded event={event} at={lastRemindedAt} />}
+      <MomentWarnings event={event} day={day} filter={filter} />
+      <SkippedGuests day={day} skipped={preview.skipped} />
     </>
   );
 };
 
 const Confirmation = ({ event, day, request, onSent, onClose }) => {
   const online = useOnline();
-  const { preview, blocked, busy, interrupted, error, confirm } = useSendConfirmation(day.id, request, onSent);
-  const refusal = preview?.refusal?.message;
+  const { preview, refusal, failure, blocked, confirm } = useSendConfirmation(day.id, request);
+  const interrupted = failure?.refused === false;
   const openUnfinished = () => {
     onClose();
     router.navigate(dayPath(day, 'invitations'));
   };
   return (
-    <Sheet open title={question(request, preview?.guestIds.length)} subtitle={request.name} onClose={onClose}>
+    <ConfirmSheet
+      open
+      title={question(request, preview?.guestIds.length)}
+      subtitle={request.name}
+      confirmLabel={interrupted ? 'Try again' : 'Send now'}
+      cancelLabel={interrupted && request.order ? 'Finish later' : 'Cancel'}
+      disabled={!preview || preview.refusal || blocked || !online}
+      onConfirm={() => confirm().then(onSent)}
+      onClose={onClose}
+    >
       {request.note && <Notice tone="good">{request.note}</Notice>}
       {preview?.sample && <Details {...{ event, day, request, preview }} />}
-      {preview?.sample && preview.skipped.length > 0 && <Skipped day={day} skipped={preview.skipped} />}
-      {!preview && !error && online && (
-        <Skeleton className="gap-3">
-          <Bone className="h-24 rounded-2xl" />
-          <Bone className="h-5 w-1/2" />
-        </Skeleton>
-      )}
+      {!preview && !refusal && online && <ListSkeleton rows={2} />}
       {blocked && (
         <Notice tone="warn" action={<Button small variant="secondary" label="Open" onPress={openUnfinished} />}>
           An earlier send is not finished. Finish or discard it first.
         </Notice>
       )}
-      {refusal && <Notice tone="warn">{refusal}</Notice>}
-      {error && !refusal && <Notice tone="bad">{interrupted ? `${error} Nobody will get it twice.` : error}</Notice>}
-      {!online && !busy && !error && <Notice icon="cloud-offline-outline">{NEEDS_CONNECTION}</Notice>}
-      <View className="gap-2.5">
-        <Button
-          label={interrupted ? 'Try again' : 'Send now'}
-          icon="send"
-          busy={busy}
-          disabled={!busy && (!preview || refusal || blocked || !online)}
-          onPress={confirm}
-        />
-        <Button
-          label={interrupted && request.order ? 'Finish later' : 'Cancel'}
-          variant="secondary"
-          disabled={busy}
-          onPress={onClose}
-        />
-      </View>
-    </Sheet>
+      {refusal && refusal !== failure?.message && <Notice tone="warn">{refusal}</Notice>}
+      {interrupted && <Notice tone="good">Trying again is safe. Nobody will get it twice.</Notice>}
+      {!online && !interrupted && <Notice icon="cloud-offline-outline">{NEEDS_CONNECTION}</Notice>}
+    </ConfirmSheet>
   );
 };
 
@@ -113,16 +93,11 @@ const Confirmation = ({ event, day, request, onSent, onClose }) => {
  * `{planned}` to send that one now, or `{resend, guestIds?}`; with a `note`, and the guest's `name` when it is for one.
  * `onSent` gets the server's answer, also when the sheet was closed meanwhile, but not once its screen is gone.
  */
-export const SendSheet = ({ request, onSent, onClose, ...workspace }) => {
+export const SendSheet = ({ onSent, ...props }) => {
   const mounted = useRef(false);
   useEffect(() => {
     mounted.current = true;
     return () => void (mounted.current = false);
   }, []);
-  const finish = (outcome) => {
-    if (!mounted.current) return;
-    onClose();
-    onSent(outcome);
-  };
-  return request && <Confirmation {...workspace} request={request} onSent={finish} onClose={onClose} />;
+  return props.request && <Confirmation {...props} onSent={(answer) => mounted.current && onSent(answer)} />;
 };

@@ -2,17 +2,19 @@ import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { useGuestsById } from '@/hooks/guests/useGuests';
 import { SKIP_WORDS } from '@/lib/messages/send-words';
 import { countOf, formatCount } from '@/lib/words';
 
 const [FEW_NAMES, MANY_NAMES] = [3, 200];
 
-const Reason = ({ reason, names }) => {
+/** A few names, and more on request. */
+export const Names = ({ heading, names }) => {
   const [shown, setShown] = useState(FEW_NAMES);
   const hidden = names.length - shown;
   return (
     <View className="gap-0.5">
-      <Text className="text-sm font-medium text-warn">{SKIP_WORDS[reason]}</Text>
+      <Text className="text-sm font-medium text-warn">{heading}</Text>
       {names.length > 0 && <Text className="text-sm text-ink">{names.slice(0, shown).join(', ')}</Text>}
       {hidden > 0 && (
         <Button
@@ -27,8 +29,9 @@ const Reason = ({ reason, names }) => {
   );
 };
 
-/** Who a send leaves out, by reason. `verb` is "will be skipped" unless the send is over. */
-export const SkippedGuests = ({ skipped, nameOf, verb = 'will be skipped' }) => {
+/** Who a send leaves out, by reason. Without `names`, by id, they are looked up in the `day`'s list. */
+export const SkippedGuests = ({ day, skipped, names, verb = 'will be skipped' }) => {
+  const guests = useGuestsById(day.id, { enabled: !names && skipped.length > 0 }).data;
   if (skipped.length === 0) return null;
   return (
     <View className="gap-2 rounded-xl bg-warn-soft p-3">
@@ -40,8 +43,8 @@ export const SkippedGuests = ({ skipped, nameOf, verb = 'will be skipped' }) => 
       </View>
       {Object.keys(SKIP_WORDS).map((reason) => {
         const some = skipped.filter((skip) => skip.reason === reason);
-        const names = some.flatMap(({ guestId }) => nameOf(guestId) ?? []);
-        return some.length > 0 && <Reason key={reason} reason={reason} names={names} />;
+        const named = some.flatMap(({ guestId }) => names?.[guestId] ?? guests?.get(guestId)?.name ?? []);
+        return some.length > 0 && <Names key={reason} heading={SKIP_WORDS[reason]} names={named} />;
       })}
     </View>
   );

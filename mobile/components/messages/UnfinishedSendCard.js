@@ -3,49 +3,40 @@ import { Text } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
-import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useGuestsById } from '@/hooks/guests/useGuests';
-import { useDiscardSend, useRunSend, useUnfinishedSend } from '@/hooks/messages/useStoredSend';
+import { useStoredSend } from '@/hooks/messages/useStoredSend';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { useNow } from '@/hooks/ui/useNow';
 import { audienceWords, KIND_NAMES } from '@/lib/messages/send-words';
 import { isFinal } from '@/lib/messages/stored-send';
 import { ANY_GUEST, smsFor } from '@/lib/messages/wording';
 import { progressPath } from '@/lib/shell/routes';
-import { ago, countOf, formatCount } from '@/lib/words';
-import { NightNotice } from './NightNotice';
+import { ago, countOf } from '@/lib/words';
+import { MomentWarnings } from './SendNotices';
+import { Names } from './SkippedGuests';
 import { SmsBubble } from './SmsBubble';
-
-const FEW_NAMES = 3;
 
 const TextAndAudience = ({ event, day, order, now }) => {
   const list = useGuestsById(day.id).data;
-  const few = order.guestIds.flatMap((id) => list?.get(id) ?? []).slice(0, FEW_NAMES);
-  const more = order.guestIds.length - few.length;
+  const guests = order.guestIds.flatMap((id) => list?.get(id) ?? []);
   return (
     <>
-      <SmsBubble>{smsFor(few[0] ?? ANY_GUEST, { wording: order, event, day, now }).body}</SmsBubble>
-      <Text className="text-base text-ink">
-        {audienceWords(order)}: {few.map(({ name }) => name).join(', ')}
-        {more > 0 && (few.length > 0 ? ` and ${formatCount(more)} more` : countOf(more, 'guest'))}
-      </Text>
-      <NightNotice event={event} />
+      <SmsBubble>{smsFor(guests[0] ?? ANY_GUEST, { wording: order, event, day, now }).body}</SmsBubble>
+      <Names heading={audienceWords(order)} names={guests.map(({ name }) => name)} />
+      <MomentWarnings event={event} day={day} filter={order.filter} />
     </>
   );
 };
 
 /** Offers to finish a send that the server has not answered. By default it then opens its progress. */
-export const UnfinishedSendCard = ({ eventId, dayId, onSent }) => {
-  const { event, days } = useWorkspace();
-  const { send, running } = useUnfinishedSend(dayId);
-  const [run, discard, online, now] = [useRunSend(dayId), useDiscardSend(dayId), useOnline(), useNow()];
+export const UnfinishedSendCard = ({ event, day, onSent }) => {
+  const { unfinished: send, run, running, discard } = useStoredSend(day.id);
+  const [online, now] = [useOnline(), useNow()];
   if (!send) return null;
 
   const { kind, guestIds } = send.order;
-  const details = (
-    <TextAndAudience event={event} day={days.find(({ id }) => id === dayId)} order={send.order} now={now} />
-  );
-  const show = ({ id }) => router.push(progressPath({ id: dayId, eventId }, id));
+  const details = <TextAndAudience event={event} day={day} order={send.order} now={now} />;
+  const show = ({ id }) => router.push(progressPath(day, id));
   // A refusal ends the send, and this card with it.
   const tell = (error) => (isFinal(error) ? toast(error.message, 'warn') : Promise.reject(error));
   return (
@@ -74,7 +65,7 @@ export const UnfinishedSendCard = ({ eventId, dayId, onSent }) => {
         destructive
         title="Discard this send?"
         message={`${countOf(guestIds.length, 'guest')} may be left without this ${KIND_NAMES[kind]}. If it did go, it is in the history, so look there before you send it again.`}
-        onConfirm={() => discard.mutateAsync(send)}
+        onConfirm={discard}
       >
         {details}
       </ConfirmButton>

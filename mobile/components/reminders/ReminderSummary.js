@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { audienceWords, firstWords } from '@/lib/messages/send-words';
+import { audienceWords } from '@/lib/messages/send-words';
 import { dueWords, relationWords } from '@/lib/reminders/when';
 import { countOf, formatCount } from '@/lib/words';
 
@@ -10,7 +10,7 @@ function reachWords({ guests, onceInvited }) {
 
 /** A reminder that has not gone: when, to whom and in what words, and with its `forecast`, how many it would reach. */
 export const ReminderSummary = ({ event, send, forecast }) => {
-  const words = firstWords(send) || forecast?.onceInvited.sample?.body;
+  const words = send.firstWords ?? forecast?.onceInvited.sample?.body;
   return (
     <View className="gap-0.5">
       <Text className="text-base font-semibold text-ink">{send.dueAt ? dueWords(send.dueAt, event) : 'No date'}</Text>

@@ -8,16 +8,16 @@ import { List } from './List';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 
-const Option = ({ label, detail, chosen, onPress }) => (
+export const Option = ({ label, detail, chosen, ...props }) => (
   <Pressable
     role="radio"
     aria-checked={chosen}
-    onPress={onPress}
     className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
+    {...props}
   >
     <Text className={`flex-1 text-base ${chosen ? 'font-semibold text-heading' : 'text-ink'}`}>{label}</Text>
     {Boolean(detail) && <Text className="text-sm text-label">{detail}</Text>}
-    {chosen && <Icon name="checkmark" color="heading" />}
+    <View className="w-5">{chosen && <Icon name="checkmark" color="heading" />}</View>
   </Pressable>
 );
 

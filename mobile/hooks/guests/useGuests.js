@@ -12,7 +12,7 @@ export const useGuests = (dayId, options) =>
 
 const byId = (guests) => new Map(guests.map((guest) => [guest.id, guest]));
 
-export const useGuestsById = (dayId) => useGuests(dayId, { select: byId });
+export const useGuestsById = (dayId, options) => useGuests(dayId, { select: byId, ...options });
 
 /** Shows a guest that the server just answered with, and refreshes the rest of their day. */
 export function showSavedGuest(guest) {

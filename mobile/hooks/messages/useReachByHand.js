@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import { toast } from '@/components/ui/Toast';
 import { shareText } from '@/lib/messages/share-text';
-import { defaultWording, smsFor } from '@/lib/messages/wording';
+import { readyMade, smsFor } from '@/lib/messages/wording';
 
 export const isWorthMarking = ({ reached, notReached }) => !reached || Boolean(notReached);
 
@@ -23,7 +23,7 @@ export function useReachByHand({ event, day }) {
   }
 
   function share(guest) {
-    shareText(smsFor(guest, { wording: defaultWording('invite', event), event, day }).body).then(
+    shareText(smsFor(guest, { wording: readyMade('invite', event), event, day }).body).then(
       (how) => how !== 'dismissed' && mark(guest, how === 'copied' && 'Invitation copied. Paste it into a chat.'),
       () => toast("The card could not be shared. Copy its link from the guest's messages.", 'bad'),
     );

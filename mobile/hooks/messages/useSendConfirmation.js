@@ -1,50 +1,33 @@
-import { useRef, useState } from 'react';
-import { useUser } from '@/hooks/account/useUser';
-import { useSave } from '@/hooks/remote/useSave';
-import { isFinal } from '@/lib/messages/stored-send';
-import { refreshDay } from '@/lib/remote/query-client';
+import { useRef } from 'react';
+import { isFinal, runSend } from '@/lib/messages/stored-send';
+import { apiWith } from '@/lib/remote/api';
 import { randomId } from '@/lib/remote/random-id';
 import { useSendPreview } from './useSendPreview';
-import { useRunSend, useUnfinishedSend } from './useStoredSend';
+import { useStoredSend } from './useStoredSend';
 
 /**
  * One confirmation of a `SendSheet` request: a live `preview`, and `confirm()`. A new send names the guests that the
  * preview counted, and the server may only leave some out. Until it has answered, every tap repeats the first.
  */
-export function useSendConfirmation(dayId, request, onSent) {
+export function useSendConfirmation(dayId, request) {
   const { order, planned, resend, guestIds } = request;
-  const userId = useUser()?.id;
-  const unfinished = useUnfinishedSend(dayId).send;
-  const confirmed = useRef(null);
-  const [held, setHeld] = useState(false);
-  const { data: preview, error } = useSendPreview(dayId, request, { enabled: !held });
-
   // These two need no place on the device: the server itself knows whether they have been done.
-  const repeat = useSave({
-    send: (_, api) =>
-      resend ? api.post(`/sends/${resend.id}/resend`, { guestIds }) : api.post(`/sends/${planned.id}/fire`),
-    onSettled: () => refreshDay(dayId),
-  });
-  const run = useRunSend(dayId);
-  const attempt = order ? run : repeat;
+  const path = resend ? `/sends/${resend.id}/resend` : `/sends/${planned?.id}/fire`;
+  const repeat = ({ key }) => apiWith({ 'Idempotency-Key': key }).post(path, { guestIds });
+  const { unfinished, run } = useStoredSend(dayId, order ? runSend : repeat);
+  const held = !run.isIdle && !isFinal(run.error ?? {});
+  const { data: preview, error } = useSendPreview(dayId, request, { enabled: !held });
+  const confirmed = useRef(null);
 
   function confirm() {
     const named = { ...order, guestIds: preview.guestIds, skipped: preview.skipped };
-    confirmed.current ??= { userId, dayId, key: randomId(), order: named, createdAt: new Date().toISOString() };
-    setHeld(true);
-    attempt.mutateAsync(confirmed.current).then(onSent, (failure) => {
-      if (!isFinal(failure)) return;
-      confirmed.current = null;
-      setHeld(false);
-    });
+    confirmed.current ??= { key: randomId(), order: named, createdAt: new Date().toISOString() };
+    const onError = (failure) => {
+      if (isFinal(failure)) confirmed.current = null;
+    };
+    return run.mutateAsync(confirmed.current, { onError });
   }
 
-  return {
-    preview,
-    blocked: Boolean(order && unfinished) && !held,
-    busy: attempt.isPending,
-    interrupted: held && attempt.isError && !attempt.error.refused,
-    error: (attempt.error ?? error)?.message,
-    confirm,
-  };
+  const refusal = (preview?.refusal ?? error)?.message;
+  return { preview, refusal, failure: run.error, blocked: order && unfinished && !held, confirm };
 }

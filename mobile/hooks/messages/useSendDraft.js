@@ -1,10 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { reasonToSkip } from '@karibu/rules/audiences.js';
 import { dueAt, whenProblem } from '@karibu/rules/planned.js';
 import { useNow } from '@/hooks/ui/useNow';
 import { changesBetween, orderOf } from '@/lib/messages/draft';
-import { ANY_GUEST, costliestOf, problemOf, smsFor } from '@/lib/messages/wording';
+import { costliestOf, problemOf, smsFor } from '@/lib/messages/wording';
 import { useSendPreview } from './useSendPreview';
 
 const TYPING_PAUSE_MS = 400;
@@ -18,14 +17,7 @@ function useAfterPause(text) {
   return settled;
 }
 
-/** The guest to try the text on while it is typed. */
-const useCostliest = (guests, { kind, filter, guestIds }) =>
-  useMemo(() => {
-    const everyone = [...guests.values()];
-    const named = guestIds?.flatMap((id) => guests.get(id) ?? []) ?? everyone;
-    const likely = named.filter((guest) => !reasonToSkip(guest, { kind, filter }));
-    return costliestOf(likely) ?? costliestOf(everyone) ?? ANY_GUEST;
-  }, [guests, kind, filter, guestIds]);
+const useCostliest = (guests, named) => useMemo(() => costliestOf(guests, named), [guests, named]);
 
 /**
  * The draft `start` as the host changes it. The text is written and checked here at every key, with no network, and
@@ -40,7 +32,7 @@ export function useSendDraft({ event, day, guests, start, planned }) {
   const due = order.when && dueAt(order.when, place);
   const scene = { wording: order, event, day, now: due ?? now };
 
-  const costliest = useCostliest(guests, order);
+  const costliest = useCostliest(guests, order.guestIds);
   const problem = problemOf(costliest, scene);
   const unready =
     (order.when && whenProblem(order.when, place, now)?.message) ||

@@ -23,6 +23,7 @@ export const useSends = (dayId) => useLiveQuery(keys.day(dayId, 'sends'), `/days
 /** One send with its guests. It changes too often to be saved on the device. */
 export const useSend = (dayId, id) =>
   useLiveQuery(keys.day(dayId, 'send', id), `/sends/${encodeURIComponent(id)}`, {
+    enabled: Boolean(id),
     everyMs: (send) => (send && isUnderWay(send) ? FOLLOW_MS : undefined),
     meta: { saved: false },
     gcTime: 0,

@@ -2,38 +2,23 @@ import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useUser } from '@/hooks/account/useUser';
 import { endSelection } from '@/hooks/guests/useGuestSelection';
 import { discardSend, readUnfinishedSend, runSend } from '@/lib/messages/stored-send';
-import { keys, queryClient, refreshDay } from '@/lib/remote/query-client';
+import { keys, refreshDay } from '@/lib/remote/query-client';
 
 const AUTOMATIC_RETRIES = 2;
 
-const sendKey = (dayId) => keys.day(dayId, 'unfinished-send');
-
-/** Awaited, so that no screen offers to finish a send that has just ended. */
-async function showChange(dayId) {
-  await queryClient.refetchQueries({ queryKey: sendKey(dayId) });
-  refreshDay(dayId);
-}
-
-/** Takes a stored send, or a new one of that shape. */
-export const useRunSend = (dayId) =>
-  useMutation({
-    mutationKey: sendKey(dayId),
-    mutationFn: runSend,
+/** The day's `unfinished` send, if any, and the mutation `run`, which takes that or a new one of its shape. */
+export function useStoredSend(dayId, mutationFn = runSend) {
+  const owner = { userId: useUser()?.id, dayId };
+  const key = keys.day(dayId, 'unfinished-send');
+  const stored = useQuery({ queryKey: key, queryFn: () => readUnfinishedSend(owner), networkMode: 'always' });
+  const run = useMutation({
+    mutationKey: key,
+    mutationFn: (send) => mutationFn({ ...owner, ...send }),
     retry: (failures, error) => error.code === 'unreachable' && failures < AUTOMATIC_RETRIES,
     onSuccess: () => endSelection(dayId),
-    onSettled: () => showChange(dayId),
+    // Awaited, so that no screen offers to finish a send that has just ended.
+    onSettled: () => stored.refetch().then(() => refreshDay(dayId)),
   });
-
-/** `{send, running}`: the day's stored send, if any, and whether this app is handing one over right now. */
-export function useUnfinishedSend(dayId) {
-  const userId = useUser()?.id;
-  const { data } = useQuery({
-    queryKey: sendKey(dayId),
-    queryFn: () => readUnfinishedSend({ userId, dayId }),
-    networkMode: 'always',
-  });
-  return { send: data, running: useIsMutating({ mutationKey: sendKey(dayId) }) > 0 };
+  const running = useIsMutating({ mutationKey: key }) > 0;
+  return { unfinished: stored.data, run, running, discard: () => discardSend(owner).then(() => stored.refetch()) };
 }
-
-/** Takes the stored send. */
-export const useDiscardSend = (dayId) => useMutation({ mutationFn: discardSend, onSuccess: () => showChange(dayId) });

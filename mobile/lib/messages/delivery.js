@@ -17,7 +17,7 @@ export const countsOfSend = ({ counts, open, stopped }) => ({
 
 /** The part of `countsOfSend` that a send's guest belongs to. A bare `{status, errorCode}` is never closed. */
 export function standingOf({ status, errorCode, closedBy }) {
-  if (status !== 'failed') return status;
+  if (status !== 'failed') return status === 'not_sent' ? 'notSent' : status;
   if (closedBy) return closedBy === 'stopped' ? 'stopped' : 'closed';
   return mayHaveArrived({ errorCode }) ? 'unknown' : 'failed';
 }

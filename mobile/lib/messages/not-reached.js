@@ -1,5 +1,5 @@
 import { TROUBLES } from '@karibu/rules/delivery.js';
-import { defaultWording } from './wording';
+import { readyMade } from './wording';
 
 export const TROUBLE_NAMES = {
   failed: 'Failed',
@@ -33,6 +33,5 @@ export const linesOf = (failures) =>
 /** The `SendSheet` request for the remedy that the server gave a row. */
 export function requestFor({ remedy, sendId, kind }, guestIds, event) {
   if (remedy === 'resend') return { resend: { id: sendId, kind }, guestIds };
-  const newKind = remedy === 'invite' ? 'invite' : 'reminder';
-  return { order: { kind: newKind, guestIds, ...defaultWording(newKind, event) } };
+  return { order: readyMade(remedy === 'invite' ? 'invite' : 'reminder', event, guestIds) };
 }

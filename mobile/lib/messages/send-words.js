@@ -24,9 +24,6 @@ const AUDIENCE_NAMES = {
 /** An invitation is one in whatever words it went. */
 export const sendName = ({ kind, templateId }) => TEMPLATE_NAMES[kind === 'invite' ? kind : templateId];
 
-/** The text on one line, for a row to cut short. */
-export const firstWords = (send) => (send.firstWords ?? '').replace(/\s+/g, ' ');
-
 export function audienceWords({ filter, queuedAt }) {
   // Beside a send that has gone, "Not yet sent" would read as its status.
   if (filter === 'not_sent' && queuedAt) return 'Everyone not yet invited';

@@ -9,20 +9,22 @@ const CHARACTERS_NAMED = 3;
 /** Stands in a sample where there is no guest to write it for. */
 export const ANY_GUEST = { name: 'a guest', cardUrl: '{link}', doorCode: '{code}' };
 
-/** Each kind of message has a built-in template of its own name. */
-export const defaultWording = (kind, event) => ({ templateId: kind, language: event.language });
+/** An order in ready-made words. Each kind of message has a built-in template of its own name. */
+export const readyMade = (kind, { language }, guestIds) => ({ kind, guestIds, templateId: kind, language });
 
 /** The SMS that this guest would get at `now`, as the server would write it. */
 export const smsFor = ({ name, cardUrl, doorCode, partySize }, { wording, ...scene }) =>
   createRenderer({ ...wording, ...scene })({ name, link: cardUrl, code: doorCode, partySize });
 
-/** The guest whose name leaves the least room, or undefined of none. */
-export function costliestOf(guests) {
-  const weighed = guests.map((guest) => {
-    const { encoding, units } = measureSms(plainSms(guest.name));
-    return { guest, weight: units - smsRoom(encoding, LIMITS.smsSegments) };
-  });
-  return weighed.sort((a, b) => b.weight - a.weight)[0]?.guest;
+/** The guest whose name leaves the least room, of `guests` by id, or only of those `named`. */
+export function costliestOf(guests, named = [...guests.keys()]) {
+  const weighed = named
+    .flatMap((id) => guests.get(id) ?? [])
+    .map((guest) => {
+      const { encoding, units } = measureSms(plainSms(guest.name));
+      return { guest, weight: units - smsRoom(encoding, LIMITS.smsSegments) };
+    });
+  return weighed.sort((a, b) => b.weight - a.weight)[0]?.guest ?? ANY_GUEST;
 }
 
 /** What a text outside the GSM alphabet costs, and which characters are to blame. */

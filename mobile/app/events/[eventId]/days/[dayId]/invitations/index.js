@@ -16,7 +16,7 @@ const InvitationsScreen = () => {
   const query = useSummary(day.id);
   return (
     <Screen title="Invitations" subtitle={day.label} query={query}>
-      <UnfinishedSendCard eventId={event.id} dayId={day.id} />
+      <UnfinishedSendCard event={event} day={day} />
       <QueryState query={query} skeleton={<CardsSkeleton />}>
         {(summary) =>
           summary.invited === 0 ? (

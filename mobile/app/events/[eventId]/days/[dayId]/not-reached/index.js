@@ -43,19 +43,11 @@ const NotReachedScreen = () => {
     </EmptyState>
   );
   return (
-    <Screen title="Not reached" subtitle={day.label} query={query} scroll={false}>
+    <Screen title="Not reached" subtitle={day.label} query={query} scroll={!query.data?.length}>
       <QueryState query={query} empty={empty}>
-        {(failures) => <NotReachedList {...{ event, day, failures, byHand, onRemedy }} onFix={setFixing} />}
+        {(failures) => <NotReachedList {...{ event, failures, byHand, onRemedy }} onFix={setFixing} />}
       </QueryState>
-      {fixing && (
-        <FixNumberSheet
-          event={event}
-          day={day}
-          row={fixing}
-          onFixed={offerInvitation}
-          onClose={() => setFixing(null)}
-        />
-      )}
+      {fixing && <FixNumberSheet row={fixing} onFixed={offerInvitation} onClose={() => setFixing(null)} />}
       <SendSheet event={event} day={day} request={request} onSent={toastQueued} onClose={() => setRequest(null)} />
       <MarkReachedSheet {...byHand.offer} />
     </Screen>

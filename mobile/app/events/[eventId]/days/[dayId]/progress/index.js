@@ -18,6 +18,7 @@ const Actions = ({ day, send, onResend }) => {
   const { stoppable, open } = send;
   const stop = useStopSend(day.id);
   const button = { small: true, className: 'grow', disabled: !useOnline() };
+  const seeFailures = () => router.push(dayPath(day, 'not-reached'));
   return (
     <View className="flex-row flex-wrap gap-2">
       {stoppable > 0 && (
@@ -32,13 +33,7 @@ const Actions = ({ day, send, onResend }) => {
         />
       )}
       {open.failed + open.unknown > 0 && (
-        <Button
-          small
-          className="grow"
-          variant="secondary"
-          label="Not reached"
-          onPress={() => router.push(dayPath(day, 'not-reached'))}
-        />
+        <Button small className="grow" variant="secondary" label="Not reached" onPress={seeFailures} />
       )}
       {open.failed > 0 && (
         <Button {...button} label={`Resend failed (${formatCount(open.failed)})`} onPress={onResend} />
@@ -47,10 +42,13 @@ const Actions = ({ day, send, onResend }) => {
   );
 };
 
-const Progress = ({ event, day, id }) => {
+const ProgressScreen = () => {
+  const { event, day } = useWorkspace();
+  const id = useLocalSearchParams().send;
   const query = useSend(day.id, id);
   const [request, setRequest] = useState(null);
   const send = query.data;
+  if (!id) return <Redirect href={dayPath(day, 'invitations')} />;
   if (send && !send.queuedAt) return <Redirect href={dayPath(day, 'reminders')} />;
 
   const hasActions = Boolean(send) && send.stoppable + send.open.failed + send.open.unknown > 0;
@@ -67,12 +65,6 @@ const Progress = ({ event, day, id }) => {
       <SendSheet {...{ event, day, request }} onSent={toastQueued} onClose={() => setRequest(null)} />
     </Screen>
   );
-};
-
-const ProgressScreen = () => {
-  const { event, day } = useWorkspace();
-  const { send } = useLocalSearchParams();
-  return send ? <Progress event={event} day={day} id={send} /> : <Redirect href={dayPath(day, 'invitations')} />;
 };
 
 export default ProgressScreen;

@@ -11,44 +11,35 @@ import { useGuestSelection } from '@/hooks/guests/useGuestSelection';
 import { useSend } from '@/hooks/messages/useSends';
 import { draftAt, draftOf } from '@/lib/messages/draft';
 
-const TITLES = { invite: 'Send invitations', reminder: 'Send a reminder' };
+function titleOf({ change, template }, { kind, when }) {
+  if (change) return 'Change reminder';
+  if (template === 'thanks') return 'Thank your guests';
+  return when ? 'Plan a reminder' : { invite: 'Send invitations', reminder: 'Send a reminder' }[kind];
+}
 
-const Waiting = ({ frame, query, children }) => (
-  <Screen {...frame}>
-    <QueryState query={query} skeleton={<CardsSkeleton cards={2} />}>
-      {() => children}
-    </QueryState>
-  </Screen>
-);
-
-const NewSend = ({ event, day, guests, params }) => {
+const SendOrChange = ({ params }) => {
+  const { event, day } = useWorkspace();
   const kind = params.kind === 'reminder' ? 'reminder' : 'invite';
+  const [guests, stored] = [useGuestsById(day.id), useSend(day.id, params.change)];
   const selection = useGuestSelection(day.id);
-  const [start] = useState(() => draftAt(params, { kind, selection, event, day, now: Date.now() }));
-  const title = start.when ? 'Plan a reminder' : TITLES[kind];
-  const frame = { title: params.template === 'thanks' ? 'Thank your guests' : title, subtitle: day.label };
-  if (guests.data?.size > 0 || (guests.data && start.when)) {
-    return <SendForm {...{ frame, event, day, start }} guests={guests.data} />;
+  const [fresh] = useState(() => draftAt(params, { kind, selection, event, day, now: Date.now() }));
+  const start = params.change ? stored.data && draftOf(stored.data) : fresh;
+  const frame = { title: titleOf(params, fresh), subtitle: day.label };
+  if (start && guests.data && (guests.data.size > 0 || start.when)) {
+    return <SendForm {...{ frame, event, day, start }} guests={guests.data} planned={stored.data} />;
   }
   return (
-    <Waiting frame={frame} query={guests}>
-      <NoGuests day={day} />
-    </Waiting>
+    <Screen {...frame}>
+      <QueryState query={start ? guests : stored} skeleton={<CardsSkeleton cards={2} />}>
+        {() => <NoGuests day={day} />}
+      </QueryState>
+    </Screen>
   );
 };
 
-const ChangeSend = ({ event, day, guests, params }) => {
-  const query = useSend(day.id, params.change);
-  const frame = { title: 'Change reminder', subtitle: day.label };
-  if (!query.data || !guests.data) return <Waiting frame={frame} query={query.data ? guests : query} />;
-  return <SendForm {...{ frame, event, day }} guests={guests.data} planned={query.data} start={draftOf(query.data)} />;
-};
-
 const SendScreen = () => {
-  const { event, day } = useWorkspace();
   const params = useLocalSearchParams();
-  const Form = params.change ? ChangeSend : NewSend;
-  return <Form key={JSON.stringify(params)} {...{ event, day, params }} guests={useGuestsById(day.id)} />;
+  return <SendOrChange key={JSON.stringify(params)} params={params} />;
 };
 
 export default SendScreen;
