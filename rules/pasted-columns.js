@@ -7,6 +7,7 @@ import { hasLetter, tidy } from './pasted-text.js';
 
 export const COLUMN_ROLES = ['name', 'phone', 'partySize', 'plusOnes', 'notes', 'skip'];
 
+const NO_GUESTS_NAME = ['other', 'inviter'];
 const SAMPLES = 3;
 const SHORTEST_COUNT = 5;
 const ROW_NUMBER = /^[#(]?(\d{1,5})(?:[.,]0+|[.)])?$/;
@@ -50,7 +51,9 @@ function findNames(columns, phones) {
   if (known.length > 0) return known;
 
   const isName = (cell) => hasLetter(cell) && typeof sizeInCell(cell) !== 'number';
-  const texts = columns.filter(({ role, kind, cells }) => !role && kind !== 'other' && isMostly(cells, isName));
+  const texts = columns.filter(
+    ({ role, kind, cells }) => !role && !NO_GUESTS_NAME.includes(kind) && isMostly(cells, isName),
+  );
   const headed = texts.filter(({ kind }) => ['likeName', 'partySize', 'phone'].includes(kind));
   if (headed.length === 1) return headed;
   // A column such as Side repeats itself, and names do not.

@@ -11,7 +11,7 @@ const GUEST = '(?:guests?|invitees?|mgeni|wageni|mwalikwa|waalikwa)';
 const PEOPLE = '(?:people|persons?|pax|guests|seats|invitees|attendees|watu|wageni|waalikwa|viti)';
 const HOW_MANY = `(?:${NO}|total|amount|count|how many|idadi|jumla)(?: of| ya)?`;
 const phoneHeading = (device) =>
-  `(?:${GUEST} |primary )?(?:${NO} (?:ya |za )?)?(?:${device})(?: ?${NO})?(?: \\d)?(?: value)?`;
+  `(?:${GUEST} |primary )?(?:${NO} (?:ya |za )?)?(?:${device})(?: ?${NO})?(?: (?:ya|za|of|of the) ${GUEST})?(?: \\d)?(?: value)?`;
 
 // The first match decides.
 const KINDS = Object.entries({
@@ -25,6 +25,7 @@ const KINDS = Object.entries({
   partySize: `(?:${HOW_MANY} )?${PEOPLE}(?: invited| allowed| per card| kwa kadi)?|(?:party|group|family) ?size|(?:${NO} )?in party|party|(?:guest|seat|people|head|party) ?count|size|count|qty|quantity|admits?|idadi|single|double|couple`,
   cardType:
     '(?:aina ya )?(?:kadi|mwaliko)|(?:card|invitation|invite|ticket)(?: type)?|type(?: of card)?|aina|single (?:or )?double|s d',
+  cardCount: `(?:idadi|jumla) ya kadi|(?:${HOW_MANY} )?cards|card count`,
   serial: `na|s ?n|s ?no|sr(?: no)?|serial(?: ${NO})?|row|index|guest ${NO}`,
   // A row's number, a phone or a party size.
   number: NO,
@@ -32,6 +33,8 @@ const KINDS = Object.entries({
   noCard: '.*\\b(?:rooms?|beds?|chumba|marital|ndoa|initials?|shirt)\\b.*',
   // A number under these is never a party size, unless the heading speaks of a count too.
   other: `(?!.*\\b(?:${PEOPLE}|count|idadi|${NO} in)\\b).*\\b(?:table|meza|seat|kiti|group|kundi|kikundi|bus|basi|age|umri|gate|geti|zone|year|mwaka|date|tarehe|id|code|kiasi|pledged?|ahadi|mchango|paid|balance|salio|shoe|(?:card|ticket|invitation) ${NO}|${NO} ya kadi)\\b.*`,
+  // Whoever brought the guest has a name and a phone too.
+  inviter: '.*\\b(?:mwalikaji|aliyemw?alika|mkusanyaji|inviter|invited by|host|collector)\\b.*',
   likeName: '.*\\b(?:names?|jina|majina)\\b.*',
   likePhone: '.*\\b(?:phones?|mobile|tel|telephone|simu|whatsapp)\\b.*',
 }).map(([kind, pattern]) => [kind, new RegExp(`^(?:${pattern})$`)]);

@@ -24,8 +24,11 @@ const NUMBER_SIGN = '(?:no\\.?|na\\.|namba|number|ya|#)';
 const NUMBERED = `(?:(?:meza|table|tbl|group|kundi|kikundi|bus|basi|seat|kiti|room|chumba|gate|geti|zone|row|age|umri) ?${NUMBER_SIGN}?|(?:card|kadi) ?${NUMBER_SIGN}):? ?[1-9]\\d{0,2}`;
 const MONEY =
   '(?:(?:ahadi|mchango|pledge|paid):? )?(?:(?:tshs?|tzs|kshs?|kes|ugx)\\.? ?)?[1-9]\\d{0,2}(?:,\\d{3})?,[05]00(?! [1-9]\\d\\d)(?:/[=-])?';
-const NOTE = new RegExp(`([\\s,;|])\\(?(${NUMBERED}|${MONEY})\\)?(?!\\d|,\\d{3}\\b|\\p{L})`, 'giu');
+const SHORT_MONEY = '(?:elfu|laki|milioni) [1-9]\\d{0,2}(?![.,]\\d)|[1-9]\\d{0,2}(?:\\.\\d)?[km]';
+const NOTE = new RegExp(`([\\s,;|])\\(?(${NUMBERED}|${MONEY}|${SHORT_MONEY})\\)?(?!\\d|,\\d{3}\\b|\\p{L})`, 'giu');
 const NAMES_A_NUMBER = / (kadi|cards?|no\.?|namba|number|#)$/i;
+// After a name in capitals, a word without one may be what was pledged, as in `Fred kreti 5`.
+const THING_AFTER_NAME = /\p{Lu}\S* \p{Lu}\S* (\p{Ll}+)$/u;
 
 function problemOf(line) {
   if (damage(line)) return damage(line);
@@ -134,13 +137,13 @@ export function readGuestLine(content, readPhone, otherNumber) {
     numbers.push(afterName);
   }
   const doubt = doubtOf(name, numbers, parties, otherNumber);
-  const { size = 1, error: conflict } = agreedSize([...parties, ...numbers.map(partyOf)]);
+  const { size, error: conflict } = agreedSize([...parties, ...numbers.map(partyOf)]);
   return doubt || conflict ? { error: doubt ?? conflict } : { fields: { name, phone, partySize: size, notes } };
 }
 
 function doubtOf(name, numbers, parties, otherNumber) {
   if (numbers.length > 1) return `Is the party size ${numbers[0]} or ${numbers[1]}? Keep only that number.`;
-  const meaning = otherNumber ?? NAMES_A_NUMBER.exec(name)?.[1];
+  const meaning = otherNumber ?? (NAMES_A_NUMBER.exec(name) ?? THING_AFTER_NAME.exec(name))?.[1];
   if (numbers.length > 0 && meaning) {
     return `Is ${numbers[0]} the party size, or "${meaning}"? Write a party size as x${numbers[0]}, or take the number out.`;
   }

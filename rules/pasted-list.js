@@ -6,6 +6,7 @@ import { readColumns } from './pasted-columns.js';
 import { layOut } from './pasted-layout.js';
 import { readGuestLine } from './pasted-line.js';
 import { readTableRow } from './pasted-row.js';
+import { followSections } from './pasted-sections.js';
 import { readPhone } from './phone.js';
 import { typedGuestSchema } from './schemas.js';
 
@@ -15,7 +16,8 @@ const TOO_MANY = { rows: [], table: null, isTooLong: true };
 
 const holdsOtherNumbers = ({ kind, role }) => role === 'plusOnes' || (role === 'notes' && kind === 'other');
 
-function checked({ notes, ...fields }) {
+function checked({ notes, partySize = 1, ...named }) {
+  const fields = { ...named, partySize };
   const { data, error } = typedGuestSchema.safeParse(
     notes.length > 0 ? { ...fields, notes: notes.join('\n') } : fields,
   );
@@ -64,13 +66,15 @@ export function createPasteReader(phoneOptions) {
     const tables = yield* judgeTables(laidOut, asides, columns);
 
     const rows = [];
+    const inSection = followSections();
     let otherNumber;
     for (const [at, row] of laidOut.entries()) {
       const table = tables.get(row.table);
-      const { fields, error, isUnfilled } = row.isHeading
+      const alone = row.isHeading
         ? { error: HEADINGS }
         : ((table && readTableRow(row, table, readKnownPhone)) ?? readGuestLine(row.text, readKnownPhone, otherNumber));
-      const aside = asides[at] ?? (isUnfilled && error);
+      const { fields, error, isUnfilled, isTitle } = inSection(row, alone, Boolean(asides[at]));
+      const aside = asides[at] ?? ((isUnfilled || isTitle) && error);
       const result = fields ? checked(fields) : aside ? { error: aside, notAGuest: true } : { error };
       if (row.isHeading) otherNumber = table.columns.find(holdsOtherNumbers)?.heading;
       else if (result.notAGuest) otherNumber ??= otherNumberIn(row.text);

@@ -269,3 +269,12 @@ test('every line that is not empty is in one row', () => {
     SEEDED,
   );
 });
+
+test('what a guest pledged is never their party size', () => {
+  for (const notes of ['laki 2', 'elfu 15', '100k', '1.5M']) {
+    for (const line of [`Deo Kessy ${notes} 0712000001`, `Deo Kessy 0712000001 ${notes}`]) {
+      assert.deepEqual(read(line).guests, [{ line: 1, name: 'Deo Kessy', phone: PHONE, partySize: 1, notes }]);
+    }
+  }
+  assert.match(read('Deo Kessy kreti 5 0712000001').rejected[0].message, /Is 5 the party size, or "kreti"/);
+});

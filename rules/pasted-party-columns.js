@@ -8,7 +8,7 @@ const LONGEST_PARTY = 40;
 const SMALL_NUMBER = /^-?\d{1,3}(?:[.,]\d\d?)?$/;
 // The bride's party, or a dress size.
 const ALSO_NO_COUNT = /^(?:party|size)$/i;
-const MAY_HOLD_SIZE = ['partySize', 'unknown', 'blank', 'number', 'cardType', 'likeName', 'likePhone'];
+const MAY_HOLD_SIZE = ['partySize', 'unknown', 'blank', 'number', 'cardType', 'cardCount', 'likeName', 'likePhone'];
 
 export const sizeInCell = (cell) => (cell.length > LONGEST_PARTY ? undefined : partiesInCell(tidy(cell), '')[0]?.size);
 const isWordCell = (cell) => cell.length <= LONGEST_PARTY && Boolean(sizeOfWord(cell));

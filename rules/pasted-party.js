@@ -1,5 +1,17 @@
 // The ways in which people write how many a card admits.
-const CARD_WORDS = { single: 1, mmoja: 1, double: 2, couple: 2, wawili: 2, triple: 3, watatu: 3, wanne: 4, watano: 5 };
+const CARD_WORDS = {
+  single: 1,
+  sgl: 1,
+  mmoja: 1,
+  double: 2,
+  dbl: 2,
+  couple: 2,
+  wawili: 2,
+  triple: 3,
+  watatu: 3,
+  wanne: 4,
+  watano: 5,
+};
 // These mean a party only when they stand alone: Juma S is a name.
 const LONE_WORDS = { s: 1, d: 2, one: 1, two: 2, three: 3, four: 4, moja: 1, mbili: 2, tatu: 3, nne: 4 };
 const WORDS = new Map(Object.entries({ ...CARD_WORDS, ...LONE_WORDS }));
@@ -14,7 +26,8 @@ const MARKS = [
   `(^|\\s)[(\\[]?(${COUNTED})[)\\]]?(?=$|\\s)`,
   `(^|[\\s\\p{L}])[(\\[]?(${PLUS})[)\\]]?`,
   `(\\p{L}\\.? ?|^\\s*(?=\\S+$)|\\d ?(?=\\S+$))[(\\[]([1-9]\\d?)[)\\]]`,
-  `()[(\\[] ?(${WORDED}|[sd]) ?[)\\]]`,
+  `()[(\\[] ?(${WORDED}|${Object.keys(LONE_WORDS).join('|')}) ?[)\\]]`,
+  `( \\p{Pd} ?)([sd])$`,
   // A card's word ends the name, or stands beside the phone.
   `(^|[\\s\\d*_=/\\p{Pd}])(${WORDED})[.*_]*(?=$|[^\\p{L}]*$|[\\s\\p{Pd}]*[+(\\d\\0])`,
 ].map((mark) => new RegExp(mark, 'giu'));
@@ -58,8 +71,12 @@ export const partyOf = (written) => ({
 
 /** The one size that all of `parties` give → `{size}`, with none for no parties, or `{error}`. */
 export function agreedSize([first, ...others]) {
-  // Double +1 may be two people or three.
-  const other = others.find(({ size, isPlus }) => size !== first.size || isPlus || first.isPlus);
+  // Double +1 may be two people or three, and Double x2 two or four.
+  const multiplies = (word, times) => sizeOfWord(word.written) > 1 && /^[x×]/i.test(times.written);
+  const other = others.find(
+    (next) =>
+      next.size !== first.size || next.isPlus || first.isPlus || multiplies(first, next) || multiplies(next, first),
+  );
   if (!other) return { size: first?.size };
   return { error: `Is the party size ${first.written} or ${other.written}? Keep only that number.` };
 }

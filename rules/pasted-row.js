@@ -5,7 +5,14 @@ import { NAME_KINDS, PHONE_KINDS } from './pasted-headings.js';
 import { isProse } from './pasted-layout.js';
 import { LONGEST_PHONE, TWO_PHONES } from './pasted-number.js';
 import { mayBeSize } from './pasted-party-columns.js';
-import { agreedSize, NUMBER_AFTER_NAME, partiesInCell, plusOnesInCell, takePartyMarks } from './pasted-party.js';
+import {
+  agreedSize,
+  NUMBER_AFTER_NAME,
+  partiesInCell,
+  plusOnesInCell,
+  sizeOfWord,
+  takePartyMarks,
+} from './pasted-party.js';
 import {
   damage,
   digitCount,
@@ -40,23 +47,26 @@ function readParty(filled, nameMarks) {
   }
   const cells = filled.filter(isPartyColumn).map((cell) => ({ ...cell, text: tidy(cell.text) }));
   const sizes = cells.filter(({ role }) => role === 'partySize');
-  const { size = 1, error } = agreedSize([
+  const { size, error } = agreedSize([
     ...sizes.flatMap(({ text, heading }) => partiesInCell(text, heading)),
     ...nameMarks,
   ]);
   if (error) return { error };
+  const cards = filled.find(({ kind, role, text }) => kind === 'cardCount' && role === 'notes' && text > 1);
+  if (cards && sizes.some(({ text }) => sizeOfWord(text))) {
+    return { error: `This row has ${cards.text} cards, and a guest gets one. Write how many people it admits.` };
+  }
   if (typeof size === 'string' && hasLetter(size)) {
     return { error: `"${size}" is not a party size. Write a number, Single or Double.` };
   }
   const plusOnes = cells.filter(({ role }) => role === 'plusOnes');
   const unread = plusOnes.find(({ text }) => plusOnesInCell(text) === undefined);
   if (unread) return { error: `Write a number under ${columnName(unread)}, in place of "${unread.text}".` };
-  return {
-    size: typeof size === 'string' ? size : plusOnes.reduce((sum, { text }) => sum + plusOnesInCell(text), size),
-  };
+  if (typeof size === 'string' || plusOnes.length === 0) return { size };
+  return { size: plusOnes.reduce((sum, { text }) => sum + plusOnesInCell(text), size ?? 1) };
 }
 
-function readCells(filled, columns, readPhone) {
+function readCells(filled, { columns, isChosen }, readPhone) {
   const withRole = (role) => filled.filter((cell) => cell.role === role);
   const names = sortedBy(rankIn(NAME_KINDS), withRole('name'));
   const [phoneCell, ...otherPhones] = sortedBy(rankIn(PHONE_KINDS), withRole('phone'));
@@ -72,6 +82,10 @@ function readCells(filled, columns, readPhone) {
   if (holdsPhone(written))
     return { error: 'There is a phone number in this name. Give each guest a row, and each number a cell.' };
   if (!phoneCell || !/\d/.test(tidy(phoneCell.text))) return { error: NO_PHONE, isUnfilled: !written && !phoneCell };
+  const rival = otherPhones.find(({ kind, text }) => kind === 'likePhone' && text !== phoneCell.text);
+  if (rival && phoneCell.kind === 'likePhone' && !isChosen) {
+    return { error: `Is the guest's phone under ${columnName(phoneCell)} or ${columnName(rival)}? Say which.` };
+  }
 
   const digits = phoneInCell(phoneCell.text);
   const { phone, error } = digitCount(digits) > LONGEST_PHONE ? { error: TWO_PHONES } : readPhone(digits);
@@ -114,7 +128,7 @@ export function readTableRow({ text, cells }, table, readPhone) {
   const isChatLine = isProse(text, separator) && !filled.some(isPartyColumn);
   if (isSimple(columns) && (overflows || isChatLine || !(hasPhone || isChosen))) return null;
   if (overflows || (!hasPhone && cells.some(isSurelyPhoneCell))) return { error: OUT_OF_LINE };
-  const read = readCells(filled, columns, readPhone);
+  const read = readCells(filled, table, readPhone);
   const [, , afterName] = (isChatLine && NUMBER_AFTER_NAME.exec(read.fields?.name)) || [];
   return afterName ? { error: `Is ${afterName} the party size? Write it as (${afterName}), or take it out.` } : read;
 }

@@ -190,3 +190,55 @@ test('columns override the reading, with headings or without', () => {
   assert.deepEqual(guest(sheet, 'name', 'phone', 'notes', 'notes'), ['Asha', 1, 'Heads: 3\nSide: Bride']);
   assert.deepEqual(guest(['Asha, 0712000001, 12'], 'name', 'phone', 'notes'), ['Asha', 1, '12']);
 });
+
+describe('a list in parts', () => {
+  const [asha, juma, rose] = ['Asha', 'Juma', 'Rose'].map((name, at) => `${name}→071200000${at}`);
+
+  test('takes the party size from the title of each, unless a guest has their own', () => {
+    for (const lines of [
+      ['*DOUBLE*', asha, `${juma}→3`, 'Singles:', rose],
+      ['KADI ZA DOUBLE', 'Jina→Simu→Idadi', asha, `${juma}→3`, 'KADI ZA SINGLE→→', 'Jina→Simu→Idadi', rose],
+    ]) {
+      assert.deepEqual([sizesOf(read(lines)), faultsOf(read(lines))], [[2, 3, 1], []]);
+    }
+  });
+
+  test('hands back those whom the title may not be meant for', () => {
+    for (const lines of [
+      ['Double', asha, 'Upande wa bibi harusi', juma],
+      [asha, 'Double', juma],
+    ]) {
+      assert.match(faultsOf(read(lines)).pop().message, /Is "Double", above, meant for this guest/);
+      assert.equal(read(lines).guests.length, 1);
+    }
+  });
+});
+
+test("the phone of whoever invited a guest is never taken for the guest's", () => {
+  const row = 'Mama Neema→0754000001→Asha Mushi→0712000001';
+  for (const headings of [
+    'Mwalikaji→Simu ya mwalikaji→Mgeni→Simu ya mgeni',
+    'Mjumbe→Simu ya mjumbe→Jina→Namba ya simu ya mwalikwa',
+    "Inviter name→Inviter's phone→Guest→Phone",
+  ]) {
+    const [{ name, phone }] = read([headings, row]).guests;
+    assert.deepEqual([name, phone], ['Asha Mushi', PHONE]);
+  }
+  const unclear = ['Mjumbe→Simu ya mjumbe→Jina→Simu yake', row];
+  assert.match(faultsOf(read(unclear))[0].message, /"Simu ya mjumbe" or "Simu yake"/);
+  assert.equal(read(unclear, ['notes', 'notes', 'name', 'phone']).guests[0].phone, PHONE);
+});
+
+test('two double cards are not one', () => {
+  const rows = ['Asha→0712000001→1→Double', 'Juma→0712000002→2→Double', 'Rose→0712000003→→Double x2'];
+  const list = read(['Jina→Simu→Idadi ya kadi→Aina', ...rows]);
+  assert.deepEqual([sizesOf(list), faultsOf(list).map(({ line }) => line)], [[2], [3, 4]]);
+});
+
+test("a card's short word is not left in the name", () => {
+  const { guests } = read(['Jina→Simu', ...['Asha - D', 'Asha Dbl', 'Asha (mbili)'].map((name) => `${name}→${PHONE}`)]);
+  assert.deepEqual(
+    guests.map(({ name, partySize }) => [name, partySize]),
+    Array(3).fill(['Asha', 2]),
+  );
+});

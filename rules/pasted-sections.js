@@ -1,0 +1,39 @@
+// A list may be in parts, under titles such as KADI ZA DOUBLE, with no party size beside each guest.
+import { LONGEST_LINE } from './pasted-text.js';
+import { sizeOfWord } from './pasted-party.js';
+import { wordsOf } from './search-words.js';
+
+const BESIDE_CARD_WORD = /^(?:kadi|cards?|za|ya|wa|wenye|watu|mtu|wageni|waalikwa|guests|list|orodha|of|for)$/;
+
+function sizeInTitle(text) {
+  if (text.length > LONGEST_LINE) return undefined;
+  const [word, ...others] = wordsOf(text).filter((each) => !BESIDE_CARD_WORD.test(each));
+  return word?.length > 1 && others.length === 0 ? sizeOfWord(word.replace(/s$/, '')) : undefined;
+}
+
+/**
+ * Makes `inSection(row, read, isAside)`, to be given each row in turn with how it read → the same, with its section's party
+ * size where it names none, or `{error, isTitle}`.
+ */
+export function followSections() {
+  let section = null;
+  // Where a guest comes first, a line that says Double may as well belong to the guest above it.
+  let opensWithTitle;
+
+  return function inSection({ text, isHeading }, read, isAside) {
+    const size = read.fields ? undefined : sizeInTitle(text);
+    if (size || read.fields) opensWithTitle ??= Boolean(size);
+    if (size) {
+      section = { size, title: text.replace(/[\s,;|*]+/g, ' ').trim(), isSure: opensWithTitle, hasGuests: false };
+      return { ...read, isTitle: opensWithTitle };
+    }
+    if (!section) return read;
+    // Another title, or a total, may have ended the section.
+    if (isAside && !isHeading && !read.fields && section.hasGuests) section.isSure = false;
+    if (!read.fields) return read;
+    section.hasGuests = true;
+    if (read.fields.partySize !== undefined || section.size === 1) return read;
+    if (section.isSure) return { fields: { ...read.fields, partySize: section.size } };
+    return { error: `Is "${section.title}", above, meant for this guest? Write the party size beside them.` };
+  };
+}
