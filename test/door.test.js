@@ -134,6 +134,22 @@ onBothEngines('the door', (karibu) => {
     assert.deepEqual([changes.guests.map(({ id }) => id), changes.removedIds], [[one.id], [two.id]]);
   });
 
+  it('keeps a roster back for the wait that was asked, unless it has news', async () => {
+    const { cursor } = await roster();
+    const askedAt = performance.now();
+    assert.deepEqual((await roster(`${cursor}&wait=0.2`)).guests, []);
+    assert.ok(performance.now() - askedAt > 190);
+
+    const waiting = roster(`${cursor}&wait=10`);
+    await checkIn(one);
+    assert.deepEqual(
+      (await waiting).guests.map(({ id }) => id),
+      [one.id],
+    );
+    assert.equal((await roster('nonsense&wait=10')).full, true);
+    await assertRefused(scanner.get(`/days/${day.id}/scan-roster?wait=11`), 422, 'invalid', /0 to 10 seconds/);
+  });
+
   it("sends the whole list for a cursor that is not this day's", async () => {
     const other = await createWedding(owner);
     const { cursor } = await owner.ok.get(`/days/${other.day.id}/scan-roster`);

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { signedCursors, unseenBy, wentBack } from '../db/cursors.js';
 import { joinAsJsonArray } from '../db/queries.js';
 import { notFound } from '../refusal.js';
@@ -28,16 +29,21 @@ const CHANGED = `day_id = $1 and ${unseenBy('$3')}`;
 const WHOLE = rosterOf('day_id = $1', "'{}'::text[]");
 const CHANGES = rosterOf(CHANGED, `array(select id from removed_guests where ${CHANGED})`);
 
-/** → `read(tx, dayId, {since, standby})`, which gives the roster as JSON, and notes that its gate was heard. */
+/**
+ * → `read(tx, dayId, {since, standby, onlyNews})`, which gives the roster as JSON, and notes that its gate was heard.
+ * With `onlyNews` it gives null when no guest or card has changed.
+ */
 export async function rosterReader(db) {
   const cursors = await signedCursors(db);
 
-  return async function read(tx, dayId, { since, standby = false }) {
+  return async function read(tx, dayId, { since, standby = false, onlyNews = false }) {
     const seen = cursors.read(dayId, since);
     const rows = await (seen ? tx.tuples(CHANGES, [dayId, standby, seen]) : tx.tuples(WHOLE, [dayId, standby]));
     if (rows.length === 0) throw notFound('day');
     const { snapshot, ...details } = JSON.parse(rows[0][0]);
     if (seen && wentBack(seen, snapshot)) return read(tx, dayId, { standby });
+    const changes = rows.length - 1 + details.removedIds.length + details.replacedCards.length;
+    if (onlyNews && seen && changes === 0) return null;
     const head = JSON.stringify({ ...details, cursor: cursors.write(dayId, snapshot), full: !seen });
     return Buffer.concat([
       Buffer.from(`${head.slice(0, -1)},"guests":`),
@@ -45,4 +51,15 @@ export async function rosterReader(db) {
       Buffer.from('}'),
     ]);
   };
+}
+
+const LOOK_AGAIN_SECONDS = 2;
+
+/** Calls `read({onlyNews})` until it has news or `seconds` are up. Nothing of the database is held in between. */
+export async function waitForNews(read, seconds) {
+  for (let left = seconds; ; left -= LOOK_AGAIN_SECONDS) {
+    const roster = await read({ onlyNews: left > 0 });
+    if (roster) return roster;
+    await pause(1_000 * Math.min(left, LOOK_AGAIN_SECONDS));
+  }
 }

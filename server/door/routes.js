@@ -6,7 +6,7 @@ import { described, sendJson, sendNothing, time } from '../http/route.js';
 import { admit, undoCheckIn } from './check-in.js';
 import { listGates } from './gates.js';
 import { listDoorLog } from './log.js';
-import { rosterReader } from './roster.js';
+import { rosterReader, waitForNews } from './roster.js';
 import { recordWalkIn, undoWalkIn } from './walk-ins.js';
 
 export const RosterGuest = z.object({
@@ -55,6 +55,7 @@ const Gate = z.object({
   isSilent: z.boolean(),
 });
 
+const WAIT_RULE = 'A wait is 0 to 10 seconds.';
 const OP_ID_RULE = 'An opId is 1 to 128 ASCII characters.';
 const arrival = z.object({
   opId: z.string(OP_ID_RULE).regex(/^[ -~]{1,128}$/, OP_ID_RULE),
@@ -69,11 +70,18 @@ export async function doorRoutes(app) {
   app.get(
     '/days/:id/scan-roster',
     described("Read a day's roster, or what changed since a cursor", {
-      querystring: z.object({ since: z.string().optional(), standby: z.stringbool().optional() }),
+      querystring: z.object({
+        since: z.string().optional(),
+        standby: z.stringbool().optional(),
+        wait: z.coerce.number(WAIT_RULE).min(0, WAIT_RULE).max(10, WAIT_RULE).optional(),
+      }),
       answer: Roster,
     }),
-    async (request, reply) =>
-      sendJson(reply, await request.asUser((tx) => readRoster(tx, request.params.id, request.query))),
+    async (request, reply) => {
+      const { wait = 0, ...query } = request.query;
+      const read = (options) => request.asUser((tx) => readRoster(tx, request.params.id, { ...query, ...options }));
+      return sendJson(reply, await waitForNews(read, wait));
+    },
   );
 
   app.post(

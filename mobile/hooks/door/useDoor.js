@@ -49,7 +49,7 @@ export function useDoorDay(dayId, isFollowed) {
   useEffect(() => {
     if (!isFollowed) return;
     door.refresh(dayId);
-    const timer = setInterval(() => door.refresh(dayId), POLL_MS);
+    const timer = setInterval(() => door.follow(dayId), POLL_MS);
     return () => clearInterval(timer);
   }, [door, dayId, isFollowed]);
   return useSyncExternalStore(door.subscribe, () => door.view(dayId));

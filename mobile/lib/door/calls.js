@@ -33,11 +33,18 @@ export function createCalls(api) {
     }
   }
 
-  /** The roster's changes since `cursor`, or `{isGone: true}` when the day is not, or no longer, this user's. */
-  function fetchRoster(dayId, { cursor, isStandby }) {
-    const query = [cursor && `since=${encodeURIComponent(cursor)}`, isStandby && 'standby=true'].filter(Boolean);
+  /**
+   * The roster's changes since `cursor`, or `{isGone: true}` when the day is not, or no longer, this user's.
+   * While there are none, the server keeps its answer back for up to `waitSeconds`.
+   */
+  function fetchRoster(dayId, { cursor, isStandby, waitSeconds = 0 }) {
+    const query = [
+      cursor && `since=${encodeURIComponent(cursor)}`,
+      isStandby && 'standby=true',
+      waitSeconds && `wait=${waitSeconds}`,
+    ].filter(Boolean);
     const path = `/days/${encodeURIComponent(dayId)}/scan-roster${query.length > 0 ? `?${query.join('&')}` : ''}`;
-    return api.get(path, { timeout: cursor ? SHORT_WAIT_MS : WHOLE_ROSTER_WAIT_MS }).then(
+    return api.get(path, { timeout: cursor ? SHORT_WAIT_MS + 1_000 * waitSeconds : WHOLE_ROSTER_WAIT_MS }).then(
       (roster) => (roster?.dayId === dayId ? roster : null),
       (error) => finalRefusal(error) && { isGone: true },
     );

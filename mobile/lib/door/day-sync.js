@@ -4,6 +4,9 @@ import { createRoster } from './roster.js';
 
 // With nothing new, a save only keeps "saved at 17:42" true.
 const IDLE_SAVE_MS = 30_000;
+// A quiet door makes one request that waits for news in place of four. A busy one would rather learn soon of a lost signal.
+const QUIET_AFTER_MS = 20_000;
+const WAIT_SECONDS = 6;
 
 /**
  * Keeps one day's roster in step with the server, and in storage. `state.phase` is `loading` until there is a roster
@@ -14,6 +17,9 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
   let lastSaveAt = -Infinity;
   let isUnread = false;
   let isDoorOpen = false;
+  let lastNewsAt = deviceNow();
+  let isListening = false;
+  let heard = null;
 
   function update(changes) {
     Object.assign(state, changes);
@@ -45,6 +51,7 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
     update({ phase: 'ready', roster, details, isInTouch: true });
 
     const hasNews = full || ids.length > 0 || settledIds.length > 0;
+    if (hasNews) lastNewsAt = deviceNow();
     if (!hasNews && Math.abs(deviceNow() - lastSaveAt) < IDLE_SAVE_MS) return;
     lastSaveAt = deviceNow();
     const isSaved = await succeeds(saved.save(details, roster, ids));
@@ -52,15 +59,22 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
     if (isSaved && settledIds.length > 0) await queue.erase(settledIds);
   }
 
+  async function request(options) {
+    // Only a roster asked for after an operation ended is sure to include it.
+    const settledIds = queue.settled().flatMap((operation) => (operation.dayId === dayId ? [operation.id] : []));
+    const [cursor, askedAt] = [state.details?.cursor, deviceNow()];
+    return { cursor, settledIds, askedAt, answer: await calls.fetchRoster(dayId, { cursor, ...options }) };
+  }
+
   const ask = oneAtATime(async () => {
     await loaded;
     if (isUnread && !state.roster && state.phase !== 'gone') await readSaved();
     const isStandby = !isDoorOpen;
     isDoorOpen = false;
-    // Only a roster asked for after an operation ended is sure to include it.
-    const settledIds = queue.settled().flatMap((operation) => (operation.dayId === dayId ? [operation.id] : []));
-    const askedAt = deviceNow();
-    const answer = await calls.fetchRoster(dayId, { cursor: state.details?.cursor, isStandby });
+    // What was heard is out of date if another answer has moved the cursor meanwhile.
+    const current = heard?.cursor === state.details?.cursor ? heard : null;
+    heard = null;
+    const { answer, settledIds, askedAt } = current ?? (await request({ isStandby }));
     if (!answer) return update({ isInTouch: false, phase: state.phase === 'loading' ? 'missing' : state.phase });
     if (answer.isGone) return wipe(settledIds);
     await Promise.all([clock.correct(answer.serverTime, askedAt), take(answer, settledIds)]);
@@ -72,5 +86,17 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
     return ask();
   }
 
-  return { state, loaded, refresh };
+  /** An open door's poll. Its wait is outside the line of requests, so that looking up a card is not held behind it. */
+  async function follow() {
+    if (isListening) return;
+    const isQuiet = state.phase === 'ready' && state.isInTouch && deviceNow() - lastNewsAt > QUIET_AFTER_MS;
+    if (isQuiet) {
+      isListening = true;
+      heard = await request({ waitSeconds: WAIT_SECONDS });
+      isListening = false;
+    }
+    await refresh({ isStandby: false });
+  }
+
+  return { state, loaded, refresh, follow };
 }

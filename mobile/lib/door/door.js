@@ -16,7 +16,7 @@ const RECHECK_HELD_MS = 10_000;
 
 /**
  * One user's door on this device: rosters, the queue of check-ins and the notices, all kept in `storage`
- * (AsyncStorage's interface). It starts no timer: whoever holds it calls `refresh`, `drain` and `catchUp`.
+ * (AsyncStorage's interface). It starts no timer: whoever holds it calls `follow`, `drain` and `catchUp`.
  */
 export function createDoor({ userId, storage, api, deviceNow, newId }) {
   const prefix = `door/${userId}`;
@@ -94,10 +94,10 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
       qrToken,
     });
 
-  async function refresh(dayId, isStandby) {
-    const { state, refresh: ask } = day(dayId);
+  async function sync(dayId, ask) {
+    const { state } = day(dayId);
     const hadRoster = Boolean(state.roster);
-    await ask({ isStandby });
+    await ask();
     // Someone taken off one day has probably lost the others too.
     if (hadRoster && state.phase === 'gone') askedAt.clear();
     if (!state.isInTouch) return;
@@ -105,6 +105,8 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     if (state.phase === 'gone') await sender.expire(dayId);
     else if (queue.held().length > 0) sender.drain();
   }
+
+  const refresh = (dayId, isStandby) => sync(dayId, () => day(dayId).refresh({ isStandby }));
 
   const rosterKeys = () => keysUnder(storage, `${prefix}/rosters`).catch(() => []);
   const notAskedFor = (span) => (dayId) => !(Math.abs(deviceNow() - askedAt.get(dayId)) < span);
@@ -132,6 +134,8 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     reportRepeat: (dayId, guest, qrToken) => record(dayId, { action: 'repeat', guestId: guest.id, qrToken }),
     drain: sender.drain,
     refresh: (dayId) => refresh(dayId, false),
+    /** As `refresh`, for a timer: at a quiet door it costs less data, and may take some seconds. */
+    follow: (dayId) => sync(dayId, day(dayId).follow),
     /** Saves a day's roster for a door that may be opened later. */
     prepare: (dayId) => refresh(dayId, true),
     catchUp,

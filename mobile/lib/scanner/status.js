@@ -1,8 +1,8 @@
 // Whether this phone can be trusted without a signal, in words.
 import { doorTime } from './wording';
 
-// Polls come every 2 s, so this is a few of them in a row with no answer.
-const OUT_OF_TOUCH_MS = 7_000;
+// A quiet door is answered every 8 s, so this is an answer that is well overdue.
+const OUT_OF_TOUCH_MS = 13_000;
 
 function describeReadiness({ phase, saveFailed, counts }, { canDecode, isAppSaved }, t) {
   const loading = { tone: 'neutral', icon: 'cloud-download-outline' };
