@@ -47,7 +47,8 @@ function* judgeTables(rows, asides, chosen) {
  * Makes `read(text, columns?)`, a generator that yields after each small step, so that a long list holds up nothing.
  * `phoneOptions` is `{country, practice}`, and `columns` a role for each column of the first table. It returns
  * `{rows, table, isTooLong}`:
- * - each row that is not empty as `{line, text, headingRow}`, with `guest`, or with `error` and perhaps `notAGuest`;
+ * - each row that is not empty as `{line, text, headingRow}` and what `followSections` adds, with `guest`, or with
+ *   `error` and perhaps `notAGuest`;
  * - the first table's `{separator, headings, columns, isPlainList, isChosen}`, if there is one.
  * Phones take most of the time, so they are remembered for when the text is read again.
  */
@@ -73,12 +74,12 @@ export function createPasteReader(phoneOptions) {
       const alone = row.isHeading
         ? { error: HEADINGS }
         : ((table && readTableRow(row, table, readKnownPhone)) ?? readGuestLine(row.text, readKnownPhone, otherNumber));
-      const { fields, error, isUnfilled, isTitle } = inSection(row, alone, Boolean(asides[at]));
+      const { fields, error, isUnfilled, isTitle, ...place } = inSection(row, alone, Boolean(asides[at]));
       const aside = asides[at] ?? ((isUnfilled || isTitle) && error);
       const result = fields ? checked(fields) : aside ? { error: aside, notAGuest: true } : { error };
       if (row.isHeading) otherNumber = table.columns.find(holdsOtherNumbers)?.heading;
       else if (result.notAGuest) otherNumber ??= otherNumberIn(row.text);
-      rows.push({ line: row.line, text: row.text, headingRow: table?.headingRow ?? null, ...result });
+      rows.push({ line: row.line, text: row.text, headingRow: table?.headingRow ?? null, ...place, ...result });
       yield;
     }
     return { rows, table: [...tables.values()][0] ?? null, isTooLong: false };

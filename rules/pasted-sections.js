@@ -13,7 +13,7 @@ function sizeInTitle(text) {
 
 /**
  * Makes `inSection(row, read, isAside)`, to be given each row in turn with how it read → the same, with its section's party
- * size where it names none, or `{error, isTitle}`.
+ * size where it names none. A row in a section gains `titleRow`; a title, `isTitle`; and a doubt, `dependsOnPlace`.
  */
 export function followSections() {
   let section = null;
@@ -24,16 +24,19 @@ export function followSections() {
     const size = read.fields ? undefined : sizeInTitle(text);
     if (size || read.fields) opensWithTitle ??= Boolean(size);
     if (size) {
-      section = { size, title: text.replace(/[\s,;|*]+/g, ' ').trim(), isSure: opensWithTitle, hasGuests: false };
+      section = { size, titleRow: text, isSure: opensWithTitle, hasGuests: false };
       return { ...read, isTitle: opensWithTitle };
     }
     if (!section) return read;
     // Another title, or a total, may have ended the section.
     if (isAside && !isHeading && !read.fields && section.hasGuests) section.isSure = false;
-    if (!read.fields) return read;
+    const { titleRow } = section;
+    if (!read.fields) return { ...read, titleRow };
     section.hasGuests = true;
-    if (read.fields.partySize !== undefined || section.size === 1) return read;
-    if (section.isSure) return { fields: { ...read.fields, partySize: section.size } };
-    return { error: `Is "${section.title}", above, meant for this guest? Write the party size beside them.` };
+    if (read.fields.partySize !== undefined || section.size === 1) return { ...read, titleRow };
+    if (section.isSure) return { fields: { ...read.fields, partySize: section.size }, titleRow };
+    const title = titleRow.replace(/[\s,;|*]+/g, ' ').trim();
+    const error = `Is "${title}", above, meant for this guest? Write the party size beside them.`;
+    return { error, titleRow, dependsOnPlace: true };
   };
 }

@@ -37,7 +37,8 @@ export function usePastedList({ country }, dayId) {
     if (table && !table.isPlainList) choose(settled(table));
     setText(leftover);
     setAttempt(null);
-    setLast({ added, leftover, refusals: new Map(refused.map((row) => [row.text, reasons.get(row.line)])) });
+    const kept = [...refused, ...sorted.faults.filter(({ dependsOnPlace }) => dependsOnPlace)];
+    setLast({ added, leftover, refusals: new Map(kept.map((row) => [row.text, reasons.get(row.line)])) });
   }
 
   function add() {

@@ -5,7 +5,7 @@ const isSameName = (one, other) => one === other || wordsOf(one).join() === word
 
 /**
  * Sorts the `rows` of a paste, for a list that has `listed` guests → `{faults, repeats, ready, passedOver}`.
- * `refusals` holds the server's reasons by the text of their row, so that they follow the row through edits.
+ * `refusals` holds reasons that a row does not give by itself, by its text, so that they follow the row through edits.
  */
 export function sortPaste(rows, listed, refusals) {
   const names = new Map(listed.map(({ phone, name }) => [phone, name]));
@@ -24,10 +24,11 @@ export function sortPaste(rows, listed, refusals) {
   return sorted;
 }
 
-/** The text of `rows`, under the headings that they stood under. */
+/** The text of `rows`, under the titles and headings that they stood under. */
 export const textOfRows = (rows) =>
   rows
-    .flatMap(({ text, headingRow }, at) =>
-      headingRow && headingRow !== rows[at - 1]?.headingRow ? [headingRow, text] : [text],
-    )
+    .flatMap((row, at) => {
+      const above = ['titleRow', 'headingRow'].filter((key) => row[key] && row[key] !== rows[at - 1]?.[key]);
+      return [...above.map((key) => row[key]), row.text];
+    })
     .join('\n');
