@@ -105,6 +105,7 @@ test('pulling a screen down reads it again, with no poll to help', needsBrowser,
   async function pull() {
     const touch = (type, ...ys) =>
       touchScreen.send('Input.dispatchTouchEvent', { type, touchPoints: ys.map((y) => ({ x: 200, y })) });
+    await page.getByRole('progressbar', { name: 'Refreshing' }).waitFor({ state: 'detached' });
     await touch('touchStart', 200);
     for (const y of [240, 300, 360]) await touch('touchMove', y);
     await page.getByRole('progressbar', { name: 'Refreshing' }).waitFor();
@@ -121,4 +122,11 @@ test('pulling a screen down reads it again, with no poll to help', needsBrowser,
   await pull();
   await see(page, /Received\s*TZS 50,000\s*Items, by value\s*TZS 800,000/);
   await see(page.getByRole('group', { name: 'Total' }), '870,000');
+
+  for (const { id } of await owner.ok.get(gifts)) await owner.ok.delete(`/contributions/${id}`);
+  await pull();
+  await see(page, 'No contributions yet');
+  await owner.ok.post(gifts, { kind: 'cash', amount: 5_000, contributorName: 'Bibi' });
+  await pull();
+  await see(page, 'Bibi');
 });

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
+import { ScrollBody } from '@/components/ui/Screen';
 import { dayPath } from '@/lib/shell/routes';
 import { cardsAndPeople } from '@/lib/words';
 import { GuestRow } from './GuestRow';
@@ -37,8 +38,13 @@ export const GuestList = ({ query, filter, selection: { ids, toggle }, ...view }
   const list = useRef(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter, isByName]);
 
-  if (shown.length === 0)
-    return <EmptyState icon="search" title="No guest matches" message="Try another filter, or fewer letters." />;
+  if (shown.length === 0) {
+    return (
+      <ScrollBody>
+        <EmptyState icon="search" title="No guest matches" message="Try another filter, or fewer letters." />
+      </ScrollBody>
+    );
+  }
   return (
     <List
       ItemSeparatorComponent={null}

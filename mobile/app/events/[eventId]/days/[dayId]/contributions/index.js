@@ -34,7 +34,7 @@ const ContributionsScreen = () => {
       title="Contributions"
       subtitle={day.label}
       query={query}
-      scroll={false}
+      scroll={!query.data?.length}
       footer={query.data?.length > 0 && add}
     >
       <QueryState query={query} empty={empty}>

@@ -30,7 +30,7 @@ const DoorLogScreen = () => {
       title="Door log"
       subtitle={day.label}
       query={query}
-      scroll={query.data?.length === 0}
+      scroll={!query.data?.length}
       footer={<PrintListButton {...{ event, day }} />}
     >
       <QueryState query={query} empty={empty}>
