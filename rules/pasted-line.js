@@ -27,12 +27,15 @@ const MONEY =
 const SHORT_MONEY = '(?:elfu|laki|milioni) [1-9]\\d{0,2}(?![.,]\\d)|[1-9]\\d{0,2}(?:\\.\\d)?[km]';
 const NOTE = new RegExp(`([\\s,;|])\\(?(${NUMBERED}|${MONEY}|${SHORT_MONEY})\\)?(?!\\d|,\\d{3}\\b|\\p{L})`, 'giu');
 const NAMES_A_NUMBER = / (kadi|cards?|no\.?|namba|number|#)$/i;
-// After a name in capitals, a word without one may be what was pledged, as in `Fred kreti 5`.
-const THING_AFTER_NAME = /\p{Lu}\S* \p{Lu}\S* (\p{Ll}+)$/u;
+// After a name in capitals, a word without one may be what the number counts: `Deo Kessy kreti 5`, `Balozi wa nyumba 10`.
+const THING_AFTER_NAME = /\p{Lu}\S* (?:\p{Lu}\S*|wa|ya|la|cha) (\p{Ll}+)$/u;
+// WhatsApp's way to cross out. One ~ alone comes before a sender's name.
+const STRUCK_OUT = /~[^~\s][^~]*[^~\s]~/;
 
 function problemOf(line) {
   if (damage(line)) return damage(line);
   if (hasOpenQuote(line)) return OPEN_QUOTE;
+  if (STRUCK_OUT.test(line)) return 'This guest is struck out. Delete the line, or take off the ~ marks to add them.';
   return /[\t,;] ?-\d\d?(?![\d -]*\d)/.test(line) ? 'A party size cannot be negative.' : null;
 }
 

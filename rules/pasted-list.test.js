@@ -277,4 +277,11 @@ test('what a guest pledged is never their party size', () => {
     }
   }
   assert.match(read('Deo Kessy kreti 5 0712000001').rejected[0].message, /Is 5 the party size, or "kreti"/);
+  assert.match(read('Balozi wa nyumba 10 0712000001').rejected[0].message, /Is 10 the party size, or "nyumba"/);
+});
+
+test('a guest who is struck out in a chat is handed back', () => {
+  const { guests, rejected } = read('~1. Asha 0712000001~\n2. ~Juma Said~ 0712000002\n~ Rose 0712000003');
+  assert.deepEqual([guests.map(({ name }) => name), rejected.map(({ line }) => line)], [['Rose'], [1, 2]]);
+  assert.match(rejected[0].message, /struck out/);
 });
