@@ -19,7 +19,7 @@ export const ContributionTotals = ({ totals, entries }) => {
           {formatMoney(total, currency)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-x-6 gap-y-3">
         <Fact className="grow" label="Received" value={formatMoney(money, currency)} />
         {items !== '0' && <Fact className="grow" label="Items, by value" value={formatMoney(items, currency)} />}
         <Fact className="grow" label="Pledged" value={formatMoney(pledged, currency)} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { dayPath } from '@/lib/shell/routes';
 
 const AddButton = ({ day, className }) => (
@@ -28,16 +29,18 @@ const ImportButtons = ({ day, onLeave }) => {
   );
 };
 
-export const NoGuests = ({ day }) => (
-  <EmptyState
-    icon="people"
-    title="No guests yet"
-    message="Each day keeps its own list. Add guests one by one, or many at once."
-  >
-    <AddButton day={day} />
-    <ImportButtons day={day} />
-  </EmptyState>
-);
+export const NoGuests = ({ day }) => {
+  const how =
+    useWorkspace().days.length > 1
+      ? 'Add guests here, or select them on another day’s list and tap Copy.'
+      : 'Add guests one by one, or many at once.';
+  return (
+    <EmptyState icon="people" title="No guests yet" message={`Each day keeps its own list. ${how}`}>
+      <AddButton day={day} />
+      <ImportButtons day={day} />
+    </EmptyState>
+  );
+};
 
 export const AddGuestsBar = ({ day }) => {
   const [importing, setImporting] = useState(false);

@@ -15,7 +15,9 @@ export const CannotComeSwitch = ({ guest }) => {
         <Pressable accessible={false} tabIndex={-1} onPress={toggle} className="min-h-11 flex-1 justify-center">
           <Text className="text-base text-ink">Cannot come</Text>
           <Text className="text-xs text-label">
-            {isOn ? 'No ready-made reminders go to them. Their card still admits them.' : 'Counted as expected.'}
+            {isOn
+              ? 'No ready-made reminders go to them. Their card still admits them.'
+              : 'Turn on if they have sent apologies.'}
           </Text>
         </Pressable>
         <Switch

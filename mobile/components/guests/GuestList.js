@@ -41,7 +41,11 @@ export const GuestList = ({ query, filter, selection: { ids, toggle }, ...view }
   if (shown.length === 0) {
     return (
       <ScrollBody>
-        <EmptyState icon="search" title="No guest matches" message="Try another filter, or fewer letters." />
+        <EmptyState
+          icon="search"
+          title="No guest matches"
+          message={query === '' ? 'Try another filter.' : 'Try fewer letters, or another filter.'}
+        />
       </ScrollBody>
     );
   }

@@ -14,9 +14,7 @@ export const FormScreen = ({ form, saveLabel, onSave = form.submit, extraAction,
       <>
         <FormError control={form.control} />
         {/* The field at fault may be scrolled out of sight. */}
-        {hasFieldErrors(form) && (
-          <Text className="text-center text-sm text-bad">Not saved. Check the marked field.</Text>
-        )}
+        {hasFieldErrors(form) && <Text className="text-center text-sm text-bad">Not saved. Check what is marked.</Text>}
         <View className="flex-row gap-2.5">
           {extraAction}
           <Button label={saveLabel} className="flex-1" busy={form.busy} onPress={onSave} />
