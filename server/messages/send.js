@@ -34,7 +34,7 @@ const QUEUE_SEND = `
   values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, 'queued', clock())
   on conflict (id) do update
     set state = 'queued', queued_at = clock(), total = excluded.total, skipped = excluded.skipped, guest_ids = null,
-      missed_reason = null`;
+      missed_reason = null, language = excluded.language`;
 
 function skippedInPreview({ order, messages, skipped }) {
   if (!order.skipped) return [];

@@ -49,7 +49,8 @@ const SKIPPED_NAMES = `(
 )`;
 
 const sends = (...more) => `
-  select sent.id, sent.day_id, sent.kind, sent.template_id, sent.text, sent.language, sent.filter, sent.state,
+  select sent.id, sent.day_id, sent.kind, sent.template_id, sent.text, sent.filter, sent.state,
+    coalesce(sent.language, (select language from events where id = sent.event_id)) as language,
     sent.guest_ids, sent.timing as "when", sent.due_at, sent.missed_reason,
     sent.created_at, sent.queued_at, (select display_name from users where id = sent.created_by) as by_name,
     sent.total, jsonb_array_length(sent.skipped) as skipped_count, ${SAMPLE} as sample, ${['tally.*', ...more].join(', ')}

@@ -23,10 +23,10 @@ export function requireState(send, ...states) {
   throw new Refusal(409, 'already_sent', `This reminder ${news[send.state] ?? 'was cancelled'}.`);
 }
 
-const storable = ({ templateId, text, language, filter, guestIds, when }, { event }) => [
+const storable = ({ templateId, text, language, filter, guestIds, when }) => [
   templateId,
   text,
-  language ?? event.language,
+  language,
   filter,
   guestIds && [...new Set(guestIds)],
   JSON.stringify(when),
@@ -48,7 +48,7 @@ export async function planOrders(tx, day, orders, settings, { onlyOnce = false }
   const scene = await readScene(tx, day, settings);
   const [ids, added] = [[], new Map()];
   for (const order of orders) {
-    const [due, values] = [dueAtOrRefuse(order, scene), storable(order, scene)];
+    const [due, values] = [dueAtOrRefuse(order, scene), storable(order)];
     requireSayable(order, scene);
     const twinId = onlyOnce && (await tx.value(FIND_TWIN, [day.id, ...values]));
     const sameness = JSON.stringify(values);
@@ -74,7 +74,7 @@ export async function changePlanned(tx, day, send, changes, settings) {
   await tx.run(
     `update sends set due_at = $2, template_id = $3, text = $4, language = $5, filter = $6, guest_ids = $7, timing = $8
      where id = $1`,
-    [send.id, due, ...storable(order, scene)],
+    [send.id, due, ...storable(order)],
   );
 }
 

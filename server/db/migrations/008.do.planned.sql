@@ -2,6 +2,8 @@
 alter table sends add timing jsonb, add due_at timestamptz, add missed_reason text,
   add check (state <> 'planned' or due_at is not null),
   add check (state <> 'missed' or missed_reason is not null);
+-- One that was planned without a language takes the event's when it fires.
+alter table sends alter language drop not null, add check (language is not null or queued_at is null);
 create index due on sends (due_at) where state = 'planned';
 
 grant update (timing, due_at, missed_reason) on sends to karibu_app;
