@@ -117,6 +117,43 @@ onBothEngines(
       assert.deepEqual([await at.stateOf(send), at.texts().length, await at.get('planned')], [QUEUED, 3, []]);
     });
 
+    it('is not stopped or cancelled by a dismissal from a phone that still shows it as missed', async (t) => {
+      const { at, send } = await planOne();
+      const [plannedAgain, stillMissed] = [await at.plan(), await at.plan({ daysBefore: 30, time: '10:00' })];
+      await at.moveTo('2027-05-01T13:00:00Z');
+      await karibu.gateway.goDown();
+      t.after(() => karibu.gateway.comeBack());
+      await at.host.ok.post(`/sends/${send.id}/fire`);
+      await at.moveTo('2027-05-10T13:00:00Z');
+
+      const dismiss = async ({ id }) => (await at.host.ok.delete(`/sends/${id}?only=missed`)).state;
+      assert.deepEqual(await Promise.all([send, plannedAgain, stillMissed].map(dismiss)), [
+        'queued',
+        'planned',
+        'cancelled',
+      ]);
+      await karibu.gateway.comeBack();
+      assert.equal((await at.settled(send)).counts.delivered, 3);
+    });
+
+    it("speaks the event's language of that moment, unless it was given one", async () => {
+      const { at, send } = await planOne();
+      const english = await at.plan(EVENING_BEFORE, { language: 'en' });
+      const languages = () => Promise.all([send, english].map(async (one) => (await at.read(one)).language));
+      await at.host.ok.patch(`/sends/${send.id}`, { filter: 'not_opened' });
+      await at.host.ok.patch(`/events/${at.event.id}`, { language: 'sw' });
+      assert.deepEqual(await languages(), ['sw', 'en']);
+
+      await at.reach(THAT_EVENING);
+      for (const one of [send, english]) await at.settled(one);
+      await at.host.ok.patch(`/events/${at.event.id}`, { language: 'en' });
+      assert.deepEqual(await languages(), ['sw', 'en']);
+      assert.deepEqual(
+        at.texts().map((text) => text.split(':')[0]),
+        [...Array(3).fill('Kumbusho'), ...Array(3).fill('Reminder')],
+      );
+    });
+
     it('finds its guests when it fires, and says who was left out', async () => {
       const { at, send } = await planOne();
       const added = await at.host.ok.post(`/days/${at.day.id}/guests`, { name: 'Zawadi', phone: '0714000001' });

@@ -60,11 +60,16 @@ export async function sendRoutes(app) {
 
   app.delete(
     '/sends/:id',
-    described('Stop what has not left of a send, cancel a planned one, or dismiss a missed one', { answer: Send }),
+    described('Stop what has not left of a send, cancel a planned one, or dismiss a missed one', {
+      querystring: z.object({
+        only: z.literal('missed').optional().describe('Leaves a send that is no longer missed as it is.'),
+      }),
+      answer: Send,
+    }),
     (request) =>
       request.asUser(async (tx) => {
         const send = await hostedForChange(tx, 'send', request.params.id);
-        await stopSend(tx, send);
+        if ([undefined, send.state].includes(request.query.only)) await stopSend(tx, send);
         return readSend(tx, send.id);
       }),
   );

@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLiveQuery } from '@/hooks/remote/useApiQuery';
 import { useSave } from '@/hooks/remote/useSave';
 import { api } from '@/lib/remote/api';
-import { keys, queryClient } from '@/lib/remote/query-client';
+import { keys, queryClient, refreshDay } from '@/lib/remote/query-client';
 
 /** The day's planned and missed reminders, soonest first. */
 export const usePlanned = (dayId) => useLiveQuery(keys.day(dayId, 'planned'), `/days/${dayId}/planned`);
@@ -24,3 +24,7 @@ export const useSavePlan = (dayId) =>
     send: (sends, keyed) => keyed.post(`/days/${dayId}/plan`, { sends }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: keys.day(dayId) }),
   });
+
+/** Takes a missed send → the send as it stands. One that a teammate has sent or planned again meanwhile is left alone. */
+export const useDismissMissed = (dayId) =>
+  useMutation({ mutationFn: ({ id }) => api.delete(`/sends/${id}?only=missed`), onSuccess: () => refreshDay(dayId) });
