@@ -2,6 +2,7 @@
 import { dueWords } from '@/lib/reminders/when';
 import { dayPath, sendPath } from '@/lib/shell/routes';
 import { countOf } from '@/lib/words';
+import { hasInvitationsOut } from './change-of-plan';
 import { daysUntil } from './day-progress';
 
 const step = (message, label, icon, href) => ({ message, label, icon, href });
@@ -44,8 +45,9 @@ export function nextStep({ event, day, summary, daysLeft, planned }) {
 }
 
 // What is said to the guests while they are still there is no thanks.
-const isThanks = ({ filter, state, queuedAt, dueAt }, day, event) =>
-  filter === 'arrived' &&
+const isThanks = ({ templateId, filter, state, queuedAt, dueAt }, day, event) =>
+  templateId === 'custom' &&
+  ['arrived', 'all'].includes(filter) &&
   ['planned', 'queued'].includes(state) &&
   daysUntil(day, event.timeZone, Date.parse(queuedAt ?? dueAt)) < 0;
 
@@ -55,14 +57,16 @@ export function stepAfterTheDay({ event, day, summary, isOver, sends }) {
     ...step(message, 'See the door log', 'list', dayPath(day, 'door-log')),
     isDone: true,
   });
-  if (summary.checkedIn === 0) return doorLog('This day has passed.');
+  if (summary.checkedIn === 0 && !hasInvitationsOut(summary)) return doorLog('This day has passed.');
   if (sends.some((send) => isThanks(send, day, event)))
     return doorLog('This day has passed, and its thanks are taken care of.');
   if (!isOver) return doorLog('You can thank your guests 24 hours after the start.');
+  const thanksTo = (audience) => sendPath(day, 'reminder', { template: 'thanks', audience });
+  if (summary.checkedIn > 0) return step(null, 'Thank those who came', 'heart', thanksTo('arrived'));
   return step(
-    null,
-    'Thank those who came',
+    'Nobody was checked in, so thanks go to everyone invited.',
+    'Thank your guests',
     'heart',
-    sendPath(day, 'reminder', { template: 'thanks', audience: 'arrived' }),
+    thanksTo('all'),
   );
 }

@@ -30,7 +30,8 @@ test('with a plan, the next step says when the next reminder goes', () => {
   });
 });
 
-const toArrivals = (state, queuedAt) => ({ filter: 'arrived', state, queuedAt });
+const toArrivals = (state, queuedAt) => ({ templateId: 'custom', filter: 'arrived', state, queuedAt });
+const THANKS_TO_ALL = { ...toArrivals('queued', '2027-06-13T14:00:00Z'), filter: 'all' };
 
 test.each([
   ['Thank those who came', 'the day is over', {}],
@@ -38,7 +39,9 @@ test.each([
   ['Thank those who came', 'thanks were stopped', { sends: [toArrivals('cancelled', '2027-06-13T14:00:00Z')] }],
   ['See the door log', 'they were thanked', { sends: [toArrivals('queued', '2027-06-13T14:00:00Z')] }],
   ['See the door log', 'a text would still carry the door code', { isOver: false }],
-  ['See the door log', 'nobody was checked in', { summary: ALL_DELIVERED }],
+  ['Thank your guests', 'nobody was checked in', { summary: ALL_DELIVERED }],
+  ['See the door log', 'everyone invited was thanked', { summary: ALL_DELIVERED, sends: [THANKS_TO_ALL] }],
+  ['See the door log', 'nobody was invited', { summary: { ...NOBODY, invited: 5, notSent: 5 } }],
 ])('after the day it is "%s" when %s', (label, _, standing) => {
   const summary = { ...ALL_DELIVERED, checkedIn: 4 };
   expect(stepAfterTheDay({ event, day: WEDDING, summary, isOver: true, sends: [], ...standing }).label).toBe(label);
