@@ -174,9 +174,13 @@ describe('planned reminders in the app', { ...needsBrowser, ...needsKannel }, ()
     });
     await host.ok.post(`/days/${day.id}/plan`, { sends: [7, 3, 0].map(reminder) });
     await host.ok.patch(`/days/${day.id}`, { startsAt: at('05-03 16:00') });
+    await host.ok.post(`/events/${day.eventId}/days`, { type: 'kitchen_party', startsAt: at('05-02 14:00') });
 
     const page = await open();
-    await see(page, '2 reminders were missed');
+    await see(page, 'Wedding: 2 reminders were missed');
+    await tap(page, 'Wedding', 'tab');
+    await see(page, '2 missed reminders');
+    await see(page, /^2 reminders were missed/);
     await seeButton(page, /^Next reminder Mon 3 May, 10:00/);
     await tap(page, 'See them');
     const missed = page.getByRole('group', { name: 'Missed reminder' });

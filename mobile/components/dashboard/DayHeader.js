@@ -8,6 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { DAY_ICONS } from '@/constants/day-icons';
 import { countdown, startWords } from '@/lib/days/day-progress';
 import { dayPath } from '@/lib/shell/routes';
+import { countOf } from '@/lib/words';
 
 export const DayFact = ({ icon, children }) => (
   <View className="flex-row gap-2">
@@ -19,12 +20,18 @@ export const DayFact = ({ icon, children }) => (
 );
 
 /** The picture, from edge to edge, under a card that says when and where the day is and goes on with `children`. */
-export const DayHeader = ({ event, day, daysLeft, facts, children }) => {
+export const DayHeader = ({ event, day, daysLeft, missedCount, facts, children }) => {
   const { t } = useTranslation();
   return (
     <View className="-mx-gutter -mt-gutter">
-      <Cover event={event} icon={DAY_ICONS[day.type]} className="aspect-[21/10] w-full px-gutter py-3">
+      <Cover
+        event={event}
+        icon={DAY_ICONS[day.type]}
+        className="aspect-[21/10] w-full flex-row flex-wrap gap-2 px-gutter py-3"
+      >
         {day.startsAt && <Pill label={countdown(daysLeft, t)} tone="brand" />}
+        {/* On a small phone the reminder itself is below the fold. */}
+        {missedCount > 0 && <Pill label={countOf(missedCount, 'missed reminder')} icon="warning" tone="warn" />}
       </Cover>
       <View className="mx-gutter -mt-7 gap-3 rounded-xl border border-line bg-surface p-gutter">
         <View className="flex-row">

@@ -17,7 +17,7 @@ import { DayFact, DayHeader } from './DayHeader';
 import { DayLinks, DayShortcuts } from './DayLinks';
 import { InvitationCounts } from './InvitationCounts';
 import { NextStep, NextStepSkeleton } from './NextStep';
-import { MissedReminders, NextReminder } from './ReminderNews';
+import { MissedOnOtherDay, MissedReminders, NextReminder } from './ReminderNews';
 
 const Expected = ({ summary: { peopleExpected, notComing } }) => (
   <DayFact icon="people-outline">
@@ -32,7 +32,7 @@ const StepAfterTheDay = ({ now, ...standing }) => {
 };
 
 /** One day's page of the dashboard, from the `query` of its summary. What needs an answer comes under the shortcuts. */
-export const DayOverview = ({ event, day, query }) => {
+export const DayOverview = ({ event, day, otherDays, query }) => {
   const now = useNow();
   const plan = usePlanned(day.id);
   const { missed, planned } = timelineOf(plan.data ?? []);
@@ -47,7 +47,7 @@ export const DayOverview = ({ event, day, query }) => {
   const expected = hasGuests && !isToday && !isPast && <Expected summary={summary} />;
   return (
     <>
-      <DayHeader event={event} day={day} daysLeft={daysLeft} facts={expected}>
+      <DayHeader event={event} day={day} daysLeft={daysLeft} missedCount={missed.length} facts={expected}>
         {showsArrivals && <Arrivals day={day} summary={summary} isPast={isPast} />}
         {isLoading && <NextStepSkeleton />}
         {step && <NextStep {...step} />}
@@ -55,6 +55,9 @@ export const DayOverview = ({ event, day, query }) => {
       </DayHeader>
       <DayShortcuts day={day} />
       <MissedReminders event={event} day={day} missed={missed} />
+      {otherDays.map((other) => (
+        <MissedOnOtherDay key={other.id} day={other} />
+      ))}
       <CardImageRetry event={event} />
       <UnfinishedSendCard event={event} day={day} />
       <PendingInvitations />

@@ -11,8 +11,8 @@ export const PlanTimes = ({ orders, place }) => (
   <View className="gap-2">
     {orders.map(({ when }) => (
       <View key={relationWords(when)} className="flex-row flex-wrap justify-between gap-x-3">
-        <Text className="text-base font-medium text-ink">{relationWords(when)}</Text>
-        <Text className="text-base text-label">{dueWords(dueAt(when, place), place)}</Text>
+        <Text className="text-sm font-semibold text-ink">{relationWords(when)}</Text>
+        <Text className="text-sm text-label">{dueWords(dueAt(when, place), place)}</Text>
       </View>
     ))}
   </View>

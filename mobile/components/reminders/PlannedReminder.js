@@ -10,7 +10,7 @@ import { dueWords } from '@/lib/reminders/when';
 import { changeSendPath } from '@/lib/shell/routes';
 import { ReminderSummary } from './ReminderSummary';
 
-export const PlannedReminder = ({ event, day, send, forecast, onSendNow }) => {
+export const PlannedReminder = ({ event, day, send, forecast, isDoubled, onSendNow }) => {
   const stop = useStopSend(day.id);
   const action = { small: true, variant: 'quiet', className: 'grow px-1', disabled: !useOnline() };
   const due = dueWords(send.dueAt, event);
@@ -26,6 +26,9 @@ export const PlannedReminder = ({ event, day, send, forecast, onSendNow }) => {
       <View className="gap-2 px-gutter py-2.5">
         <ReminderSummary event={event} send={send} forecast={forecast} />
         {forecast?.problem && <Notice tone="warn">{forecast.problem.message}</Notice>}
+        {isDoubled && (
+          <Notice tone="warn">This is planned twice, so guests would get it twice. Change or cancel one.</Notice>
+        )}
       </View>
       <View className="flex-row flex-wrap border-t border-hairline">
         <Button {...action} label="Change" onPress={() => router.push(changeSendPath(day, send.id))} />

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { useForecasts } from '@/hooks/reminders/usePlan';
 import { useNow } from '@/hooks/ui/useNow';
-import { offersFor, timelineOf } from '@/lib/reminders/timeline';
+import { isDoubled, offersFor, timelineOf } from '@/lib/reminders/timeline';
 import { dayPath } from '@/lib/shell/routes';
 import { ComingUp } from './ComingUp';
 import { MissedReminder } from './MissedReminder';
@@ -60,7 +60,7 @@ export const ReminderPlan = ({ event, day, sends }) => {
       <UsualPlanOffer orders={usual} place={place} onChoose={setOrders} />
       {planned.length > 0 && (
         <ComingUp event={event} day={day} planned={planned} now={now}>
-          {(send) => <PlannedReminder {...rowOf(send)} />}
+          {(send) => <PlannedReminder {...rowOf(send)} isDoubled={isDoubled(send, planned)} />}
         </ComingUp>
       )}
       <LatecomersOffer orders={latecomers} onChoose={setOrders} />

@@ -2,7 +2,8 @@ const REASONS = {
   day_moved: 'The day was moved, and this time had already passed.',
   too_late: 'The server could not send it in time, so it was held back.',
   day_over: 'The day was over by then.',
-  no_recipients: 'Nobody was left to get it: its guests were not invited yet, had arrived, or could get no more.',
+  no_recipients:
+    'Nobody was left to get it: its guests were not invited yet, had arrived or could get no more, or its text was too long.',
   restored: 'The server was restored from a backup. It may have gone out before that, so ask a guest first.',
   event_deleted: 'The event was deleted at that time.',
   sms_budget: 'It would have passed the day’s limit of SMS on this server.',

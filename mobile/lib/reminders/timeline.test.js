@@ -1,4 +1,4 @@
-import { offersFor, timelineOf } from './timeline';
+import { isDoubled, offersFor, timelineOf } from './timeline';
 
 const PLACE = { startsAt: '2027-06-12T13:00:00.000Z', timeZone: 'Africa/Dar_es_Salaam' };
 const reminder = (id, state, fields) => ({ id, kind: 'reminder', filter: 'all', state, ...fields });
@@ -38,4 +38,18 @@ test.each([
 
 test('a day without a start is offered nothing', () => {
   expect(offersFor(timelineOf([]), { ...PLACE, startsAt: null }, 0)).toEqual({ usual: [], latecomers: [] });
+});
+
+test.each([
+  [true, {}, {}],
+  [true, {}, { filter: 'not_opened' }],
+  [true, {}, { filter: null, guestIds: ['a'] }],
+  [true, { filter: null, guestIds: ['a', 'b'] }, { filter: null, guestIds: ['b'] }],
+  [false, { filter: null, guestIds: ['a'] }, { filter: null, guestIds: ['b'] }],
+  [false, { filter: 'arrived' }, { filter: 'not_arrived' }],
+  [false, {}, { dueAt: '2027-06-12T05:00:00Z' }],
+  [false, {}, { templateId: 'custom', text: 'Bus at 14:00' }],
+])('planned twice is %s of %j beside %j', (expected, one, other) => {
+  const planned = [one, { id: 'other', ...other }].map((fields) => ({ ...EVENING, ...fields }));
+  expect(planned.map((send) => isDoubled(send, planned))).toEqual([expected, expected]);
 });

@@ -42,7 +42,7 @@ const DashboardScreen = () => {
         onAdd={() => router.push(eventPath(event.id, 'new-day'))}
       >
         <ScrollBody>
-          <DayOverview event={event} day={day} query={summary} />
+          <DayOverview event={event} day={day} otherDays={days.filter((other) => other !== day)} query={summary} />
         </ScrollBody>
       </DayTabs>
     </Screen>
