@@ -24,8 +24,8 @@ onBothEngines('who is reached', (karibu) => {
 
     assert.deepEqual(await ways(), ['opened', 'door', 'hand', undefined, 'sms']);
     assert.deepEqual(await w.failures(), [[invitation.id, [[3, 'failed']]]]);
-    const { reached, failed, unknown, notReached } = await w.get('summary');
-    assert.deepEqual([reached, failed, unknown, notReached], [4, 4, 1, 1]);
+    const { reached, failed, unknown, failedButReached, notReached } = await w.get('summary');
+    assert.deepEqual([reached, failed, unknown, failedButReached, notReached], [4, 4, 1, 3, 1]);
     assert.deepEqual(reasons(await w.preview('invite', 'failed')), Array(3).fill('already_reached'));
     const change = await w.remind('all', { templateId: 'update' });
     assert.deepEqual([change.counts.delivered, reasons(change)], [4, ['not_invited']]);
@@ -94,8 +94,11 @@ onBothEngines('who is reached', (karibu) => {
       [invitation.id, [0, 1].map((index) => [index, troubles[index]])],
       [undefined, [[3, 'needs_invitation']]],
     ]);
-    const { notReached, openFailed, openUnknown, noReport, needInvitation } = await w.get('summary');
-    assert.deepEqual([notReached, openFailed, openUnknown, noReport, needInvitation], [4, 1, 1, 1, 1]);
+    const { notReached, openFailed, openUnknown, noReport, needInvitation, missedReminder } = await w.get('summary');
+    assert.deepEqual(
+      [notReached, openFailed, openUnknown, noReport, needInvitation, missedReminder],
+      [4, 1, 1, 1, 1, 1],
+    );
     assert.deepEqual(
       (await w.get('sends')).map(({ counts, open }) => [counts.failed, counts.unknown, open]),
       [

@@ -169,6 +169,14 @@ onBothEngines('resending', (karibu) => {
     assert.deepEqual([(await w.guest(0)).inviteStatus, await w.get('not-reached')], ['delivered', []]);
   });
 
+  it('does not warn of a double when the invitation in doubt went to a number since corrected', async () => {
+    w.failFor([guests[0]], RESULTS.unknown);
+    const invitation = await w.invite();
+    await w.host.ok.patch(`/guests/${guests[0].id}`, { phone: '0713999001' });
+    const { guestIds, inDoubt } = await w.previewResend(invitation, [guests[0]]);
+    assert.deepEqual([guestIds, inDoubt], [[guests[0].id], 0]);
+  });
+
   it('does not resend "not yet arrived" to one whose earlier check-in synced late', async () => {
     await w.invite();
     w.failFor([guests[0]]);

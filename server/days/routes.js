@@ -21,8 +21,8 @@ const ScannerDay = z.object({
 });
 const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
 const Summary = countsOf('invited people notComing peopleExpected checkedIn peopleIn walkIns').extend({
-  ...countsOf('notSent queued sent delivered failed unknown reached').shape,
-  ...countsOf('notReached openFailed openUnknown needInvitation noReport').shape,
+  ...countsOf('notSent queued sent delivered failed unknown failedButReached reached').shape,
+  ...countsOf('notReached openFailed openUnknown needInvitation noReport missedReminder').shape,
   contributions: z.object({
     currency: z.string(),
     total: z.string(),

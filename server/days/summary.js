@@ -10,6 +10,7 @@ const COUNTS = `
     count(*) filter (where status_of(invitation.outcome) = 'delivered')::int as delivered,
     count(*) filter (where status_of(invitation.outcome) = 'failed')::int as failed,
     count(*) filter (where invitation.outcome = 'unknown')::int as unknown,
+    count(*) filter (where status_of(invitation.outcome) = 'failed' and ${IS_REACHED})::int as failed_but_reached,
     count(*) filter (where ${IS_REACHED})::int as reached, count(g.not_coming_at)::int as not_coming,
     coalesce(sum(g.party_size) filter (where g.not_coming_at is null), 0)::int as people_expected,
     count(g.checked_in_at)::int as checked_in, coalesce(sum(g.checked_in_count), 0)::int as people_in,
@@ -20,7 +21,8 @@ const NOT_REACHED = `
   select count(*)::int as not_reached, count(*) filter (where trouble = 'failed')::int as open_failed,
     count(*) filter (where trouble = 'unknown')::int as open_unknown,
     count(*) filter (where trouble = 'needs_invitation')::int as need_invitation,
-    count(*) filter (where trouble = 'no_report')::int as no_report
+    count(*) filter (where trouble = 'no_report')::int as no_report,
+    count(*) filter (where is_only_reminders)::int as missed_reminder
   from (${worstTroublesOf('day')}) worst`;
 
 const TOTALS = `

@@ -47,9 +47,10 @@ function troublesOf(scope) {
 
 const URGENCY = `array_position('{${TROUBLES}}'::text[], trouble)`;
 
-/** SQL for each such guest's most pressing `trouble`, by `guest_id`. */
-export const worstTroublesOf = (scope) =>
-  `select guest_id, ('{${TROUBLES}}'::text[])[min(${URGENCY})] as trouble from (${troublesOf(scope)}) t group by guest_id`;
+/** SQL for each such guest's most pressing `trouble`, and whether it `is_only_reminders` that they miss, by `guest_id`. */
+export const worstTroublesOf = (scope) => `
+  select guest_id, ('{${TROUBLES}}'::text[])[min(${URGENCY})] as trouble, bool_and(kind = 'reminder') as is_only_reminders
+  from (${troublesOf(scope)}) t group by guest_id`;
 
 const ROWS = `
   select t.guest_id, t.send_id, t.kind, coalesce(status_of(t.outcome), 'not_sent') as status,

@@ -28,10 +28,11 @@ async function planResend(tx, send, guestIds, settings) {
   const guests = await readCandidates(tx, day, { guestIds: [...standings.keys()], withLastReminder: false });
   const whySkip = (guest) => reasonNotToResend(guest, standings.get(guest.id), { send, isNamed: Boolean(guestIds) });
   const plan = planFor({ scene, order: orderOf(send), guests, guestIds, settings, whySkip });
+  // The plan knows of invitations for the present card. One for a card that has ended is not had twice.
+  if (send.kind === 'invite') return plan;
 
   const isInDoubt = (standing) => standing.status === 'sent' || mayHaveArrived(standing);
-  const inDoubt = plan.messages.filter(({ guestId }) => isInDoubt(standings.get(guestId))).length;
-  return { ...plan, inDoubt: Math.max(plan.inDoubt, inDoubt) };
+  return { ...plan, inDoubt: plan.messages.filter(({ guestId }) => isInDoubt(standings.get(guestId))).length };
 }
 
 const IN_A_LATER_SEND = `

@@ -10,9 +10,23 @@ import { atAWedding } from './sends.js';
 const VENUE_ZONE = 'Africa/Dar_es_Salaam';
 const MONTH_MS = 30 * 86_400_000;
 
+/** In the page: a send is tried again after 1 and 2 s, and followed every 2 s. A test need not sit through that. */
+function hurry() {
+  for (const name of ['setTimeout', 'setInterval']) {
+    const start = window[name];
+    window[name] = (run, ms, ...rest) => start(run, ms === 1_000 || ms === 2_000 ? ms / 8 : ms, ...rest);
+  }
+}
+
+/** For `page.route`: the server does as it was asked, and the app never hears of it. */
+export async function loseAnswer(route) {
+  await route.fetch();
+  await route.abort();
+}
+
 /** Opens `screen` of a day for `host` → the page. `device` is for `openApp`. */
 export const openDayScreen = (t, { server, host, day, screen, ...device }) =>
-  openApp(t, server, { token: host.token, path: dayScreen(day, screen), ...device });
+  openApp(t, server, { token: host.token, path: dayScreen(day, screen), scripts: [hurry], ...device });
 
 /** Waits for the confirmation that asks `question` → its sheet. */
 export async function confirmation(page, question) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { RESULTS } from '../../server/sms/results.js';
 import { assertAccessible, confirm, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
-import { confirmation, scriptedScreens, sendWith } from '../support/sending.js';
+import { confirmation, loseAnswer, scriptedScreens, sendWith } from '../support/sending.js';
 import { ownWords } from '../support/sends.js';
 import { eventually } from '../support/waiting.js';
 import { addMember } from '../support/wedding.js';
@@ -49,14 +49,20 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await see(page, 'Nothing to put right');
   });
 
-  test('Resend failed on Invitations keeps the words and the language', async (t) => {
+  test('Resend failed on Invitations keeps the words and the language, and goes once when its answers are lost', async (t) => {
     const wedding = await start(t, { guests: 2 });
     wedding.failFor(wedding.guests);
     await wedding.invite('not_sent', ownWords('Karibu sana', 'sw'));
     wedding.mendNetwork();
     const page = await wedding.open('invitations');
-    await sendWith(page, 'Resend failed', 'Resend 2 invitations?');
+    await page.route('**/resend', loseAnswer);
+    await tap(page, 'Resend failed');
+    await tap(await confirmation(page, 'Resend 2 invitations?'), 'Send now');
+    await see(page, 'Nobody will get it twice.');
+    await page.unroute('**/resend');
+    await confirm(page, 'Try again');
     await see(page, '2 of 2 delivered');
+    assert.equal(wedding.texts().length, 2);
     for (const text of wedding.texts()) assert.match(text, /^Karibu sana\nNamba /);
   });
 
@@ -147,6 +153,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await see(page, 'Nothing to put right');
 
     await tap(page, 'See invitations');
+    await see(page, 'Failed, but reached another way: 3');
     await tap(page, /^Invitation to 5 guests .* 1 delivered 3 dealt with 1 sent, no report yet$/);
     await tap(page, new RegExp(`^${marked.name} .* Since marked as reached. Dealt with`));
     await seeButton(page, 'Call');

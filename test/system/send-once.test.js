@@ -2,15 +2,10 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { RESULTS } from '../../server/sms/results.js';
 import { assertAccessible, confirm, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
-import { choose, confirmation, scriptedScreens, sendSizes, sendWith } from '../support/sending.js';
+import { choose, confirmation, loseAnswer, scriptedScreens, sendSizes, sendWith } from '../support/sending.js';
 import { order } from '../support/wedding.js';
 
 const SENDS = '**/days/*/sends';
-
-async function loseAnswer(route) {
-  await route.fetch();
-  await route.abort();
-}
 
 // Reminders show a repeat best, since nothing but the key stops a second one.
 describe('nobody is texted twice', needsBrowser, () => {

@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { DeliveryBar, DeliveryLegend } from '@/components/messages/DeliveryBar';
+import { DeliveryBar, DeliveryLegend, ReachedAnyway } from '@/components/messages/DeliveryBar';
 import { NotReachedStrip } from '@/components/messages/NotReachedStrip';
 import { Card } from '@/components/ui/Card';
 import { countsOfSummary } from '@/lib/messages/delivery';
@@ -28,7 +28,7 @@ export const InvitationCounts = ({ day, summary }) => {
   const hasBegun = notSent < invited;
   return (
     <Card className="overflow-hidden">
-      <NotReachedStrip day={day} />
+      <NotReachedStrip day={day} summary={summary} />
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text role="heading" aria-level={2} className="text-base font-semibold text-heading">
           Invitations
@@ -57,6 +57,7 @@ export const InvitationCounts = ({ day, summary }) => {
       </View>
       {hasBegun && <DeliveryBar counts={counts} />}
       {hasBegun && notSent + queued + sent > 0 && <DeliveryLegend counts={{ notSent, queued, sent }} />}
+      <ReachedAnyway summary={summary} />
     </Card>
   );
 };

@@ -39,3 +39,7 @@ export const DeliveryLegend = ({ counts }) => (
     ))}
   </View>
 );
+
+/** A summary's failures describe the SMS, so this says why Not reached has fewer. */
+export const ReachedAnyway = ({ summary: { failedButReached: count } }) =>
+  count > 0 && <Text className="text-sm text-label">Failed, but reached another way: {formatCount(count)}</Text>;

@@ -7,7 +7,7 @@ import { useSends } from '@/hooks/messages/useSends';
 import { countsOfSummary } from '@/lib/messages/delivery';
 import { dayPath, progressPath, sendPath } from '@/lib/shell/routes';
 import { countOf, formatCount } from '@/lib/words';
-import { DeliveryBar, DeliveryLegend } from './DeliveryBar';
+import { DeliveryBar, DeliveryLegend, ReachedAnyway } from './DeliveryBar';
 import { NotReachedStrip } from './NotReachedStrip';
 import { SendSheet } from './SendSheet';
 
@@ -20,13 +20,14 @@ export const InvitationsCard = ({ event, day, summary }) => {
     failing.length > 1 ? router.push(dayPath(day, 'not-reached')) : setRequest({ resend: failing[0] });
   return (
     <Card className="overflow-hidden">
-      <NotReachedStrip day={day} />
+      <NotReachedStrip day={day} summary={summary} />
       <Text className="text-base text-label">
         <Text className="text-2xl font-bold text-ink">{formatCount(summary.reached)}</Text> of{' '}
         {countOf(summary.invited, 'guest')} reached
       </Text>
       <DeliveryBar counts={countsOfSummary(summary)} />
       <DeliveryLegend counts={countsOfSummary(summary)} />
+      <ReachedAnyway summary={summary} />
       {summary.notSent > 0 && (
         <Button label="Send invitations" icon="send" onPress={() => router.push(sendPath(day, 'invite'))} />
       )}

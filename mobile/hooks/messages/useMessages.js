@@ -10,9 +10,6 @@ export const useAudiences = (dayId, templateId) =>
     placeholderData: keepPreviousData,
   });
 
-/** One row for each guest who has not been reached. */
-export const useNotReached = (dayId) => useLiveQuery(keys.day(dayId, 'not-reached'), `/days/${dayId}/not-reached`);
-
 /** Every open failure, under its send. */
 export const useFailures = (dayId) => useLiveQuery(keys.day(dayId, 'failures'), `/days/${dayId}/failures`);
 
