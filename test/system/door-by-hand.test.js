@@ -3,7 +3,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, dayScreen, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
 import { holdUp } from '../support/camera.js';
-import { checkIn, openAs, openGate, prepareWedding, resultCard, seeResult, shareVenue } from '../support/gate.js';
+import {
+  checkIn,
+  openAs,
+  openGate,
+  prepareWedding,
+  resultCard,
+  scan,
+  seeResult,
+  shareVenue,
+  typeCode,
+} from '../support/gate.js';
 import { eventually } from '../support/waiting.js';
 import { addGuests } from '../support/wedding.js';
 
@@ -88,6 +98,35 @@ test('the keypad stays up from guest to guest, and takes a hardware keyboard too
   await tap(page, 'Search by name');
   await page.getByRole('searchbox').waitFor();
   await see(page, '3 of 3 guests in');
+});
+
+test("on a small phone, a notice leaves room for the code's box and the guest's name", needsBrowser, async (t) => {
+  const { guests, owner, scanner } = await prepareWedding(venue.server);
+  const page = await openGate(t, venue, scanner, { viewport: SMALL_PHONE });
+  const isUncovered = (locator) =>
+    locator.evaluate((element) => {
+      const { x, top, bottom, width } = element.getBoundingClientRect();
+      return [top + 1, bottom - 1].every((y) => document.elementFromPoint(x + width / 2, y) === element);
+    });
+  await page.context().setOffline(true);
+  await checkIn(page, guests[0], typeCode);
+  await owner.ok.post(`/guests/${guests[0].id}/checkin`);
+  await tap(page, 'Close result');
+  await page.context().setOffline(false);
+  await see(page, '1 check-in to look at');
+  assert.ok(await isUncovered(page.getByRole('textbox')));
+  assert.ok(await isUncovered(page.getByText('Synced just now')));
+
+  for (const find of [typeCode, (_, guest) => tap(page, 'Scan', 'tab').then(() => scan(page, guest))]) {
+    await find(page, guests[2]);
+    await seeResult(page, 'solid green', 'On the list');
+    for (const text of [guests[2].name, 'Party of 4']) assert.ok(await isUncovered(page.getByText(text)), text);
+  }
+  await holdUp(page, null);
+  await tap(page, 'Check in');
+  await tap(page, 'Close result');
+  await tap(page, /^1 check-in to look at/);
+  await see(page.getByRole('dialog'), /^Already checked in at .* on another device/);
 });
 
 test('a host admits people without a card, from a red result and from Name, offline too', needsBrowser, async (t) => {

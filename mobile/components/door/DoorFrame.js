@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { DoorNotices } from './DoorNotices';
 
-/** The top bar and the notices around the door. `params` are the address's: the event, and the day once known. */
+/** The top bar over the door. `params` are the address's: the event, and the day once known. */
 export const DoorFrame = ({ title, params, gate, children }) => {
   const { t } = useTranslation();
   return (
@@ -22,7 +21,6 @@ export const DoorFrame = ({ title, params, gate, children }) => {
         />
       }
     >
-      <DoorNotices />
       {children}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,6 +8,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useBacklog, useDoor } from '@/hooks/door/useDoor';
 import { usePlace } from '@/hooks/door/usePlace';
 import { describeNotice } from '@/lib/scanner/wording';
+
+// Below this height, a notice in full would leave the door code's box no room.
+const ROOM_FOR_REASON = 700;
 
 const DoorNotice = ({ notice, lines }) => {
   const door = useDoor();
@@ -31,7 +34,7 @@ const DoorNotice = ({ notice, lines }) => {
   );
 };
 
-const Several = ({ notices }) => {
+const Folded = ({ notices }) => {
   const { t } = useTranslation();
   const door = useDoor();
   const [open, setOpen] = useState(false);
@@ -44,7 +47,7 @@ const Several = ({ notices }) => {
       >
         <Icon name="warning" color="warn" />
         <View className="flex-1">
-          <Text className="text-sm font-bold text-warn">{t('door.notices.several', { count: notices.length })}</Text>
+          <Text className="text-sm font-bold text-warn">{t('door.notices.toLookAt', { count: notices.length })}</Text>
           <Text numberOfLines={1} className="text-xs text-warn">
             {notices.map(({ name }) => name).join(', ')}
           </Text>
@@ -71,10 +74,11 @@ const Several = ({ notices }) => {
 /** Check-ins that the server did not take. However many there are, they take one row from the screen. */
 export const DoorNotices = () => {
   const { notices } = useBacklog();
+  const { height } = useWindowDimensions();
+  const isFolded = notices.length > (height < ROOM_FOR_REASON ? 0 : 1);
   return (
     <View aria-live="polite">
-      {notices.length === 1 && <DoorNotice notice={notices[0]} lines={1} />}
-      {notices.length > 1 && <Several notices={notices} />}
+      {isFolded ? <Folded notices={notices} /> : notices[0] && <DoorNotice notice={notices[0]} lines={1} />}
     </View>
   );
 };

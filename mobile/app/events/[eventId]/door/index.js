@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { DoorFrame } from '@/components/door/DoorFrame';
+import { DoorNotices } from '@/components/door/DoorNotices';
 import { translated } from '@/components/language/translated';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +28,7 @@ const ChooseDoorScreen = () => {
   );
   return (
     <DoorFrame title={t('door.title')} params={{ eventId }} gate={gate}>
+      <DoorNotices />
       <QueryState query={daysQuery} skeleton={<CardsSkeleton />} empty={noDays}>
         {() => <CardsSkeleton />}
       </QueryState>

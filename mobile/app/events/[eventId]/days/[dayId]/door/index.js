@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { dayName } from '@karibu/rules/spoken-time.js';
 import { DoorDesk } from '@/components/door/DoorDesk';
 import { DoorFrame } from '@/components/door/DoorFrame';
+import { DoorNotices } from '@/components/door/DoorNotices';
 import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,10 +17,13 @@ const Gone = () => {
   const { t } = useTranslation();
   const { held } = useBacklog();
   return (
-    <EmptyState icon="lock-closed-outline" title={t('door.gone.title')} message={t('door.gone.message')}>
-      {held > 0 && <Notice tone="warn">{t('door.gone.held', { count: held })}</Notice>}
-      <Button label={t('door.gone.events')} onPress={() => startAt('/events')} />
-    </EmptyState>
+    <>
+      <DoorNotices />
+      <EmptyState icon="lock-closed-outline" title={t('door.gone.title')} message={t('door.gone.message')}>
+        {held > 0 && <Notice tone="warn">{t('door.gone.held', { count: held })}</Notice>}
+        <Button label={t('door.gone.events')} onPress={() => startAt('/events')} />
+      </EmptyState>
+    </>
   );
 };
 
