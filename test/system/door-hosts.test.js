@@ -131,7 +131,6 @@ test('the door log has totals, reasons and a search, and takes a walk-in back', 
 
 test('hosts see a silent gate, and are warned before they remind, move, remove or delete', needsBrowser, async (t) => {
   const { event, day, kitchen, owner, scanner, addScanner } = await prepareWedding(venue.server);
-  await owner.ok.patch(`/days/${day.id}`, { startsAt: new Date(Date.now() - 600_000).toISOString() });
   await sendAndSettle(owner, day, 'invite', 'not_sent');
   const [silent, heard] = [await addScanner({ name: 'Pendo' }), await addScanner({ name: 'Baraka' })];
   await owner.ok.post(`/events/${event.id}/members`, { phone: '0712300001', role: 'scanner', dayIds: [day.id] });
@@ -145,6 +144,10 @@ test('hosts see a silent gate, and are warned before they remind, move, remove o
   await lastHeard(heard, '1 hour');
 
   const page = await openAs(t, venue, owner, { path: `/events/${event.id}` });
+  await see(page, 'Has never opened the door');
+  await see(page, /^PendoLast heard at .*Ready$/);
+  await owner.ok.patch(`/days/${day.id}`, { startsAt: new Date(Date.now() - 600_000).toISOString() });
+  await page.reload();
   const gates = [
     `${scanner.user.displayName}Has never opened the door`,
     /^PendoLast heard at .*Silent$/,

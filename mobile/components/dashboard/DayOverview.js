@@ -66,6 +66,7 @@ export const DayOverview = ({ event, day, otherDays, query }) => {
       <QueryState query={query} skeleton={<CardsSkeleton cards={1} />}>
         {() => <InvitationCounts day={day} summary={summary} />}
       </QueryState>
+      {!isToday && !isPast && <GatesCard day={day} />}
       <DayLinks day={day} summary={summary} showsArrivals={showsArrivals} />
     </>
   );

@@ -4,11 +4,13 @@ import { Pill } from '@/components/ui/Pill';
 import { useGates } from '@/hooks/door-hosts/useGates';
 import { usePlace } from '@/hooks/door-hosts/usePlace';
 import { useMembers } from '@/hooks/team/useTeam';
+import { daysUntil } from '@/lib/days/day-progress';
 import { gateName, venueTime } from '@/lib/door-hosts/wording';
 import { memberName } from '@/lib/team/members';
 
 const HEARD = { tone: 'good', icon: 'checkmark', label: 'In touch' };
 const SILENT = { tone: 'warn', icon: 'cloud-offline-outline', label: 'Silent' };
+const READY = { tone: 'good', icon: 'checkmark', label: 'Ready' };
 const NOT_READY = { tone: 'neutral', icon: 'time-outline', label: 'Not ready' };
 
 const Gate = ({ name, detail, status }) => (
@@ -25,26 +27,29 @@ const Gate = ({ name, detail, status }) => (
   </View>
 );
 
-const describeGate = ({ lastSeenAt, isSilent }, place) =>
-  lastSeenAt
-    ? { detail: `Last heard at ${venueTime(lastSeenAt, place)}`, status: isSilent ? SILENT : HEARD }
-    : { detail: 'Has never opened the door', status: NOT_READY };
+function describeGate({ lastSeenAt, isSilent }, place, isAhead) {
+  if (!lastSeenAt) return { detail: 'Has never opened the door', status: NOT_READY };
+  const onTheDay = isSilent ? SILENT : HEARD;
+  return { detail: `Last heard at ${venueTime(lastSeenAt, place)}`, status: isAhead ? READY : onTheDay };
+}
 
-/** Who works the day's door, and when each was last heard. With nobody, it draws nothing. */
+/** Who works the day's door, and when each was last heard, if anybody does. Before the day, silence is no alarm. */
 export const GatesCard = ({ day }) => {
-  const [gates, place] = [useGates(day.id), usePlace()];
+  const place = usePlace();
+  const isAhead = daysUntil(day, place.timeZone, place.now) > 0;
+  const gates = useGates(day.id, isAhead);
   const members = useMembers(day.eventId).data ?? [];
   const invited = members.filter(({ status, dayIds }) => status === 'pending' && dayIds.includes(day.id));
   if (gates.length + invited.length === 0) return null;
   return (
     <Card icon="scan" title="Gates">
       {gates.map((gate) => (
-        <Gate key={gate.userId} name={gateName(gate)} {...describeGate(gate, place)} />
+        <Gate key={gate.userId} name={gateName(gate)} {...describeGate(gate, place, isAhead)} />
       ))}
       {invited.map((member) => (
         <Gate key={member.id} name={memberName(member)} detail="Invited, not joined yet" status={NOT_READY} />
       ))}
-      {gates.some(({ isSilent }) => isSilent) && (
+      {!isAhead && gates.some(({ isSilent }) => isSilent) && (
         <Text className="text-sm text-label">A silent gate&apos;s check-ins are not counted yet.</Text>
       )}
     </Card>
