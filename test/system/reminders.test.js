@@ -199,14 +199,19 @@ describe('planned reminders in the app', { ...needsBrowser, ...needsKannel }, ()
     await seeNo(page, 'A reminder was missed');
   });
 
-  test('a new venue offers to tell those who have the old one, and a new card message does not', async (t) => {
-    const { open, textsHad } = await wedding(t);
+  test('a new venue, also through a lost answer, offers to tell the guests, and a card message does not', async (t) => {
+    const { day, open, textsHad } = await wedding(t);
     const page = await open();
     await tap(page, 'Edit day');
     await fill(page, 'Card message', 'Karibu sana');
     await tap(page, 'Save day');
     await tap(page, 'Edit day');
     await fill(page, 'Venue', 'Mlimani City Hall');
+    await page.route(`**/days/${day.id}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    const readAgain = page.waitForResponse(`**/events/${day.eventId}/days`);
+    await tap(page, 'Save day');
+    await see(page, 'Karibu could not be reached');
+    await readAgain;
     await tap(page, 'Save day');
     await see(page, 'every card shows the new venue');
     await confirm(page, 'Write a change of plan');

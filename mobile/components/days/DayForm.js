@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DAY_LABELS, DAY_TYPES } from '@karibu/rules/day-types.js';
 import { LIMITS } from '@karibu/rules/limits.js';
@@ -18,13 +19,18 @@ const TYPES = DAY_TYPES.map((type) => ({ value: type, label: DAY_LABELS[type], i
 export const DayForm = ({ onSaved, children, ...screen }) => {
   const { event, days, day } = useWorkspace();
   const saveDay = useSaveDay(event.id);
+  // After a try whose answer was lost the day is read again, and the next try has no changes left to show for it.
+  const tried = useRef({});
   const form = useSaveForm({
     schema: dayFormSchema,
     [day ? 'stored' : 'defaultValues']: toDayForm(day ?? blankDay(days), event.timeZone),
-    save: (fields) => saveDay.mutateAsync({ id: day?.id, ...fields }),
-    onSaved: (saved, fields) => {
+    save: (fields) => {
+      Object.assign(tried.current, fields);
+      return saveDay.mutateAsync({ id: day?.id, ...fields });
+    },
+    onSaved: (saved) => {
       toast('Day saved');
-      onSaved(saved, fields);
+      onSaved(saved, tried.current);
     },
   });
   const { control } = form;
