@@ -34,6 +34,8 @@ onBothEngines('who is reached', (karibu) => {
   it('still invites a guest whose link was opened, since a host may have done that', async () => {
     await w.onCard(0, 'opened');
     await mark(1);
+    const { notSent, toInvite } = await w.get('summary');
+    assert.deepEqual([notSent, toInvite], [5, 4]);
     assert.deepEqual((await w.invite()).skipped, [{ guestId: guests[1].id, reason: 'already_reached' }]);
   });
 

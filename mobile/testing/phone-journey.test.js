@@ -27,6 +27,7 @@ const COUNTS = {
   invited: 1,
   people: 2,
   notSent: 1,
+  toInvite: 1,
   queued: 0,
   sent: 0,
   delivered: 0,

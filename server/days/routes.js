@@ -21,7 +21,7 @@ const ScannerDay = z.object({
 });
 const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
 const Summary = countsOf('invited people notComing peopleExpected checkedIn peopleIn walkIns').extend({
-  ...countsOf('notSent queued sent delivered failed unknown failedButReached reached').shape,
+  ...countsOf('notSent toInvite queued sent delivered failed unknown failedButReached reached').shape,
   ...countsOf('notReached openFailed openUnknown needInvitation noReport missedReminder').shape,
   contributions: z.object({
     currency: z.string(),

@@ -1,10 +1,11 @@
 import { walkInHeads } from '../door/walk-ins.js';
-import { IS_REACHED, JOIN_INVITATION } from '../messages/delivery.js';
+import { IS_REACHED, JOIN_INVITATION, REACHED_BY } from '../messages/delivery.js';
 import { worstTroublesOf } from '../messages/not-reached.js';
 
 const COUNTS = `
   select count(*)::int as invited, coalesce(sum(g.party_size), 0)::int as people,
     count(*) filter (where invitation.outcome is null)::int as not_sent,
+    count(*) filter (where invitation.outcome is null and ${REACHED_BY} is distinct from 'hand')::int as to_invite,
     count(*) filter (where status_of(invitation.outcome) = 'queued')::int as queued,
     count(*) filter (where status_of(invitation.outcome) = 'sent')::int as sent,
     count(*) filter (where status_of(invitation.outcome) = 'delivered')::int as delivered,

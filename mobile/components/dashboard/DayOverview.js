@@ -36,8 +36,8 @@ export const DayOverview = ({ event, day, otherDays, query }) => {
   const now = useNow();
   const plan = usePlanned(day.id);
   const { missed, planned } = timelineOf(plan.data ?? []);
-  // A summary that the last release saved on this device does not know who cannot come.
-  const summary = query.data && { peopleExpected: query.data.people, ...query.data };
+  // A summary that the last release saved on this device lacks these two.
+  const summary = query.data && { peopleExpected: query.data.people, toInvite: query.data.notSent, ...query.data };
   const daysLeft = daysUntil(day, event.timeZone, now);
   const [isToday, isPast] = [daysLeft === 0, daysLeft < 0];
   const hasGuests = summary?.invited > 0;

@@ -28,7 +28,7 @@ export const InvitationsCard = ({ event, day, summary }) => {
       <DeliveryBar counts={countsOfSummary(summary)} />
       <DeliveryLegend counts={countsOfSummary(summary)} />
       <ReachedAnyway summary={summary} />
-      {summary.notSent > 0 && (
+      {summary.toInvite > 0 && (
         <Button label="Send invitations" icon="send" onPress={() => router.push(sendPath(day, 'invite'))} />
       )}
       {failing.length > 0 && <Button label="Resend failed" icon="refresh" variant="secondary" onPress={resend} />}

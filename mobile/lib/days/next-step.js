@@ -23,18 +23,18 @@ function reminderStep({ event, day, planned }) {
 
 /** Before the day and on it. `planned` are the reminders still to go, soonest first. */
 export function nextStep({ event, day, summary, daysLeft, planned }) {
-  const { invited, notSent, queued, sent, delivered, reached } = summary;
+  const { invited, notSent, toInvite, queued, sent, delivered, reached } = summary;
   if (invited === 0) {
     return step('Start with the people you want there.', 'Add guests', 'person-add', dayPath(day, 'guests'));
   }
   if (daysLeft === 0 && (notSent < invited || reached > 0)) {
     return step(null, 'Open the scanner', 'qr-code', dayPath(day, 'door'));
   }
-  if (!day.startsAt || (notSent > 0 && !day.venue)) {
+  if (!day.startsAt || (toInvite > 0 && !day.venue)) {
     return step('Guests need to know when and where.', 'Set the date and venue', 'calendar', dayPath(day, 'edit'));
   }
-  if (notSent > 0) {
-    const message = `${countOf(notSent, 'guest has', 'guests have')} no invitation yet.`;
+  if (toInvite > 0) {
+    const message = `${countOf(toInvite, 'guest has', 'guests have')} no invitation yet.`;
     return step(message, 'Send invitations', 'paper-plane', sendPath(day, 'invite'));
   }
   if (sent + delivered + reached === 0) {

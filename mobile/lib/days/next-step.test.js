@@ -16,10 +16,13 @@ test.each([
   ['Send invitations', WEDDING, { invited: 5, notSent: 5 }, 0],
   ['See the invitations', WEDDING, { invited: 5, failed: 5 }, 9],
   ['Plan reminders', WEDDING, { invited: 5, failed: 5, reached: 5 }, 9],
+  ['Plan reminders', WEDDING, { invited: 5, notSent: 1, toInvite: 0, delivered: 4, reached: 5 }, 9],
   ['Plan reminders', WEDDING, ALL_DELIVERED, 1],
   ['Open the scanner', WEDDING, { invited: 5, notSent: 1, delivered: 4 }, 0],
 ])('the next step is "%s"', (label, day, counts, daysLeft) => {
-  expect(nextStep({ event, day, summary: { ...NOBODY, ...counts }, daysLeft, planned: [] }).label).toBe(label);
+  expect(
+    nextStep({ event, day, summary: { ...NOBODY, toInvite: counts.notSent, ...counts }, daysLeft, planned: [] }).label,
+  ).toBe(label);
 });
 
 test('with a plan, the next step says when the next reminder goes', () => {
