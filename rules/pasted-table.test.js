@@ -196,6 +196,7 @@ describe('a list in parts', () => {
 
   test('takes the party size from the title of each, unless a guest has their own', () => {
     for (const lines of [
+      ['DOUBLE (2)', asha, `${juma}→3`, 'SINGLE - 1', rose],
       ['*DOUBLE*', asha, `${juma}→3`, 'Singles:', rose],
       ['KADI ZA DOUBLE', 'Jina→Simu→Idadi', asha, `${juma}→3`, 'KADI ZA SINGLE→→', 'Jina→Simu→Idadi', rose],
     ]) {
@@ -206,6 +207,8 @@ describe('a list in parts', () => {
   test('hands back those whom the title may not be meant for', () => {
     for (const lines of [
       ['Double', asha, 'Upande wa bibi harusi', juma],
+      ['Double', asha, 'VIP', juma],
+      ['Double', asha, '2. Single za vijana', juma],
       [asha, 'Double', juma],
     ]) {
       assert.match(faultsOf(read(lines)).pop().message, /Is "Double", above, meant for this guest/);
