@@ -60,6 +60,11 @@ describe('the Send form', needsBrowser, () => {
     await seeTitle(page, 'Reminders');
     const [, planned] = await get('planned');
     assert.deepEqual([planned.templateId, planned.dueAt], ['update', nextMorning(now, event.timeZone).at]);
+
+    await tap(page, 'Send a reminder');
+    await tap(page, 'Change of plan', 'radio');
+    await tap(page, 'Plan it for 08:00 tomorrow');
+    await see(page, 'The same is already planned for that time');
   });
 
   test("refuses a past time, plans own words before anyone is invited, and a change leaves a teammate's alone", async (t) => {

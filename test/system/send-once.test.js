@@ -11,9 +11,10 @@ const SENDS = '**/days/*/sends';
 describe('nobody is texted twice', needsBrowser, () => {
   const start = scriptedScreens();
 
-  async function confirmingReminders(t) {
+  async function confirmingReminders(t, earlier = 0) {
     const wedding = await start(t, { guests: 3 });
     await wedding.invite();
+    for (let sent = 0; sent < earlier; sent += 1) await wedding.remind('all');
     const page = await wedding.open('send?kind=reminder');
     await tap(page, 'Send to 3 guests');
     return { ...wedding, page, sheet: await confirmation(page, 'Send 3 reminders?') };
@@ -34,15 +35,16 @@ describe('nobody is texted twice', needsBrowser, () => {
     assert.deepEqual(await sendSizes(host, day), [3, 3]);
   });
 
-  test('every answer is lost until the host tries again', async (t) => {
-    const { host, day, page, sheet } = await confirmingReminders(t);
+  test('every answer is lost until the host tries again, though that send left nobody to remind', async (t) => {
+    const { host, day, page, sheet } = await confirmingReminders(t, 2);
     await page.route(SENDS, loseAnswer);
     await tap(sheet, 'Send now');
     await see(sheet, 'Nobody will get it twice.');
     await page.unroute(SENDS);
+    await see(page, "all at today's limit");
     await tap(sheet, 'Try again');
     await see(page, '3 of 3 delivered');
-    assert.deepEqual(await sendSizes(host, day), [3, 3]);
+    assert.deepEqual(await sendSizes(host, day), [3, 3, 3, 3]);
   });
 
   test('nothing new is sent past a send in doubt, until it is discarded', async (t) => {

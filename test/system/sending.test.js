@@ -121,7 +121,7 @@ describe('invitations and reminders', needsBrowser, () => {
     await assertAccessible(page);
 
     await tap(page, /^Invitation to 700 guests/);
-    await see(page, 'Everyone has it.');
+    await see(page, 'Everyone it went to has it.');
     await seeNo(page, /Resend failed/);
     assert.deepEqual(await sendSizes(host, day), [700]);
     assert.match((await messagesOf(guests[0]))[0].body, /^Mpendwa First Wrong/);

@@ -5,10 +5,9 @@ import { formatCount } from '@/lib/words';
 import { ChoiceLine } from './ChoiceLine';
 
 function sizeWords(free, atLimit, { when }) {
-  if (when || !atLimit) return formatCount(free + atLimit);
-  return (
-    formatCount(free + atLimit) + (free > 0 ? ` (${formatCount(atLimit)} at today's limit)` : ", all at today's limit")
-  );
+  const size = formatCount(free + atLimit);
+  if (when || !atLimit) return size;
+  return free > 0 ? `${size} (${formatCount(atLimit)} at today's limit)` : `${size}, all at today's limit`;
 }
 
 /** Who gets a draft, with the size of each audience once that has loaded. */

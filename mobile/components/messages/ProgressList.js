@@ -29,7 +29,7 @@ function outlook({ queued, failed, unknown, sent, stopped, closed, delivered }) 
   if (stopped > 0) return `Stopped before it went to ${countOf(stopped, 'guest')}.`;
   if (sent > 0) return 'Waiting for delivery reports. A phone that is off reports when it is back.';
   if (closed > 0) return 'Every failure here has since been dealt with.';
-  return delivered > 0 ? 'Everyone has it.' : '';
+  return delivered > 0 ? 'Everyone it went to has it.' : '';
 }
 
 const Summary = ({ event, day, send, counts }) => (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { PlannedTwice } from '@/components/reminders/PlannedTwice';
 import { RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/Toast';
@@ -48,6 +49,7 @@ const Fields = ({ event, day, planned, send }) => {
         />
         {isReminder && !draft.when && <AudiencePlaces places={send.query.data?.places} />}
       </RowGroup>
+      {send.due && <PlannedTwice day={day} planned={planned} {...send} />}
       <MessageComposer {...send} />
       {preview && <LimitWarnings event={event} preview={preview} />}
       {!draft.when && <MomentWarnings event={event} day={day} filter={draft.audience} />}

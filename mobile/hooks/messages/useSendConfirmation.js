@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { isFinal, runSend } from '@/lib/messages/stored-send';
 import { apiWith } from '@/lib/remote/api';
 import { randomId } from '@/lib/remote/random-id';
@@ -16,18 +16,22 @@ export function useSendConfirmation(dayId, request) {
   const repeat = ({ key }) => apiWith({ 'Idempotency-Key': key }).post(path, { guestIds });
   const { unfinished, run } = useStoredSend(dayId, order ? runSend : repeat);
   const held = !run.isIdle && !isFinal(run.error ?? {});
-  const { data: preview, error } = useSendPreview(dayId, request, { enabled: !held });
+  const { data, error } = useSendPreview(dayId, request);
+  // Once a lost send has gone, the live preview finds nobody left, and that must not bar asking what became of it.
+  const [agreed, setAgreed] = useState(null);
+  const preview = held ? agreed : data;
   const confirmed = useRef(null);
 
   function confirm() {
     const named = { ...order, guestIds: preview.guestIds, skipped: preview.skipped };
     confirmed.current ??= { key: randomId(), order: named, createdAt: new Date().toISOString() };
+    setAgreed(preview);
     const onError = (failure) => {
       if (isFinal(failure)) confirmed.current = null;
     };
     return run.mutateAsync(confirmed.current, { onError });
   }
 
-  const refusal = (preview?.refusal ?? error)?.message;
+  const refusal = !held && (preview?.refusal ?? error)?.message;
   return { preview, refusal, failure: run.error, blocked: order && unfinished && !held, confirm };
 }
