@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
+import { findProgram } from './machine.js';
 import { requirement } from './requirement.js';
 
 const PATIENCE_MS = 30_000;
 const PHONE = { width: 390, height: 844 };
 
-const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
-  .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
-  .find(existsSync);
+// The headless shell is Chromium without its own windows and menus, which take half of a test's time.
+const BROWSERS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const executablePath = BROWSERS.map(findProgram).find(Boolean);
 
 /** The `node:test` options of a test that needs a browser. */
-export const needsBrowser = requirement('Chromium', Boolean(executablePath), 'apt-get install chromium');
+export const needsBrowser = requirement('Chromium', Boolean(executablePath), 'apt-get install chromium-headless-shell');
 
 /** `camera` is the path of a Y4M video that the camera shows. Without one, the camera is refused. */
 export function launchBrowser({ camera } = {}) {
@@ -23,7 +22,7 @@ export function launchBrowser({ camera } = {}) {
         '--use-fake-ui-for-media-stream',
         `--use-file-for-fake-video-capture=${camera}`,
       ]
-    : ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+    : ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream=deny'];
   return chromium.launch({ executablePath, args });
 }
 

@@ -13,17 +13,21 @@ it('syncs each commit to disk, and vacuums and checkpoints on a timer', async (t
   t.mock.timers.enable({ apis: ['setInterval'] });
   const { pool, close } = await openEmbedded(scratchFolder(), createLog());
   t.after(close);
-  await pool.query('create table kept (n int)');
+  async function query(text) {
+    const client = await pool.connect();
+    return client.query(text).finally(() => client.release());
+  }
+  await query('create table kept (n int)');
 
   const fsync = t.mock.method(fs, 'fsyncSync');
-  await pool.query('insert into kept values (1)');
+  await query('insert into kept values (1)');
   assert.ok(fsync.mock.callCount() > 0);
 
   const STATE = "select checkpoint_lsn, reltuples from pg_control_checkpoint(), pg_class where relname = 'kept'";
-  const [before] = (await pool.query(STATE)).rows;
+  const [before] = (await query(STATE)).rows;
   t.mock.timers.tick(5 * 60_000);
   await eventually(async () => {
-    const [after] = (await pool.query(STATE)).rows;
+    const [after] = (await query(STATE)).rows;
     assert.notEqual(after.checkpoint_lsn, before.checkpoint_lsn);
     assert.equal(after.reltuples, 1);
   });
