@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, confirm, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
 import { choose, confirmation, openDayScreen, sendSizes, sendWith } from '../support/sending.js';
+import { send } from '../support/sends.js';
 import { startServer } from '../support/server.js';
 import { addGuests, createWedding, sendAndSettle, WEDDING_YEAR } from '../support/wedding.js';
 
@@ -43,7 +44,7 @@ describe('invitations and reminders', needsBrowser, () => {
   test('acceptance 6: reminder limit', async (t) => {
     const { day, guests } = await invited(2);
     const [asha] = guests;
-    for (const reminded of [guests, [asha]]) await sendAndSettle(host, day, 'reminder', reminded);
+    for (const reminded of [guests, [asha]]) await send(host, day, 'reminder', reminded);
     const page = await open(t, day, `guests/${asha.id}`);
     await see(page, '2 of 3 reminders today');
     await sendWith(page, 'Send reminder', 'Send the reminder?');
@@ -73,12 +74,12 @@ describe('invitations and reminders', needsBrowser, () => {
 
   test('a host whose teammate took the last reminder meanwhile is told of the limit', async (t) => {
     const { day, guests } = await invited(2);
-    for (let sent = 0; sent < 2; sent += 1) await sendAndSettle(host, day, 'reminder', [guests[0]]);
+    for (let sent = 0; sent < 2; sent += 1) await send(host, day, 'reminder', [guests[0]]);
     const page = await open(t, day, 'send?kind=reminder');
     await tap(page, 'Send to 2 guests');
-    const sheet = await confirmation(page, 'Send 2 reminders?');
-    await sendAndSettle(host, day, 'reminder', [guests[0]]);
-    await tap(sheet, 'Send now');
+    await confirmation(page, 'Send 2 reminders?');
+    await send(host, day, 'reminder', [guests[0]]);
+    await confirm(page, 'Send now');
     await see(page, '1 of 1 delivered');
     await see(page, '1 guest skipped');
     await see(page, 'Reached the limit of 3 reminders a day.');
