@@ -24,7 +24,7 @@ export const storeCode = (db, { phone, address, requestId }, code, isPracticeCod
  * Uses up the code of the request `requestId`, or else the phone's newest → null. It answers a refusal rather than
  * throwing it, since a wrong try must be committed.
  */
-export async function spendCode(tx, { phone, address, code, requestId, mayUsePracticeCode }) {
+export async function spendCode(tx, { phone, code, requestId, mayUsePracticeCode }) {
   const live = await tx.row(
     `select * from sign_in_codes where phone_hash = $1 and expires_at > clock()
        and case when $2::bytea is null then is_newest else request_hash = $2 end
@@ -33,8 +33,8 @@ export async function spendCode(tx, { phone, address, code, requestId, mayUsePra
   );
   if (!live) return new Refusal(410, 'code_expired', 'This code has expired. Ask for a new one.');
 
-  // Anyone can make a try that names no request, so those from elsewhere take nothing from whoever asked.
-  const tries = live.ownTries + (requestId ? 0 : live.strangersTries);
+  // Anyone can make a try that names no request, so those take nothing from whoever asked.
+  const tries = live.namedTries + (requestId ? 0 : live.unnamedTries);
   if (tries >= LIMITS.codeTries) {
     return new Refusal(429, 'too_many_tries', `That was ${LIMITS.codeTries} wrong tries. Ask for a new code.`);
   }
@@ -43,7 +43,7 @@ export async function spendCode(tx, { phone, address, code, requestId, mayUsePra
     await tx.run('delete from sign_in_codes where phone_hash = $1 and address = $2', key);
     return null;
   }
-  const counter = requestId || address === live.address ? 'own_tries' : 'strangers_tries';
+  const counter = requestId ? 'named_tries' : 'unnamed_tries';
   await tx.run(`update sign_in_codes set ${counter} = ${counter} + 1 where phone_hash = $1 and address = $2`, key);
   return new Refusal(401, 'wrong_code', 'That code is wrong.', { triesLeft: LIMITS.codeTries - tries - 1 });
 }

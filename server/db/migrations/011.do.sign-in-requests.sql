@@ -1,10 +1,10 @@
 -- A phone has a code for each address that asked, so that a stranger's requests and guesses end nobody else's.
--- A try that names no request is for the phone's newest code. From another address, it is counted apart.
-alter table sign_in_codes rename column wrong_tries to strangers_tries;
+-- A try that names no request is for the phone's newest code, and is counted apart from that code's own.
+alter table sign_in_codes rename column wrong_tries to unnamed_tries;
 alter table sign_in_codes
   add column address text not null default '',
   add column request_hash bytea,
-  add column own_tries int not null default 0,
+  add column named_tries int not null default 0,
   add column is_newest boolean not null default true,
   drop constraint sign_in_codes_pkey,
   add primary key (phone_hash, address);
