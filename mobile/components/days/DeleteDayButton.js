@@ -37,7 +37,7 @@ export const DeleteDayButton = ({ day }) => {
       icon="trash-outline"
       destructive
       title={`Delete ${day.label}?`}
-      message="Its date, venue and card message go for good. Only a day with no guests and no contributions can be deleted."
+      message="Its date, venue, card message and door log go for good. Only a day with no guests and no contributions can be deleted."
       onConfirm={remove}
     >
       <LeftWithNoDay day={day} members={members} />
