@@ -2,6 +2,12 @@
 export const CACHE_BYTES = 1_600_000;
 const SMALL_BYTES = 20_000;
 
+// Raise this when screens come to count on a field that a day's saved answers lack.
+const VERSION = 2;
+
+// The lists of events and days outlive a release, since a gate with no signal finds its door by them.
+const isUsable = ([{ version, queryKey }]) => version === VERSION || queryKey[0] !== 'day';
+
 const packed = new WeakMap();
 
 const isTable = (data) => Array.isArray(data) && data.length > 0 && data.every((row) => row?.constructor === Object);
@@ -25,7 +31,7 @@ function pack(data) {
 }
 
 function entryFor({ queryKey, queryHash, meta, state }) {
-  const head = JSON.stringify({ queryKey, queryHash, meta, updatedAt: state.dataUpdatedAt });
+  const head = JSON.stringify({ version: VERSION, queryKey, queryHash, meta, updatedAt: state.dataUpdatedAt });
   const { json, bytes } = pack(state.data);
   return { head, json, bytes: head.length + bytes + 4, updatedAt: state.dataUpdatedAt };
 }
@@ -48,8 +54,11 @@ export function serializeCache({ clientState }) {
 }
 
 export function deserializeCache(text) {
-  const queries = JSON.parse(text).map(([{ updatedAt, ...query }, { table, value }]) => ({
-    ...query,
+  const entries = JSON.parse(text).filter(isUsable);
+  const queries = entries.map(([{ queryKey, queryHash, meta, updatedAt }, { table, value }]) => ({
+    queryKey,
+    queryHash,
+    meta,
     state: {
       data: table ? fromTable(table) : value,
       dataUpdatedAt: updatedAt,
