@@ -56,6 +56,7 @@ const ANSWERS = {
   '/events/e1/days': [DAY],
   '/events/e1/members': [],
   '/days/d1': DAY,
+  '/days/d1/gates': [],
   '/days/d1/summary': {
     ...COUNTS,
     contributions: { currency: 'TZS', total: '50000', money: '50000', items: '0', pledged: '0' },

@@ -4,7 +4,7 @@ import { after, before } from 'node:test';
 import { qrPayload } from '../../rules/qr-payload.js';
 import { fill, launchBrowser, needsBrowser, openDevice, see, tap } from './browser.js';
 import { filmCanvas, holdUp } from './camera.js';
-import { startServer } from './server.js';
+import { startQuickServer } from './quick-server.js';
 import { addGuests, addMember, createWedding } from './wedding.js';
 
 const GUESTS = [
@@ -23,7 +23,7 @@ const COLOURS = {
 export function shareVenue() {
   const venue = {};
   if (needsBrowser.skip) return venue;
-  before(async () => Object.assign(venue, { server: await startServer(), browser: await launchBrowser() }));
+  before(async () => Object.assign(venue, { server: await startQuickServer(), browser: await launchBrowser() }));
   after(() => Promise.all([venue.server.stop(), venue.browser.close()]));
   return venue;
 }

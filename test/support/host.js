@@ -2,7 +2,7 @@ import { after, before } from 'node:test';
 import { needsBrowser } from './browser.js';
 import { openApp } from './open-app.js';
 import { newPhone } from './client.js';
-import { startServer } from './server.js';
+import { startQuickServer } from './quick-server.js';
 import { createWedding } from './wedding.js';
 
 /**
@@ -12,7 +12,7 @@ import { createWedding } from './wedding.js';
 export function sharedServer() {
   let server;
   before(async () => {
-    if (!needsBrowser.skip) server = await startServer();
+    if (!needsBrowser.skip) server = await startQuickServer();
   });
   after(() => server?.stop());
 

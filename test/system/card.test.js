@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { launchBrowser, needsBrowser, see, tap } from '../support/browser.js';
 import { picture, upload } from '../support/photos.js';
-import { startServer } from '../support/server.js';
+import { startQuickServer } from '../support/quick-server.js';
 import { createWedding } from '../support/wedding.js';
 
 const SMALL_PHONE = { width: 360, height: 640 };
@@ -11,7 +11,7 @@ const words = (length) => 'Mwanamgeni '.repeat(length).slice(0, length);
 describe("a guest's card, on a small phone with no JavaScript", needsBrowser, () => {
   let server, browser, host, page;
   before(async () => {
-    [server, browser] = await Promise.all([startServer(), launchBrowser()]);
+    [server, browser] = await Promise.all([startQuickServer(), launchBrowser()]);
     host = await server.signIn();
     page = await browser.newPage({ viewport: SMALL_PHONE, javaScriptEnabled: false });
   });

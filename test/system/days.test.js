@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { assertAccessible, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
 import { openApp } from '../support/open-app.js';
-import { startServer } from '../support/server.js';
+import { startQuickServer } from '../support/quick-server.js';
 import { createWedding } from '../support/wedding.js';
 
 const seeChosenDay = (page, name) => page.getByRole('tab', { name, selected: true }).waitFor();
@@ -10,7 +10,7 @@ const seeChosenDay = (page, name) => page.getByRole('tab', { name, selected: tru
 describe('events, days and the dashboard', needsBrowser, () => {
   let server, host;
   before(async () => {
-    server = await startServer();
+    server = await startQuickServer();
     host = await server.signIn('+255712200001', 'Amina');
   });
   after(() => server.stop());

@@ -7,7 +7,7 @@ import { root } from '../../scripts/run.js';
 import { assertAccessible, fill, needsBrowser, see, tap } from '../support/browser.js';
 import { openApp } from '../support/open-app.js';
 import { newPhone } from '../support/client.js';
-import { startServer } from '../support/server.js';
+import { startQuickServer } from '../support/quick-server.js';
 import { ownWords } from '../support/sends.js';
 import { addMember, createWedding, order, sendAndSettle } from '../support/wedding.js';
 
@@ -99,7 +99,7 @@ test('no route of the app is left out here', () => {
 describe('axe-core finds nothing serious, and no text is cut off', needsBrowser, () => {
   let server, wedding;
   before(async () => {
-    server = await startServer();
+    server = await startQuickServer();
     wedding = await fullWedding(server);
   });
   after(() => server.stop());

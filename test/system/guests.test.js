@@ -3,7 +3,7 @@ import { after, before, describe, test } from 'node:test';
 import { madeUpGuests } from '../../server/demo/guests.js';
 import { assertAccessible, dayScreen, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
 import { openApp } from '../support/open-app.js';
-import { startServer } from '../support/server.js';
+import { startQuickServer } from '../support/quick-server.js';
 import { eventually } from '../support/waiting.js';
 import { createWedding } from '../support/wedding.js';
 
@@ -22,7 +22,7 @@ async function typeGuest(page, name, phone) {
 describe('the guest list', needsBrowser, () => {
   let server, host;
   before(async () => {
-    server = await startServer();
+    server = await startQuickServer();
     host = await server.signIn('+255712300001', 'Amina');
   });
   after(() => server.stop());

@@ -4,7 +4,7 @@ import { assertAccessible, fill, needsBrowser, see, seeNo, seeTitle, tap } from 
 import { startGatewayStandIn } from '../support/gateway-stand-in.js';
 import { startLiveKaribu } from '../support/live.js';
 import { openApp } from '../support/open-app.js';
-import { startServer } from '../support/server.js';
+import { startQuickServer } from '../support/quick-server.js';
 import { eventually } from '../support/waiting.js';
 
 const PRACTICE_CODE = '123456';
@@ -16,7 +16,7 @@ async function askForCode(page, typedPhone) {
 
 describe('signing in and starting up', needsBrowser, () => {
   let server;
-  before(async () => (server = await startServer()));
+  before(async () => (server = await startQuickServer()));
   after(() => server.stop());
 
   test('acceptance 1: first event', async (t) => {
