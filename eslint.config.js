@@ -6,7 +6,10 @@ import globals from 'globals';
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const server = { group: ['**/server/**'], message: 'Only the server imports its own files.' };
 const mobile = { group: ['**/mobile/**'], message: 'Only the app imports its own files.' };
-const apiClient = { group: ['@/lib/remote/api', 'axios'], message: 'Screens call hooks, and hooks call the API client.' };
+const apiClient = {
+  group: ['@/lib/remote/api', 'axios'],
+  message: 'Screens call hooks, and hooks call the API client.',
+};
 
 export default defineConfig([
   globalIgnores(['web/', 'mobile/dist/', '**/.expo/', 'karibu-data*/']),
