@@ -46,7 +46,7 @@ test('check-ins outlive the roster and a restart, and go when the day is given b
   expect(door.view(dayId).counts.peopleIn).toBe(4);
 });
 
-test('what is held keeps no other check-in waiting', async () => {
+test('what is held keeps no other check-in waiting, and is given up in time though the day is open', async () => {
   const phone = scriptedPhone();
   const door = await phone.startWith(guests);
   await door.admitWalkIn(dayId, { name: 'Driver', count: 1 });
@@ -54,6 +54,8 @@ test('what is held keeps no other check-in waiting', async () => {
   phone.answer = (request) => (request.path.endsWith('/walk-ins') ? refusal(403, 'forbidden') : welcomes(request));
   await door.drain();
   expect(door.backlog()).toMatchObject({ waiting: 1, held: 1, notices: [{ name: 'Driver' }] });
+  await tick(phone, door, 31 * DAY_MS);
+  expect([door.backlog().waiting, codes(door)]).toEqual([0, ['expired']]);
 });
 
 test('they are given up after 30 days, with a notice', async () => {

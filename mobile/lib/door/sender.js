@@ -13,7 +13,7 @@ const notCounted = (code) => ({ counted: 0, refusal: { code } });
  */
 export function createSender({ queue, notices, calls, clock, deviceNow, isOpen, beforeSending, onChange }) {
   const [refusedAt, outcomeListeners] = [new Map(), new Map()];
-  const since = (instant) => Date.parse(clock.now()) - Date.parse(instant);
+  const isExpired = ({ heldAt }) => Date.parse(clock.now()) - Date.parse(heldAt) > HELD_AT_MOST_MS;
   const tell = (operation, outcome) => operation.action !== 'repeat' && notices.raise(operation, outcome);
 
   async function settle(operation, outcome) {
@@ -26,6 +26,7 @@ export function createSender({ queue, notices, calls, clock, deviceNow, isOpen, 
   }
 
   async function hold(operation) {
+    if (isExpired(operation)) return settle(operation, notCounted('expired'));
     refusedAt.set(operation.id, deviceNow());
     if (operation.heldAt) return;
     await tell(operation, notCounted('no_access'));
@@ -50,7 +51,7 @@ export function createSender({ queue, notices, calls, clock, deviceNow, isOpen, 
 
   /** Gives up what has long been held for a day that the server has just refused again. */
   async function expire(dayId) {
-    const expired = queue.held().filter((held) => held.dayId === dayId && since(held.heldAt) > HELD_AT_MOST_MS);
+    const expired = queue.held().filter((held) => held.dayId === dayId && isExpired(held));
     for (const operation of expired) await settle(operation, notCounted('expired'));
   }
 
