@@ -1,19 +1,15 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-import { freePort, scratchFolder } from './machine.js';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { findProgram, freePort, scratchFolder } from './machine.js';
 import { requirement } from './requirement.js';
 import { startSmsc } from './smsc.js';
 import { eventually } from './waiting.js';
 
-const programs = ['/usr/sbin', ...process.env.PATH.split(delimiter)].find((folder) =>
-  existsSync(join(folder, 'bearerbox')),
-);
-
 /** The `node:test` options of a test that needs Kannel. */
-export const needsKannel = requirement('Kannel', Boolean(programs), 'apt-get install kannel');
+export const needsKannel = requirement('Kannel', findProgram('bearerbox'), 'apt-get install kannel');
 
 export const SHIPPED_CONFIG = readFileSync(new URL('../../deploy/kannel.conf', import.meta.url), 'utf8');
 
@@ -46,7 +42,7 @@ export async function startKannel(delays) {
 
   let running = [];
   function run(program) {
-    const child = spawn(join(programs, program), ['-v', '4', join(folder, 'kannel.conf')], { stdio: 'ignore' });
+    const child = spawn(findProgram(program), ['-v', '4', join(folder, 'kannel.conf')], { stdio: 'ignore' });
     children.add(child);
     running.unshift({ child, exited: once(child, 'exit') });
   }

@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
 import { Icon } from './Icon';
 
-export const RoundIcon = ({ name }) => (
+const RoundIcon = ({ name }) => (
   <View className="h-8 w-8 items-center justify-center rounded-full bg-brand">
     <Icon name={name} size={17} color="surface" />
   </View>
