@@ -54,6 +54,9 @@ test('what is held keeps no other check-in waiting, and is given up in time thou
   phone.answer = (request) => (request.path.endsWith('/walk-ins') ? refusal(403, 'forbidden') : welcomes(request));
   await door.drain();
   expect(door.backlog()).toMatchObject({ waiting: 1, held: 1, notices: [{ name: 'Driver' }] });
+
+  const serverTime = new Date(Date.parse(door.now()) + 31 * DAY_MS).toISOString();
+  phone.answer = ({ body }) => (body ? refusal(403, 'forbidden') : rosterAnswer(guests, { serverTime }));
   await tick(phone, door, 31 * DAY_MS);
   expect([door.backlog().waiting, codes(door)]).toEqual([0, ['expired']]);
 });
