@@ -75,10 +75,13 @@ export function chosenBy({ kind, filter, guestIds }, guests) {
   return guests.filter((guest) => named.has(guest.id));
 }
 
-/** The plan for an order. The preview shows this very plan, and a send queues it. */
-export async function planSend(tx, day, order, settings) {
+/** `planSend`, for a scene that has been read already. */
+export async function planIn(tx, scene, order, settings) {
   const { guestIds, filter } = order;
-  const scene = await readScene(tx, day, settings);
-  const guests = await readCandidates(tx, day, { guestIds, withLastReminder: filter === 'failed' });
+  const guests = await readCandidates(tx, scene.day, { guestIds, withLastReminder: filter === 'failed' });
   return planFor({ scene, order, guests: chosenBy(order, guests), guestIds, settings });
 }
+
+/** The plan for an order. The preview shows this very plan, and a send queues it. */
+export const planSend = async (tx, day, order, settings) =>
+  planIn(tx, await readScene(tx, day, settings), order, settings);

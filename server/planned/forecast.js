@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { isInvited, SKIP_REASONS } from '../../rules/audiences.js';
 import { dayProblem } from '../../rules/templates.js';
 import { readCandidates } from '../messages/audiences.js';
-import { planFor, planSend, readScene, requireSayable } from '../messages/plan.js';
+import { chosenBy, planFor, planIn, readScene, requireSayable } from '../messages/plan.js';
 import { costOf, previewOf, sampleOf } from '../messages/preview.js';
 import { dueAtOrRefuse } from './planning.js';
 import { crowdedOut, dateOf, readTurns, walkThrough } from './turns.js';
@@ -74,7 +74,13 @@ export async function previewAmongPlanned(tx, day, { sendId, ...order }, setting
   const others = planned.filter((other) => other.sendId !== sendId && dateOf(other, scene) === dateOf(turn, scene));
   const guests = order.when || others.length > 0 ? await readCandidates(tx, day) : [];
   const crowdsOut = crowdedOut(others, turn, guests, scene);
-  if (!order.when) return { ...(await previewOf(tx, await planSend(tx, day, order, settings), settings)), crowdsOut };
+  if (!order.when) {
+    const plan =
+      others.length > 0
+        ? planOf({ turn, guests: chosenBy(order, guests) }, scene, settings)
+        : await planIn(tx, scene, order, settings);
+    return { ...(await previewOf(tx, plan, settings)), crowdsOut };
+  }
 
   function planAmong(list) {
     const step = [...walkThrough([...others, turn], list, scene)].find((each) => each.turn === turn);
