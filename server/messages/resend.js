@@ -1,5 +1,6 @@
 import { reasonNotToResend } from '../../rules/audiences.js';
 import { mayHaveArrived } from '../../rules/delivery.js';
+import { hosted } from '../access.js';
 import { readCandidates } from './audiences.js';
 import { notStopped } from './delivery.js';
 import { planFor, readScene } from './plan.js';
@@ -22,7 +23,7 @@ const STANDINGS = `
   where m.has_failed or $2 is not null`;
 
 async function planResend(tx, send, guestIds, settings) {
-  const day = await tx.row('select * from days where id = $1', [send.dayId]);
+  const day = await hosted(tx, 'day', send.dayId);
   const scene = await readScene(tx, day, settings);
   const standings = new Map((await tx.rows(STANDINGS, [send.id, guestIds])).map((row) => [row.guestId, row]));
   const guests = await readCandidates(tx, day, { guestIds: [...standings.keys()], withLastReminder: false });

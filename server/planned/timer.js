@@ -1,5 +1,6 @@
 // Queues planned sends when they are due. It runs past row-level security, in any number of processes at once.
 import { setImmediate } from 'node:timers/promises';
+import { hosted } from '../access.js';
 import { DatabaseUnavailable } from '../db/queries.js';
 import { orderOf, sendTo } from '../messages/send.js';
 import { Refusal } from '../refusal.js';
@@ -22,7 +23,7 @@ const FIRST_DUE = `
 
 /** Queues a stored send as it stands now → `sendTo`'s answer, or throws its refusal. Needs the event's lock. */
 export async function fire(tx, send, settings) {
-  const day = await tx.row('select * from days where id = $1', [send.dayId]);
+  const day = await hosted(tx, 'day', send.dayId);
   return sendTo(tx, day, orderOf(send), settings, send.id);
 }
 
