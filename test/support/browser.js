@@ -69,6 +69,16 @@ export async function openDevice(browser, server, { token, path = '/', scripts =
   return { page, problems };
 }
 
+/** `openDevice` for the test `t` → the page. The device closes with the test, which fails if there were problems. */
+export async function openForTest(t, browser, server, options) {
+  const { page, problems } = await openDevice(browser, server, options);
+  t.after(async () => {
+    await page.context().close();
+    assert.deepEqual(problems, []);
+  });
+  return page;
+}
+
 /** Waits until `text` shows in a page or locator. Screens that are covered keep their text, but hidden. */
 export const see = (scope, text) => scope.getByText(text).filter({ visible: true }).first().waitFor();
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { qrPayload } from '../../rules/qr-payload.js';
-import { fill, launchBrowser, needsBrowser, openDevice, see, tap } from './browser.js';
+import { fill, launchBrowser, needsBrowser, openForTest, see, tap } from './browser.js';
 import { filmCanvas, holdUp } from './camera.js';
 import { startQuickServer } from './quick-server.js';
 import { addGuests, addMember, createWedding } from './wedding.js';
@@ -41,14 +41,8 @@ export async function prepareWedding(server, guests = GUESTS) {
 }
 
 /** Opens the app as `user` on a device of its own for the test `t` → the page. `options` are `openDevice`'s. */
-export async function openAs(t, { browser, server }, user, options) {
-  const { page, problems } = await openDevice(browser, server, { token: user.token, ...options });
-  t.after(async () => {
-    await page.context().close();
-    assert.deepEqual(problems, []);
-  });
-  return page;
-}
+export const openAs = (t, { browser, server }, user, options) =>
+  openForTest(t, browser, server, { token: user.token, ...options });
 
 /** The same, with a camera for `scan`, once the roster and the decoder are in. */
 export async function openGate(t, venue, user, options) {
