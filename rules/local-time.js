@@ -1,7 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const formatters = new Map();
 
 // Hermes on iOS has no sound `formatToParts`, which rules out the zone libraries. Formatted numbers can be relied on.

@@ -2,10 +2,9 @@
 import { z } from 'zod';
 import { instant } from './fields.js';
 import { LIMITS } from './limits.js';
-import { instantAt, localDate } from './local-time.js';
+import { DAY_MS, instantAt, localDate } from './local-time.js';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const MORNING = '08:00';
 
 const upTo = (most, message) => z.int(message).min(0, message).max(most, message);

@@ -1,7 +1,6 @@
-import { formatLocal, localDate } from '@karibu/rules/local-time.js';
+import { DAY_MS, formatLocal, localDate } from '@karibu/rules/local-time.js';
 import { shortDate, spokenTime } from '@karibu/rules/spoken-time.js';
 
-const DAY_MS = 86_400_000;
 // A party that starts in the evening is still on after midnight.
 const LASTS_MS = 12 * 3_600_000;
 

@@ -1,9 +1,10 @@
 import { LIMITS } from '@karibu/rules/limits.js';
+import { DAY_MS } from '@karibu/rules/local-time.js';
 import { oneAtATime } from './one-at-a-time.js';
 
 const HELD_RETRY_MS = 5_000;
 // As long as a deleted event can be restored.
-const HELD_AT_MOST_MS = LIMITS.restoreDays * 86_400_000;
+const HELD_AT_MOST_MS = LIMITS.restoreDays * DAY_MS;
 
 const notCounted = (code) => ({ counted: 0, refusal: { code } });
 
