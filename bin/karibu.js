@@ -24,6 +24,8 @@ Settings, from the environment or from .env in this folder:
   KANNEL_URL            Kannel's sendsms address; without it, no SMS is sent
   SMS_OWNERS            The phones whose events may send, comma-separated, or *
   SMS_PRICE             The price of one segment, such as 22 TZS
+  SMS_DAILY_LIMIT       The most segments that one creator's events may queue in 24 hours (30000)
+  SMS_PER_SECOND        Kannel's throughput, in segments a second (10)
   TRUST_PROXY           The reverse proxy's address, such as 127.0.0.1`;
 
 dotenv.config({ quiet: true });

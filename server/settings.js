@@ -70,6 +70,9 @@ const environment = z.object({
   SMS_DAILY_LIMIT: setting('a whole number of segments, such as 30000', (text) =>
     /^[1-9]\d{0,8}$/.test(text) ? Number(text) : undefined,
   ).default(30_000),
+  SMS_PER_SECOND: setting("Kannel's throughput in segments a second, such as 10 or 0.5", (text) =>
+    /^\d{0,6}\.?\d{1,3}$/.test(text) && text > 0 ? Number(text) : undefined,
+  ).default(10),
   TRUST_PROXY: setting("true, false, or the proxy's addresses, such as 127.0.0.1", readTrustProxy).default(false),
 });
 
@@ -104,6 +107,8 @@ export function readSettings(env) {
     smsOwners: practice ? null : data.SMS_OWNERS,
     smsPrice: data.SMS_PRICE,
     smsDailyLimit: data.SMS_DAILY_LIMIT,
+    // Null in practice mode, which is not paced.
+    smsPerSecond: practice ? null : data.SMS_PER_SECOND,
     trustProxy: data.TRUST_PROXY,
   };
 }

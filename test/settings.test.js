@@ -3,6 +3,7 @@ import { it } from 'node:test';
 import { practiceCodeIsPossible } from '../server/accounts/practice-code.js';
 import { readSettings } from '../server/settings.js';
 import { LIVE } from './support/in-process.js';
+import { shippedValue } from './support/kannel.js';
 
 it('defaults to practice on loopback, and takes an empty value as unset', () => {
   const { port, host, publicUrl, dataDir, practice, trustProxy } = readSettings({ PORT: '', KANNEL_URL: ' ' });
@@ -30,6 +31,12 @@ it('reads settings as people write them', () => {
   assert.deepEqual(settings.smsPrice, { amount: '0.02', currency: 'USD' });
 });
 
+it("paces a gateway at the shipped Kannel's throughput unless told otherwise, and never paces practice", () => {
+  const paceOf = (env, SMS_PER_SECOND) => readSettings({ ...env, SMS_PER_SECOND }).smsPerSecond;
+  assert.equal(paceOf(LIVE), Number(shippedValue('throughput')));
+  assert.deepEqual([paceOf(LIVE, '0.5'), paceOf(LIVE, '.25'), paceOf({}, '10')], [0.5, 0.25, null]);
+});
+
 for (const [name, values] of Object.entries({
   PORT: ['http', '0', '70000', '40.5'],
   PUBLIC_URL: ['', 'karibu.example', 'http://karibu.example', 'https://karibu.example/?a'],
@@ -38,6 +45,7 @@ for (const [name, values] of Object.entries({
   SMS_OWNERS: ['', '0754000001', ','],
   SMS_PRICE: ['22', '1,500 TZS'],
   SMS_DAILY_LIMIT: ['0', '-5', 'many', '2.5'],
+  SMS_PER_SECOND: ['0', '0.0', '-1', 'fast', '0,5', '10/s', 'Infinity'],
   TRUST_PROXY: ['1', 'nginx', '127.0.0.1/40'],
 })) {
   it(`names ${name} in one line when it is bad or missing`, () => {
