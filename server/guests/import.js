@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { LIMITS } from '../../rules/limits.js';
-import { COLUMN_ROLES, missingRole } from '../../rules/pasted-columns.js';
-import { MOST_COLUMNS } from '../../rules/pasted-layout.js';
-import { createPasteReader, runSteps, sortRows } from '../../rules/pasted-list.js';
+import { COLUMN_ROLES, missingRole } from '../../rules/paste/columns.js';
+import { MOST_COLUMNS } from '../../rules/paste/layout.js';
+import { createPasteReader, runSteps, sortRows } from '../../rules/paste/list.js';
 import { ALREADY_LISTED, guestSchema } from '../../rules/schemas.js';
 import { listOf } from '../http/route.js';
 import { overLimit } from '../refusal.js';

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { createPasteReader, runSteps } from '@karibu/rules/pasted-list.js';
+import { createPasteReader, runSteps } from '@karibu/rules/paste/list.js';
 import { shapeOf } from '@/lib/imports/paste-columns';
 
 const SLICE_MS = 40;

@@ -1,4 +1,4 @@
-import { missingRole } from '@karibu/rules/pasted-columns.js';
+import { missingRole } from '@karibu/rules/paste/columns.js';
 // What the host says of a pasted table's columns is `{shape, roles}`, with no role for a column that is still in doubt.
 const PARTY_ROLES = ['partySize', 'plusOnes'];
 const LONGEST_EXAMPLE = 30;

@@ -1,4 +1,4 @@
-import { createPasteReader, runSteps } from '@karibu/rules/pasted-list.js';
+import { createPasteReader, runSteps } from '@karibu/rules/paste/list.js';
 import { sortPaste, textOfRows } from './paste-preview';
 
 test('a faulty row stays under the title that gives its party size', () => {

@@ -1,6 +1,6 @@
 // Cuts a paste into rows, and a row into cells.
 import Papa from 'papaparse';
-import { digitCount, hasOpenQuote, mayBePhone, tidy } from './pasted-text.js';
+import { digitCount, hasOpenQuote, mayBePhone, tidy } from './text.js';
 
 export const LONGEST_ROW = 5_000;
 export const SEPARATORS = ['\t', ';', '|', ','];

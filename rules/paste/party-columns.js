@@ -1,8 +1,8 @@
 // Which columns of a table say how many a card admits, and which might.
-import { LIMITS } from './limits.js';
-import { isFilled, isMostly } from './pasted-cells.js';
-import { partiesInCell, plusOnesInCell, sizeOfWord, takePartyMarks } from './pasted-party.js';
-import { tidy } from './pasted-text.js';
+import { LIMITS } from '../limits.js';
+import { isFilled, isMostly } from './cells.js';
+import { partiesInCell, plusOnesInCell, sizeOfWord, takePartyMarks } from './party.js';
+import { tidy } from './text.js';
 
 const LONGEST_PARTY = 40;
 const SMALL_NUMBER = /^-?\d{1,3}(?:[.,]\d\d?)?$/;

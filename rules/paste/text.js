@@ -1,5 +1,5 @@
 // What keyboards, chat apps and spreadsheets add to a line or a cell, and how to see past it.
-import { plainDigits } from './phone.js';
+import { plainDigits } from '../phone.js';
 
 /** The patterns for a line or a cell never see more than this, which keeps the time linear in the size of a paste. */
 export const LONGEST_LINE = 400;

@@ -1,5 +1,5 @@
 // The column headings that we know, in English and Kiswahili. Each is matched whole, in small letters without signs.
-import { wordsOf } from './search-words.js';
+import { wordsOf } from '../search-words.js';
 
 const LONGEST_HEADING = 80;
 

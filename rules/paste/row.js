@@ -1,18 +1,11 @@
 // One row of a table, read by the roles of its columns.
-import { isPhoneCell, isSurelyPhoneCell, phoneInCell } from './pasted-cells.js';
-import { columnName, missingRole } from './pasted-columns.js';
-import { NAME_KINDS, PHONE_KINDS } from './pasted-headings.js';
-import { isProse } from './pasted-layout.js';
-import { LONGEST_PHONE, TWO_PHONES } from './pasted-number.js';
-import { mayBeSize } from './pasted-party-columns.js';
-import {
-  agreedSize,
-  NUMBER_AFTER_NAME,
-  partiesInCell,
-  plusOnesInCell,
-  sizeOfWord,
-  takePartyMarks,
-} from './pasted-party.js';
+import { isPhoneCell, isSurelyPhoneCell, phoneInCell } from './cells.js';
+import { columnName, missingRole } from './columns.js';
+import { NAME_KINDS, PHONE_KINDS } from './headings.js';
+import { isProse } from './layout.js';
+import { LONGEST_PHONE, TWO_PHONES } from './number.js';
+import { mayBeSize } from './party-columns.js';
+import { agreedSize, NUMBER_AFTER_NAME, partiesInCell, plusOnesInCell, sizeOfWord, takePartyMarks } from './party.js';
 import {
   damage,
   digitCount,
@@ -24,7 +17,7 @@ import {
   tidy,
   unlisted,
   unpadded,
-} from './pasted-text.js';
+} from './text.js';
 
 const OUT_OF_LINE = 'This row does not line up with the columns. Look for a missing cell, or a comma too many.';
 

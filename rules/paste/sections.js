@@ -1,7 +1,7 @@
 // A list may be in parts, under titles such as KADI ZA DOUBLE, with no party size beside each guest.
-import { cardWordIn, sizeOfWord } from './pasted-party.js';
-import { LONGEST_LINE } from './pasted-text.js';
-import { wordsOf } from './search-words.js';
+import { cardWordIn, sizeOfWord } from './party.js';
+import { LONGEST_LINE } from './text.js';
+import { wordsOf } from '../search-words.js';
 
 const BESIDE_CARD_WORD = /^(?:kadi|cards?|za|ya|wa|wenye|watu|mtu|wageni|waalikwa|guests|list|orodha|of|for)$/;
 const HOW_MANY_AFTER = /[(:\p{Pd}] ?\d{1,4}\)?\W*$/u;

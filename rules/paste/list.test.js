@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { isEmptyLine, splitLines } from './pasted-cells.js';
-import { readPastedList } from './pasted-list.js';
+import { isEmptyLine, splitLines } from './cells.js';
+import { readPastedList } from './list.js';
 
 const SEEDED = { seed: 255, numRuns: 400 };
 const PHONE = '+255712000001';

@@ -1,8 +1,8 @@
 // Finds the tables in a paste, by their heading rows or else by their shape.
-import { cellsOf, isEmptyLine, isSurelyPhoneCell, LONGEST_ROW, rowAt, SEPARATORS, splitLines } from './pasted-cells.js';
-import { kindOfHeading, NAME_KINDS, PHONE_KINDS } from './pasted-headings.js';
-import { sizeOfWord } from './pasted-party.js';
-import { CHAT_STAMP, hasLetter, holdsPhone, tidy } from './pasted-text.js';
+import { cellsOf, isEmptyLine, isSurelyPhoneCell, LONGEST_ROW, rowAt, SEPARATORS, splitLines } from './cells.js';
+import { kindOfHeading, NAME_KINDS, PHONE_KINDS } from './headings.js';
+import { sizeOfWord } from './party.js';
+import { CHAT_STAMP, hasLetter, holdsPhone, tidy } from './text.js';
 
 const HEADING_SEPARATORS = [...SEPARATORS, ' - ', ' – '];
 export const MOST_COLUMNS = 200;

@@ -1,9 +1,9 @@
 // What each column of a table is for, judged by its heading and its cells.
-import { LIMITS } from './limits.js';
-import { firstCells, isFilled, isMostly, isPhoneCell, isSurelyPhoneCell } from './pasted-cells.js';
-import { NAME_KINDS, PHONE_KINDS } from './pasted-headings.js';
-import { findParties, findPlainList, sizeInCell } from './pasted-party-columns.js';
-import { hasLetter, tidy } from './pasted-text.js';
+import { LIMITS } from '../limits.js';
+import { firstCells, isFilled, isMostly, isPhoneCell, isSurelyPhoneCell } from './cells.js';
+import { NAME_KINDS, PHONE_KINDS } from './headings.js';
+import { findParties, findPlainList, sizeInCell } from './party-columns.js';
+import { hasLetter, tidy } from './text.js';
 
 export const COLUMN_ROLES = ['name', 'phone', 'partySize', 'plusOnes', 'notes', 'skip'];
 

@@ -1,14 +1,14 @@
 // A pasted list, from text to guests. Each row is read right or handed back with its reason, never guessed at.
-import { LIMITS } from './limits.js';
-import { findAsides, HEADINGS, otherNumberIn } from './pasted-asides.js';
-import { cellsOf } from './pasted-cells.js';
-import { readColumns } from './pasted-columns.js';
-import { layOut } from './pasted-layout.js';
-import { readGuestLine } from './pasted-line.js';
-import { readTableRow } from './pasted-row.js';
-import { followSections } from './pasted-sections.js';
-import { readPhone } from './phone.js';
-import { typedGuestSchema } from './schemas.js';
+import { LIMITS } from '../limits.js';
+import { findAsides, HEADINGS, otherNumberIn } from './asides.js';
+import { cellsOf } from './cells.js';
+import { readColumns } from './columns.js';
+import { layOut } from './layout.js';
+import { readGuestLine } from './line.js';
+import { readTableRow } from './row.js';
+import { followSections } from './sections.js';
+import { readPhone } from '../phone.js';
+import { typedGuestSchema } from '../schemas.js';
 
 // Titles and totals do not count towards the limit, but they have one too.
 const MOST_ROWS = 2 * LIMITS.importRows;

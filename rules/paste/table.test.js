@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { readPastedList } from './pasted-list.js';
+import { readPastedList } from './list.js';
 
 const PHONE = '+255712000001';
 /** `→` is a tab. */

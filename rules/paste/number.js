@@ -1,6 +1,6 @@
 // Where only spaces or dashes part the columns, a party size or a list number runs into the phone's own digits.
-import { LIMITS } from './limits.js';
-import { digitCount } from './pasted-text.js';
+import { LIMITS } from '../limits.js';
+import { digitCount } from './text.js';
 
 export const LONGEST_PHONE = 17;
 export const TWO_PHONES = 'There is more than one phone number on this line. Keep one.';

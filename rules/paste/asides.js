@@ -1,8 +1,8 @@
 // The lines of a list that were never meant as guests. A guest who lacks a phone must not be taken for one.
-import { LONGEST_ROW } from './pasted-cells.js';
-import { kindOfHeading } from './pasted-headings.js';
-import { hasLetter, NO_PHONE } from './pasted-text.js';
-import { wordsOf } from './search-words.js';
+import { LONGEST_ROW } from './cells.js';
+import { kindOfHeading } from './headings.js';
+import { hasLetter, NO_PHONE } from './text.js';
+import { wordsOf } from '../search-words.js';
 
 export const HEADINGS = 'These are column headings, not a guest.';
 const TOTAL = 'This is a total, not a guest.';

@@ -1,7 +1,7 @@
 // One free line, as in a chat: cut it into cells, then find one phone, one name and at most one party size.
-import { LIMITS } from './limits.js';
-import { readPastedNumber } from './pasted-number.js';
-import { agreedSize, cardWordIn, NUMBER_AFTER_NAME, partyOf, sizeOfWord, takePartyMarks } from './pasted-party.js';
+import { LIMITS } from '../limits.js';
+import { readPastedNumber } from './number.js';
+import { agreedSize, cardWordIn, NUMBER_AFTER_NAME, partyOf, sizeOfWord, takePartyMarks } from './party.js';
 import {
   damage,
   DIGIT_RUN,
@@ -14,7 +14,7 @@ import {
   tidy,
   unlisted,
   unpadded,
-} from './pasted-text.js';
+} from './text.js';
 
 const LABEL = /\b(?:name|jina|phone|tel|mobile|simu|namba)(?: no| number)? ?:|\b(?:idadi|party size) ?:|\btel\./giu;
 const NUMBER_IN_THOUSANDS = /(?:^|[\t";])\d{3}(?:,\d{3}){2,3}(?=$|[\t";])/g;
