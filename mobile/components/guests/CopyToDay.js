@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/Toast';
-import { useCopyGuests } from '@/hooks/imports/useCopyGuests';
+import { useCopyGuests } from '@/hooks/guests/useCopyGuests';
 import { cardsAndPeople, countOf, formatCount } from '@/lib/words';
 
 const CopyButton = ({ guests, day, onCopied }) => {

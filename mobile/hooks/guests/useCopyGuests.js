@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ALREADY_LISTED } from '@karibu/rules/schemas.js';
-import { useImportGuests } from './useImportGuests';
+import { useImportGuests } from '@/hooks/imports/useImportGuests';
 
 // With the longest notes, this many still fit in one request.
 const GUESTS_AT_A_TIME = 400;
