@@ -37,3 +37,10 @@ export const useDeleteGuest = () =>
       refreshDay(dayId);
     },
   });
+
+/** Takes `{guestIds?}`: those guests, or all who are outdated, count as knowing today's details → `{told}`. */
+export const useMarkTold = (dayId) =>
+  useMutation({
+    mutationFn: (who) => api.post(`/days/${dayId}/told`, who),
+    onSuccess: () => refreshDay(dayId),
+  });
