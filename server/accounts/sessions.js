@@ -13,7 +13,7 @@ const NOTE_USE = 'update sessions set last_used_at = clock() where token_hash = 
 // Nothing longer is read before its sender is known.
 const UNKNOWN_BODY_BYTES = 1_024;
 
-const tokenHashOf = (request) => sha256(/^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1] ?? '');
+export const tokenHashOf = (request) => sha256(/^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1] ?? '');
 
 export async function openSession(tx, userId) {
   const token = newSecret();
