@@ -21,7 +21,7 @@ export default defineConfig([
   {
     files: ['rules/**'],
     ignores: ['**/*.test.js'],
-    rules: forbidImports({ group: ['../*', 'node:*'], message: 'rules/ is pure, and runs on phones too.' }),
+    rules: forbidImports(server, mobile, { group: ['node:*'], message: 'rules/ is pure, and runs on phones too.' }),
   },
   {
     files: ['server/**', 'bin/**'],

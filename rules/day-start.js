@@ -2,14 +2,14 @@
 import { z } from 'zod';
 import { formatLocal, localDate } from './local-time.js';
 
-const DATE = 'The date must be like 2027-06-12, between the years 1970 and 2999.';
+const DATE = 'rules.fields.date';
 
 export const startFields = {
   date: z.iso
     .date(DATE)
     .refine((date) => date >= '1970' && date < '3000', DATE)
     .nullish(),
-  time: z.iso.time({ precision: -1, error: 'The time must be like 16:30.' }).nullish(),
+  time: z.iso.time({ precision: -1, error: 'rules.fields.time' }).nullish(),
 };
 
 /** The instant `startsAt` as `{date, time}`, both null when there is none. */
@@ -21,6 +21,5 @@ export const splitStart = (startsAt, timeZone) => ({
 /** `{field, message}` for a start that has only one of its halves. */
 export function missingHalf({ date, time }) {
   if (Boolean(date) === Boolean(time)) return undefined;
-  const field = date ? 'time' : 'date';
-  return { field, message: `Choose the ${field} too.` };
+  return date ? { field: 'time', message: 'rules.fields.timeToo' } : { field: 'date', message: 'rules.fields.dateToo' };
 }

@@ -2,12 +2,11 @@ import { parseDigits, parsePhoneNumberFromString, validatePhoneNumberLength } fr
 
 const LONGEST_INPUT = 60;
 const PRACTICE_NUMBER = /^\+000\d{1,12}$/;
-const NOT_A_NUMBER = 'This is not a phone number. Use digits, with + and the country code if it is from abroad.';
 const LENGTH_PROBLEMS = {
-  TOO_SHORT: 'This phone number is too short.',
-  TOO_LONG: 'This phone number is too long. If it is from abroad, start it with + and the country code.',
-  INVALID_LENGTH: 'This phone number is too short or too long. Count its digits.',
-  INVALID_COUNTRY: 'Start the phone number with + and a country code, such as +255.',
+  TOO_SHORT: 'rules.phone.tooShort',
+  TOO_LONG: 'rules.phone.tooLong',
+  INVALID_LENGTH: 'rules.phone.wrongLength',
+  INVALID_COUNTRY: 'rules.phone.noCountry',
 };
 
 /** Arabic and full-width digits as 0 to 9. */
@@ -21,15 +20,15 @@ const bare = (input) =>
     .replace(/^00/, '+');
 
 /**
- * Reads a number as people type or paste it → `{phone}` in E.164, or `{error}`.
+ * Reads a number as people type or paste it → `{phone}` in E.164, or `{error}`, a phrase.
  * Without a `country` it must be international. `practice` lets in `+000…`, which always fails to send.
  */
 export function readPhone(input, { country, practice = false } = {}) {
   if (input.length > LONGEST_INPUT) return { error: LENGTH_PROBLEMS.TOO_LONG };
   const digits = bare(input);
-  if (!digits) return { error: 'Enter a phone number.' };
+  if (!digits) return { error: 'rules.phone.empty' };
   if (practice && PRACTICE_NUMBER.test(digits)) return { phone: digits };
-  if (!/^\+?\p{Nd}+$/u.test(digits)) return { error: NOT_A_NUMBER };
+  if (!/^\+?\p{Nd}+$/u.test(digits)) return { error: 'rules.phone.notANumber' };
 
   const parsed = parsePhoneNumberFromString(digits, { defaultCountry: country, extract: false });
   if (parsed?.isValid()) return { phone: parsed.number };
@@ -40,7 +39,7 @@ function describeProblem(digits, country) {
   const problem = LENGTH_PROBLEMS[validatePhoneNumberLength(digits, country)];
   // A country with short landline numbers gives no length verdict on a mobile number that lacks a digit.
   if (parsePhoneNumberFromString(`${digits}0`, country)?.isValid()) return LENGTH_PROBLEMS.TOO_SHORT;
-  return problem ?? 'No network uses this phone number. Check its digits.';
+  return problem ?? 'rules.phone.unused';
 }
 
 /** An E.164 number spaced for reading. */

@@ -32,6 +32,6 @@ else run(process.execPath, ['scripts/build.js']);
 const jest = [join(root, 'node_modules/jest/bin/jest.js'), ...(isQuick ? ['mobile/lib/'] : [])];
 const results = [
   succeeds(process.execPath, jest, { cwd: join(root, 'mobile') }),
-  await nodeTestsPass([...(isQuick ? [] : ['test/system']), 'test', 'rules'].flatMap(testsIn)),
+  await nodeTestsPass([...(isQuick ? [] : ['test/system']), 'test', 'rules', 'rules/paste'].flatMap(testsIn)),
 ];
 process.exitCode = results.every(Boolean) ? 0 : 1;

@@ -1,5 +1,6 @@
 // Row-level security decides what a caller sees. These lookups turn "nothing" into the right refusal: 403 for a
 // scanner, who knows that the thing exists, and 404 for anyone else.
+import { isPhrase } from '../rules/phrase.js';
 import { forbidden, notFound } from './refusal.js';
 
 const TABLES = {
@@ -20,7 +21,7 @@ export async function hosted(tx, what, id) {
   if (row) return row;
   const { scannerView } = TABLES[what];
   if (scannerView && (await tx.row(`select from ${scannerView} where id = $1`, [id]))) {
-    throw forbidden('Only the owner and editors can do this.');
+    throw forbidden('server.common.hostsOnly');
   }
   throw notFound(what);
 }
@@ -32,8 +33,9 @@ export async function hostedForChange(tx, what, id) {
   return hosted(tx, what, id);
 }
 
-export function requireOwner(event, userId, action) {
-  if (event.ownerId !== userId) throw forbidden(`Only the owner can ${action}.`);
+/** `refusal` is the phrase for anyone else. */
+export function requireOwner(event, userId, refusal) {
+  if (event.ownerId !== userId) throw forbidden(isPhrase(refusal) ? refusal : `Only the owner can ${refusal}.`);
 }
 
 /** How phones are read in this event. */

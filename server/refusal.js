@@ -1,4 +1,6 @@
-/** An answer of "no" that the caller can act on. `details` join `code` and `message` in its JSON. */
+import { phrase } from '../rules/phrase.js';
+
+/** An answer of "no" that the caller can act on. `message` is a phrase, and `details` join it and `code` in the JSON. */
 export class Refusal extends Error {
   constructor(status, code, message, details) {
     super(message);
@@ -9,8 +11,7 @@ export class Refusal extends Error {
 
 export const invalid = (message, field) => new Refusal(422, 'invalid', message, { field });
 
-export const notFound = (what) =>
-  new Refusal(404, 'not_found', `This ${what} is not there, or you no longer have access to it.`);
+export const notFound = (what) => new Refusal(404, 'not_found', phrase('server.common.notFound', { what }));
 
 export const forbidden = (message) => new Refusal(403, 'forbidden', message);
 
@@ -23,7 +24,7 @@ export function parseOrRefuse(schema, input) {
   return data;
 }
 
-export const keyReused = () => new Refusal(422, 'key_reused', 'This Idempotency-Key was used for a different request.');
+export const keyReused = () => new Refusal(422, 'key_reused', 'server.common.keyReused');
 
 /** `holder` is the `{id, name}` of the guest or member who has that number. */
 export const duplicatePhone = (message, holder) =>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -18,4 +17,4 @@ const NotFoundScreen = () => {
   );
 };
 
-export default translated(NotFoundScreen);
+export default NotFoundScreen;

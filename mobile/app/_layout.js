@@ -1,5 +1,4 @@
 import '../global.css';
-import '@/lib/language/translators';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
@@ -7,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { DoorSync } from '@/components/door/DoorSync';
+import { LanguageProvider } from '@/components/language/LanguageProvider';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
@@ -53,13 +53,15 @@ const RootLayout = () => {
     <GestureRoot>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="dark" />
-        <View className="flex-1 bg-hairline">
-          <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-ground">
-            {restored && <Routes />}
-            <DoorSync />
-            <ToastHost />
+        <LanguageProvider>
+          <View className="flex-1 bg-hairline">
+            <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-ground">
+              {restored && <Routes />}
+              <DoorSync />
+              <ToastHost />
+            </View>
           </View>
-        </View>
+        </LanguageProvider>
       </QueryClientProvider>
     </GestureRoot>
   );

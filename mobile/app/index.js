@@ -1,10 +1,8 @@
 import { Redirect } from 'expo-router';
-import { translated } from '@/components/language/translated';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { useEvents } from '@/hooks/events/useEvents';
 import { useUser } from '@/hooks/account/useUser';
-import { useLanguageByRole } from '@/hooks/language/useLanguageByRole';
 import { eventPath } from '@/lib/shell/routes';
 
 const StartScreen = () => {
@@ -25,4 +23,4 @@ const StartScreen = () => {
   return <Redirect href={onlyScans ? eventPath(events[0].id) : '/events'} />;
 };
 
-export default translated(StartScreen, useLanguageByRole);
+export default StartScreen;

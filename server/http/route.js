@@ -21,7 +21,7 @@ export const listOf = (item, most, message) =>
   z.preprocess((list) => (Array.isArray(list) ? list.slice(0, most + 1) : list), z.array(item).max(most, message));
 
 export const withIdempotencyKey = z.looseObject({
-  'idempotency-key': z.string().max(255, 'A key is at most 255 characters.').optional(),
+  'idempotency-key': z.string().max(255, 'server.common.keyTooLong').optional(),
 });
 
 /** Sends text or bytes that are JSON already. */

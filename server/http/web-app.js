@@ -37,7 +37,7 @@ async function serveBuild(app) {
 
 async function explainMissingBuild(app) {
   app.setNotFoundHandler(() => {
-    throw new Refusal(404, 'not_found', 'The web app has not been built. Start the server with npm start.');
+    throw new Refusal(404, 'not_found', 'server.common.notBuilt');
   });
 }
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-const Crash = ({ error, retry }) => {
+/** Takes the place of a screen that threw. */
+export const CrashScreen = ({ error, retry }) => {
   const { t } = useTranslation();
   return (
     <View className="flex-1 bg-ground">
@@ -18,6 +18,3 @@ const Crash = ({ error, retry }) => {
     </View>
   );
 };
-
-/** Takes the place of a screen that threw. */
-export const CrashScreen = translated(Crash);

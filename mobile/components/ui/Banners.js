@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import { usePractice } from '@/hooks/remote/usePractice';
 import { useNow } from '@/hooks/ui/useNow';
 import { useOnline } from '@/hooks/remote/useOnline';
+import { ago } from '@/lib/words';
 import { Icon } from './Icon';
 import { TONES } from './tones';
 
@@ -24,20 +25,13 @@ export const PracticeBanner = () => {
   );
 };
 
-const MS_IN = { days: 86_400_000, hours: 3_600_000, minutes: 60_000 };
-
-function describeAge(ms, t) {
-  const unit = Object.keys(MS_IN).find((name) => ms >= MS_IN[name]);
-  return unit ? t(`common.stale.${unit}`, { count: Math.round(ms / MS_IN[unit]) }) : t('common.stale.moments');
-}
-
 const StaleBanner = ({ online, updatedAt }) => {
   const { t } = useTranslation();
   const now = useNow();
   return (
     <Banner tone="warn" icon="cloud-offline-outline">
       {t(online ? 'common.stale.failed' : 'common.stale.offline')}{' '}
-      {updatedAt ? describeAge(now - updatedAt, t) : t('common.stale.needsConnection')}
+      {updatedAt ? t('common.stale.updated', { ago: ago(updatedAt, now, t) }) : t('common.stale.needsConnection')}
     </Banner>
   );
 };

@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { explainField } from '@/lib/language/explain';
+import { inWords } from '@karibu/rules/phrase.js';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
 
@@ -15,7 +15,7 @@ export const Field = ({ label, hint, error, className = '', children }) => {
       {error ? (
         <View role="alert" className="flex-row gap-1.5">
           <Icon name="alert-circle" size={18} color="bad" />
-          <Text className="flex-1 text-sm text-bad">{explainField(error, t)}</Text>
+          <Text className="flex-1 text-sm text-bad">{inWords(error, t)}</Text>
         </View>
       ) : (
         Boolean(hint) && <Text className="text-xs text-label">{hint}</Text>
@@ -26,6 +26,7 @@ export const Field = ({ label, hint, error, className = '', children }) => {
 
 /** Why the last save failed, when no single field was the cause. */
 export const FormError = ({ control }) => {
+  const { t } = useTranslation();
   const { errors } = useFormState({ control });
-  return errors.root ? <Notice tone="bad">{errors.root.message}</Notice> : null;
+  return errors.root ? <Notice tone="bad">{inWords(errors.root.message, t)}</Notice> : null;
 };

@@ -1,13 +1,14 @@
 import { getLocales } from 'expo-localization';
-import { useSession } from '@/lib/account/session';
+import { usePathname } from 'expo-router';
+import { LANGUAGE_CODES } from '@karibu/rules/translator.js';
 import { usePreferences } from '@/lib/shell/preferences';
-import { CATALOGUES } from '@/locales';
 
-const PHONE_LANGUAGE = getLocales().find(({ languageCode }) => languageCode in CATALOGUES)?.languageCode ?? 'en';
+const IS_KISWAHILI_PHONE =
+  getLocales().find(({ languageCode }) => LANGUAGE_CODES.includes(languageCode))?.languageCode === 'sw';
 
-/** A volunteer's language: the one that they chose, or else their event's, or else their phone's. */
+/** The user's choice, or else Kiswahili on a Kiswahili phone. Otherwise the door has its event's, and the rest English. */
 export function useLanguage() {
   const { chosenLanguage, doorLanguage } = usePreferences();
-  const isSignedIn = useSession(({ user }) => Boolean(user));
-  return chosenLanguage ?? (isSignedIn ? doorLanguage : null) ?? PHONE_LANGUAGE;
+  const isAtDoor = /\/door(-menu)?$/.test(usePathname());
+  return chosenLanguage ?? (IS_KISWAHILI_PHONE ? 'sw' : ((isAtDoor ? doorLanguage : null) ?? 'en'));
 }
