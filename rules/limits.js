@@ -26,3 +26,6 @@ export const LIMITS = Object.freeze({
   imagePixels: 16_000_000,
   jpegPixels: 52_000_000,
 });
+
+/** How long a message of each kind is worth sending. */
+export const WAIT_HOURS = Object.freeze({ invite: 48, reminder: 6 });

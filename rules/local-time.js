@@ -1,7 +1,8 @@
 import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 
-export const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 const formatters = new Map();
 
 // Hermes on iOS has no sound `formatToParts`, which rules out the zone libraries. Formatted numbers can be relied on.
@@ -28,6 +29,9 @@ export const formatLocal = (instant, timeZone, pattern) => format(wallClock(inst
 
 /** The calendar date in `timeZone`, as `yyyy-MM-dd`. */
 export const localDate = (instant, timeZone) => formatLocal(instant, timeZone, 'yyyy-MM-dd');
+
+/** The date `days` after `date`, both as `yyyy-MM-dd`. */
+export const datePlus = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 /**
  * The ISO instant at which clocks in `timeZone` show `date` (`yyyy-MM-dd`) and `time` (`HH:mm`).

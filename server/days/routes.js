@@ -3,6 +3,8 @@ import { startFields } from '../../rules/day-start.js';
 import { DAY_TYPES } from '../../rules/day-types.js';
 import { daySchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange } from '../access.js';
+import { Totals } from '../contributions/totals.js';
+import { HEAD_COUNTS } from '../door/heads.js';
 import { countsOf, described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { rewriteWaiting } from '../messages/rewrite.js';
@@ -20,17 +22,10 @@ const ScannerDay = z.object({
   order: z.int(),
 });
 const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
-const Summary = countsOf('invited people notComing peopleExpected checkedIn peopleIn walkIns').extend({
+const Summary = countsOf(`invited people notComing ${HEAD_COUNTS}`).extend({
   ...countsOf('notSent toInvite queued sent delivered failed unknown failedButReached reached').shape,
   ...countsOf('notReached openFailed openUnknown needInvitation noReport missedReminder').shape,
-  contributions: z.object({
-    currency: z.string(),
-    total: z.string(),
-    received: z.string().describe('The money and the items together.'),
-    money: z.string(),
-    items: z.string(),
-    pledged: z.string(),
-  }),
+  contributions: Totals,
 });
 const dayBody = daySchema.extend(startFields);
 

@@ -36,6 +36,8 @@ const [DAYS_GUESTS, ONE_GUEST] = [
 /** A day's guests in the order added, as JSON. */
 export const listGuests = (tx, day, settings) => tx.json(DAYS_GUESTS, [day.id, day.eventId, cardLinkBase(settings)]);
 
+export const readGuests = (tx, day, settings) => tx.rows(DAYS_GUESTS, [day.id, day.eventId, cardLinkBase(settings)]);
+
 export const readGuest = (tx, { id, eventId }, settings) => tx.row(ONE_GUEST, [id, eventId, cardLinkBase(settings)]);
 
 export const roomOnList = async (tx, day) =>
