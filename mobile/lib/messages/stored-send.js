@@ -1,25 +1,24 @@
 // A confirmed send is on the device, with its key, before it goes. The server answers a repeated key without queueing
 // anything, so it can be tried again, even after a restart, and nobody gets it twice.
-// It is `{userId, dayId, key, order, createdAt}`, or else as release 0.1 stored it: see released-send.js.
+// It is `{userId, dayId, key, order, createdAt}`.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { apiWith } from '@/lib/remote/api';
-import { fromRelease, replayBatches } from './released-send';
 
 const FINAL_STATUSES = [403, 404, 422];
 
-// One place for each user and day, so that nothing new is sent past a send whose outcome is in doubt.
-const placeOf = ({ userId, dayId }) => `karibu.send.${userId}.${dayId}`;
+// One entry for each user and day, so that nothing new is sent past a send whose outcome is in doubt.
+const storageKeyOf = ({ userId, dayId }) => `karibu.send.${userId}.${dayId}`;
 
 /** Whether trying again would only bring the same refusal. */
 export const isFinal = (error) => FINAL_STATUSES.includes(error.status);
 
 /** The send that this user left unfinished on this day, or null. */
 export async function readUnfinishedSend(owner) {
-  const send = JSON.parse(await AsyncStorage.getItem(placeOf(owner)));
-  return send?.batches ? fromRelease(send) : send;
+  const send = JSON.parse(await AsyncStorage.getItem(storageKeyOf(owner)));
+  return send?.order ? send : null;
 }
 
-export const discardSend = (owner) => AsyncStorage.removeItem(placeOf(owner));
+export const discardSend = (owner) => AsyncStorage.removeItem(storageKeyOf(owner));
 
 const post = ({ dayId, key, order }) => apiWith({ 'Idempotency-Key': key }).post(`/days/${dayId}/sends`, order);
 
@@ -28,10 +27,10 @@ export async function runSend(send) {
   const stored = await readUnfinishedSend(send);
   if (stored && stored.key !== send.key)
     throw new Error('An earlier send is not finished. Finish or discard it first.');
-  await AsyncStorage.setItem(placeOf(send), JSON.stringify(send)).catch((cause) => {
+  await AsyncStorage.setItem(storageKeyOf(send), JSON.stringify(send)).catch((cause) => {
     throw new Error('This device could not save the send. Free some space and try again.', { cause });
   });
-  const sent = await (send.replays ? replayBatches(send) : post(send)).catch(async (error) => {
+  const sent = await post(send).catch(async (error) => {
     if (isFinal(error)) await discardSend(send);
     throw error;
   });
