@@ -11,6 +11,7 @@ export const LIMITS = Object.freeze({
   cardMessage: 300,
   notes: 1_000,
   partySize: 20,
+  printedCards: 200,
   batchSize: 500,
   smsSegments: 2,
   customText: 1_000,
