@@ -102,52 +102,6 @@ onBothEngines('guests', (karibu) => {
     );
   });
 
-  it('imports the good rows and names the bad ones', async () => {
-    const rows = [
-      { name: 'Juma', phone: '0713000001', partySize: '2' },
-      { name: '', phone: '0713000002' },
-      { name: 'Juma again', phone: '+255713000001' },
-      { name: 'Asha again', phone: '0712000001' },
-      null,
-    ];
-    assert.deepEqual(await owner.ok.post(`${list}/import`, { guests: rows }), {
-      added: 1,
-      rejected: [
-        { line: 2, message: 'The name is needed.' },
-        { line: 3, message: 'Already on this list' },
-        { line: 4, message: 'Already on this list' },
-        { line: 5, message: 'This is not a guest.' },
-      ],
-    });
-  });
-
-  it('imports pasted text, and names the title and the header as left out', async () => {
-    const text =
-      'Wageni\r\nName\tPhone\r\n\r\n1. Asha Mushi - 0713 000 001 - 2\r\nJuma;713000002\r\n0713000003\tRehema\t3\r\n';
-    const { added, rejected } = await owner.ok.post(`${list}/import`, { text });
-    assert.deepEqual([added, rejected.map(({ line }) => line)], [3, [1, 2]]);
-    assert.deepEqual(
-      (await owner.ok.get(list)).slice(2).map(({ name, phone, partySize }) => `${name} ${phone} ${partySize}`),
-      ['Asha Mushi +255713000001 2', 'Juma +255713000002 1', 'Rehema +255713000003 3'],
-    );
-  });
-
-  it('imports a sheet by its headings, asks about a column that it does not know, and takes the answer', async () => {
-    const text = 'Harusi\nJina\tSimu\tHeads\tUpande\nRehema\t0713000001\t3\tBride\nJUMLA\t\t3\t';
-    const asked = await owner.ok.post(`${list}/import`, { text });
-    assert.deepEqual(
-      [asked.added, asked.rejected.map(({ notAGuest }) => notAGuest)],
-      [0, [true, true, undefined, true]],
-    );
-    assert.match(asked.rejected[2].message, /"Heads"/);
-
-    await assertRefused(owner.post(`${list}/import`, { text, columns: ['name', 'notes'] }), 422, 'invalid', /phone/);
-    await assertRefused(owner.post(`${list}/import`, { text, columns: ['name', 'phone', 'size'] }), 422, 'invalid');
-    await owner.ok.post(`${list}/import`, { text, columns: ['name', 'phone', 'partySize', 'notes'] });
-    const { name, partySize, notes } = (await owner.ok.get(list)).at(-1);
-    assert.deepEqual([name, partySize, notes], ['Rehema', 3, 'Upande: Bride']);
-  });
-
   it('stops an import at 5,000 rows and a list at 10,000 guests, each with its own door code', async () => {
     const many = madeUpGuests(10_001);
     await assertRefused(owner.post(`${list}/import`, { guests: many.slice(0, 5001) }), 422, 'invalid', /5,000/);

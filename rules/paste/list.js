@@ -16,8 +16,8 @@ const TOO_MANY = { rows: [], table: null, isTooLong: true };
 
 const holdsOtherNumbers = ({ kind, role }) => role === 'plusOnes' || (role === 'notes' && kind === 'other');
 
-function checked({ notes, partySize = 1, ...named }) {
-  const fields = { ...named, partySize };
+function checked({ notes, partySize, ...named }) {
+  const fields = { ...named, ...(partySize !== undefined && { partySize }) };
   const { data, error } = typedGuestSchema.safeParse(
     notes.length > 0 ? { ...fields, notes: notes.join('\n') } : fields,
   );
@@ -106,5 +106,6 @@ export function sortRows(rows) {
 
 /** Reads a whole list at once (see `sortRows`). Repeated numbers are left for the caller to find. */
 export function readPastedList(text, { columns, ...phoneOptions }) {
-  return sortRows(runSteps(createPasteReader(phoneOptions)(text, columns), Infinity).value.rows);
+  const { guests, rejected } = sortRows(runSteps(createPasteReader(phoneOptions)(text, columns), Infinity).value.rows);
+  return { guests: guests.map((guest) => ({ ...guest, partySize: guest.partySize ?? 1 })), rejected };
 }

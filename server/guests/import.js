@@ -4,13 +4,15 @@ import { LIMITS } from '../../rules/limits.js';
 import { COLUMN_ROLES, missingRole } from '../../rules/paste/columns.js';
 import { MOST_COLUMNS } from '../../rules/paste/layout.js';
 import { createPasteReader, runSteps, sortRows } from '../../rules/paste/list.js';
-import { ALREADY_LISTED, guestSchema } from '../../rules/schemas.js';
+import { matchWithList } from '../../rules/paste/listed.js';
+import { inWords, phrase } from '../../rules/phrase.js';
+import { guestSchema } from '../../rules/schemas.js';
 import { listOf } from '../http/route.js';
+import { english } from '../language.js';
 import { overLimit } from '../refusal.js';
 import { insertGuests, LIST_IS_FULL, roomOnList } from './guests.js';
 
-const TOO_MANY_ROWS = `An import takes at most ${LIMITS.importRows.toLocaleString('en-US')} rows. Split the list.`;
-
+const TOO_MANY_ROWS = phrase('server.imports.tooManyRows', { most: LIMITS.importRows });
 const LONGEST_TURN_MS = 5;
 
 export const importBody = z
@@ -18,19 +20,24 @@ export const importBody = z
     guests: listOf(z.unknown(), LIMITS.importRows, TOO_MANY_ROWS),
     text: z.string(),
     columns: listOf(
-      z.enum(COLUMN_ROLES, `A column must be one of ${COLUMN_ROLES.join(', ')}.`),
+      z.enum(COLUMN_ROLES, phrase('server.imports.unknownRole', { roles: COLUMN_ROLES.join(', ') })),
       MOST_COLUMNS,
-      `A table has at most ${MOST_COLUMNS} columns.`,
-    ).refine((roles) => !missingRole(roles), 'The columns must have a name and a phone among them.'),
+      phrase('server.imports.tooManyColumns', { most: MOST_COLUMNS }),
+    ).refine((roles) => !missingRole(roles), 'server.imports.missingRole'),
+    update: z.boolean('server.imports.updateNotBoolean'),
   })
   .partial()
-  .refine(({ guests, text }) => (guests === undefined) !== (text === undefined), 'Give either guests or text.')
-  .refine(({ guests, columns }) => !(guests && columns), 'Columns go with text, not with guests.');
+  .refine(({ guests, text }) => (guests === undefined) !== (text === undefined), 'server.imports.guestsOrText')
+  .refine(({ guests, columns }) => !(guests && columns), 'server.imports.columnsWithGuests');
 
-export const Imported = z.object({
-  added: z.int(),
-  rejected: z.array(z.object({ line: z.int(), message: z.string(), notAGuest: z.literal(true).optional() })),
+const Rejected = z.object({
+  line: z.int(),
+  message: z.string(),
+  notAGuest: z.literal(true).optional(),
+  holder: z.object({ id: z.string(), name: z.string() }).optional(),
+  differs: z.literal(true).optional(),
 });
+export const Imported = z.object({ added: z.int(), updated: z.int(), rejected: z.array(Rejected) });
 
 // A long list takes about a second to read, and check-ins must not wait behind it.
 async function runInTurns(steps) {
@@ -49,39 +56,67 @@ function* readGivenRows(guests, phoneOptions) {
     rows.push({
       line: rows.length + 1,
       guest: data,
-      error: issue?.path.length ? issue.message : 'This is not a guest.',
+      error: issue?.path.length ? issue.message : 'server.imports.notAGuest',
     });
     yield;
   }
   return { rows };
 }
 
-/** Reads `{text, columns?}` or `{guests}` → `{guests, rejected}`, each with its `line`. */
-export async function readImport({ text, columns, guests }, phoneOptions) {
+/** Reads an import's body → `{guests, rejected, update}`, each row with its `line`. */
+export async function readImport({ text, columns, guests, update = false }, phoneOptions) {
   const steps = guests ? readGivenRows(guests, phoneOptions) : createPasteReader(phoneOptions)(text, columns);
   const { rows, isTooLong } = await runInTurns(steps);
   if (isTooLong) throw overLimit(TOO_MANY_ROWS);
-  return sortRows(rows);
+  return { ...sortRows(rows), update };
 }
 
-/** Saves those who are new to the list → `{added, rejected}`. Needs the event's lock. */
-export async function saveImport(tx, day, read) {
-  const listed = await tx.value('select array(select phone from guests where day_id = $1 and phone = any ($2))', [
-    day.id,
-    read.guests.map((guest) => guest.phone),
-  ]);
-  const phones = new Set(listed);
+// Check-ins do not take the event's lock, so only the statement itself can know how many are inside.
+async function setPartySizes(tx, rows) {
+  if (rows.length === 0) return new Set();
+  const changed = await tx.rows(
+    `update guests g set party_size = given.size from unnest($1::text[], $2::int[]) as given (id, size)
+     where g.id = given.id and g.checked_in_count <= given.size returning g.id`,
+    [rows.map(({ holder }) => holder.id), rows.map(({ partySize }) => partySize)],
+  );
+  return new Set(changed.map(({ id }) => id));
+}
+
+/**
+ * Saves those who are new to the list and, with `update`, the party sizes that differ → `{added, updated, rejected}`,
+ * in the language of `t`. Needs the event's lock.
+ */
+export async function saveImport(tx, day, read, t = english) {
+  const listed = await tx.rows(
+    'select id, name, phone, party_size from guests where day_id = $1 and (phone = any ($2) or phone is null)',
+    [day.id, read.guests.map(({ phone }) => phone).filter(Boolean)],
+  );
+  const match = matchWithList(listed);
   const room = await roomOnList(tx, day);
-  const [accepted, rejected] = [[], [...read.rejected]];
+  const [fresh, differing, rejected] = [[], [], [...read.rejected]];
 
   for (const { line, ...guest } of read.guests) {
-    if (phones.has(guest.phone)) rejected.push({ line, message: ALREADY_LISTED });
-    else if (accepted.length >= room) rejected.push({ line, message: LIST_IS_FULL });
-    else {
-      phones.add(guest.phone);
-      accepted.push(guest);
-    }
+    const { verdict, holder } = match(guest);
+    if (verdict === 'new') fresh.push({ line, guest });
+    else if (verdict === 'differs' && read.update) differing.push({ line, holder, partySize: guest.partySize });
+    else rejected.push({ line, message: 'rules.fields.alreadyListed', holder, differs: verdict === 'differs' });
   }
-  await insertGuests(tx, day, accepted);
-  return { added: accepted.length, rejected: rejected.sort((a, b) => a.line - b.line) };
+
+  const added = fresh.slice(0, room).map(({ guest }) => guest);
+  // An earlier row of this import may be the holder that a later one names.
+  (await insertGuests(tx, day, added)).forEach((id, at) => (added[at].id = id));
+  for (const { line } of fresh.slice(room)) rejected.push({ line, message: LIST_IS_FULL });
+
+  const updated = await setPartySizes(tx, differing);
+  for (const { line, holder } of differing.filter(({ holder }) => !updated.has(holder.id))) {
+    rejected.push({ line, message: 'server.common.belowThoseInside', holder, differs: true });
+  }
+
+  const shown = ({ message, holder, differs, ...row }) => ({
+    ...row,
+    message: inWords(holder && !holder.id ? LIST_IS_FULL : message, t),
+    ...(holder?.id && { holder: { id: holder.id, name: holder.name } }),
+    ...(differs && { differs }),
+  });
+  return { added: added.length, updated: updated.size, rejected: rejected.sort((a, b) => a.line - b.line).map(shown) };
 }

@@ -15,7 +15,7 @@ export function sortPaste(rows, listed, refusals) {
     const holder = names.get(guest?.phone);
     if (!guest) sorted[notAGuest ? 'passedOver' : 'faults'].push(row);
     else if (holder === undefined && refusals.has(text)) sorted.faults.push({ ...row, error: refusals.get(text) });
-    else if (holder === undefined) sorted.ready.push(row);
+    else if (holder === undefined) sorted.ready.push({ ...row, guest: { ...guest, partySize: guest.partySize ?? 1 } });
     else if (isSameName(holder, guest.name)) sorted.repeats.push(row);
     // Another name on the same number is someone who would otherwise go without a card, unnoticed.
     else sorted.faults.push({ ...row, error: `${ALREADY_LISTED}, as ${holder}. Each card needs its own number.` });

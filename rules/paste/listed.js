@@ -1,0 +1,31 @@
+// Whether a guest of an import is on the day's list already. The server and the preview both ask here.
+import { wordsOf } from '../search-words.js';
+
+const nameKey = (name) => `name ${wordsOf(name).join(' ') || name}`;
+const keyOf = ({ phone, name }) => phone ?? nameKey(name);
+
+/**
+ * Makes `match(guest)`, to be given an import's guests in turn, for a list that has `listed` → `{verdict, holder}`.
+ * `holder` has their phone or, where they have none, their name and no phone either. The verdict is `new`; `shared`,
+ * where the holder is someone else; `same`; `differs`, where the party size does; or `twice`, where an earlier row
+ * gave this guest another size.
+ */
+export function matchWithList(listed) {
+  const holders = new Map(listed.map((guest) => [keyOf(guest), guest]));
+  const sizesGiven = new Map();
+
+  return function match(guest) {
+    const [key, { name, partySize }] = [keyOf(guest), guest];
+    const holder = holders.get(key);
+    if (!holder) {
+      holders.set(key, guest);
+      sizesGiven.set(key, partySize ?? 1);
+      return { verdict: 'new' };
+    }
+    if (holder.name !== name && nameKey(holder.name) !== nameKey(name)) return { verdict: 'shared', holder };
+    if (partySize === undefined) return { verdict: 'same', holder };
+    if (sizesGiven.has(key)) return { verdict: sizesGiven.get(key) === partySize ? 'same' : 'twice', holder };
+    sizesGiven.set(key, partySize);
+    return { verdict: partySize === holder.partySize ? 'same' : 'differs', holder };
+  };
+}
