@@ -19,7 +19,7 @@ export async function startKaribu({ settings, log, openGateway = gatewayFor(sett
   try {
     await migrate(db);
     await settleSmsMode(db, settings);
-    await purge(db).catch(unlessDiskFull);
+    await db.longTransaction(purge).catch(unlessDiskFull);
   } catch (error) {
     await db.close();
     throw error;
@@ -28,7 +28,7 @@ export async function startKaribu({ settings, log, openGateway = gatewayFor(sett
   const rewrite = (tx, eventId) => rewriteWaiting(tx, eventId, settings);
   const outbox = startOutbox({ db, log, openGateway, rewrite, practice: settings.practice });
   const timer = startTimer({ db, settings, log, outbox });
-  const stopPurging = repeat(PURGE_EVERY_MS, log, () => purge(db));
+  const stopPurging = repeat(PURGE_EVERY_MS, log, () => db.longTransaction(purge));
   const app = await buildApp({ settings, db, outbox, log });
 
   /** Finishes the requests and the sends under way. What is still queued goes out after the next start. */

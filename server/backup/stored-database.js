@@ -1,6 +1,7 @@
 import { openDatabase } from '../db/database.js';
 import { embeddedExists } from '../db/embedded.js';
 import { IN_MEMORY } from '../db/in-memory.js';
+import { DatabaseUnavailable } from '../db/queries.js';
 import { OperatorError } from '../operator-error.js';
 
 /** Runs `work` in one transaction on the database that the settings name, without serving it. */
@@ -12,7 +13,9 @@ export async function withStoredDatabase(settings, log, { mustExist }, work) {
   }
   const db = await openDatabase(settings, log);
   try {
-    return await db.transaction(work);
+    return await db.longTransaction(work);
+  } catch (error) {
+    throw error instanceof DatabaseUnavailable ? new OperatorError(error.message) : error;
   } finally {
     await db.close();
   }

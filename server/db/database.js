@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { OperatorError } from '../operator-error.js';
-import { openPostgres } from './postgres.js';
-import { DatabaseUnavailable, DiskFull, queriesOver, send } from './queries.js';
+import { openPostgres, TAKE_YOUR_TIME } from './postgres.js';
+import { DatabaseUnavailable, DiskFull, queriesOver, senderOn } from './queries.js';
 
 // Under a stricter default, a send that waited for the event's lock would not see the send before it.
 const BEGIN = 'begin isolation level read committed';
@@ -28,43 +28,50 @@ async function openEngine({ databaseUrl, dataDir }, log) {
  * queries that it is given, and never wait on the network.
  */
 export async function openDatabase(settings, log) {
-  const { pool, close } = await openEngine(settings, log);
+  const { pool, silenceMs, close } = await openEngine(settings, log);
   let ranOutOfRoom = false;
 
-  async function withClient(work) {
+  // Such a connection is closed, which also ends its transaction. The embedded engine's only one is always kept.
+  const spoilsConnection = (error) => error instanceof DatabaseUnavailable && Boolean(settings.databaseUrl);
+
+  async function withConnection(work, { isPatient } = {}) {
     for (let attempt = 1; ; attempt += 1) {
       const client = await pool.connect().catch((error) => {
         throw new DatabaseUnavailable(error);
       });
-      let isBroken = false;
+      let spoiledBy;
       try {
-        return await work(client);
+        return await work(senderOn(client, isPatient ? undefined : silenceMs));
       } catch (error) {
         ranOutOfRoom ||= error instanceof DiskFull;
-        isBroken = error instanceof DatabaseUnavailable && Boolean(settings.databaseUrl);
+        if (spoilsConnection(error)) spoiledBy = error;
         if (error.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
       } finally {
-        client.release(isBroken);
+        client.release(spoiledBy);
       }
     }
   }
 
-  const inTransaction = (begin, work) =>
-    withClient(async (client) => {
+  const inTransaction = (begin, work, options) =>
+    withConnection(async (send) => {
+      const tx = queriesOver(send);
       try {
-        await send(client, begin);
-        const result = await work(queriesOver((query) => send(client, query)));
-        await send(client, 'commit');
+        await tx.script(begin);
+        const result = await work(tx);
+        await tx.script('commit');
         return result;
       } catch (error) {
-        await send(client, 'rollback');
+        if (!spoilsConnection(error)) await tx.script('rollback');
         throw error;
       }
-    });
+    }, options);
 
+  const db = queriesOver((query) => withConnection((send) => send(query)));
   return {
-    ...queriesOver((query) => withClient((client) => send(client, query))),
+    ...db,
     transaction: (work) => inTransaction(BEGIN, work),
+    /** A transaction with no time limit, for work that grows with the whole database. */
+    longTransaction: (work) => inTransaction(`${BEGIN}; ${TAKE_YOUR_TIME}`, work, { isPatient: true }),
     /** Runs `work` in one transaction that sees and changes only what this user may. */
     asUser: (userId, work) =>
       inTransaction(
@@ -74,7 +81,7 @@ export async function openDatabase(settings, log) {
     /** Throws unless the database answers, and has room to write. */
     async checkHealth() {
       const isInDoubt = ranOutOfRoom || pool.isFull?.();
-      await withClient((client) => send(client, isInDoubt ? GROW_A_TABLE : 'select'));
+      await db.script(isInDoubt ? GROW_A_TABLE : 'select');
       if (isInDoubt) ranOutOfRoom = false;
     },
     close,

@@ -43,7 +43,7 @@ function explain(error) {
 
 /** Brings the database up to date, wholly or not at all. */
 export const migrate = (db) =>
-  db.transaction(async (tx) => {
+  db.longTransaction(async (tx) => {
     const { current, latest, migrateTo } = await migrationsOn(tx);
     if (current > latest) throw new OperatorError('This database was written by a newer karibu. Upgrade karibu.');
     await migrateTo(latest);
