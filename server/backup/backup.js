@@ -29,7 +29,6 @@ export async function backUp(settings, log, file) {
     return `Backed up ${contents} to ${file}.`;
   } catch (error) {
     if (existsSync(draft)) await rm(draft);
-    const isAboutTheFile = error.syscall || error.code === 'ECONNRESET';
-    throw isAboutTheFile ? new OperatorError(`${file} cannot be written (${error.code}).`) : error;
+    throw error.syscall ? new OperatorError(`${file} cannot be written (${error.code}).`) : error;
   }
 }

@@ -38,12 +38,20 @@ export async function offerBackups(db, dataDir, log) {
   };
 }
 
-/** The backup that the server on `dataDir` makes → `{contents, bytes}`, with `bytes` a stream. */
+async function* bytesOf(response) {
+  try {
+    yield* response;
+  } catch {
+    throw new OperatorError('The running karibu stopped before the backup was whole. See its log, and try again.');
+  }
+}
+
+/** The backup that the server on `dataDir` makes → `{contents, bytes}`, with `bytes` an async iterable. */
 export async function askForBackup(dataDir) {
   if (!existsSync(accessFile(dataDir))) throw new OperatorError(`DATA_DIR ${dataDir} is busy. Try again in a moment.`);
   const { port, secret } = JSON.parse(readFileSync(accessFile(dataDir), 'utf8'));
   const request = get({ host: '127.0.0.1', port, headers: { authorization: secret }, agent: false });
   const [response] = await once(request, 'response').catch(() => []);
   if (response?.statusCode !== 200) throw new OperatorError('The running karibu made no backup. See its log.');
-  return { contents: response.headers.contents, bytes: response };
+  return { contents: response.headers.contents, bytes: bytesOf(response) };
 }

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { it } from 'node:test';
+import { newPhone } from '../support/client.js';
 import { newPostgresDatabase } from '../support/in-process.js';
 import { scratchFolder } from '../support/machine.js';
 import { needsPostgres } from '../support/postgres.js';
 import { runKaribu, startServer } from '../support/server.js';
+import { eventually } from '../support/waiting.js';
 import { createWedding } from '../support/wedding.js';
 
 const newFile = () => join(scratchFolder(), 'wedding.karibu');
@@ -37,4 +40,21 @@ it('backs up an embedded database while its server takes check-ins', needsPostgr
   const inside = (await read('guests')).filter((guest) => guest.checkedInAt);
   assert.ok(inside.length > 0);
   assert.equal((await read('door-log')).length, inside.length, 'the backup is of one instant');
+});
+
+it('says that the server stopped, when it dies during a backup, and leaves no file', async (t) => {
+  const [env, file] = [{ DATA_DIR: scratchFolder() }, newFile()];
+  const server = await startServer({ env });
+  t.after(() => server.stop());
+  const owner = await server.signIn();
+  // Notes that do not compress make the backup long enough to be cut short.
+  const guest = () => ({ name: 'Asha', phone: newPhone(), notes: randomBytes(700).toString('base64') });
+  for (let n = 0; n < 4; n += 1) await createWedding(owner, { guests: Array.from({ length: 1_500 }, guest) });
+
+  const backup = runKaribu(['backup', file], env);
+  await eventually(() => statSync(`${file}.part`), { everyMs: 1 });
+  await server.stop('SIGKILL');
+  const { code, output } = await backup;
+  assert.match(output, /^The running karibu stopped before the backup was whole\..*\n$/);
+  assert.deepEqual([code, readdirSync(dirname(file))], [1, []]);
 });
