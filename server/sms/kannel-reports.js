@@ -1,10 +1,11 @@
 import { RESULTS } from './results.js';
 
+const UNDELIVERED = '2';
 const REFUSED = '16';
 
 const BY_TYPE = new Map([
   ['1', RESULTS.delivered],
-  ['2', RESULTS.undelivered],
+  [UNDELIVERED, RESULTS.undelivered],
   ['34', RESULTS.undelivered],
   [REFUSED, RESULTS.networkRefused],
   ...['4', '8', '32'].map((type) => [type, RESULTS.sent]),
@@ -18,8 +19,13 @@ const BY_REASON = [
   [/^NACK\/0x(?!0000000b)/, RESULTS.networkRefusedMessage],
 ];
 
+// Kannel reports a receipt that says UNKNOWN as a failure, though the SMS may have arrived. Only the first `stat:` is
+// the carrier's, since a receipt ends by quoting the text.
+const stateIn = (receipt) => /\bstat:\s*(\w+)/i.exec(receipt)?.[1].toUpperCase();
+
 /** What a delivery report says, from Kannel's `%d` and `%A`. Undefined for a type that Kannel does not have. */
 export function readReport({ type, reason }) {
+  if (type === UNDELIVERED && stateIn(reason) === 'UNKNOWN') return RESULTS.sent;
   const explained = type === REFUSED && BY_REASON.find(([pattern]) => pattern.test(reason));
   return explained ? explained[1] : BY_TYPE.get(type);
 }

@@ -11,6 +11,14 @@ const PREFIXES = {
   secondPartRefused: '255717',
   outOfCredit: '255718',
   unacknowledged: '255719',
+  unknownToCarrier: '255741',
+  deliveredInSteps: '255742',
+};
+const RECEIPTS = {
+  undelivered: ['UNDELIV'],
+  unreported: [],
+  unknownToCarrier: ['UNKNOWN'],
+  deliveredInSteps: ['ACCEPTD', 'ENROUTE', 'DELIVRD'],
 };
 const fateOf = (digits) => Object.keys(PREFIXES).find((fate) => digits.startsWith(PREFIXES[fate])) ?? 'delivered';
 
@@ -30,6 +38,7 @@ function readSegment(pdu) {
     validUntil: pdu.validity_period,
     reference,
     part,
+    takenAt: performance.now(),
   };
 }
 
@@ -63,14 +72,15 @@ export async function startSmsc() {
     const id = String(segments.push(segment));
     if (fate === 'unacknowledged') return;
     session.send(pdu.response({ message_id: id }));
-    if (!pdu.registered_delivery || fate === 'unreported') return;
-    const state = fate === 'undelivered' ? 'UNDELIV' : 'DELIVRD';
-    unsentReceipts.push({
-      source_addr: pdu.destination_addr,
-      destination_addr: pdu.source_addr,
-      esm_class: smpp.ESM_CLASS.MC_DELIVERY_RECEIPT,
-      short_message: `id:${id} sub:001 dlvrd:001 submit date:2706121300 done date:2706121300 stat:${state} err:000 text:`,
-    });
+    if (!pdu.registered_delivery) return;
+    for (const state of RECEIPTS[fate] ?? ['DELIVRD']) {
+      unsentReceipts.push({
+        source_addr: pdu.destination_addr,
+        destination_addr: pdu.source_addr,
+        esm_class: smpp.ESM_CLASS.MC_DELIVERY_RECEIPT,
+        short_message: `id:${id} sub:001 dlvrd:001 submit date:2706121300 done date:2706121300 stat:${state} err:000 text:`,
+      });
+    }
     sendReceipts();
   }
 

@@ -90,6 +90,18 @@ describe('delivery reports', () => {
     }
   });
 
+  test("go by the carrier's own state in a receipt, and not by a text that it quotes", async () => {
+    for (const [receipt, status] of [
+      ['id:1 stat:UNKNOWN err:000 text:', 'sent'],
+      ['id:1 Stat:unknown err:000', 'sent'],
+      ['id:1 stat:UNDELIV err:001 text:stat:UNKNOWN', 'failed'],
+    ]) {
+      const { day } = await suite.invitedWedding();
+      await suite.gateway.calls.at(-1).report(2, receipt);
+      assert.equal((await suite.firstGuest(day)).inviteStatus, status, receipt);
+    }
+  });
+
   test('a late failure of a first try leaves a guest delivered by the resend', async () => {
     const { day, guests } = await createWedding(suite.host, { guests: 1 });
     const first = await suite.sendOne(day, 'invite', 'not_sent');

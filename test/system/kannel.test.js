@@ -88,6 +88,21 @@ describe('through a real Kannel', needsKannel, () => {
       await untilOutcomes(host, batchId, ['sent'], { withinMs: 0 });
     });
 
+    test('a receipt of UNKNOWN leaves the message sent, with nothing to resend', async () => {
+      const { day, batchId } = await invite('unknownToCarrier', 'sent');
+      await invite('delivered', 'delivered');
+      await untilOutcomes(host, batchId, ['sent'], { withinMs: 0 });
+      assert.equal((await host.ok.get(`/days/${day.id}/summary`)).failed, 0);
+    });
+
+    test('receipts of ACCEPTD and ENROUTE lose nothing, and are logged as the guide says', async () => {
+      const { guest } = await invite('deliveredInSteps', 'delivered');
+      const lines = kannel.logs().split('\n');
+      const logged = lines.filter((line) => line.includes(guest.phone.slice(1)));
+      assert.equal(logged.length, 2);
+      for (const line of logged) assert.match(line, /could not find message or was not interested.*type<4>/);
+    });
+
     test('a refused second part fails the message, though the first is delivered, and it can be resent', async () => {
       const { day, guest, batchId } = await invite('secondPartRefused', 'rejected', 'Karibu '.repeat(30));
       await invite('delivered', 'delivered');
