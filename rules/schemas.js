@@ -34,6 +34,7 @@ export const eventSchema = z.object({
     .optional(),
   currency: currencyCode.optional(),
   language: language.optional(),
+  contactPhone: phoneText.nullish(),
 });
 
 export const daySchema = z.object({

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import { findProgram } from './machine.js';
@@ -44,18 +45,30 @@ function skipOfflineCopy() {
   if (navigator.serviceWorker) navigator.serviceWorker.register = register;
 }
 
+/** In the page: a test taps faster than anyone reads, so each single tap is dated a second later than it came. */
+function spaceTaps() {
+  let paused = 0;
+  const postdate = (event) => {
+    if (event.detail < 2) paused += 1_000;
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + paused });
+  };
+  window.addEventListener('click', postdate, true);
+}
+
 /**
  * Opens the app on a new phone-sized device → `{page, problems}`, which collects page errors and requests to other hosts.
  * `token` starts it signed in, `path` is under /app, and `scripts` run in each page before the app does.
+ * Only `doubleTap` makes a double tap, unless `realTaps` leaves every tap its true time.
  * Other options are those of Playwright's `newContext`.
  */
-export async function openDevice(browser, server, { token, path = '/', scripts = [], ...options } = {}) {
+export async function openDevice(browser, server, { token, path = '/', scripts = [], realTaps, ...options } = {}) {
   const { origin } = new URL(server.url);
   const storageState = token && (await signedInStorage(origin, token));
   const defaults = { viewport: PHONE, baseURL: origin, reducedMotion: 'reduce', serviceWorkers: 'block' };
   const context = await browser.newContext({ ...defaults, storageState, ...options });
   context.setDefaultTimeout(PATIENCE_MS);
   if (options.serviceWorkers !== 'allow') await context.addInitScript(skipOfflineCopy);
+  if (!realTaps) await context.addInitScript(spaceTaps);
   for (const script of scripts) await context.addInitScript(script);
 
   const problems = [];
@@ -95,6 +108,22 @@ export const seeTitle = (page, name) => page.getByRole('heading', { name, level:
 
 /** Taps the control of this name: all of it if it is a string. */
 export const tap = (scope, name, role = 'button') => scope.getByRole(role, { name, exact: true }).click();
+
+/** Taps the middle of `locator`, and the same spot again `gapMs` later, whatever is there by then. */
+export async function doubleTap(locator, gapMs) {
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const input = await locator.page().context().newCDPSession(locator.page());
+  const startedAt = Date.now();
+  for (const [index, at] of [startedAt, startedAt + gapMs].entries()) {
+    await sleep(at - Date.now());
+    // Each tap carries its own time, as a screen's does, however late a busy machine delivers it.
+    const press = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: index + 1, timestamp: at / 1_000 };
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await input.send('Input.dispatchMouseEvent', { type, ...press });
+  }
+  await input.detach();
+}
 
 /** Answers the question that is up with its button `label`. */
 export const confirm = (page, label) => tap(page.getByRole('dialog'), label);

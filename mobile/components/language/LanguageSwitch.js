@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import { Pressable } from '@/components/ui/Pressable';
 import { LANGUAGES } from '@/constants/languages';
 import { prefer } from '@/lib/shell/preferences';
 

@@ -1,5 +1,6 @@
-import { Pressable, Text } from 'react-native';
+import { Text } from 'react-native';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 /** An icon over its label, in a bottom bar. With `chosen` true or false it is a tab, and otherwise a button. */
 export const BarTab = ({ icon, label, chosen, className, ...props }) => (

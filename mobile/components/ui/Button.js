@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable, Text } from 'react-native';
+import { ActivityIndicator, Text } from 'react-native';
 import { COLORS } from '@/constants/colors';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 const VARIANTS = {
   primary: { box: 'bg-brand', text: 'text-surface', color: 'surface' },

@@ -1,5 +1,6 @@
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 /** The box alone, for a row that is itself the checkbox. */
 export const CheckMark = ({ checked }) => (

@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Field } from './Field';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 /** A button unless `role` says otherwise. */
 export const Chip = ({ label, icon, selected, disabled, onPress, ...props }) => (

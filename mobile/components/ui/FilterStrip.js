@@ -1,7 +1,8 @@
-import { Pressable, ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { useStripScroll } from '@/hooks/ui/useStripScroll';
 import { formatCount } from '@/lib/words';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 /** A strip that scrolls sideways. Each of `options` is `{value, label, icon, count}`. */
 export const FilterStrip = ({ label, options, value, onChange }) => {

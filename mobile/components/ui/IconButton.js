@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 export const IconButton = ({ icon, label, color, disabled, onPress, className = '', ...props }) => (
   <Pressable

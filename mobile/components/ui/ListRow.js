@@ -1,6 +1,7 @@
 import { Children } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 bg-surface px-gutter py-2.5';
 

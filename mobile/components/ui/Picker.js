@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { createSearch } from '@karibu/rules/name-search.js';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { List } from './List';
+import { Pressable } from './Pressable';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, Text, View } from 'react-native';
+import { Modal, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { GestureRoot } from './GestureRoot';
 import { IconButton } from './IconButton';
+import { Pressable } from './Pressable';
 import { SheetPanel } from './SheetPanel';
 
 const GAP_ABOVE = 40;
@@ -17,13 +18,12 @@ export const BETWEEN_SHEETS_MS = 150;
  * The modal around it holds the focus, and closes on Escape or Android's back button.
  */
 export const Sheet = ({ open, title, subtitle, onClose, tall = false, children }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!open) return null;
 
   const content = (
     <View
-      lang={i18n.language}
       className={`gap-4 px-gutter ${tall ? 'flex-1' : ''}`}
       style={{ paddingBottom: insets.bottom + (tall ? 0 : 20) }}
     >

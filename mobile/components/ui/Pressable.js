@@ -1,0 +1,26 @@
+import { useLayoutEffect, useRef } from 'react';
+import { Pressable as PlainPressable } from 'react-native';
+import { newControl, takesTap } from '@/lib/shell/double-tap';
+
+/** Where and when the finger lifted. A key or a screen reader presses with no finger. */
+function tapOf({ nativeEvent: { pageX, pageY, timestamp, timeStamp } = {} } = {}) {
+  // The event's own time, since drawing the next screen can hold the second tap back.
+  return pageX || pageY ? { x: pageX, y: pageY, at: timestamp ?? timeStamp } : null;
+}
+
+/** React Native's, guarded against a double tap. Under a new `aria-label` it counts as a new button. */
+export const Pressable = ({ onPress, ...props }) => {
+  const control = useRef(null);
+  const label = props['aria-label'];
+  useLayoutEffect(() => {
+    const drawn = newControl();
+    control.current = drawn;
+    return () => void (drawn.isGone = true);
+  }, [label]);
+
+  function press(event) {
+    const tap = tapOf(event);
+    if (!tap || takesTap(control.current, tap)) onPress?.(event);
+  }
+  return <PlainPressable {...props} onPress={press} />;
+};
