@@ -162,36 +162,73 @@ onBothEngines('counting at the door', (karibu) => {
     await assertRefused(owner.post(`/days/${day.id}/walk-ins`, { ...band, name: ' ' }), 422, 'invalid', /name/);
   });
 
-  it("lists the day's scanners and the hosts who opened its door, with when each was last heard", async () => {
-    const gates = () => owner.ok.get(`/days/${day.id}/gates`);
-    const party = await owner.ok.post(`/events/${event.id}/days`, { type: 'kitchen_party' });
-    await addMember(karibu, owner, { event, role: 'scanner', dayIds: [party.id] });
-    await roster('standby=true', owner);
-    assert.deepEqual(await gates(), [{ userId: scanner.user.id, name: 'Zawadi', lastSeenAt: null, isSilent: false }]);
+  it('counts apart those who went in beyond their card, once, until a host takes them back', async () => {
+    const extras = async () => [(await summary()).extraPeople, (await log()).map(({ extra }) => extra)];
+    await first({ count: 4 });
+    for (let round = 0; round < 2; round += 1) {
+      const refusal = await assertRefused(first({ opId: 'twice', count: 3 }), 409, 'already_checked_in');
+      assert.deepEqual([refusal.counted, refusal.extra], [1, 2]);
+    }
+    await more({ count: 1 });
+    await first({ repeat: true });
+    await first({ admitted: false });
+    assert.deepEqual([await extras(), (await summary()).peopleIn], [[3, [0, 0, 1, 2, 0]], 5]);
 
-    const [{ cursor }] = [await roster('standby=true'), await roster('', owner)];
-    await karibu.travelBy('15 seconds');
-    const now = await ago('0');
-    await roster(`since=${cursor}`);
-    const heard = (await gates()).map(({ userId, lastSeenAt }) => [userId, lastSeenAt >= now]);
-    assert.deepEqual(heard, [
-      [owner.user.id, false],
-      [scanner.user.id, true],
-    ]);
+    await owner.ok.delete(`/guests/${guest.id}/checkin?count=5`);
+    await first({ opId: 'twice', count: 3 });
+    await assertRefused(first({ count: 6 }), 422, 'count_above_party');
+    assert.deepEqual([(await extras())[0], (await lines())[0]], [0, 'undone 0/8']);
+  });
 
-    await karibu.travelBy('50 seconds');
+  it('counts those who went in on a replaced card, and takes them back from a guest who is not in', async () => {
+    await owner.ok.post(`/guests/${guest.id}/card`);
+    await assertRefused(first({ qrToken: guest.qrToken, count: 3 }), 422, 'card_replaced');
+    const [{ action, reason, extra }] = await log();
+    const { checkedIn, peopleIn, extraPeople } = await summary();
     assert.deepEqual(
-      (await gates()).map(({ isSilent }) => isSilent),
-      [true, false],
+      [action, reason, extra, checkedIn, peopleIn, extraPeople],
+      ['refused', 'card_replaced', 3, 0, 0, 3],
     );
+    await owner.ok.delete(`/guests/${guest.id}/checkin`);
+    assert.equal((await summary()).extraPeople, 0);
+  });
 
-    await roster('standby=true', owner);
-    assert.equal((await gates())[0].isSilent, false);
+  it('counts people who were still at the gate as extra only once it hears that they went in', async () => {
+    await first({ count: 4 });
+    const extraAfter = async (body) => (await first({ opId: 'a', count: 3, ...body })).body.extra;
+    assert.deepEqual([await extraAfter({ provisional: true }), (await summary()).extraPeople], [0, 0]);
+    assert.deepEqual([await extraAfter(), await extraAfter(), (await summary()).extraPeople], [2, 2, 2]);
+    assert.deepEqual(await lines(), ['duplicate 1/3', 'checked_in 4/4']);
+  });
 
-    await owner.ok.patch(`/events/${event.id}/members/${scanner.member.id}`, { dayIds: [party.id] });
-    assert.deepEqual(
-      (await gates()).map(({ userId }) => userId),
-      [owner.user.id],
+  it("gives the gates the dashboard's heads whenever they change, and says which of its operations a roster holds", async () => {
+    let cursor = '';
+    async function news() {
+      const answer = await roster(`since=${cursor}`);
+      cursor = answer.cursor;
+      return [answer.heads, answer.recordedOpIds];
+    }
+    const heads = (peopleExpected, walkIns, extraPeople) => ({ peopleExpected, walkIns, extraPeople });
+    await first({ opId: 'mine' });
+    assert.deepEqual(await news(), [heads(5, 0, 0), ['mine']]);
+    assert.deepEqual(await news(), [null, []]);
+    await first({ opId: 'again', count: 2 });
+    assert.deepEqual(await news(), [heads(5, 0, 2), ['again']]);
+    await owner.ok.post(`/days/${day.id}/walk-ins`, { opId: 'band', name: 'The band', count: 4 });
+    assert.deepEqual(await news(), [heads(5, 4, 2), []]);
+    await owner.ok.patch(`/guests/${guest.id}`, { notComing: true });
+    assert.deepEqual([await news(), (await summary()).peopleExpected], [[heads(0, 4, 2), []], 0]);
+    assert.deepEqual((await roster('', owner)).recordedOpIds, ['band']);
+  });
+
+  it('names who let a guest in, in the roster and in a refusal', async () => {
+    assert.equal((await roster()).guests[0].checkedInByName, null);
+    await first();
+    const { guest: refused } = await assertRefused(
+      owner.post(`/guests/${guest.id}/checkin`),
+      409,
+      'already_checked_in',
     );
+    assert.deepEqual([refused.checkedInByName, (await roster()).guests], ['Zawadi', [refused]]);
   });
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { migrate } from '../server/db/migrate.js';
+import { migrate, migrationsOn } from '../server/db/migrate.js';
+import { listGates } from '../server/door/gates.js';
 import { listDoorLog } from '../server/door/log.js';
 import { needsPostgres } from './support/postgres.js';
 import { releasedDatabase } from './support/released-database.js';
@@ -40,5 +41,42 @@ test('a door log of release 0.1.0 is kept whole, and its opIds still change noth
       ['checked_in', null, 1, 1, '14:00', '14:00'],
     ],
   );
-  assert.ok(log.every(({ name, byName }) => name === 'Asha' && byName === 'Neema'));
+  assert.ok(log.every(({ name, byName, extra }) => name === 'Asha' && byName === 'Neema' && extra === 0));
+});
+
+test("a gate of migration 13 becomes its user's latest phone, and a replay adds no extra", needsPostgres, async (t) => {
+  const { db } = await releasedDatabase(WEDDING);
+  t.after(db.close);
+  await db.transaction(async (tx) => {
+    await (await migrationsOn(tx)).migrateTo(13);
+    await tx.script(`
+      insert into sessions values ('old', 'neema', '2020-01-01'), ('new', 'neema', '2020-06-12');
+      insert into gates values ('event', 'day', 'neema', '2020-06-12T14:20:00Z');
+      set local karibu.user_id = 'neema';
+      select admit('asha', 'more', 'too-many', 3, null, null, true);`);
+  });
+  await migrate(db);
+
+  const gates = await db.asUser('neema', (tx) => listGates(tx, { id: 'day', eventId: 'event' }));
+  assert.deepEqual(
+    gates.map(({ name, lastSeenAt }) => [name, lastSeenAt]),
+    [['Neema', '2020-06-12T14:20:00.000Z']],
+  );
+  assert.equal(await db.value("select token_hash = 'new' from gates"), true);
+  const replay = await db.row("select * from admit_as('neema', 'asha', 'more', 'too-many', 3, null, null, true)");
+  assert.deepEqual([replay.counted, replay.extra], [1, 0]);
+});
+
+test('a check-in does not wait for a transaction whose new rows refer to the guest', needsPostgres, async (t) => {
+  const { db } = await releasedDatabase(WEDDING);
+  t.after(db.close);
+  await migrate(db);
+  await db.transaction(async (send) => {
+    await send.run('select from guests for key share');
+    const admission = await db.transaction(async (gate) => {
+      await gate.run("set local lock_timeout = '1s'");
+      return gate.row("select * from admit_as('neema', 'asha', 'more', 'last', 2, null, null, true)");
+    });
+    assert.deepEqual([admission.counted, admission.extra], [1, 1]);
+  });
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, it } from 'node:test';
 import { rosterReader } from '../server/door/roster.js';
+import { sha256 } from '../server/secrets.js';
 import { onBothEngines } from './support/in-process.js';
 import { assertRefused } from './support/refusals.js';
 import { addMember, createWedding, sendAndSettle } from './support/wedding.js';
@@ -27,7 +28,12 @@ onBothEngines('the door', (karibu) => {
 
   it('admits the whole party at its door time, and answers with the roster guest alone', async () => {
     const { id, name, partySize, qrToken } = four;
-    const arrived = { checkedInAt: EARLIER, checkedInBy: scanner.user.id, checkedInCount: 4 };
+    const arrived = {
+      checkedInAt: EARLIER,
+      checkedInBy: scanner.user.id,
+      checkedInByName: 'Zawadi',
+      checkedInCount: 4,
+    };
     assert.deepEqual((await checkIn(four, { scannedAt: EARLIER })).body, { id, name, partySize, qrToken, ...arrived });
     const [{ by, byName, count, at }] = await owner.ok.get(`/days/${day.id}/door-log`);
     assert.deepEqual([by, byName, count, at], [scanner.user.id, 'Zawadi', 4, EARLIER]);
@@ -106,7 +112,7 @@ onBothEngines('the door', (karibu) => {
     const read = await rosterReader(karibu.db);
     const json = await karibu.db.asUser(scanner.user.id, async (tx) => {
       await tx.run('set local transaction_read_only = on');
-      return read(tx, day.id, {});
+      return read(tx, day.id, { phone: sha256(scanner.token), isAtDoor: true });
     });
     assert.equal(JSON.parse(json).guests.length, 3);
   });

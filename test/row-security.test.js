@@ -60,8 +60,10 @@ onBothEngines('row-level security', (karibu) => {
       [cast.scanner.user.id],
     );
     assert.deepEqual(Object.keys(seen).sort(), [
+      'day_heads',
       'door_day_details',
       'door_guests',
+      'door_lines',
       'my_days',
       'my_events',
       'removed_guests',

@@ -28,6 +28,7 @@ export async function fullWedding(server) {
   await server.stranger.post(`${new URL(guests[2].cardUrl).pathname}/stop`);
   await scanner.ok.post(`/guests/${guests[1].id}/checkin`, { count: 1, opId: 'first-arrival' });
   await scanner.ok.get(`/days/${day.id}/scan-roster`);
+  const [gate] = await owner.ok.get(`/days/${day.id}/gates`);
   const walkIn = await owner.ok.post(`/days/${day.id}/walk-ins`, { opId: 'first-walk-in', name: 'Driver', count: 1 });
   Object.assign(partyGuest, await owner.ok.post(`/guests/${partyGuest.id}/card`));
   await owner.ok.delete(`/guests/${guests[3].id}`);
@@ -45,6 +46,7 @@ export async function fullWedding(server) {
   const people = { owner, editor, scanner, removed, invited, outsider };
   return {
     ...people,
+    gate,
     walkIn,
     event,
     day,

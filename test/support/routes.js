@@ -130,6 +130,7 @@ export const ROUTES = {
     'hosts',
     (cast) => [[cast.day.id], { opId: 'op', name: 'The band', count: 4, scannedAt: '2027-01-01T00:00:00Z' }],
   ],
+  'POST /gates/{id}/dismiss': ['hostsUnseen', (cast) => [[cast.gate.id]]],
   'DELETE /walk-ins/{id}': ['hostsUnseen', (cast) => [[cast.walkIn.id]]],
   'GET /sends/{id}': ['hostsUnseen', (cast) => [[cast.batch.sendId]]],
   'PATCH /sends/{id}': ['hostsUnseen', (cast) => [[cast.planned.id], planned(cast)]],
@@ -143,6 +144,7 @@ export const ROUTES = {
 
   'GET /events/{id}/days': ['team', (cast) => [[cast.event.id]]],
   'GET /days/{id}/scan-roster': ['team', (cast) => [[cast.day.id]]],
+  'POST /days/{id}/gates/leave': ['team', (cast) => [[cast.day.id]]],
   'POST /guests/{id}/checkin': ['team', (cast) => [[cast.guests[0].id], { ...scan(cast, 0), repeat: false }]],
   'POST /guests/{id}/checkin/more': ['team', (cast) => [[cast.guests[1].id], scan(cast, 1)]],
 };
