@@ -7,6 +7,7 @@ import { accountRoutes, signInRoutes } from './accounts/routes.js';
 import { requireSignIn } from './accounts/sessions.js';
 import { routedAddress } from './cards/address.js';
 import { cardImageRoutes, mediaRoutes } from './cards/image-routes.js';
+import { cardPrintRoutes } from './cards/print-routes.js';
 import { cardPageRoutes } from './cards/routes.js';
 import { changeRoutes } from './changes/routes.js';
 import { contributionRoutes } from './contributions/routes.js';
@@ -33,6 +34,7 @@ const SIGNED_IN_ROUTES = [
   accountRoutes,
   eventRoutes,
   cardImageRoutes,
+  cardPrintRoutes,
   dayRoutes,
   guestRoutes,
   messageRoutes,

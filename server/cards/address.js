@@ -3,6 +3,7 @@ import { unescape } from 'node:querystring';
 const UNDER_CARDS = /^\/c(\/[^?]*)?(\?.*)?$/is;
 const LONGEST_PART = 64;
 const NO_KEY = '-';
+const FILE_TYPE = /-(ics|png)$/;
 
 const wordsIn = (part) =>
   unescape(part.slice(0, LONGEST_PART))
@@ -18,6 +19,6 @@ export function routedAddress({ url }) {
   if (!isCard) return url;
   const [key, ...rest] = path.split('/').filter(Boolean).map(wordsIn);
   if (key === undefined) return `/c/${query}`;
-  const actions = rest.filter(Boolean).map((words) => words.join('-'));
+  const actions = rest.filter(Boolean).map((words) => words.join('-').replace(FILE_TYPE, '.$1'));
   return `/c/${[key?.join('') ?? NO_KEY, ...actions].join('/')}${query}`;
 }

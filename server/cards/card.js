@@ -1,5 +1,5 @@
 // A guest has no account: the key in their link is what opens these queries, past row-level security.
-import { OPTED_OUT_AT } from '../messages/delivery.js';
+import { INVITATION_COLUMNS } from './invitation.js';
 
 // A guest is most likely to have come from an SMS that may have arrived, so those count first.
 const LANGUAGE_LAST_SENT = `(
@@ -9,36 +9,30 @@ const LANGUAGE_LAST_SENT = `(
   )
 )`;
 
+const STOPPED_BY = `(
+  select case when by_host then 'host' else 'guest' end from opt_outs o where (o.day_id, o.phone) = (g.day_id, g.phone)
+)`;
+
 export const findCard = (db, key) =>
   db.row(
     `select g.id, g.event_id, g.day_id, g.card_key, g.name, g.phone, g.party_size, g.qr_token, g.door_code,
-       ${OPTED_OUT_AT} is not null as has_opted_out, g.not_coming_at is not null as is_not_coming,
-       g.checked_in_at is not null as has_arrived, d.type, d.label, d.starts_at, d.venue, d.card_message,
-       e.host_names, e.time_zone, coalesce(${LANGUAGE_LAST_SENT}, e.language) as language,
+       g.coming_count, g.not_coming_at is not null as is_not_coming, g.checked_in_at is not null as has_arrived,
+       ${STOPPED_BY} as stopped_by, ${INVITATION_COLUMNS}, d.revision, g.revision as guest_revision,
+       e.country, clock() as now, coalesce(${LANGUAGE_LAST_SENT}, e.language) as language,
        (select key from card_images where event_id = e.id) as image_key
      from guests g join days d on d.id = g.day_id join events e on e.id = g.event_id
      where g.card_key = $1 and e.deleted_at is null`,
     [key],
   );
 
-export const markOpened = (db, { cardKey }) =>
-  db.run('update guests set card_opened_at = clock() where card_key = $1 and card_opened_at is null', [cardKey]);
-
+/** The stop becomes the guest's own even if a host made it first, so that no host can undo it. */
 export const stopReminders = (db, { eventId, dayId, phone }) =>
-  db.run('insert into opt_outs (event_id, day_id, phone) values ($1, $2, $3) on conflict do nothing', [
-    eventId,
-    dayId,
-    phone,
-  ]);
+  phone &&
+  db.run(
+    `insert into opt_outs (event_id, day_id, phone) values ($1, $2, $3)
+     on conflict (day_id, phone) do update set by_host = false where opt_outs.by_host`,
+    [eventId, dayId, phone],
+  );
 
 export const resumeReminders = (db, { dayId, phone }) =>
   db.run('delete from opt_outs where day_id = $1 and phone = $2', [dayId, phone]);
-
-export const markNotComing = (db, { cardKey }) =>
-  db.run(
-    'update guests set not_coming_at = clock() where card_key = $1 and not_coming_at is null and checked_in_at is null',
-    [cardKey],
-  );
-
-export const markComing = (db, { cardKey }) =>
-  db.run('update guests set not_coming_at = null where card_key = $1 and not_coming_at is not null', [cardKey]);

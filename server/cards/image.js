@@ -20,8 +20,8 @@ const inTurn = pLimit(1);
 
 /** A photo's file → a small upright JPEG with no metadata, so no trace of where it was taken. */
 export async function toCardJpeg(file) {
-  const { jpeg, mostAllowed } = await inTurn(shrink, file);
+  const { jpeg, tooLarge } = await inTurn(shrink, file);
   if (jpeg) return jpeg;
-  if (mostAllowed) throw new Refusal(413, 'too_large', `This kind of image can be at most ${mostAllowed}.`);
-  throw invalid('This file is not a photo that can be read. Use a JPEG, PNG or WebP picture.', 'file');
+  if (tooLarge) throw new Refusal(413, 'too_large', tooLarge);
+  throw invalid('server.cards.image.notAPhoto', 'file');
 }

@@ -1,27 +1,28 @@
-import { fileURLToPath } from 'node:url';
-import { Eta } from 'eta';
+import { readFileSync } from 'node:fs';
+import { isDayOver } from '../../rules/day-hours.js';
+import { inWords } from '../../rules/phrase.js';
 import { qrPayload } from '../../rules/qr-payload.js';
-import { dayName, spokenDate, spokenTime } from '../../rules/spoken-time.js';
+import { SPEAKERS } from '../language.js';
 import { sha256 } from '../secrets.js';
+import { invitationOf } from './invitation.js';
+import { linkedParts } from './links.js';
+import { REPORTING_SCRIPT, stampOf } from './opening.js';
 import { qrImage } from './qr-image.js';
+import { views } from './views.js';
 import { WORDS } from './words.js';
 
-const views = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)), cache: true });
-
-// A link preview fetches the page but runs no script, so only a person marks a card as opened.
-const script = "var r=new XMLHttpRequest;r.open('POST',document.currentScript.getAttribute('data-opened'));r.send()";
-
-// With more text than this above the QR code, a picture there too would put it over a screen's scroll away.
-const MOST_CHARACTERS_UNDER_A_PICTURE = 200;
+// The style sheet goes inside each page, to save a round trip on a poor signal, without its comments and spacing.
+const style = readFileSync(new URL('views/card.css', import.meta.url), 'utf8')
+  .replace(/\/\*[^]*?\*\/|\n/g, '')
+  .replace(/ ?([{};,]) ?|(:) /g, '$1$2');
 
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
-  'x-robots-tag': 'noindex, nofollow',
   'content-security-policy': [
     "default-src 'none'",
     "img-src 'self' data:",
     "style-src 'unsafe-inline'",
-    `script-src 'sha256-${sha256(script).toString('base64')}'`,
+    `script-src 'sha256-${sha256(REPORTING_SCRIPT).toString('base64')}'`,
     "connect-src 'self'",
     "form-action 'self'",
     "frame-ancestors 'none'",
@@ -31,34 +32,61 @@ export const PAGE_HEADERS = {
 /** The query that keeps a guest in the language they chose, if they chose one. */
 export const languageQuery = (chosenLanguage) => (chosenLanguage ? `?lang=${chosenLanguage}` : '');
 
+/** The more there is to read above the QR code, the smaller it is set. The title's type is about twice as large. */
+function typeSizeFor({ title, hostNames, dayName, venue }, { name }) {
+  const room = 3 * title.length + [hostNames, dayName, venue, name].join('').length;
+  if (room <= 200) return 'usual';
+  return room <= 420 ? 'long' : 'longest';
+}
+
+function answerOf({ comingCount, isNotComing }) {
+  if (isNotComing) return 'notComing';
+  return comingCount ? 'coming' : 'none';
+}
+
 /** `isPreview` is for a host, who must neither mark the card as opened nor answer for its guest. */
-export function cardPage(card, { basePath, cardPath, chosenLanguage, isPreview }) {
-  const { startsAt, timeZone } = card;
+export function cardPage(card, { publicUrl, basePath, cardPath, chosenLanguage, isPreview }) {
   const language = chosenLanguage ?? card.language;
   const other = Object.keys(WORDS).find((code) => code !== language);
-  const day = dayName(card, language);
+  const invitation = invitationOf(card, language);
+  const isOver = isDayOver(card, card.timeZone, card.now);
+  const query = `${languageQuery(chosenLanguage)}${chosenLanguage ? '&' : '?'}shown=${stampOf(card)}`;
   return views.render('card', {
     card,
+    invitation,
     language,
     cardPath,
     isPreview,
-    script,
+    style,
+    script: REPORTING_SCRIPT,
     words: WORDS[language],
-    query: languageQuery(chosenLanguage),
+    action: (name) => `${cardPath}/${name}${query}`,
     other: {
       language: other,
       name: WORDS[other].language,
       path: cardPath + languageQuery(other) + (isPreview ? '&preview' : ''),
     },
-    title: `${card.hostNames}: ${day}`,
-    dayName: day,
-    when: startsAt && `${spokenDate(startsAt, timeZone, language)}, ${spokenTime(startsAt, timeZone, language)}`,
+    // A chat app shows these three beside a link to the card.
+    title: invitation.title,
+    description: invitation.date && `${invitation.date}, ${invitation.time}`,
+    sharedPicture: card.imageKey && `${publicUrl}/media/${card.imageKey}`,
     picture: card.imageKey && `${basePath}/media/${card.imageKey}`,
-    pictureLeads: (card.hostNames + day + card.name + card.venue).length <= MOST_CHARACTERS_UNDER_A_PICTURE,
+    typeSize: typeSizeFor(invitation, card),
+    venueParts: linkedParts(invitation.venue, card.country),
+    messageParts: linkedParts(invitation.message, card.country),
     qrImage: qrImage(qrPayload(card)),
+    answer: answerOf(card),
+    asksAnswer: !isPreview && !card.hasArrived && !isOver,
+    offersCalendar: Boolean(card.startsAt) && !isOver,
   });
 }
 
-/** With no card there is no event to take the language from, so the page says it in all of them. */
-export const problemPage = (problem) =>
-  views.render('problem', { language: 'en', title: 'Karibu', languages: WORDS, problem });
+/** A page that says `problem`, a phrase, in every language, since there may be no card to take the language from. */
+export function problemPage(problem, cardPath) {
+  const versions = Object.entries(WORDS).map(([language, { backToCard }]) => ({
+    language,
+    backToCard,
+    problem: inWords(problem, SPEAKERS[language]),
+  }));
+  return views.render('problem', { language: 'en', title: 'Karibu', style, versions, cardPath });
+}

@@ -21,8 +21,8 @@ function chunk(type, ...parts) {
   return Buffer.concat([uint32(body.length - type.length), body, uint32(crc32(body))]);
 }
 
-/** A QR code as a data URL. It has its own white margin, since forced dark modes recolour shapes and backgrounds. */
-export function qrImage(text) {
+/** A QR code as a PNG. It has its own white margin, since forced dark modes recolour shapes and backgrounds. */
+export function qrPng(text) {
   const { modules } = QRCode.create([{ data: text, mode: 'byte' }], OPTIONS);
   const across = modules.size + 2 * MARGIN;
   // Each row of pixels starts with a byte that names its filter, and 0 is none.
@@ -34,11 +34,13 @@ export function qrImage(text) {
     const [x, y] = [MARGIN + (index % modules.size), MARGIN + Math.floor(index / modules.size)];
     for (let row = y * SCALE; row < (y + 1) * SCALE; row += 1) pixels[row * rowBytes + 1 + x] = BLACK;
   });
-  const png = Buffer.concat([
+  return Buffer.concat([
     SIGNATURE,
     chunk('IHDR', uint32(across * SCALE), uint32(across * SCALE), ONE_BIT_GREY),
     chunk('IDAT', deflateSync(pixels, { level: 1, chunkSize: 2_048 })),
     chunk('IEND'),
   ]);
-  return `data:image/png;base64,${png.toString('base64')}`;
 }
+
+/** The same, as a data URL. */
+export const qrImage = (text) => `data:image/png;base64,${qrPng(text).toString('base64')}`;

@@ -1,39 +1,69 @@
+import { parse as parseForm } from 'node:querystring';
 import rateLimit from '@fastify/rate-limit';
 import { z } from 'zod';
+import { headCount } from '../../rules/fields.js';
+import { qrPayload } from '../../rules/qr-payload.js';
 import { language } from '../../rules/schemas.js';
+import { setAnswer } from '../guests/answers.js';
+import { cardLinkBase } from '../guests/cards.js';
 import { answerError } from '../http/errors.js';
 import { described, sendNothing } from '../http/route.js';
-import { Refusal } from '../refusal.js';
-import { findCard, markComing, markNotComing, markOpened, resumeReminders, stopReminders } from './card.js';
+import { parseOrRefuse, Refusal } from '../refusal.js';
+import { calendarFile } from './calendar.js';
+import { findCard, resumeReminders, stopReminders } from './card.js';
 import { createLane } from './lane.js';
+import { OUT_OF_DATE, stamp, stampOf } from './opening.js';
 import { cardPage, languageQuery, PAGE_HEADERS, problemPage } from './page.js';
-import { WORDS } from './words.js';
+import { qrPng } from './qr-image.js';
+
+const noteOpened = (db, { cardKey }) =>
+  db.run('update guests set card_opened_at = clock() where card_key = $1 and card_opened_at is null', [cardKey]);
 
 const params = z.object({ key: z.string() });
 const querystring = z.object({ lang: language.optional().catch(undefined) });
-const PROBLEM_BY_STATUS = { 404: 'notFound', 429: 'tooOften' };
+const fromAPage = querystring.extend({ shown: stamp.optional() });
 
-// Each is a form on the card, which the guest is sent back to.
+function comingCountIn(form, { partySize }) {
+  const count = headCount('server.cards.count', partySize).default(partySize);
+  return parseOrRefuse(z.object({ count }), { count: form?.count }).count;
+}
+
+// Each is a form in the `part` of the card that the guest is sent back to. `change` → whether anything changed.
 const BUTTONS = [
-  { action: 'stop', form: 'reminders', summary: 'Stop reminders', change: stopReminders },
-  { action: 'resume', form: 'reminders', summary: 'Resume reminders', change: resumeReminders },
-  { action: 'not-coming', form: 'coming', summary: 'Say that the guest cannot come', change: markNotComing },
-  { action: 'coming', form: 'coming', summary: 'Take back that the guest cannot come', change: markComing },
+  { action: 'stop', part: 'reminders', summary: 'Stop reminders', change: stopReminders },
+  { action: 'resume', part: 'reminders', summary: 'Resume reminders', change: resumeReminders },
+  {
+    action: 'not-coming',
+    part: 'coming',
+    summary: 'Say that the guest cannot come',
+    change: (db, card) => !card.hasArrived && setAnswer(db, card, { notComing: true }),
+  },
+  {
+    action: 'coming',
+    part: 'coming',
+    summary: 'Say that the guest is coming, with the form field count for how many',
+    change: (db, card, form) => setAnswer(db, card, { comingCount: comingCountIn(form, card) }),
+  },
 ];
 
-const sendProblem = (reply, status, problem) => reply.code(status).headers(PAGE_HEADERS).send(problemPage(problem));
+const sendProblem = (reply, status, problem) =>
+  reply.code(status).headers(PAGE_HEADERS).send(problemPage(problem, reply.request.cardPath));
 
 function answerCardError(error, request, reply) {
   if (!request.headers.accept?.includes('html')) return answerError(error, request, reply);
-  const status = error.status ?? error.statusCode ?? 503;
+  if (error instanceof Refusal) return sendProblem(reply, error.status, error.body.message);
+  const status = error.statusCode ?? 503;
   if (status >= 500) request.log.error({ err: error, req: request }, 'A card could not be shown');
-  return sendProblem(reply, status, PROBLEM_BY_STATUS[status] ?? 'unavailable');
+  return sendProblem(reply, status, 'server.cards.unavailable');
 }
 
+const sendFile = (reply, type, name, contents) =>
+  reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(contents);
+
 async function cardRoutes(app) {
-  const { db, outbox } = app;
-  const basePath = new URL(app.settings.publicUrl).pathname.replace(/\/$/, '');
-  const pathOf = (card) => `${basePath}/c/${card.cardKey}`;
+  const { db, outbox, settings } = app;
+  const { publicUrl } = settings;
+  const basePath = new URL(publicUrl).pathname.replace(/\/$/, '');
 
   // A carrier puts many guests behind one address, so the limit never touches a right key.
   await app.register(rateLimit, { global: false });
@@ -41,26 +71,41 @@ async function cardRoutes(app) {
 
   const inTurn = createLane();
 
+  /** The card that the address names. Finding it sets `request.cardPath`. */
   async function cardOf(request) {
     const card = await inTurn(() => findCard(db, request.params.key));
-    if (card) return card;
+    if (card) {
+      request.cardPath = `${basePath}/c/${card.cardKey}`;
+      return card;
+    }
     const { isExceeded } = await wrongKeys(request);
     throw isExceeded
-      ? new Refusal(429, 'too_often', WORDS.en.tooOften)
-      : new Refusal(404, 'not_found', WORDS.en.notFound);
+      ? new Refusal(429, 'too_often', 'server.cards.tooOften')
+      : new Refusal(404, 'not_found', 'server.cards.notFound');
   }
 
-  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, _text, done) =>
-    done(null, undefined),
+  /** Records an opening → whether its page shows today's details. A request with no stamp is taken to. */
+  async function countAsOpened(card, { query: { shown = card } }) {
+    await noteOpened(db, card, { revision: shown.revision, guestRevision: shown.guestRevision });
+    return stampOf(shown) === stampOf(card);
+  }
+
+  app.decorateRequest('cardPath', '');
+  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, text, done) =>
+    done(null, parseForm(text)),
   );
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-robots-tag', 'noindex, nofollow');
+    done();
+  });
   app.setErrorHandler(answerCardError);
-  app.setNotFoundHandler((_request, reply) => sendProblem(reply, 404, 'notFound'));
+  app.setNotFoundHandler((_request, reply) => sendProblem(reply, 404, 'server.cards.notFound'));
 
   app.get(
     '/:key',
     {
       // For a page this small, a stream would cost more than the compressing.
-      compress: { syncThreshold: 16_384, zlibOptions: { level: 1, chunkSize: 4_000 } },
+      compress: { syncThreshold: 16_384, zlibOptions: { level: 1, chunkSize: 6_000 } },
       schema: {
         summary: "A guest's card page; with ?preview it marks nothing",
         params,
@@ -70,24 +115,46 @@ async function cardRoutes(app) {
     async (request, reply) => {
       if (!request.params.key) return reply.callNotFound();
       const card = await cardOf(request);
-      const view = { chosenLanguage: request.query.lang, isPreview: 'preview' in request.query };
-      return reply.headers(PAGE_HEADERS).send(cardPage(card, { basePath, cardPath: pathOf(card), ...view }));
+      const { cardPath, query } = request;
+      const view = { publicUrl, basePath, cardPath, chosenLanguage: query.lang, isPreview: 'preview' in query };
+      return reply.headers(PAGE_HEADERS).send(cardPage(card, view));
     },
   );
 
-  app.post('/:key/opened', described('Mark a card as opened', { params }), async (request, reply) => {
-    await markOpened(db, await cardOf(request));
-    return sendNothing(reply);
+  app.get('/:key/qr.png', { schema: { summary: "Download a card's QR code", params } }, async (request, reply) => {
+    const card = await cardOf(request);
+    return sendFile(reply, 'image/png', `karibu-${card.doorCode}.png`, qrPng(qrPayload(card)));
   });
 
-  for (const { action, form, summary, change } of BUTTONS) {
-    const schema = { summary: `${summary}, and go back to the card`, params, querystring };
+  app.get(
+    '/:key/calendar.ics',
+    { schema: { summary: "Download a card's day as a calendar event", params, querystring } },
+    async (request, reply) => {
+      const card = await cardOf(request);
+      if (!card.startsAt) throw new Refusal(404, 'not_found', 'server.cards.noCalendar');
+      const view = { language: request.query.lang ?? card.language, link: cardLinkBase(settings) + card.cardKey };
+      return sendFile(reply, 'text/calendar; charset=utf-8', 'karibu.ics', calendarFile(card, view));
+    },
+  );
+
+  app.post(
+    '/:key/opened',
+    described('Record that a card was opened', { params, querystring: fromAPage }),
+    async (request, reply) =>
+      (await countAsOpened(await cardOf(request), request)) ? sendNothing(reply) : reply.code(OUT_OF_DATE).send(),
+  );
+
+  for (const { action, part, summary, change } of BUTTONS) {
+    const schema = { summary: `${summary}, and go back to the card`, params, querystring: fromAPage };
     app.post(`/:key/${action}`, { schema }, async (request, reply) => {
       const card = await cardOf(request);
+      const hasChanged = await change(db, card, request.body);
       // With no JavaScript, a tap is the only sign that a person has seen the card.
-      await markOpened(db, card);
-      if (await change(db, card)) await outbox.cancelOutdated(card.eventId);
-      return reply.redirect(`${pathOf(card)}${languageQuery(request.query.lang)}#${form}`, 303);
+      const isUpToDate = await countAsOpened(card, request);
+      if (hasChanged) await outbox.cancelOutdated(card.eventId);
+      // A guest who answered on an old page goes to the top of the new one, where its details are.
+      const address = `${request.cardPath}${languageQuery(request.query.lang)}${isUpToDate ? `#${part}` : ''}`;
+      return reply.redirect(address, 303);
     });
   }
 }

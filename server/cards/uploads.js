@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '../../rules/limits.js';
+import { phrase } from '../../rules/phrase.js';
 import { invalid, Refusal } from '../refusal.js';
 
 const MOST_AT_ONCE = 4;
@@ -13,7 +14,7 @@ const STALL_MS = 30_000;
 
 const noFile = (error) => {
   if (error?.path || error?.code === 'ENOSPC') throw error;
-  throw invalid('Send the image as multipart/form-data, in the field named file.', 'file');
+  throw invalid('server.cards.image.noFile', 'file');
 };
 
 async function saveUpload(request, file) {
@@ -25,7 +26,11 @@ async function saveUpload(request, file) {
     part.file.on('data', () => giveUp.refresh());
     await saved.catch(noFile);
     if (!part.file.truncated) return;
-    throw new Refusal(413, 'too_large', `An image can be at most ${LIMITS.imageBytes / 2 ** 20} MB.`);
+    throw new Refusal(
+      413,
+      'too_large',
+      phrase('server.cards.image.tooManyBytes', { most: LIMITS.imageBytes / 2 ** 20 }),
+    );
   } finally {
     clearTimeout(giveUp);
   }
@@ -46,10 +51,10 @@ export function boundedUploads() {
   const underWay = new Set();
   return async function withUpload(request, work) {
     if ([...underWay].filter(({ userId }) => userId === request.userId).length >= MOST_FOR_AN_ACCOUNT) {
-      throw new Refusal(429, 'too_often', 'Your other photos are still uploading. Try again in a moment.');
+      throw new Refusal(429, 'too_often', 'server.cards.image.stillUploading');
     }
     if (underWay.size >= MOST_AT_ONCE) {
-      throw new Refusal(429, 'too_often', 'The server is busy with other photos. Try again in a moment.');
+      throw new Refusal(429, 'too_often', 'server.cards.image.busy');
     }
     underWay.add(request);
     return withSavedUpload(request, work).finally(() => underWay.delete(request));

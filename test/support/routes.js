@@ -43,11 +43,13 @@ export const ROUTES = {
   'POST /auth/code': ['anyone', () => [[], { phone: newPhone() }]],
   'POST /auth/verify': ['anyone', (cast) => [[], { phone: cast.phoneWithCode, code: '123456' }]],
   'GET /c/{key}': ['anyone', (cast) => [[cardKey(cast)]]],
+  'GET /c/{key}/qr.png': ['anyone', (cast) => [[cardKey(cast)]]],
+  'GET /c/{key}/calendar.ics': ['anyone', (cast) => [[cardKey(cast)]]],
   'POST /c/{key}/opened': ['anyone', (cast) => [[cardKey(cast)]]],
   'POST /c/{key}/stop': ['anyone', (cast) => [[cardKey(cast)]]],
   'POST /c/{key}/resume': ['anyone', (cast) => [[cardKey(cast)]]],
   'POST /c/{key}/not-coming': ['anyone', (cast) => [[cardKey(cast)]]],
-  'POST /c/{key}/coming': ['anyone', (cast) => [[cardKey(cast)]]],
+  'POST /c/{key}/coming': ['anyone', (cast) => [[cardKey(cast)], { count: 1 }]],
   'GET /media/{key}': ['anyone', (cast) => [[cast.cardImageKey]]],
   'GET /sms-reports/{id}/{secret}': ['anyone', () => [['message', 'secret?type=1']]],
 
@@ -102,6 +104,7 @@ export const ROUTES = {
   ),
   'POST /days/{id}/guests': ['hosts', (cast) => [[cast.day.id], guest]],
   'POST /days/{id}/guests/import': ['hosts', (cast) => [[cast.day.id], { text: 'Juma 0715000001', guests: undefined }]],
+  'POST /days/{id}/cards/print': ['hosts', (cast) => [[cast.day.id], { guestIds: [cast.guests[0].id] }]],
   'POST /days/{id}/messages/preview': ['hosts', (cast) => [[cast.day.id], reminder]],
   'POST /days/{id}/messages': [
     'hosts',

@@ -1,0 +1,46 @@
+import { qrPayload } from '../../rules/qr-payload.js';
+import { Refusal } from '../refusal.js';
+import { INVITATION_COLUMNS, invitationOf } from './invitation.js';
+import { qrImage } from './qr-image.js';
+import { views } from './views.js';
+import { WORDS } from './words.js';
+
+const CARDS_IN_A_ROW = 2;
+
+/** The day, and these guests of it in the order given, each once. One who is not on its list is a 404. */
+export async function readCardsToPrint(tx, dayId, guestIds) {
+  const wanted = [...new Set(guestIds)];
+  const day = await tx.row(
+    `select ${INVITATION_COLUMNS}, e.language from days d join events e on e.id = d.event_id where d.id = $1`,
+    [dayId],
+  );
+  const guests = await tx.rows(
+    `select event_id, day_id, name, party_size, qr_token, door_code from guests
+     where day_id = $1 and id = any ($2) order by array_position($2, id)`,
+    [dayId, wanted],
+  );
+  if (guests.length < wanted.length) throw new Refusal(404, 'not_found', 'server.cards.print.notListed');
+  return { day, guests };
+}
+
+// Nothing is cut from a card. More words get smaller type, and a card that still needs more room grows.
+function typeSizeFor({ title, hostNames, dayName, venue, message }, { name }) {
+  const lines = message.split('\n').length;
+  const room = 3 * title.length + 2 * (dayName + name).length + `${hostNames}${venue}${message}`.length + 30 * lines;
+  if (room <= 300) return 'large';
+  return room <= 560 ? 'medium' : 'small';
+}
+
+/** A page of HTML that needs nothing else, with four cards to each A4 sheet. */
+export function printedCards({ day, guests }) {
+  const { language } = day;
+  const invitation = invitationOf(day, language);
+  const cards = guests.map((guest) => ({
+    ...guest,
+    typeSize: typeSizeFor(invitation, guest),
+    qrImage: qrImage(qrPayload(guest)),
+  }));
+  const rows = [];
+  while (cards.length > 0) rows.push(cards.splice(0, CARDS_IN_A_ROW));
+  return views.render('printed', { language, words: WORDS[language], invitation, rows });
+}
