@@ -1,4 +1,6 @@
 // Amounts are decimal strings from the keyboard to the database, so that no sum is ever rounded.
+import { phrase } from './phrase.js';
+
 const MOST_WHOLE_DIGITS = 14;
 const LONGEST_INPUT = 60;
 const DIGITS_A_NUMBER_KEEPS = 15;
@@ -29,9 +31,9 @@ const PLAIN = /^(?<whole>\d+)(?:(?<mark>[.,])(?<fraction>\d+))?$/;
 const IN_THOUSANDS = /^(?<whole>[1-9]\d{0,2}(?<gap>[,.' ])\d{3}(?:\k<gap>\d{3})*)(?:(?!\k<gap>)[.,](?<fraction>\d+))?$/;
 const IN_LAKHS = /^(?<whole>[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(?<fraction>\d+))?$/;
 
-const NOT_AN_AMOUNT = 'Write the amount in digits, such as 50,000.';
-const TOO_LARGE = `An amount can have at most ${MOST_WHOLE_DIGITS} digits before the decimal point.`;
-const NEGATIVE = 'An amount cannot be negative.';
+const NOT_AN_AMOUNT = 'rules.money.notDigits';
+const TOO_LARGE = phrase('rules.money.tooLarge', { most: MOST_WHOLE_DIGITS });
+const NEGATIVE = 'rules.money.negative';
 
 /** How many decimals `currency` has. */
 export function currencyDecimals(currency) {
@@ -49,7 +51,7 @@ export function readAmount(input, currency) {
   const decimals = currencyDecimals(currency);
   if (whole.length > MOST_WHOLE_DIGITS) return { error: TOO_LARGE };
   if (fraction.length <= decimals) return { amount };
-  return { error: `An amount in ${currency} has ${decimals ? `at most ${decimals}` : 'no'} decimals.` };
+  return { error: phrase(decimals ? 'rules.money.tooManyDecimals' : 'rules.money.noDecimals', { currency, decimals }) };
 }
 
 function joinDigits({ whole, fraction = '' }) {
@@ -62,7 +64,7 @@ function digitsOfNumber(number) {
   if (number < 0) return { error: NEGATIVE };
   if (number >= 10 ** MOST_WHOLE_DIGITS) return { error: TOO_LARGE };
   if (Number(number.toPrecision(DIGITS_A_NUMBER_KEEPS)) !== number) {
-    return { error: 'This amount has more digits than a number holds exactly. Send it as text.' };
+    return { error: 'rules.money.inexact' };
   }
   return PLAIN.exec(String(number))?.groups ?? { error: NOT_AN_AMOUNT };
 }
@@ -81,7 +83,7 @@ function digitsOfText(input, currency) {
   const [, before, figure, after] = SIGNED_FIGURE.exec(text) ?? [];
   if (!figure) return { error: NOT_AN_AMOUNT };
   const foreign = [before, after].find((sign) => sign && !isSignOf(currency, sign));
-  if (foreign) return { error: `"${foreign}" does not mean ${currency}. Write the amount in ${currency}, in digits.` };
+  if (foreign) return { error: phrase('rules.money.otherSign', { sign: foreign, currency }) };
   return splitFigure(figure, currency);
 }
 
@@ -95,7 +97,7 @@ function splitFigure(figure, currency) {
   const plain = PLAIN.exec(figure)?.groups;
   const grouped = (IN_THOUSANDS.exec(figure) ?? IN_LAKHS.exec(figure))?.groups;
   const twoWays = (thousands, decimal) => ({
-    error: `${figure} could mean ${thousands} or ${joinDigits(decimal)}. Write the one that you mean.`,
+    error: phrase('rules.money.twoWays', { figure, thousands, decimal: joinDigits(decimal) }),
   });
 
   if (plain && grouped) {
@@ -109,7 +111,7 @@ function splitFigure(figure, currency) {
     const mayLackZero = /^[1-9]\d{0,2}$/.test(whole) && !WRITTEN_WITH_DECIMAL_COMMA.includes(currency);
     if (mayLackZero || fraction.length > 2) return twoWays(whole + fraction.padEnd(3, '0'), plain);
   }
-  return plain ?? grouped ?? { error: `Check the commas and points in ${figure}. Write it like 1,500,000.` };
+  return plain ?? grouped ?? { error: phrase('rules.money.marks', { figure }) };
 }
 
 /** A decimal string for reading: `50,000`, `1,250.50`. It reads back as the same amount. */

@@ -25,26 +25,27 @@ describe('reads', () => {
 });
 
 describe('refuses', () => {
+  const twoWays = (thousands, decimal) => new RegExp(`twoWays .*"thousands":"${thousands}","decimal":"${decimal}"`);
   for (const [input, reason, currency = 'TZS'] of [
-    ['50.000', /could mean 50000 or 50\./],
-    ['50,00', /could mean 50000 or 50\./],
-    ['1,000.000', /could mean 1000000 or 1000\./],
-    ['1000,000', /could mean 1000000 or 1000\./],
-    ['1,250', /could mean 1250 or 1\.25\./, 'KWD'],
-    ['5,00,0', /commas and points/],
-    ['50 00', /commas and points/],
-    ['KSh 500', /does not mean TZS/],
-    ['$50', /does not mean TZS/],
-    ['50k', /in digits/],
-    ['elfu hamsini', /in digits/],
-    ['1e5', /in digits/],
+    ['50.000', twoWays('50000', '50')],
+    ['50,00', twoWays('50000', '50')],
+    ['1,000.000', twoWays('1000000', '1000')],
+    ['1000,000', twoWays('1000000', '1000')],
+    ['1,250', twoWays('1250', '1.25'), 'KWD'],
+    ['5,00,0', /marks/],
+    ['50 00', /marks/],
+    ['KSh 500', /otherSign/],
+    ['$50', /otherSign/],
+    ['50k', /otherSign/],
+    ['elfu hamsini', /notDigits/],
+    ['1e5', /notDigits/],
     ['-500', /negative/],
     [-500, /negative/],
-    [1.234, /at most 2 decimals/],
-    ['500.5', /no decimals/, 'UGX'],
-    ['100000000000000', /at most 14 digits/],
-    [1e21, /at most 14 digits/],
-    [0.1 + 0.2, /as text/],
+    [1.234, /tooManyDecimals .*"decimals":2/],
+    ['500.5', /noDecimals/, 'UGX'],
+    ['100000000000000', /tooLarge/],
+    [1e21, /tooLarge/],
+    [0.1 + 0.2, /inexact/],
   ]) {
     test(`${input} in ${currency}`, () => assert.match(readAmount(input, currency).error, reason));
   }

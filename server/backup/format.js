@@ -14,7 +14,8 @@ const TABLES = `
           where attrelid = c.oid and attnum > 0 and not attisdropped and atttypid <> 'xid8'::regtype
           order by attnum) as columns,
     array(select attname::text from pg_attribute where attrelid = c.oid and attidentity <> '') as counters,
-    array(select confrelid::regclass::text from pg_constraint where conrelid = c.oid and contype = 'f') as refers_to
+    array(select confrelid::regclass::text from pg_constraint
+          where conrelid = c.oid and contype = 'f' and confrelid <> c.oid) as refers_to
   from pg_class c
   where c.relnamespace = 'public'::regnamespace and c.relkind = 'r' and c.relrowsecurity and c.relname <> all ($1)
   order by 1`;

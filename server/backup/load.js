@@ -6,6 +6,8 @@ export async function load(tx, lines) {
   // The rows already hold what triggers would add, such as the places that reminders take.
   await tx.script(tables.map(({ sql }) => `alter table ${sql.name} disable trigger user;`).join(''));
   await tx.script(tables.map(({ sql }) => `delete from ${sql.name};`).join(''));
+  // A row may refer to a later one of its own table, as a payment does to its pledge.
+  await tx.script('set constraints all deferred');
 
   for await (const { text, value } of lines) {
     const { sql } = tables.find(({ name }) => name === value.table);
@@ -17,6 +19,7 @@ export async function load(tx, lines) {
     );
   }
 
+  await tx.script('set constraints all immediate');
   for (const { name, counters, sql } of tables) {
     await tx.script(`alter table ${sql.name} enable trigger user`);
     for (const counter of counters) {

@@ -13,6 +13,9 @@ const Contribution = z.object({
   amount: z.string().nullable(),
   currency: z.string(),
   note: z.string(),
+  pledgeId: z.string().nullable().describe('The pledge that this money pays.'),
+  paid: z.string().nullable().describe("The sum of a pledge's payments."),
+  balance: z.string().nullable().describe('What is still owed on a pledge that has an amount.'),
   recordedBy: z.string(),
   createdAt: time,
 });
