@@ -15,6 +15,50 @@ onBothEngines('teams and accounts', (karibu) => {
   });
   const roleOf = async (client) => (await client.ok.get('/events')).find(({ id }) => id === cast.event.id)?.role;
 
+  const noticesOf = async (client) =>
+    (await client.ok.get('/me/notices')).map(({ kind, eventTitle, phone }) => [kind, eventTitle, phone]);
+
+  it('tells a removed member, by the title that they knew, until they dismiss it or are invited again', async () => {
+    const { removed, editor, scanner, event } = cast;
+    await owner.ok.patch(`/events/${event.id}`, { title: 'A secret' });
+    assert.deepEqual(await noticesOf(removed), [['removed', event.title, null]]);
+    const [{ id }] = await removed.ok.get('/me/notices');
+    await editor.ok.delete(`/me/notices/${id}`);
+    assert.equal((await noticesOf(removed)).length, 1);
+    await removed.ok.delete(`/me/notices/${id}`);
+
+    await editor.ok.delete(`${team}/me`);
+    await owner.ok.delete(`${team}/${scanner.member.id}`);
+    await owner.ok.post(team, { phone: scanner.user.phone, role: 'editor' });
+    for (const client of [removed, editor, scanner, owner]) assert.deepEqual(await noticesOf(client), []);
+  });
+
+  it('tells the team of a deleted event, until it is restored', async () => {
+    const { editor, scanner, invited, event } = cast;
+    const told = () => Promise.all([editor, scanner, owner, invited].map(noticesOf));
+    const deleted = [['deleted', event.title, null]];
+    await owner.ok.delete(`/events/${event.id}`);
+    assert.deepEqual(await told(), [deleted, deleted, [], []]);
+    await owner.ok.post(`/events/${event.id}/restore`);
+    assert.deepEqual(await told(), [[], [], [], []]);
+  });
+
+  it('tells the owner and whoever invited of a declined invitation, while they host the event', async () => {
+    const { editor, outsider, invitation, event } = cast;
+    await owner.ok.delete(`${team}/${invitation.id}`);
+    const { id } = await editor.ok.post(team, { phone: outsider.user.phone, role: 'editor' });
+    const { cursor } = await owner.ok.get('/changes');
+    await outsider.ok.post(`/members/${id}/decline`);
+    const declined = [['declined', event.title, outsider.user.phone]];
+    assert.deepEqual([await noticesOf(owner), await noticesOf(editor)], [declined, declined]);
+    assert.ok((await owner.ok.get(`/changes?since=${cursor}`)).access);
+
+    await editor.ok.delete(`${team}/me`);
+    assert.deepEqual(await noticesOf(editor), []);
+    await outsider.ok.delete('/me');
+    assert.deepEqual(await noticesOf(owner), []);
+  });
+
   it('makes an invitation active at sign-in, however the number was typed', async () => {
     await cast.editor.ok.post(team, { phone: '0719 000 001', role: 'editor' });
     await assertRefused(owner.post(team, { phone: '+255719000001', role: 'editor' }), 409, 'duplicate_phone');

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../rules/limits.js';
+import { phrase } from '../../rules/phrase.js';
 import { SCANNER_NEEDS_DAY } from '../../rules/schemas.js';
 import { checkOwnerLimit } from '../events/owner-limit.js';
 import { duplicatePhone, invalid, notFound, overLimit, Refusal } from '../refusal.js';
@@ -26,7 +27,7 @@ async function daysFor(tx, eventId, { role, dayIds }) {
     'select array(select id from days where event_id = $1 and id = any ($2) order by position)',
     [eventId, dayIds],
   );
-  if (found.length < new Set(dayIds).size) throw invalid("One of these days is not this event's.", 'dayIds');
+  if (found.length < new Set(dayIds).size) throw invalid('server.team.noSuchDay', 'dayIds');
   return found;
 }
 
@@ -34,9 +35,9 @@ async function daysFor(tx, eventId, { role, dayIds }) {
 export async function inviteMember(tx, eventId, invited) {
   const team = await listMembers(tx, eventId);
   const holder = team.find(({ phone }) => phone === invited.phone);
-  if (holder) throw duplicatePhone('Already on this team', { id: holder.id, name: holder.displayName });
+  if (holder) throw duplicatePhone('server.team.alreadyOn', { id: holder.id, name: holder.displayName });
   if (team.length >= LIMITS.membersPerEvent) {
-    throw overLimit(`A team can have at most ${LIMITS.membersPerEvent} members.`);
+    throw overLimit(phrase('server.team.full', { most: LIMITS.membersPerEvent }));
   }
   const id = newId();
   await tx.run(
@@ -48,11 +49,11 @@ export async function inviteMember(tx, eventId, invited) {
 
 function keepTheOwner(member) {
   if (member.role !== 'owner') return;
-  throw new Refusal(422, 'last_owner', 'An event needs its owner. Hand it over to another member first.');
+  throw new Refusal(422, 'last_owner', 'server.team.lastOwner');
 }
 
 async function handOver(tx, heir) {
-  if (heir.status !== 'active') throw invalid('Only a member who has joined can become the owner.', 'role');
+  if (heir.status !== 'active') throw invalid('server.team.heirNotJoined', 'role');
   await tx.run('select hand_over($1)', [heir.id]);
   await checkOwnerLimit(tx, heir.eventId);
 }

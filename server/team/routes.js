@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { memberSchema, typedMemberSchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange, requireOwner } from '../access.js';
-import { described, sendNothing, withIdempotencyKey } from '../http/route.js';
+import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { parseOrRefuse } from '../refusal.js';
 import {
@@ -14,7 +14,7 @@ import {
   removeMember,
 } from './members.js';
 
-export const Role = z.enum(['owner', 'editor', 'scanner'], 'The role must be owner, editor or scanner.');
+export const Role = z.enum(['owner', 'editor', 'scanner'], 'server.team.role');
 const Member = z.object({
   id: z.string(),
   eventId: z.string(),
@@ -27,10 +27,18 @@ const Member = z.object({
   invitedBy: z.string(),
 });
 const Invitation = z.object({ id: z.string(), eventId: z.string(), eventTitle: z.string(), role: Role });
+const Notice = z.object({
+  id: z.string(),
+  kind: z.enum(['removed', 'deleted', 'declined']),
+  eventId: z.string(),
+  eventTitle: z.string(),
+  phone: z.string().nullable(),
+  createdAt: time,
+});
 
 async function memberForOwner(tx, { params, userId }) {
   const event = await hostedForChange(tx, 'event', params.id);
-  requireOwner(event, userId, 'change or remove a member');
+  requireOwner(event, userId, 'server.team.onlyOwner');
   return readMember(tx, event.id, params.memberId);
 }
 
@@ -74,6 +82,15 @@ export async function teamRoutes(app) {
   app.get('/me/invitations', described('List the teams that invite me', { answer: z.array(Invitation) }), (request) =>
     request.asUser((tx) => tx.rows('select id, event_id, event_title, role from my_invitations order by created_at')),
   );
+
+  app.get('/me/notices', described('List news of my teams, newest first', { answer: z.array(Notice) }), (request) =>
+    request.asUser((tx) => tx.rows('select * from my_notices() order by created_at desc')),
+  );
+
+  app.delete('/me/notices/:id', described('Dismiss a notice'), async (request, reply) => {
+    await request.asUser((tx) => tx.run('select dismiss_notice($1)', [request.params.id]));
+    return sendNothing(reply);
+  });
 
   app.post('/members/:id/accept', described('Join a team', { answer: Member }), (request) =>
     request.asUser((tx) => answerInvitation(tx, request.params.id, true)),
