@@ -1,17 +1,18 @@
+import { phrase } from '../../rules/phrase.js';
 import { Refusal } from '../refusal.js';
 import { sha256 } from '../secrets.js';
 
 // One address has only half of a phone's codes, so a stranger cannot use them all up.
 const PHONE_LIMITS = [
-  ['phoneHereHour', 5, 'This number has had 5 codes in the last hour. Try again later.'],
-  ['phoneDay', 20, 'This number has had 20 codes in the last day. Try again tomorrow.'],
-  ['phoneHereDay', 10, 'This number has had 10 codes from this network in the last day. Try again tomorrow.'],
+  ['phoneHereHour', 5],
+  ['phoneDay', 20],
+  ['phoneHereDay', 10],
 ];
 
-// Anyone can use these up, so they do not bind those who are needed.
+// Anyone can use these up, so they do not apply to the server's owners or to members of a team.
 const SHARED_CEILINGS = [
-  ['addressHour', 60, '60 codes were asked for from this network in the last hour. Try again later.'],
-  ['everyoneDay', 1000, 'This server has sent its 1,000 codes for the day. Try again tomorrow.'],
+  ['addressHour', 60],
+  ['everyoneDay', 1000],
 ];
 
 const RECENT_COUNTS = `
@@ -40,8 +41,8 @@ export async function admitCodeRequest(db, { smsOwners, practice }, { phone, add
     const counts = await tx.row(RECENT_COUNTS, [phoneHash, address, !practice && !smsOwners]);
     const isNeeded = smsOwners?.includes(phone) || (await tx.value(IS_MEMBER, [phone]));
     const limits = isNeeded ? PHONE_LIMITS : [...PHONE_LIMITS, ...SHARED_CEILINGS];
-    const reached = limits.find(([count, most]) => counts[count] >= most);
-    if (reached) throw new Refusal(429, 'too_often', reached[2]);
+    const [reached, most] = limits.find(([name, limit]) => counts[name] >= limit) ?? [];
+    if (reached) throw new Refusal(429, 'too_often', phrase(`server.accounts.tooOften.${reached}`, { most }));
 
     const isKnown = !smsOwners || (await tx.value(IS_KNOWN, [phone, smsOwners]));
     const id = await tx.value('insert into code_requests (phone_hash, address) values ($1, $2) returning id', [
@@ -51,7 +52,7 @@ export async function admitCodeRequest(db, { smsOwners, practice }, { phone, add
     return { id, isKnown };
   });
   if (isKnown) return id;
-  throw new Refusal(403, 'not_on_a_team', 'This number is on no team yet. Ask the host to invite it.');
+  throw new Refusal(403, 'not_on_a_team', 'server.accounts.notOnATeam');
 }
 
 /** A code that never left must not lock its phone out once the gateway is back. */

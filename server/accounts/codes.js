@@ -1,4 +1,5 @@
 import { LIMITS } from '../../rules/limits.js';
+import { phrase } from '../../rules/phrase.js';
 import { Refusal } from '../refusal.js';
 import { sha256 } from '../secrets.js';
 
@@ -31,12 +32,12 @@ export async function spendCode(tx, { phone, code, requestId, mayUsePracticeCode
      for update`,
     [sha256(phone), requestId ? sha256(requestId) : null],
   );
-  if (!live) return new Refusal(410, 'code_expired', 'This code has expired. Ask for a new one.');
+  if (!live) return new Refusal(410, 'code_expired', 'server.accounts.expired');
 
   // Anyone can make a try that names no request, so those take nothing from whoever asked.
   const tries = live.namedTries + (requestId ? 0 : live.unnamedTries);
   if (tries >= LIMITS.codeTries) {
-    return new Refusal(429, 'too_many_tries', `That was ${LIMITS.codeTries} wrong tries. Ask for a new code.`);
+    return new Refusal(429, 'too_many_tries', phrase('server.accounts.tooManyTries', { tries: LIMITS.codeTries }));
   }
   const key = [live.phoneHash, live.address];
   if (live.codeHash.equals(codeHash(phone, code)) && (mayUsePracticeCode || !live.isPracticeCode)) {
@@ -45,5 +46,5 @@ export async function spendCode(tx, { phone, code, requestId, mayUsePracticeCode
   }
   const counter = requestId ? 'named_tries' : 'unnamed_tries';
   await tx.run(`update sign_in_codes set ${counter} = ${counter} + 1 where phone_hash = $1 and address = $2`, key);
-  return new Refusal(401, 'wrong_code', 'That code is wrong.', { triesLeft: LIMITS.codeTries - tries - 1 });
+  return new Refusal(401, 'wrong_code', 'server.accounts.wrongCode', { triesLeft: LIMITS.codeTries - tries - 1 });
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { id, phone } from '../../rules/fields.js';
 import { profileSchema, signInCode } from '../../rules/schemas.js';
 import { described, sendNothing } from '../http/route.js';
+import { speakerFor } from '../language.js';
 import { notFound, Refusal } from '../refusal.js';
 import { allowsPracticeCode } from './practice-code.js';
 import { closeSession } from './sessions.js';
@@ -15,6 +16,7 @@ export async function signInRoutes(app) {
     ...request.body,
     // One IPv6 customer has a whole /64 to choose from.
     address: normalizeIP(request.ip, 64),
+    t: speakerFor(request),
     mayUsePracticeCode: allowsPracticeCode(app.settings, request),
   });
 
@@ -68,6 +70,6 @@ export async function accountRoutes(app) {
 
   app.delete('/me', described('Delete my account'), async (request, reply) => {
     if (await request.asUser((tx) => tx.value('select delete_my_account()'))) return sendNothing(reply);
-    throw new Refusal(422, 'sole_owner', 'You still own an event. Hand it over or delete it first.');
+    throw new Refusal(422, 'sole_owner', 'server.accounts.soleOwner');
   });
 }

@@ -27,7 +27,7 @@ export const closeSession = (db, request) =>
 async function identify(request) {
   const [{ db }, tokenHash] = [request.server, tokenHashOf(request)];
   const session = await db.row(FIND_SESSION, [tokenHash]);
-  if (!session) throw new Refusal(401, 'not_signed_in', 'Sign in to continue.');
+  if (!session) throw new Refusal(401, 'not_signed_in', 'server.accounts.notSignedIn');
   if (session.isDue) await db.run(NOTE_USE, [tokenHash]).catch(unlessDiskFull);
   request.userId = session.userId;
 }

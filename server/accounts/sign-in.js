@@ -8,18 +8,18 @@ import { openSession } from './sessions.js';
 import { USER_COLUMNS } from './user.js';
 
 // The call goes on after the wait, so the code may still arrive.
-const textCode = (outbox, phone, code) =>
+const textCode = (outbox, phone, code, t) =>
   Promise.race([
     outbox.sendSignInCode({
       to: phone,
-      text: `${code} is your Karibu code. It works for ${CODE_MINUTES} minutes. Do not share it.`,
+      text: t('server.accounts.codeText', { code, minutes: CODE_MINUTES }),
       validityMinutes: CODE_MINUTES,
     }),
     setTimeout(outbox.waits.signInCode, { outcome: 'unknown' }, { ref: false }),
   ]);
 
-/** Sends `phone` a new code → the id of this request, which only its asker knows. */
-export async function sendCode({ db, settings, outbox }, { phone, address, mayUsePracticeCode }) {
+/** Sends `phone` a new code, in the language of `t` → the id of this request, which only its asker knows. */
+export async function sendCode({ db, settings, outbox }, { phone, address, mayUsePracticeCode, t }) {
   const requestId = newSecret();
   const request = { phone, address, requestId };
   if (mayUsePracticeCode) {
@@ -29,15 +29,15 @@ export async function sendCode({ db, settings, outbox }, { phone, address, mayUs
 
   const counted = await admitCodeRequest(db, settings, request);
   const code = newSignInCode();
-  const { outcome } = await textCode(outbox, phone, code);
+  const { outcome } = await textCode(outbox, phone, code, t);
   // A code that certainly never left must not replace one that arrived.
   if (!['sent', 'held', 'unknown'].includes(outcome)) {
     await forgiveCodeRequest(db, counted);
-    throw new Refusal(503, 'sms_failed', 'The code could not be sent just now. Try again in a minute.');
+    throw new Refusal(503, 'sms_failed', 'server.accounts.notSent');
   }
   await storeCode(db, request, code, false);
   if (outcome !== 'unknown') return requestId;
-  throw new Refusal(503, 'sms_failed', 'The SMS service did not answer. The code may still arrive.', { requestId });
+  throw new Refusal(503, 'sms_failed', 'server.accounts.mayArrive', { requestId });
 }
 
 /** Signs a phone in, making its account on the first time → `{token, user, isNew}`. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { formatPhone } from '@karibu/rules/phone.js';
+import { phrase } from '@karibu/rules/phrase.js';
 import { signInCode } from '@karibu/rules/schemas.js';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
@@ -17,7 +18,8 @@ import { BrandFrame } from './BrandFrame';
 const schema = z.object({ code: signInCode });
 
 function blameCodeField(error) {
-  throw error.code === 'wrong_code' ? Object.assign(error, { field: 'code' }) : error;
+  if (error.code !== 'wrong_code') throw error;
+  throw Object.assign(error, { field: 'code', message: phrase('account.code.wrong', { count: error.body.triesLeft }) });
 }
 
 /** Takes the code of `firstRequest`, as `useRequestCode` gave it, or of a later one. */

@@ -1,13 +1,12 @@
 import { create, isCancel } from 'axios';
+import { getI18n } from 'react-i18next';
 import { SERVER_URL } from '@/config/server';
+import '@/lib/language/translators';
 import { noteAnswer, noteSilence } from './online';
 import { endSession, useSession } from '@/lib/account/session';
 
 const TIMEOUT_MS = 20_000;
-const UNREACHABLE = {
-  code: 'unreachable',
-  message: 'Karibu could not be reached. Check your connection and try again.',
-};
+const UNREACHABLE = { code: 'unreachable', message: 'common.unreachable' };
 
 /**
  * Why a request failed. `refused` is true when Karibu itself said no, with its `status`, `code`, `field` and `body`.
@@ -31,7 +30,11 @@ const isRefusal = ({ status, data }) =>
 export async function request(config) {
   const { token } = useSession.getState();
   const startedAt = Date.now();
-  const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
+  const headers = {
+    'Accept-Language': getI18n().language,
+    ...(token && { Authorization: `Bearer ${token}` }),
+    ...config.headers,
+  };
   const response = await http.request({ ...config, headers }).catch((error) => {
     if (isCancel(error)) throw error;
   });

@@ -1,3 +1,5 @@
+import { setI18n } from 'react-i18next';
+import { TRANSLATORS } from '@/lib/language/translators';
 import { answerWith, cutNetwork } from '@/testing/fake-network';
 import { api } from './api';
 import { isOnline, noteAnswer } from './online';
@@ -21,6 +23,14 @@ test('a phone asks the configured server, with its token and a time limit', asyn
   expect(timeout).toBeGreaterThan(0);
 });
 
+test('a request names the language that the app speaks', async () => {
+  const network = answerWith(() => ({ status: 200, data: {} }));
+  setI18n(TRANSLATORS.sw);
+  await api.get('/me');
+  setI18n(TRANSLATORS.en);
+  expect(network.mock.lastCall[0].headers['Accept-Language']).toBe('sw');
+});
+
 test('a refusal carries its code, field and body, and shows that the server is there', async () => {
   const data = { code: 'duplicate_phone', message: 'Already on this list', field: 'phone' };
   answerWith(() => ({ status: 409, data }));
@@ -41,7 +51,7 @@ test.each([
 
 test('the next answer ends being offline', async () => {
   cutNetwork();
-  await expect(api.get('/events')).rejects.toThrow('could not be reached');
+  await expect(api.get('/events')).rejects.toMatchObject({ code: 'unreachable' });
   expect(isOnline()).toBe(false);
   answerWith(() => ({ status: 204, data: '' }));
   await api.delete('/guests/g1');
