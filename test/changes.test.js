@@ -9,7 +9,7 @@ import { picture, upload } from './support/photos.js';
 import { needsPostgres } from './support/postgres.js';
 import { addMember, createWedding, order, sendAndSettle } from './support/wedding.js';
 
-const NOTHING = { everything: false, eventIds: [], dayIds: [], access: null };
+const NOTHING = { everything: false, eventIds: [], dayIds: [], doorOnlyDayIds: [], access: null };
 
 /** → a function that answers what has changed for `client` since it was last called. */
 async function follow(client) {
@@ -56,9 +56,18 @@ onBothEngines('what has changed', (karibu) => {
       () => owner.ok.delete(guest),
     ]) {
       await write();
-      assert.deepEqual([await poll(), await poll()], [{ ...NOTHING, dayIds: [day.id] }, NOTHING], String(write));
+      const doorOnlyDayIds = String(write).startsWith('() => scanner') ? [day.id] : [];
+      const told = { ...NOTHING, dayIds: [day.id], doorOnlyDayIds };
+      assert.deepEqual([await poll(), await poll()], [told, NOTHING], String(write));
     }
     for (const other of others) assert.deepEqual(await other(), NOTHING);
+  });
+
+  it('does not call a day door-only when more than a check-in has changed', async () => {
+    const poll = await follow(editor);
+    await owner.ok.post(`/guests/${guests[0].id}/checkin`);
+    await owner.ok.post(`/days/${day.id}/contributions`, { kind: 'item', contributorName: 'Asha' });
+    assert.deepEqual(await poll(), { ...NOTHING, dayIds: [day.id] });
   });
 
   it('names the event, with all its days, for what they share', async () => {

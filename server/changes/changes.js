@@ -7,25 +7,31 @@ export const PURGE_CHANGES = `
   delete from changes
   where at < clock() - interval '${2 * CURSOR_SECONDS} seconds' or not exists (select from events where id = event_id)`;
 
-// Nobody can read the notes of an event that they were taken out of, so what is the user's own is compared whole.
+// Someone who is taken off a team can no longer read its notes of changes. So the user's own account, events, days,
+// invitations and notices are hashed, and compared with the hash in the cursor.
 const NOW = `
   select pg_current_snapshot()::text as snapshot, extract(epoch from clock())::bigint as second,
     left(encode(sha256(convert_to(concat(
       (select (display_name, last_event_id)::text from users where id = my_id()),
       array(select e::text from my_events e order by id),
       array(select d::text from my_days d order by id),
-      array(select i::text from my_invitations i order by id)
+      array(select i::text from my_invitations i order by id),
+      array(select id from my_notices() order by id)
     ), 'UTF8')), 'hex'), 12) as account`;
 
-// The order holds the planner to the door log's index, where it might hope for an early row in the table.
+// A check-in writes no note, only its line in the door log. The `order by` makes the planner use that log's index:
+// with `exists` it may scan the whole table, hoping for an early match.
 const CHANGED = `
-  with noted as materialized (select distinct event_id, day_id from changes where ${unseenBy('$1')})
-  select array(select event_id from noted where day_id is null) as event_ids,
-    array(
-      select d.id from days d
-      where exists (select from noted where event_id = d.event_id and coalesce(day_id, d.id) = d.id)
-        or (select true from door_log where day_id = d.id and ${unseenBy('$1')} order by changed_in limit 1)
-    ) as day_ids`;
+  with noted as materialized (select distinct event_id, day_id from changes where ${unseenBy('$1')}),
+    changed as (
+      select d.id, is_noted from days d,
+        lateral (
+          select exists (select from noted where event_id = d.event_id and coalesce(day_id, d.id) = d.id) as is_noted
+        ) notes
+      where is_noted or (select true from door_log where day_id = d.id and ${unseenBy('$1')} order by changed_in limit 1)
+    )
+  select array(select event_id from noted where day_id is null) as event_ids, array(select id from changed) as day_ids,
+    array(select id from changed where not is_noted) as door_only_day_ids`;
 
 const ACCESS = `
   select e.id as event_id, e.role, array(select id from my_days where event_id = e.id order by position) as day_ids
@@ -44,7 +50,7 @@ export async function changesReader(db) {
     return {
       cursor,
       everything,
-      ...(everything ? { eventIds: [], dayIds: [] } : await tx.row(CHANGED, [snapshot])),
+      ...(everything ? { eventIds: [], dayIds: [], doorOnlyDayIds: [] } : await tx.row(CHANGED, [snapshot])),
       access: everything || account !== now.account ? await tx.rows(ACCESS) : null,
     };
   };

@@ -9,6 +9,7 @@ const Changes = z.object({
   everything: z.boolean(),
   eventIds: ids,
   dayIds: ids,
+  doorOnlyDayIds: ids,
   access: z.array(z.object({ eventId: z.string(), role: Role, dayIds: ids })).nullable(),
 });
 

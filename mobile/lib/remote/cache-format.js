@@ -3,7 +3,7 @@ export const CACHE_BYTES = 1_600_000;
 const SMALL_BYTES = 20_000;
 
 // Raise this when screens come to count on a field that a day's saved answers lack.
-const VERSION = 2;
+const VERSION = 3;
 
 // The lists of events and days outlive a release, since a gate with no signal finds its door by them.
 const isUsable = ([{ version, queryKey }]) => version === VERSION || queryKey[0] !== 'day';

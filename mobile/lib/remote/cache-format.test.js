@@ -45,11 +45,14 @@ test('the bound is in bytes, as Android counts them', () => {
   expect(bytes).toBeGreaterThan(CACHE_BYTES / 2);
 });
 
-test("an earlier release's answers about a day are dropped, and those that lead to the door are kept", () => {
-  const released = [['events'], ['event', 'e1', 'days'], ['day', 'd1', 'summary']].map((queryKey) => [
-    { queryKey, queryHash: queryKey[0], updatedAt: 1 },
-    { value: { id: 'saved' } },
-  ]);
-  expect(Object.keys(load(JSON.stringify(released)))).toEqual(['events', 'event']);
-  expect(load(save(query('day', { invited: 1 }, 1)))).toEqual({ day: { invited: 1 } });
-});
+test.each([undefined, 2])(
+  "version %s's answers about a day are dropped, and those that lead to the door are kept",
+  (version) => {
+    const released = [['events'], ['event', 'e1', 'days'], ['day', 'd1', 'summary']].map((queryKey) => [
+      { version, queryKey, queryHash: queryKey[0], updatedAt: 1 },
+      { value: { id: 'saved' } },
+    ]);
+    expect(Object.keys(load(JSON.stringify(released)))).toEqual(['events', 'event']);
+    expect(load(save(query('day', { invited: 1 }, 1)))).toEqual({ day: { invited: 1 } });
+  },
+);

@@ -8,6 +8,11 @@ import { keys, queryClient } from './query-client';
 
 const POLL_MS = 5_000;
 const POLL_TIMEOUT_MS = 10_000;
+const CATCH_UP_MS = 3_000;
+
+// The parts of a day that are not read again for a check-in. Where one moves a count in them, the minute's recheck
+// brings it.
+const AWAY_FROM_THE_DOOR = new Set(['sends', 'messages', 'planned', 'forecasts', 'contributions']);
 
 let following = null;
 
@@ -22,19 +27,20 @@ async function readAgain(query) {
   await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
 }
 
-function isBehind({ queryKey: [kind, id], state }, { eventIds, dayIds }) {
+function isBehind({ queryKey: [kind, id, part], state }, { eventIds, dayIds, doorOnlyDayIds }) {
   if (state.error && !(state.error.status < 500)) return true;
-  if (kind === 'day') return dayIds.includes(id);
+  if (kind === 'day') return dayIds.includes(id) && !(AWAY_FROM_THE_DOOR.has(part) && doorOnlyDayIds.includes(id));
   return kind === 'event' ? eventIds.includes(id) : kind === 'events' && eventIds.length > 0;
 }
 
+/** → the queries to read again. */
 async function takeAccess(access, queries, session) {
   // The events go first, so that the screens of a lost one have closed before what they show is taken away.
   const events = queryClient.getQueryCache().find({ queryKey: keys.events });
   if (events) await readAgain(events);
-  if (following !== session) return;
+  if (following !== session) return [];
   keepToAccess(access, queries);
-  for (const query of serverQueries()) if (query !== events) readAgain(query);
+  return serverQueries().filter((query) => query !== events);
 }
 
 async function poll(session) {
@@ -43,8 +49,10 @@ async function poll(session) {
   const changes = await api.get('/changes', { params: { since: session.cursor }, timeout: POLL_TIMEOUT_MS });
   if (following !== session) return;
   session.cursor = changes.cursor;
-  if (changes.access) await takeAccess(changes.access, queries, session);
-  else for (const query of serverQueries()) if (isBehind(query, changes)) readAgain(query);
+  const behind = changes.access
+    ? await takeAccess(changes.access, queries, session)
+    : serverQueries().filter((query) => isBehind(query, changes));
+  session.reading = Promise.all([session.reading, ...behind.map(readAgain)]).then(() => {});
 }
 
 /** Asks now what has changed. The API client notes a failure, and the next poll makes up for it. */
@@ -55,6 +63,20 @@ export function askForChanges() {
     .catch(() => {})
     .finally(() => (session.asking = null));
   return session.asking;
+}
+
+/** Waits until what is on screen has been brought up to date and drawn, but no longer than a moment. */
+export async function catchUp() {
+  const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+  async function readChanges() {
+    // An answer that is on its way may be older than this call.
+    await following?.asking;
+    await askForChanges();
+    await following?.reading;
+  }
+  if (isOnline()) await Promise.race([readChanges(), pause(CATCH_UP_MS)]);
+  // Queries tell their screens from a timer.
+  await pause(0);
 }
 
 /** Reads again all that is on screen. */

@@ -1,6 +1,6 @@
 import { focusManager, QueryObserver } from '@tanstack/react-query';
 import { answerWith } from '@/testing/fake-network';
-import { followChanges } from './changes';
+import { catchUp, followChanges } from './changes';
 import { noteAnswer } from './online';
 import { keys, queryClient } from './query-client';
 
@@ -25,7 +25,10 @@ beforeEach(async () => {
   network = answerWith(async () => {
     const { takesMs = 0, ...changes } = next;
     next = {};
-    return after(takesMs, { status: 200, data: { cursor: 'c', eventIds: [], dayIds: [], access: null, ...changes } });
+    return after(takesMs, {
+      status: 200,
+      data: { cursor: 'c', eventIds: [], dayIds: [], doorOnlyDayIds: [], access: null, ...changes },
+    });
   });
   stops = [followChanges()];
   await pass(100);
@@ -60,6 +63,27 @@ test("only the changed day is read again, and never the phone's own contacts", a
   next = { access: [{ eventId: 'e1', role: 'owner', dayIds: ['d1', 'd2'] }] };
   await pass(POLL_MS);
   expect(counts()).toEqual([3, 2, 2, 1]);
+});
+
+test('a check-in alone has guests and counts read again, and not sends, plans or contributions', async () => {
+  const parts = ['guests', 'summary', 'door-log', 'sends', 'planned', 'forecasts', 'contributions'];
+  const reads = parts.map((part) => show(keys.day('d1', part), () => []));
+  next = { dayIds: ['d1'], doorOnlyDayIds: ['d1'] };
+  await pass(POLL_MS);
+  expect(reads.map((read) => read.mock.calls.length)).toEqual([2, 2, 2, 1, 1, 1, 1]);
+});
+
+test('catching up waits for what has changed to be read, but not for long', async () => {
+  let takesMs = 0;
+  show(GUESTS, () => after(takesMs, takesMs));
+  const caughtUpWith = async (readMs) => {
+    [takesMs, next] = [readMs, { dayIds: ['d1'] }];
+    const shown = catchUp().then(() => queryClient.getQueryData(GUESTS));
+    await pass(3_500);
+    return shown;
+  };
+  expect(await caughtUpWith(1_000)).toBe(1_000);
+  expect(await caughtUpWith(9_000)).toBe(1_000);
 });
 
 test('a read that the server failed is tried again at the next poll', async () => {
