@@ -31,7 +31,7 @@ async function build(inputsHash) {
   const draft = join(mobile, 'dist', 'web');
   // These take a second to load, which a start with nothing to build should not pay.
   const { cutIconFont } = await import('./cut-icon-font.js');
-  const { writeServiceWorker } = await import('./service-worker.js');
+  const { writeServiceWorkers } = await import('./service-worker.js');
   await cutIconFont(
     filesUnder(mobile).filter((file) => file.endsWith('.js')),
     icons,
@@ -43,7 +43,7 @@ async function build(inputsHash) {
     // `npm pack` prints the tarball's name on stdout, and scripts read it there.
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  await writeServiceWorker(draft);
+  await writeServiceWorkers(draft);
   await addBrotliCopies(draft);
   writeFileSync(join(draft, STAMP), inputsHash);
   rmSync(web, { recursive: true, force: true });

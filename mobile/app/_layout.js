@@ -11,6 +11,7 @@ import { GestureRoot } from '@/components/ui/GestureRoot';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
 import { useUser, useUserRefresh } from '@/hooks/account/useUser';
+import { useHostAppForHosts } from '@/hooks/shell/useHostApp';
 import { watchConnection } from '@/lib/remote/connection-watch';
 import { registerOfflineShell } from '@/lib/shell/offline-shell';
 import { restorePreferences } from '@/lib/shell/preferences';
@@ -25,6 +26,7 @@ const Routes = () => {
   const user = useUser();
   const named = Boolean(user?.displayName);
   useUserRefresh();
+  useHostAppForHosts();
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <Stack screenOptions={{ headerShown: false }}>

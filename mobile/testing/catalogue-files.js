@@ -2,11 +2,10 @@
 import { readdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-const root = dirname(require.resolve('../../package.json'));
+function contextOf(folder) {
+  const path = join(dirname(require.resolve('../../package.json')), folder);
+  const files = readdirSync(path, { recursive: true }).filter((file) => file.endsWith('.json'));
+  return Object.assign((file) => require(join(path, file)), { keys: () => files.map((file) => `./${file}`) });
+}
 
-export const catalogueFilesIn = (folder) =>
-  readdirSync(join(root, folder, 'locales'), { recursive: true })
-    .filter((file) => file.endsWith('.json'))
-    .map((file) => ({ folder, file: `./${file}`, words: require(join(root, folder, 'locales', file)) }));
-
-export const CATALOGUE_FILES = ['mobile', 'rules'].flatMap(catalogueFilesIn);
+export const FIRST_CATALOGUES = { screens: contextOf('mobile/locales'), rules: contextOf('rules/locales') };

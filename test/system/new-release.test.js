@@ -3,7 +3,7 @@ import { cpSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:f
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { root } from '../../scripts/run.js';
-import { writeServiceWorker } from '../../scripts/service-worker.js';
+import { writeServiceWorkers } from '../../scripts/service-worker.js';
 import { launchBrowser, needsBrowser, see, tap } from '../support/browser.js';
 import { openGate, prepareWedding, restart, savedForOffline, scan, seeResult, setHidden } from '../support/gate.js';
 import { scratchFolder } from '../support/machine.js';
@@ -23,8 +23,8 @@ async function release(web, name) {
   const page = join(web, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace('<body', `<body data-release="${name}"`));
   // The server would send the last release's compressed copy.
-  rmSync(join(web, 'service-worker.js.br'));
-  await writeServiceWorker(web);
+  for (const worker of ['service', 'door']) rmSync(join(web, `${worker}-worker.js.br`), { force: true });
+  await writeServiceWorkers(web);
 }
 
 test('a new release arrives without interrupting a scan, and runs at the next start', needsBrowser, async (t) => {

@@ -1,5 +1,4 @@
 import { inWords } from '@karibu/rules/phrase.js';
 
 /** Why a request failed. The server words its refusals in the language that the request named. */
-export const explain = ({ code, message }, t) =>
-  code === 'unreachable' ? t('common.unreachable') : inWords(message, t);
+export const explain = ({ message }, t) => inWords(message, t);
