@@ -52,9 +52,13 @@ export async function openGate(t, venue, user, options) {
   return page;
 }
 
-/** Waits until the service worker has the whole app, and the event's days are on the device. */
+/** Waits until the service worker has all of the app that this user needs, and the event's days are on the device. */
 export const savedForOffline = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller && JSON.stringify(localStorage).includes('startsAt'));
+  page.waitForFunction(() => {
+    const isHost = performance.getEntriesByType('resource').some(({ name }) => name.includes('host-app'));
+    const isSaved = navigator.serviceWorker.controller?.scriptURL.endsWith(isHost ? 'service-worker.js' : 'worker.js');
+    return isSaved && JSON.stringify(localStorage).includes('startsAt');
+  });
 
 /** Closes the app without warning and starts it again → the new page. */
 export async function restart(page) {

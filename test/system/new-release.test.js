@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { root } from '../../scripts/run.js';
 import { writeServiceWorkers } from '../../scripts/service-worker.js';
-import { launchBrowser, needsBrowser, see, tap } from '../support/browser.js';
+import { dayScreen, launchBrowser, needsBrowser, see, tap } from '../support/browser.js';
 import { openGate, prepareWedding, restart, savedForOffline, scan, seeResult, setHidden } from '../support/gate.js';
 import { scratchFolder } from '../support/machine.js';
 import { startServer } from '../support/server.js';
@@ -27,6 +27,12 @@ async function release(web, name) {
   await writeServiceWorkers(web);
 }
 
+async function takeNewWorker(page) {
+  await page.evaluate(() => (navigator.serviceWorker.oncontrollerchange = () => (window.hasNewWorker = true)));
+  await setHidden(page, false);
+  await page.waitForFunction(() => window.hasNewWorker);
+}
+
 test('a new release arrives without interrupting a scan, and runs at the next start', needsBrowser, async (t) => {
   const folder = installCopy();
   const [server, browser] = [await startServer({ command: join(folder, 'bin/karibu.js') }), await launchBrowser()];
@@ -39,9 +45,7 @@ test('a new release arrives without interrupting a scan, and runs at the next st
       await seeResult(page, 'green', guests[0].name);
 
       await release(join(folder, 'web'), 'second');
-      await page.evaluate(() => (navigator.serviceWorker.oncontrollerchange = () => (window.hasNewWorker = true)));
-      await setHidden(page, false);
-      await page.waitForFunction(() => window.hasNewWorker);
+      await takeNewWorker(page);
       await page.context().setOffline(true);
       await tap(page, 'Check in');
       await see(page, 'Checked in, will sync');
@@ -50,6 +54,21 @@ test('a new release arrives without interrupting a scan, and runs at the next st
       const restarted = await restart(page);
       await see(restarted, '1 check-in waiting');
       assert.equal(await restarted.locator('body').getAttribute('data-release'), 'second');
+    });
+
+    await t.test("on a host's phone, whole", async (t) => {
+      const { owner, event, day } = await prepareWedding(server);
+      const options = { path: dayScreen(day, 'door'), serviceWorkers: 'allow' };
+      const page = await openGate(t, { server, browser }, owner, options);
+      await savedForOffline(page);
+      await release(join(folder, 'web'), 'third');
+      await takeNewWorker(page);
+      await page.context().setOffline(true);
+
+      const restarted = await restart(page);
+      await restarted.goto(`/app/events/${event.id}/edit`);
+      await see(restarted, 'Event title');
+      assert.equal(await restarted.locator('body').getAttribute('data-release'), 'third');
     });
   } finally {
     await Promise.all([browser.close(), server.stop()]);
