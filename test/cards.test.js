@@ -21,6 +21,7 @@ onBothEngines('cards', (karibu) => {
   it('shows what a guest needs and nothing private, and marks nothing by being fetched', async () => {
     const { body, headers } = await karibu.stranger.get(path);
     for (const shown of [
+      '<h1>Neema &amp; Baraka',
       'Neema and Baraka',
       'Asha Mushi',
       'Admits 2',
@@ -38,16 +39,27 @@ onBothEngines('cards', (karibu) => {
     assert.doesNotMatch(await karibu.stranger.ok.get(`${path}?preview`), /<script|<form/);
   });
 
-  it('keeps the longest texts as text, under 15 KB, and speaks Swahili', async () => {
-    const text = (length) => '<script>"&'.repeat(length / 10);
-    await owner.ok.patch(`/events/${event.id}`, { hostNames: text(100), language: 'sw' });
-    await owner.ok.patch(`/days/${day.id}`, { label: text(100), venue: text(200), cardMessage: text(300) });
-    await owner.ok.patch(`/guests/${guest.id}`, { name: text(100) });
-    const page = await karibu.stranger.ok.get(path);
-    assert.equal(page.match(/<script/g).length, 1);
-    assert.match(page, new RegExp(`Jumamosi 12 Juni ${WEDDING_YEAR}, saa 10:00 jioni`));
-    assert.ok(Buffer.byteLength(page) < 15_000);
-  });
+  for (const [what, piece] of [
+    ['markup', '<script>"&'],
+    ['quotes', '"'],
+    ['short links', 'a.com '],
+    ['one long link', 'a.com/&&&&'],
+    ['emoji', '🎉'],
+  ]) {
+    it(`keeps the longest texts of ${what} as text, under 15 KB and 10 KB on the wire`, async () => {
+      const text = (length) => [...piece.repeat(length)].slice(0, length).join('');
+      await owner.ok.patch(`/events/${event.id}`, { title: text(100), hostNames: text(99), language: 'sw' });
+      await karibu.db.run("update events set contact_phone = '+255754123456' where id = $1", [event.id]);
+      await owner.ok.patch(`/days/${day.id}`, { label: text(100), venue: text(200), cardMessage: text(300) });
+      await owner.ok.patch(`/guests/${guest.id}`, { name: text(100), partySize: 20 });
+      const page = await karibu.stranger.ok.get(path);
+      assert.equal(page.match(/<script/g).length, 1);
+      assert.match(page, new RegExp(`Jumamosi 12 Juni ${WEDDING_YEAR}<br>saa 10:00 jioni`));
+      assert.ok(Buffer.byteLength(page) < 15_000, `${Buffer.byteLength(page)} bytes`);
+      const { bytes, headers } = await karibu.stranger.get(path, undefined, { 'accept-encoding': 'gzip' });
+      assert.ok(bytes.length + JSON.stringify(headers).length < 10_000);
+    });
+  }
 
   it('keeps the first opening, and lets a stop be taken back', async () => {
     await karibu.stranger.ok.post(`${path}/opened`);
@@ -86,5 +98,17 @@ onBothEngines('cards', (karibu) => {
     await assertRefused(setImage(Buffer.alloc(15 * 1024 * 1024 + 1)), 413, 'too_large', /15 MB/);
     await assertRefused(setImage(await picture(8400, 6300).jpeg().toBuffer()), 413, 'too_large', /52 megapixels/);
     assert.equal((await owner.ok.get('/events'))[0].cardImageKey, null);
+  });
+
+  it('refuses in Kiswahili when asked to', async () => {
+    const KISWAHILI = { 'accept-language': 'sw' };
+    const wide = upload(await picture(9000, 10).png().toBuffer());
+    await assertRefused(
+      owner.post(`/events/${event.id}/card-image`, wide, KISWAHILI),
+      413,
+      'too_large',
+      /pikseli 8192/,
+    );
+    await assertRefused(karibu.stranger.get('/c/wrong', undefined, KISWAHILI), 404, 'not_found', /haifunguki/);
   });
 });

@@ -1,20 +1,17 @@
-import { readFileSync } from 'node:fs';
-import { isDayOver } from '../../rules/day-hours.js';
 import { inWords } from '../../rules/phrase.js';
 import { qrPayload } from '../../rules/qr-payload.js';
 import { SPEAKERS } from '../language.js';
 import { sha256 } from '../secrets.js';
-import { invitationOf } from './invitation.js';
-import { linkedParts } from './links.js';
+import { dayPartOf } from './day-part.js';
 import { REPORTING_SCRIPT, stampOf } from './opening.js';
 import { qrImage } from './qr-image.js';
-import { views } from './views.js';
+import { readView, views } from './views.js';
 import { WORDS } from './words.js';
 
 // The style sheet goes inside each page, to save a round trip on a poor signal, without its comments and spacing.
-const style = readFileSync(new URL('views/card.css', import.meta.url), 'utf8')
-  .replace(/\/\*[^]*?\*\/|\n/g, '')
-  .replace(/ ?([{};,]) ?|(:) /g, '$1$2');
+const style = readView('card.css')
+  .replace(/\/\*[^]*?\*\//g, '')
+  .replace(/;?\s*([{};,])\s*|(:)\s+/g, '$1$2');
 
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
@@ -32,10 +29,10 @@ export const PAGE_HEADERS = {
 /** The query that keeps a guest in the language they chose, if they chose one. */
 export const languageQuery = (chosenLanguage) => (chosenLanguage ? `?lang=${chosenLanguage}` : '');
 
-/** The more there is to read above the QR code, the smaller it is set. The title's type is about twice as large. */
+/** The more there is to read above the QR code, the smaller it is set. The title's type takes three times the room. */
 function typeSizeFor({ title, hostNames, dayName, venue }, { name }) {
   const room = 3 * title.length + [hostNames, dayName, venue, name].join('').length;
-  if (room <= 200) return 'usual';
+  if (room <= 220) return 'usual';
   return room <= 420 ? 'long' : 'longest';
 }
 
@@ -48,10 +45,10 @@ function answerOf({ comingCount, isNotComing }) {
 export function cardPage(card, { publicUrl, basePath, cardPath, chosenLanguage, isPreview }) {
   const language = chosenLanguage ?? card.language;
   const other = Object.keys(WORDS).find((code) => code !== language);
-  const invitation = invitationOf(card, language);
-  const isOver = isDayOver(card, card.timeZone, card.now);
+  const { invitation, venueParts, messageParts, overAt } = dayPartOf(card, language);
+  const isOver = new Date(card.now) >= overAt;
   const query = `${languageQuery(chosenLanguage)}${chosenLanguage ? '&' : '?'}shown=${stampOf(card)}`;
-  return views.render('card', {
+  return views.render('@card', {
     card,
     invitation,
     language,
@@ -72,8 +69,8 @@ export function cardPage(card, { publicUrl, basePath, cardPath, chosenLanguage, 
     sharedPicture: card.imageKey && `${publicUrl}/media/${card.imageKey}`,
     picture: card.imageKey && `${basePath}/media/${card.imageKey}`,
     typeSize: typeSizeFor(invitation, card),
-    venueParts: linkedParts(invitation.venue, card.country),
-    messageParts: linkedParts(invitation.message, card.country),
+    venueParts,
+    messageParts,
     qrImage: qrImage(qrPayload(card)),
     answer: answerOf(card),
     asksAnswer: !isPreview && !card.hasArrived && !isOver,
@@ -88,5 +85,5 @@ export function problemPage(problem, cardPath) {
     backToCard,
     problem: inWords(problem, SPEAKERS[language]),
   }));
-  return views.render('problem', { language: 'en', title: 'Karibu', style, versions, cardPath });
+  return views.render('@problem', { language: 'en', title: 'Karibu', style, versions, cardPath });
 }

@@ -1,6 +1,7 @@
 import { qrPayload } from '../../rules/qr-payload.js';
 import { Refusal } from '../refusal.js';
 import { INVITATION_COLUMNS, invitationOf } from './invitation.js';
+import { inFewLines, typeSizeFor } from './print-fit.js';
 import { qrImage } from './qr-image.js';
 import { views } from './views.js';
 import { WORDS } from './words.js';
@@ -23,24 +24,18 @@ export async function readCardsToPrint(tx, dayId, guestIds) {
   return { day, guests };
 }
 
-// Nothing is cut from a card. More words get smaller type, and a card that still needs more room grows.
-function typeSizeFor({ title, hostNames, dayName, venue, message }, { name }) {
-  const lines = message.split('\n').length;
-  const room = 3 * title.length + 2 * (dayName + name).length + `${hostNames}${venue}${message}`.length + 30 * lines;
-  if (room <= 300) return 'large';
-  return room <= 560 ? 'medium' : 'small';
-}
-
 /** A page of HTML that needs nothing else, with four cards to each A4 sheet. */
 export function printedCards({ day, guests }) {
   const { language } = day;
-  const invitation = invitationOf(day, language);
+  const words = WORDS[language];
+  const { message, ...rest } = invitationOf(day, language);
+  const invitation = { ...rest, message: inFewLines(message) };
   const cards = guests.map((guest) => ({
     ...guest,
-    typeSize: typeSizeFor(invitation, guest),
+    points: typeSizeFor(invitation, guest),
     qrImage: qrImage(qrPayload(guest)),
   }));
   const rows = [];
   while (cards.length > 0) rows.push(cards.splice(0, CARDS_IN_A_ROW));
-  return views.render('printed', { language, words: WORDS[language], invitation, rows });
+  return views.render('@printed', { language, words, invitation, rows });
 }

@@ -45,6 +45,12 @@ dt {
   letter-spacing: 2px;
   text-transform: uppercase;
 }
+.pill {
+  display: inline-block;
+  padding: 4px 14px;
+  border-radius: 20px;
+  font-weight: 600;
+}
 .link {
   display: inline-block;
   padding: 11px 8px;
@@ -55,15 +61,17 @@ dt {
 }
 
 nav {
-  overflow: hidden;
+  height: 48px;
+  text-align: left;
 }
 nav a {
-  float: left;
-  font-weight: 600;
+  display: inline-block;
+  padding: 9px 0;
+  font-size: 15px;
 }
-nav [lang] {
+nav .link {
   float: right;
-  font-weight: 400;
+  padding: 13px 4px;
 }
 
 .cover {
@@ -83,7 +91,7 @@ nav [lang] {
   display: block;
   width: 100%;
   max-height: 480px;
-  max-height: 62vh;
+  max-height: 68vh;
   object-fit: contain;
 }
 .cover .blur {
@@ -125,12 +133,6 @@ dd {
   font-size: 19px;
   line-height: 1.3;
 }
-dd .link {
-  padding: 12px;
-  font:
-    15px/20px system-ui,
-    sans-serif;
-}
 dt {
   margin: 4px 0 2px;
 }
@@ -163,12 +165,9 @@ h2 {
   line-height: 1.25;
 }
 .admits {
-  display: inline-block;
   margin-top: 6px;
-  padding: 3px 14px;
-  border-radius: 20px;
   background: #fff1f2;
-  font-weight: 600;
+  color: #be123c;
 }
 .qr {
   display: block;
@@ -213,6 +212,10 @@ select {
   text-align: center;
   text-decoration: none;
 }
+.soft {
+  border-color: #fff1f2;
+  background: #fff1f2;
+}
 .main {
   border-color: #e11d48;
   background: #e11d48;
@@ -232,9 +235,18 @@ select {
   border-radius: 12px;
   background: #f3f4f6;
 }
-.good {
+/* The three answers. */
+.none {
+  background: #be123c;
+  color: #fff;
+}
+.coming {
   background: #dcfce7;
   color: #166534;
+}
+.notComing {
+  background: #e5e7eb;
+  color: #111827;
 }
 footer {
   padding: 12px 16px 28px;
@@ -252,19 +264,27 @@ footer {
 }
 
 .long h1 {
-  font-size: 24px;
+  font-size: 26px;
 }
-.long h2,
+.long .paper h2,
 .long dd,
 .long .day {
-  font-size: 17px;
+  font-size: 18px;
+}
+.longest .paper {
+  padding-right: 8px;
+  padding-left: 8px;
+}
+.longest .tear {
+  margin: 14px 8px;
 }
 .longest h1 {
   font-size: 18px;
 }
-.longest h2,
+.longest .paper h2,
 .longest dd,
-.longest .day {
+.longest .day,
+.longest header .quiet {
   font-size: 14px;
   line-height: 1.25;
 }
@@ -273,25 +293,27 @@ footer {
 The QR code ends within two screens, in any font. The column is held to that height, and only the cover gives way.
 What follows the code has no height of its own, so it is not counted.
 */
-@supports (display: flex) and (height: 1vh) {
-  .card {
-    display: flex;
-    flex-direction: column;
-    max-height: 199vh;
-  }
-  .card > * {
-    flex: none;
-  }
-  .card .cover {
-    display: flex;
-    flex: 0 1 auto;
-    flex-direction: column;
-    min-height: 48px;
-  }
-  .cover > * {
-    min-height: 0;
-  }
-  .rest {
-    height: 0;
+@media (orientation: portrait) {
+  @supports (display: flex) and (height: 1vh) {
+    .card {
+      display: flex;
+      flex-direction: column;
+      max-height: 199vh;
+    }
+    .card > * {
+      flex: none;
+    }
+    .card .cover {
+      display: flex;
+      flex: 0 1 auto;
+      flex-direction: column;
+      min-height: 48px;
+    }
+    .cover > * {
+      min-height: 0;
+    }
+    .rest {
+      height: 0;
+    }
   }
 }
