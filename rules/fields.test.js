@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { english } from '../server/language.js';
 import { headCount, id, instant, line, paragraph, phone, requiredLine } from './fields.js';
+import { inWords } from './phrase.js';
 
-const refusal = (schema, value) => schema.safeParse(value).error?.issues[0].message;
+const refusal = (schema, value) => inWords(schema.safeParse(value).error?.issues[0].message, english);
 
 test('a paragraph keeps its line breaks, and a line does not', () => {
   assert.equal(paragraph('The note', 50).parse(' Karibu\nsana '), 'Karibu\nsana');

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { english } from '../server/language.js';
 import { formatPhone, readPhone } from './phone.js';
+import { inWords } from './phrase.js';
 
 const SEEDED = { seed: 712, numRuns: 300 };
 const inTanzania = (text) => readPhone(text, { country: 'TZ' });
@@ -40,7 +42,7 @@ test('a refusal names its cause', () => {
     ['0712 000 001 ext 2', /not a phone number/],
     ['+999 712 000 001', /country code/],
   ]) {
-    assert.match(inTanzania(text).error, reason, text.slice(0, 20));
+    assert.match(inWords(inTanzania(text).error, english), reason, text.slice(0, 20));
   }
 });
 
@@ -49,7 +51,7 @@ test('a team invitation and a sign-in with the leading 0 kept are the same perso
 });
 
 test('without a country the number must be international', () => {
-  assert.match(readPhone('0712000001').error, /country code/);
+  assert.equal(readPhone('0712000001').error, 'rules.phone.noCountry');
 });
 
 test('+000 numbers exist in practice mode only', () => {

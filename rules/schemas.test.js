@@ -38,6 +38,11 @@ test("a guest's phone is read in the event's country, and fields that are not th
   assert.deepEqual(guestSchema(TZ).parse(typed), { name: 'Asha Mushi', phone: '+255712000001', partySize: 2 });
 });
 
+test('a guest has no phone only where that is said with null', () => {
+  const refused = (phone) => refusedFields(guestSchema(TZ), { name: 'Mzee Kimaro', phone });
+  assert.deepEqual([null, undefined, ''].map(refused), [[], ['phone'], ['phone']]);
+});
+
 test('a scanner needs a day, an editor none, and nobody is invited as owner', () => {
   const refused = (member) => refusedFields(memberSchema(TZ), { phone: '0712000001', ...member });
   assert.deepEqual(refused({ role: 'editor' }), []);
