@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { DeletedEvents } from '@/components/events/DeletedEvents';
 import { EventCard } from '@/components/events/EventCard';
-import { translated } from '@/components/language/translated';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { PendingInvitations } from '@/components/team/PendingInvitations';
+import { TeamNotices } from '@/components/team/TeamNotices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,7 +12,6 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useEvents } from '@/hooks/events/useEvents';
 import { useUser } from '@/hooks/account/useUser';
-import { useLanguageByRole } from '@/hooks/language/useLanguageByRole';
 import { eventPath, startAt } from '@/lib/shell/routes';
 
 const CreateButton = () => {
@@ -44,6 +43,7 @@ const EventSwitcherScreen = () => {
       }
       footer={query.data?.length > 0 && <CreateButton />}
     >
+      <TeamNotices />
       <PendingInvitations />
       <QueryState query={query} skeleton={<CardsSkeleton />} empty={<NoEvents />}>
         {(events) =>
@@ -62,4 +62,4 @@ const EventSwitcherScreen = () => {
   );
 };
 
-export default translated(EventSwitcherScreen, useLanguageByRole);
+export default EventSwitcherScreen;

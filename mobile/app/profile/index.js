@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { formatPhone } from '@karibu/rules/phone.js';
 import { profileSchema } from '@karibu/rules/schemas.js';
 import { BrandFrame } from '@/components/account/BrandFrame';
-import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
-import { useUpdateUser } from '@/hooks/account/useUser';
+import { useSignOut, useUpdateUser, useUser } from '@/hooks/account/useUser';
 
 const ProfileScreen = () => {
   const { t } = useTranslation();
+  const user = useUser();
+  const signOut = useSignOut();
   const updateUser = useUpdateUser();
   const { control, busy, submit } = useSaveForm({
     schema: profileSchema,
@@ -29,8 +32,21 @@ const ProfileScreen = () => {
       />
       <FormError control={control} />
       <Button label={t('account.name.continue')} busy={busy} onPress={submit} />
+      {user && (
+        <Text className="text-center text-sm text-label">
+          {t('account.name.signedInAs', { phone: formatPhone(user.phone) })}
+        </Text>
+      )}
+      <Button
+        label={t('common.back')}
+        icon="arrow-back"
+        variant="quiet"
+        small
+        busy={signOut.isPending}
+        onPress={signOut.mutate}
+      />
     </BrandFrame>
   );
 };
 
-export default translated(ProfileScreen);
+export default ProfileScreen;

@@ -3,10 +3,10 @@ import { DefaultEventCard } from '@/components/account/DefaultEventCard';
 import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { NameCard } from '@/components/account/NameCard';
 import { SignOutButton } from '@/components/account/SignOutButton';
-import { translated } from '@/components/language/translated';
+import { LanguageSwitch } from '@/components/language/LanguageSwitch';
+import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/hooks/account/useUser';
-import { useLanguageByRole } from '@/hooks/language/useLanguageByRole';
 
 const SettingsScreen = () => {
   const { t } = useTranslation();
@@ -14,6 +14,9 @@ const SettingsScreen = () => {
   if (!user) return null;
   return (
     <Screen title={t('account.settings')}>
+      <Card icon="language" title={t('common.language')}>
+        <LanguageSwitch />
+      </Card>
       <NameCard user={user} />
       <DefaultEventCard user={user} />
       <SignOutButton />
@@ -22,4 +25,4 @@ const SettingsScreen = () => {
   );
 };
 
-export default translated(SettingsScreen, useLanguageByRole);
+export default SettingsScreen;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { CodeStep } from '@/components/account/CodeStep';
 import { PhoneStep } from '@/components/account/PhoneStep';
-import { translated } from '@/components/language/translated';
 import { HOME_COUNTRY } from '@/lib/events/countries';
 
 const SignInScreen = () => {
@@ -11,4 +10,4 @@ const SignInScreen = () => {
   return <PhoneStep country={country} onCountry={setCountry} typed={typed} onSent={setNumber} />;
 };
 
-export default translated(SignInScreen);
+export default SignInScreen;

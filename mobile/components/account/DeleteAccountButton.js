@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text } from 'react-native';
+import { Text } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
+import { Pressable } from '@/components/ui/Pressable';
 import { useDeleteAccount, useUser } from '@/hooks/account/useUser';
 import { useBacklog } from '@/hooks/door/useDoor';
 import { useEvents } from '@/hooks/events/useEvents';
@@ -36,9 +37,7 @@ export const DeleteAccountButton = () => {
         onClose={() => setOpen(false)}
       >
         {owned.length > 0 && (
-          <Notice tone="warn">
-            {t('account.delete.owned', { titles: owned.map(({ title }) => title).join(', ') })}
-          </Notice>
+          <Notice tone="warn">{t('account.delete.owned', { titles: owned.map(({ title }) => title) })}</Notice>
         )}
         {waiting > 0 && <Notice tone="warn">{t('account.delete.waiting', { count: waiting })}</Notice>}
       </ConfirmSheet>

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { phone } from '@karibu/rules/fields.js';
+import { CountryPicker } from '@/components/events/CountryPicker';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { Picker } from '@/components/ui/Picker';
 import { TextField } from '@/components/ui/TextField';
 import { usePractice } from '@/hooks/remote/usePractice';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { useRequestCode } from '@/hooks/account/useUser';
-import { COUNTRY_OPTIONS } from '@/lib/events/countries';
 import { useSession } from '@/lib/account/session';
 import { BrandFrame } from './BrandFrame';
 
@@ -27,9 +26,8 @@ export const PhoneStep = ({ country, onCountry, typed, onSent }) => {
   return (
     <BrandFrame title={t('account.phone.title')} message={t('account.phone.message')}>
       {expired && <Notice tone="warn">{t('account.phone.signedOut')}</Notice>}
-      <Picker
+      <CountryPicker
         label={t('account.phone.country')}
-        options={COUNTRY_OPTIONS}
         value={country}
         onChange={onCountry}
         describe={({ label, detail }) => `${label} (${detail})`}

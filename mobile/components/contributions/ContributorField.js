@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createSearch } from '@karibu/rules/name-search.js';
 import { formatPhone } from '@karibu/rules/phone.js';
@@ -12,6 +13,7 @@ const MOST_SUGGESTIONS = 3;
 
 /** Who gave: any name, or one of `guests`, who are suggested as the name is typed. */
 export const ContributorField = ({ form: { control, setValue }, guests }) => {
+  const { t } = useTranslation();
   const { field: guestId, fieldState } = useController({ control, name: 'guestId' });
   const name = useWatch({ control, name: 'contributorName' });
   const search = useMemo(() => createSearch(guests ?? []), [guests]);
@@ -23,14 +25,19 @@ export const ContributorField = ({ form: { control, setValue }, guests }) => {
 
   if (guestId.value) {
     return (
-      <Field label="From" error={fieldState.error?.message}>
+      <Field label={t('contributions.form.from')} error={fieldState.error?.message}>
         <RowGroup>
           <ListRow
             icon="person-circle"
             title={name}
-            subtitle="On the guest list"
+            subtitle={t('contributions.form.onList')}
             right={
-              <IconButton icon="close" color="label" label="Unlink the guest" onPress={() => guestId.onChange(null)} />
+              <IconButton
+                icon="close"
+                color="label"
+                label={t('contributions.form.unlink')}
+                onPress={() => guestId.onChange(null)}
+              />
             }
           />
         </RowGroup>
@@ -43,10 +50,8 @@ export const ContributorField = ({ form: { control, setValue }, guests }) => {
       <TextField
         control={control}
         name="contributorName"
-        label="From"
-        hint={
-          suggestions.length > 0 ? 'Tap a guest to link them, or keep the name as typed.' : 'A guest, or anyone else.'
-        }
+        label={t('contributions.form.from')}
+        hint={t(suggestions.length > 0 ? 'contributions.form.tapAGuest' : 'contributions.form.anyone')}
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -57,7 +62,7 @@ export const ContributorField = ({ form: { control, setValue }, guests }) => {
               key={guest.id}
               icon="person-circle-outline"
               title={guest.name}
-              subtitle={formatPhone(guest.phone)}
+              subtitle={guest.phone && formatPhone(guest.phone)}
               onPress={() => link(guest)}
             />
           ))}

@@ -1,7 +1,8 @@
-/** How each kind of contribution is shown. */
-export const KINDS = {
-  cash: { label: 'Cash', icon: 'cash-outline' },
-  mobile_money: { label: 'Mobile money', icon: 'phone-portrait-outline' },
-  item: { label: 'Item', icon: 'gift-outline' },
-  pledge: { label: 'Pledge', icon: 'hourglass-outline' },
+export const KIND_ICONS = {
+  cash: 'cash-outline',
+  mobile_money: 'phone-portrait-outline',
+  item: 'gift-outline',
+  pledge: 'hourglass-outline',
 };
+
+export const kindInWords = (kind, t) => t(`contributions.kinds.${kind}`);

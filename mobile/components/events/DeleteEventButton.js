@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { UnsentCheckInsWarning } from '@/components/door-hosts/UnsentCheckInsWarning';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
@@ -8,6 +9,7 @@ import { startAt } from '@/lib/shell/routes';
 
 /** Only the owner sees it. */
 export const DeleteEventButton = ({ event }) => {
+  const { t } = useTranslation();
   const { mutateAsync } = useDeleteEvent(event);
   const { days } = useWorkspace();
   if (event.role !== 'owner') return null;
@@ -15,18 +17,18 @@ export const DeleteEventButton = ({ event }) => {
   async function remove() {
     await mutateAsync();
     startAt('/events');
-    toast('Event deleted');
+    toast(t('eventForm.delete.done'));
   }
   return (
     <ConfirmButton
-      label="Delete event"
+      label={t('eventForm.delete.label')}
       icon="trash-outline"
       destructive
-      title={`Delete ${event.title}?`}
-      message={`Its days, guest lists, messages and contributions go with it, for the whole team. Guests' cards stop working, and no more SMS are sent.\n\nYou can restore it for ${LIMITS.restoreDays} days. After that it is erased for good.`}
+      title={t('eventForm.delete.title', { title: event.title })}
+      message={t('eventForm.delete.message', { days: LIMITS.restoreDays })}
       onConfirm={remove}
     >
-      <UnsentCheckInsWarning days={days} remedy="They are counted only if you restore the event." />
+      <UnsentCheckInsWarning days={days} remedy={t('eventForm.delete.unsentCheckIns')} />
     </ConfirmButton>
   );
 };

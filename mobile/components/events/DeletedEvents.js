@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useDeletedEvents, useRestoreEvent } from '@/hooks/events/useEvents';
 import { explain } from '@/lib/language/explain';
+import { dateInWords } from '@/lib/words';
 
 const DeletedEvent = ({ event }) => {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ const DeletedEvent = ({ event }) => {
     <ListRow
       title={event.title}
       subtitle={t('events.deleted.erasedOn', {
-        date: format(addDays(event.deletedAt, LIMITS.restoreDays), 'd MMM yyyy'),
+        date: dateInWords(addDays(event.deletedAt, LIMITS.restoreDays), event.timeZone, t),
       })}
       right={
         <Button

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { dayName, spokenDate } from '@karibu/rules/spoken-time.js';
 import { RolePill } from '@/components/team/RolePill';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
+import { Pressable } from '@/components/ui/Pressable';
 import { useDays } from '@/hooks/days/useDays';
 import { useNow } from '@/hooks/ui/useNow';
 import { countdown, currentDay, daysUntil, startWords } from '@/lib/days/day-progress';

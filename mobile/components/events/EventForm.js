@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+import { formatPhone } from '@karibu/rules/phone.js';
 import { eventSchema } from '@karibu/rules/schemas.js';
 import { ChoiceField } from '@/components/ui/Chips';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -7,20 +9,28 @@ import { useCardImage } from '@/hooks/events/useCardImage';
 import { useSaveEvent } from '@/hooks/events/useEvents';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { HOME_COUNTRY, placeIn } from '@/lib/events/countries';
+import { languageOf } from '@/lib/words';
 import { CardImageField } from './CardImageField';
 import { PlaceFields } from './PlaceFields';
 
-const BLANK = { title: '', hostNames: '', language: 'en', ...placeIn(HOME_COUNTRY) };
-
-const toEventForm = (event) => Object.fromEntries(Object.keys(BLANK).map((name) => [name, event[name]]));
+const toEventForm = ({ title = '', hostNames = '', contactPhone, language, country, currency, timeZone }) => ({
+  title,
+  hostNames,
+  contactPhone: contactPhone ? formatPhone(contactPhone) : '',
+  language,
+  country,
+  currency,
+  timeZone,
+});
 
 /** Edits `event`, or creates one where there is none. */
 export const EventForm = ({ event, onSaved, children, ...screen }) => {
+  const { t } = useTranslation();
   const saveEvent = useSaveEvent();
   const cardImage = useCardImage(event);
   const form = useSaveForm({
     schema: eventSchema,
-    [event ? 'stored' : 'defaultValues']: toEventForm(event ?? BLANK),
+    [event ? 'stored' : 'defaultValues']: toEventForm(event ?? { language: languageOf(t), ...placeIn(HOME_COUNTRY) }),
     save: async (fields) => {
       const saved = await saveEvent.mutateAsync({ id: event?.id, ...fields });
       await cardImage.save(saved);
@@ -34,20 +44,28 @@ export const EventForm = ({ event, onSaved, children, ...screen }) => {
       <TextField
         control={control}
         name="title"
-        label="Event title"
-        placeholder="Amina and Juma’s wedding"
+        label={t('eventForm.title.label')}
+        placeholder={t('eventForm.title.example')}
         autoFocus={!event}
       />
       <TextField
         control={control}
         name="hostNames"
-        label="Couple or host names"
-        placeholder="Amina & Juma"
+        label={t('eventForm.hosts.label')}
+        placeholder={t('eventForm.hosts.example')}
         autoCapitalize="words"
-        hint="Guests read this in each SMS, so shorter costs less."
+        hint={t('eventForm.hosts.hint')}
+      />
+      <TextField
+        control={control}
+        name="contactPhone"
+        label={t('eventForm.contact.label')}
+        hint={t('eventForm.contact.hint')}
+        inputMode="tel"
+        autoComplete="tel"
       />
       <PlaceFields form={form} event={event} />
-      <ChoiceField control={control} name="language" label="Language of cards and messages" options={LANGUAGES} />
+      <ChoiceField control={control} name="language" label={t('eventForm.language')} options={LANGUAGES} />
       <CardImageField cardImage={cardImage} />
       {children}
     </FormScreen>

@@ -1,19 +1,21 @@
 import { useController } from 'react-hook-form';
-import { formatLocal } from '@karibu/rules/local-time.js';
+import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Picker } from '@/components/ui/Picker';
 import { useNow } from '@/hooks/ui/useNow';
-import { COUNTRY_OPTIONS, placeIn, zoneName, zonesOf } from '@/lib/events/countries';
+import { placeIn, zoneName, zonesOf } from '@/lib/events/countries';
+import { timeInWords } from '@/lib/words';
+import { CountryPicker } from './CountryPicker';
 
 /** The celebration's country, which sets its clocks and currency. `event` is the one being edited, if any. */
 export const PlaceFields = ({ form: { control, setValue }, event }) => {
+  const { t } = useTranslation();
   const { field: country } = useController({ control, name: 'country' });
   const { field: currency } = useController({ control, name: 'currency' });
   const { field: timeZone, fieldState } = useController({ control, name: 'timeZone' });
   const now = useNow();
   const zones = zonesOf(country.value);
   const hasChoice = zones.length > 1;
-  const clock = timeZone.value && `Times are as in ${zoneName(timeZone.value)}. `;
 
   const chooseCountry = (code) => {
     if (code === country.value) return;
@@ -23,34 +25,34 @@ export const PlaceFields = ({ form: { control, setValue }, event }) => {
 
   return (
     <>
-      <Picker
-        label="Country of the celebration"
-        options={COUNTRY_OPTIONS}
+      <CountryPicker
+        label={t('eventForm.place.country')}
         value={country.value}
         onChange={chooseCountry}
         error={!hasChoice && fieldState.error?.message}
-        hint={`${clock}Amounts are in ${currency.value}.`}
+        hint={t(timeZone.value ? 'eventForm.place.clockAndCurrency' : 'eventForm.place.currency', {
+          city: zoneName(timeZone.value),
+          currency: currency.value,
+        })}
       />
       {hasChoice && (
         <Picker
-          label="Time zone"
-          placeholder="Choose the nearest city"
+          label={t('eventForm.place.zone')}
+          placeholder={t('eventForm.place.nearestCity')}
           options={zones.map((zone) => ({
             value: zone,
             label: zoneName(zone),
-            detail: `${formatLocal(now, zone, 'HH:mm')} now`,
+            detail: t('eventForm.place.now', { time: timeInWords(now, zone, t) }),
           }))}
           value={timeZone.value}
           onChange={timeZone.onChange}
-          error={fieldState.error && (timeZone.value ? fieldState.error.message : 'Choose the time zone of the venue.')}
+          error={fieldState.error && (timeZone.value ? fieldState.error.message : 'eventForm.place.noZone')}
         />
       )}
-      {event && timeZone.value !== event.timeZone && (
-        <Notice tone="warn">Days that have a time will show it on the new clock. Check each one after saving.</Notice>
-      )}
+      {event && timeZone.value !== event.timeZone && <Notice tone="warn">{t('eventForm.place.newClock')}</Notice>}
       {event && currency.value !== event.currency && (
         <Notice tone="warn">
-          Totals will count {currency.value} only. Contributions in {event.currency} stay on the list.
+          {t('eventForm.place.newCurrency', { currency: currency.value, before: event.currency })}
         </Notice>
       )}
     </>

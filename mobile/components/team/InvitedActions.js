@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
@@ -7,35 +8,36 @@ import { shareText } from '@/lib/messages/share-text';
 import { invitationText } from '@/lib/team/invitation-text';
 import { memberName } from '@/lib/team/members';
 
-async function share(event, member) {
+async function share(event, member, t) {
   try {
-    if ((await shareText(invitationText(event, member))) === 'copied') toast('Message copied. Paste it into a chat.');
+    if ((await shareText(invitationText(event, member))) === 'copied') toast(t('team.invited.copied'));
   } catch {
-    toast('The message could not be shared. Tell them the address of this page.', 'bad');
+    toast(t('team.invited.notShared'), 'bad');
   }
 }
 
 /** What a host can do about `member`'s invitation while it waits. */
 export const InvitedActions = ({ event, member, canWithdraw }) => {
+  const { t } = useTranslation();
   const { mutateAsync } = useRemoveMember(member);
   return (
     <View role="group" aria-label={memberName(member)} className="flex-row gap-2.5 px-gutter pb-3">
       <Button
-        label="Share the link"
+        label={t('team.invited.share')}
         icon="share-social-outline"
         small
-        className="grow"
-        onPress={() => share(event, member)}
+        className="flex-1"
+        onPress={() => share(event, member, t)}
       />
       {canWithdraw && (
         <ConfirmButton
-          label="Withdraw"
+          label={t('team.withdraw.label')}
           variant="secondary"
           small
           destructive
-          title={`Withdraw the invitation to ${memberName(member)}?`}
-          message={`They will not be able to join ${event.title}, unless they are invited again.`}
-          onConfirm={() => mutateAsync().then(() => toast('Invitation withdrawn'))}
+          title={t('team.withdraw.title', { name: memberName(member) })}
+          message={t('team.withdraw.message', { title: event.title })}
+          onConfirm={() => mutateAsync().then(() => toast(t('team.withdraw.done')))}
         />
       )}
     </View>

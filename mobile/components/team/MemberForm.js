@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { memberSchema } from '@karibu/rules/schemas.js';
 import { useWatch } from 'react-hook-form';
@@ -13,48 +14,42 @@ import { eventPath, goBack } from '@/lib/shell/routes';
 import { RoleFields } from './RoleFields';
 
 const HandOverButton = ({ event, member }) => {
+  const { t } = useTranslation();
   const { mutateAsync } = useChangeMember(member);
   return (
     <ConfirmButton
-      label="Make owner"
+      label={t('team.handOver.label')}
       icon="key-outline"
-      title={`Hand the event over to ${memberName(member)}?`}
-      message={`You become an editor of ${event.title}. Only they can then change the team, delete the event or hand it back.`}
-      confirmLabel="Hand over"
-      onConfirm={() => mutateAsync({ role: 'owner' }).then(() => toast('You are now an editor'))}
+      title={t('team.handOver.title', { name: memberName(member) })}
+      message={t('team.handOver.message', { title: event.title })}
+      confirmLabel={t('team.handOver.confirm')}
+      onConfirm={() => mutateAsync({ role: 'owner' }).then(() => toast(t('team.handOver.done')))}
     />
   );
 };
 
 /** For the days that the form, as it stands, takes away from this member. */
 const MoveWarning = ({ control, days, member }) => {
+  const { t } = useTranslation();
   const [role, dayIds] = useWatch({ control, name: ['role', 'dayIds'] });
   const lost = role === 'scanner' ? days.filter(({ id }) => !dayIds.includes(id)) : [];
-  const remedy = 'They are counted only while that day is theirs.';
-  return <UnsentCheckInsWarning days={lost} userId={member.userId} remedy={remedy} />;
+  return <UnsentCheckInsWarning days={lost} userId={member.userId} remedy={t('team.unsentCheckIns.moved')} />;
 };
 
 const RemoveButton = ({ event, days, member }) => {
+  const { t } = useTranslation();
   const { mutateAsync } = useRemoveMember(member);
-  const loss =
-    member.status === 'pending'
-      ? `Their invitation to ${event.title} is withdrawn.`
-      : `They lose access to ${event.title} at once. What they recorded stays.`;
   return (
     <ConfirmButton
-      label="Remove from team"
+      label={t('team.remove.label')}
       icon="person-remove-outline"
       destructive
-      title={`Remove ${memberName(member)}?`}
-      message={loss}
-      onConfirm={() => mutateAsync().then(() => toast('Removed from the team'))}
+      title={t('team.remove.title', { name: memberName(member) })}
+      message={t(member.status === 'pending' ? 'team.withdraw.message' : 'team.remove.message', { title: event.title })}
+      onConfirm={() => mutateAsync().then(() => toast(t('team.remove.done')))}
     >
       {member.status === 'active' && (
-        <UnsentCheckInsWarning
-          days={days}
-          userId={member.userId}
-          remedy="They are counted only if you invite them again."
-        />
+        <UnsentCheckInsWarning days={days} userId={member.userId} remedy={t('team.unsentCheckIns.removed')} />
       )}
     </ConfirmButton>
   );
@@ -62,6 +57,7 @@ const RemoveButton = ({ event, days, member }) => {
 
 /** The owner's screen for one member: their role and days, handing over, and removing them. */
 export const MemberForm = ({ member }) => {
+  const { t } = useTranslation();
   const { event, days } = useWorkspace();
   const team = eventPath(event.id, 'team');
   const { mutateAsync } = useChangeMember(member);
@@ -77,15 +73,15 @@ export const MemberForm = ({ member }) => {
       mutateAsync(changes.role ? withScannerDays({ ...changes, dayIds: form.getValues('dayIds') }) : changes),
     onSaved: () => {
       goBack(team);
-      toast('Role saved');
+      toast(t('team.roleSaved'));
     },
   });
   return (
     <FormScreen
       form={form}
-      saveLabel="Save"
+      saveLabel={t('common.save')}
       title={memberName(member)}
-      subtitle={member.status === 'pending' ? 'Invited, not joined yet' : formatPhone(member.phone)}
+      subtitle={member.status === 'pending' ? t('team.notJoined') : formatPhone(member.phone)}
       back={team}
     >
       <RoleFields control={form.control} days={days} />

@@ -1,21 +1,25 @@
+import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { ListRow } from '@/components/ui/ListRow';
 import { memberName } from '@/lib/team/members';
+import { languageOf } from '@/lib/words';
 import { RolePill } from './RolePill';
 
 export const MemberRow = ({ member, days, isUser, onPress }) => {
-  const theirDays = days.filter(({ id }) => member.dayIds.includes(id)).map(({ label }) => label);
+  const { t } = useTranslation();
+  const theirDays = days.filter(({ id }) => member.dayIds.includes(id)).map((day) => dayName(day, languageOf(t)));
   return (
     <ListRow
-      title={isUser ? `${memberName(member)} (you)` : memberName(member)}
+      title={isUser ? t('team.you', { name: memberName(member) }) : memberName(member)}
       subtitle={member.displayName && formatPhone(member.phone)}
       right={<RolePill role={member.role} />}
       onPress={onPress}
     >
       {member.role === 'scanner' && (
         <Text numberOfLines={2} className="text-sm text-label">
-          {theirDays.join(', ') || 'No day at the door'}
+          {theirDays.join(', ') || t('team.noDay')}
         </Text>
       )}
     </ListRow>

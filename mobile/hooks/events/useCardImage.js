@@ -1,7 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { SERVER_URL } from '@/config/server';
+import { phrase } from '@karibu/rules/phrase.js';
 import { api } from '@/lib/remote/api';
+import { cardImageUri } from '@/lib/events/card-image-uri';
 import { pickPhoto } from '@/lib/events/photo-picker';
 import { keys, putInList, queryClient } from '@/lib/remote/query-client';
 
@@ -38,7 +39,7 @@ const storeOrNoteFailure = (event, photo) =>
  */
 export function useCardImage(event) {
   const [{ photo, isDirty = false, error }, setChoice] = useState({});
-  const storedUri = event?.cardImageKey ? `${SERVER_URL}/media/${event.cardImageKey}` : null;
+  const storedUri = cardImageUri(event);
 
   async function pick() {
     try {
@@ -53,7 +54,9 @@ export function useCardImage(event) {
     try {
       if (isDirty) await (event ? storeCardImage : storeOrNoteFailure)(savedEvent, photo);
     } catch ({ message }) {
-      throw new Error(`The card image was not ${photo ? 'uploaded' : 'removed'}, but the rest is saved. ${message}`);
+      throw new Error(
+        phrase(photo ? 'eventForm.image.notUploaded' : 'eventForm.image.notRemoved', { reason: message }),
+      );
     }
     setChoice({});
   }

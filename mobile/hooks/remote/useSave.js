@@ -3,8 +3,6 @@ import { useRef } from 'react';
 import { apiWith } from '@/lib/remote/api';
 import { randomId } from '@/lib/remote/random-id';
 
-const FIRST_TRY_STANDS = 'Your first try went through, without what you changed since. Check it before you try again.';
-
 /**
  * A mutation that is safe to try again. `send(variables, api)` gets an `api` that carries an Idempotency-Key, which
  * stays the same until Karibu has said what became of it. The other options are `useMutation`'s.
@@ -13,16 +11,18 @@ export function useSave({ send, ...options }) {
   const key = useRef(null);
 
   async function mutationFn(variables) {
+    const followsDoubt = Boolean(key.current);
     key.current ??= randomId();
     try {
       const answer = await send(variables, apiWith({ 'Idempotency-Key': key.current }));
       key.current = null;
       return answer;
     } catch (error) {
-      // A server that failed may have saved first.
-      if (error.status < 500) key.current = null;
-      if (error.code === 'key_reused') error.message = FIRST_TRY_STANDS;
-      if (error.refused === false) error.message += ' Nothing will be done twice.';
+      // A server that failed may have saved first, and the refusal of a field says nothing of an earlier try.
+      const isInDoubt = !(error.status < 500) || (followsDoubt && Boolean(error.field));
+      if (!isInDoubt) key.current = null;
+      if (error.code === 'key_reused') error.message = 'account.forms.firstTryStands';
+      if (error.code === 'unreachable') error.message = 'account.forms.unreachable';
       throw error;
     }
   }

@@ -13,10 +13,17 @@ const refreshEvents = () => queryClient.invalidateQueries({ queryKey: keys.event
 
 export const useMembers = (eventId) => useLiveQuery(membersKey(eventId), `/events/${eventId}/members`);
 
-/** Takes `{phone, role, dayIds}`. */
+function unlessGone(error) {
+  if (error.status !== 404) throw error;
+}
+
+/** Takes `{phone, role, dayIds}`. With `id` it corrects that invitation by making another, since a number cannot change. */
 export const useInviteMember = (eventId) =>
   useSave({
-    send: (fields, api) => api.post(`/events/${eventId}/members`, fields),
+    async send({ id, ...fields }, api) {
+      if (id) await api.delete(memberPath({ eventId, id })).catch(unlessGone);
+      return api.post(`/events/${eventId}/members`, fields);
+    },
     onSuccess: (member) => putInList(membersKey(eventId), member),
   });
 

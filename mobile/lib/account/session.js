@@ -1,13 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { forgetLastOpened } from '@/lib/events/last-opened';
+import { eraseSavedFile } from '@/lib/export/save-file';
 import { closeSavedQueries, openSavedQueries } from '@/lib/remote/saved-queries';
+import { OPENED_LINK } from './opened-link';
 import { eraseToken, readToken, writeToken } from './token-store';
 
 const USER_KEY = 'karibu.user';
 
-/** Who is signed in. The user is kept on the device, so that the app starts without a network. */
-export const useSession = create(() => ({ restored: false, token: null, user: null, expired: false }));
+/**
+ * Who is signed in. The user is kept on the device, so that the app starts without a network.
+ * `waitingLink` is the screen that was asked for by someone who had first to sign in.
+ */
+export const useSession = create(() => ({
+  restored: false,
+  token: null,
+  user: null,
+  expired: false,
+  waitingLink: null,
+}));
 
 async function enter(token, user) {
   await openSavedQueries(user.id);
@@ -20,7 +31,7 @@ export async function restoreSession() {
     const [token, user] = await Promise.all([readToken(), AsyncStorage.getItem(USER_KEY)]);
     if (token && user) await enter(token, JSON.parse(user));
   } finally {
-    useSession.setState({ restored: true });
+    useSession.setState(({ user }) => ({ restored: true, waitingLink: user?.displayName ? null : OPENED_LINK }));
   }
 }
 
@@ -39,8 +50,14 @@ export async function keepUser(user) {
 
 /** Forgets the user and their lists on this device. `expired` says that the server ended the session. */
 export async function endSession({ expired = false } = {}) {
-  useSession.setState({ token: null, user: null, expired });
-  await Promise.all([eraseToken(), AsyncStorage.removeItem(USER_KEY), forgetLastOpened(), closeSavedQueries()]);
+  useSession.setState({ token: null, user: null, expired, ...(expired && { waitingLink: OPENED_LINK }) });
+  await Promise.all([
+    eraseToken(),
+    AsyncStorage.removeItem(USER_KEY),
+    forgetLastOpened(),
+    closeSavedQueries(),
+    eraseSavedFile(),
+  ]);
 }
 
 /** Ends the session of a deleted account, with what a sign-out keeps: waiting check-ins, notices and stored sends. */

@@ -2,6 +2,7 @@ import { getCountry, getTimezone } from 'countries-and-timezones';
 import { countries } from 'countries-list';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
 import { isTimeZone } from '@karibu/rules/local-time.js';
+import { platformNames } from './platform-names';
 
 export const HOME_COUNTRY = 'TZ';
 
@@ -11,10 +12,17 @@ const alphabet = new Intl.Collator('en');
 const rank = (code) => (LISTED_FIRST.includes(code) ? LISTED_FIRST.indexOf(code) : LISTED_FIRST.length);
 
 /** Picker options for each country whose phone numbers can be read and whose clocks are known. */
-export const COUNTRY_OPTIONS = getCountries()
-  .filter((code) => countries[code] && getCountry(code))
-  .map((code) => ({ value: code, label: countries[code].name, detail: `+${getCountryCallingCode(code)}` }))
-  .sort((a, b) => rank(a.value) - rank(b.value) || alphabet.compare(a.label, b.label));
+export function countryOptions(language) {
+  const nameOf = platformNames('region', language);
+  return getCountries()
+    .filter((code) => countries[code] && getCountry(code))
+    .map((code) => ({
+      value: code,
+      label: nameOf(code) ?? countries[code].name,
+      detail: `+${getCountryCallingCode(code)}`,
+    }))
+    .sort((a, b) => rank(a.value) - rank(b.value) || alphabet.compare(a.label, b.label));
+}
 
 /** `Africa/Dar_es_Salaam` → "Dar es Salaam". */
 export const zoneName = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');

@@ -1,5 +1,5 @@
 import { eventSchema } from '@karibu/rules/schemas.js';
-import { COUNTRY_OPTIONS, placeIn, zonesOf } from './countries';
+import { countryOptions, placeIn, zonesOf } from './countries';
 
 test('a country with one zone settles it, under its own city’s name', () => {
   expect(placeIn('TZ')).toEqual({ country: 'TZ', currency: 'TZS', timeZone: 'Africa/Dar_es_Salaam' });
@@ -12,11 +12,21 @@ test('a country with several zones leaves the choice to the host', () => {
 });
 
 test('whatever can be chosen makes an event that the server accepts', () => {
-  const places = COUNTRY_OPTIONS.flatMap(({ value }) =>
+  const places = countryOptions('en').flatMap(({ value }) =>
     zonesOf(value).map((timeZone) => ({ ...placeIn(value), timeZone })),
   );
-  expect(places.length).toBeGreaterThan(COUNTRY_OPTIONS.length);
+  expect(places.length).toBeGreaterThan(countryOptions('en').length);
   expect(places.filter((place) => !eventSchema.safeParse({ title: 'A', hostNames: 'B', ...place }).success)).toEqual(
     [],
   );
+});
+
+test('countries are named in Kiswahili where the platform can, and otherwise in English', () => {
+  const germany = () => countryOptions('sw').find(({ value }) => value === 'DE').label;
+  expect(germany()).toBe('Ujerumani');
+  const { DisplayNames } = Intl;
+  Intl.DisplayNames = undefined;
+  const withoutNames = germany();
+  Intl.DisplayNames = DisplayNames;
+  expect(withoutNames).toBe('Germany');
 });

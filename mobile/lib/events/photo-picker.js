@@ -15,6 +15,6 @@ export async function pickPhoto() {
   });
   if (canceled) return null;
   return shrinkPhoto(assets[0], SMALL).catch((cause) => {
-    throw new Error('This file is not a photo that can be read. Choose a JPEG, PNG or WebP picture.', { cause });
+    throw new Error('eventForm.image.notAPhoto', { cause });
   });
 }

@@ -51,6 +51,16 @@ export async function request(config) {
   throw new ApiError(response);
 }
 
+/** A GET of a file of this media `type` → its bytes. `config` is axios's. */
+export async function download(url, type, config) {
+  function transformResponse(bytes, headers) {
+    const given = headers['content-type'] ?? '';
+    if (given.startsWith('application/json')) return JSON.parse(new TextDecoder().decode(bytes));
+    return given === type ? bytes : undefined;
+  }
+  return (await request({ ...config, url, responseType: 'arraybuffer', transformResponse })).data;
+}
+
 /** The same as `api`, with `headers` on every call. */
 export function apiWith(headers) {
   const call = async (method, url, data, config) =>

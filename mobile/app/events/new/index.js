@@ -1,8 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { EventForm } from '@/components/events/EventForm';
 import { eventPath, startAt } from '@/lib/shell/routes';
 
-const NewEventScreen = () => (
-  <EventForm title="New event" back="/events" saveLabel="Create event" onSaved={({ id }) => startAt(eventPath(id))} />
-);
+const NewEventScreen = () => {
+  const { t } = useTranslation();
+  return (
+    <EventForm
+      title={t('eventForm.new')}
+      back="/events"
+      saveLabel={t('events.create')}
+      onSaved={({ id }) => startAt(eventPath(id))}
+    />
+  );
+};
 
 export default NewEventScreen;

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { DeleteEventButton } from '@/components/events/DeleteEventButton';
 import { EventForm } from '@/components/events/EventForm';
 import { toast } from '@/components/ui/Toast';
@@ -5,13 +6,14 @@ import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { eventPath, goBack } from '@/lib/shell/routes';
 
 const EditEventScreen = () => {
+  const { t } = useTranslation();
   const { event } = useWorkspace();
   const finish = () => {
-    toast('Event saved');
+    toast(t('eventForm.saved'));
     goBack(eventPath(event.id));
   };
   return (
-    <EventForm title="Edit event" event={event} saveLabel="Save event" onSaved={finish}>
+    <EventForm title={t('eventForm.edit')} event={event} saveLabel={t('eventForm.save')} onSaved={finish}>
       <DeleteEventButton event={event} />
     </EventForm>
   );

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InvitedActions } from '@/components/team/InvitedActions';
 import { LeaveEventButton } from '@/components/team/LeaveEventButton';
 import { MemberRow } from '@/components/team/MemberRow';
+import { TeamNotices } from '@/components/team/TeamNotices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/ListRow';
@@ -46,36 +48,34 @@ const Members = ({ members, ...section }) =>
   );
 
 const TeamScreen = () => {
+  const { t } = useTranslation();
   const { event } = useWorkspace();
   const query = useMembers(event.id);
   const invite = () => router.push(eventPath(event.id, 'team', 'invite'));
   return (
     <Screen
-      title="Team"
+      title={t('team.title')}
       subtitle={event.title}
       query={query}
-      footer={<Button label="Invite a member" icon="person-add-outline" onPress={invite} />}
+      footer={<Button label={t('team.invite.title')} icon="person-add-outline" onPress={invite} />}
     >
+      <TeamNotices eventId={event.id} />
       <QueryState query={query}>
         {(members) => (
           <>
             {/* The newest is on top, since whoever was just invited has still to be told. */}
             <Members
-              title="Invited"
-              note="Karibu does not text them. Share the link: it tells them where to sign in, and with which number."
+              title={t('team.invited.title')}
+              note={t('team.invited.note')}
               members={members.filter(({ status }) => status === 'pending').reverse()}
             />
             <Members
-              title="Members"
-              note={event.role !== 'owner' && 'Only the owner can change a role or remove someone.'}
+              title={t('team.members')}
+              note={event.role !== 'owner' && t('team.onlyOwner')}
               members={members.filter(({ status }) => status === 'active')}
             />
             {members.length === 1 && (
-              <EmptyState
-                icon="people-outline"
-                title="Only you so far"
-                message="Invite editors to share the planning, and scanners for the door."
-              />
+              <EmptyState icon="people-outline" title={t('team.alone.title')} message={t('team.alone.message')} />
             )}
             {event.role !== 'owner' && <LeaveEventButton event={event} />}
           </>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { memberSchema } from '@karibu/rules/schemas.js';
 import { RoleFields } from '@/components/team/RoleFields';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -11,6 +12,7 @@ import { startingDayIds, withScannerDays } from '@/lib/team/members';
 import { eventPath, goBack } from '@/lib/shell/routes';
 
 const InviteMemberScreen = () => {
+  const { t } = useTranslation();
   const { event, days } = useWorkspace();
   const team = eventPath(event.id, 'team');
   const { mutateAsync } = useInviteMember(event.id);
@@ -20,16 +22,22 @@ const InviteMemberScreen = () => {
     save: (fields) => mutateAsync(withScannerDays(fields)),
     onSaved: () => {
       goBack(team);
-      toast('Invited to the team');
+      toast(t('team.invite.done'));
     },
   });
   return (
-    <FormScreen form={form} saveLabel="Invite" title="Invite a member" subtitle={event.title} back={team}>
+    <FormScreen
+      form={form}
+      saveLabel={t('team.invite.button')}
+      title={t('team.invite.title')}
+      subtitle={event.title}
+      back={team}
+    >
       <TextField
         control={form.control}
         name="phone"
-        label="Phone number"
-        hint="The number that they will sign in with."
+        label={t('account.phone.number')}
+        hint={t('team.invite.phoneHint')}
         inputMode="tel"
         autoComplete="off"
       />

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { ContributionForm } from '@/components/contributions/ContributionForm';
 import { RowGuard } from '@/components/shell/RowGuard';
 import { useContributions } from '@/hooks/contributions/useContributions';
@@ -6,12 +7,13 @@ import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { dayPath } from '@/lib/shell/routes';
 
 const EditContributionScreen = () => {
+  const { t } = useTranslation();
   const { day } = useWorkspace();
   const { contributionId } = useLocalSearchParams();
   const query = useContributions(day.id);
   return (
-    <RowGuard query={query} id={contributionId} title="Edit contribution" list={dayPath(day, 'contributions')}>
-      {(entry) => <ContributionForm entry={entry} />}
+    <RowGuard query={query} id={contributionId} title={t('contributions.edit')} list={dayPath(day, 'contributions')}>
+      {(entry) => <ContributionForm entry={entry} entries={query.data} />}
     </RowGuard>
   );
 };
