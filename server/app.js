@@ -14,6 +14,7 @@ import { contributionRoutes } from './contributions/routes.js';
 import { dayRoutes } from './days/routes.js';
 import { doorRoutes } from './door/routes.js';
 import { eventRoutes } from './events/routes.js';
+import { exportRoutes } from './export/routes.js';
 import { guestRoutes } from './guests/routes.js';
 import { setBrowserRules } from './http/browser-rules.js';
 import { closePromptly } from './http/closing.js';
@@ -40,6 +41,7 @@ const SIGNED_IN_ROUTES = [
   messageRoutes,
   doorRoutes,
   contributionRoutes,
+  exportRoutes,
   teamRoutes,
   changeRoutes,
 ];

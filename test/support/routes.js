@@ -25,6 +25,7 @@ const gift = (cast) => ({
   amount: 5,
   currency: 'TZS',
   note: 'B',
+  pledgeId: null,
 });
 const scan = (cast, index) => ({
   opId: 'op',
@@ -59,6 +60,8 @@ export const ROUTES = {
   'DELETE /me': ['usersButOwner'],
   'GET /changes': ['users'],
   'GET /me/invitations': ['users'],
+  'GET /me/notices': ['users'],
+  'DELETE /me/notices/{id}': ['users', () => [['notice']]],
   'GET /events': ['users'],
   'POST /events': ['users', () => [[], event]],
   'POST /members/{id}/accept': ['invited', (cast) => [[cast.invitation.id]]],
@@ -100,6 +103,7 @@ export const ROUTES = {
       'door-log',
       'gates',
       'contributions',
+      'export.xlsx',
     ].map((list) => [`GET /days/{id}/${list}`, ['hosts', (cast) => [[cast.day.id]]]]),
   ),
   'POST /days/{id}/guests': ['hosts', (cast) => [[cast.day.id], guest]],

@@ -1,0 +1,19 @@
+import { currencyDecimals } from '../../rules/amount.js';
+import { wallClock } from '../../rules/local-time.js';
+
+// The library looks texts up in a plain object, so a note that says only "constructor" would break the file.
+const storable = (value) => (value in {} ? `${value} ` : value);
+
+/** Text that stays text, also when its cell is edited: a phone keeps its plus, and `=1+1` is no formula. */
+export const text = (value) => (value ? { type: String, format: '@', value: storable(value) } : null);
+
+/** A decimal string as a number, with decimals only where it has some. */
+export function money(amount, currency) {
+  if (amount === null) return null;
+  const decimals = amount.includes('.') ? `.${'0'.repeat(currencyDecimals(currency))}` : '';
+  return { type: Number, format: `#,##0${decimals}`, value: Number(amount) };
+}
+
+/** A workbook's times have no zone, so this is what the venue's clocks showed. */
+export const time = (instant, timeZone) =>
+  instant && { type: Date, format: 'yyyy-mm-dd hh:mm', value: wallClock(instant, timeZone) };
