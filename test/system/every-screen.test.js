@@ -1,15 +1,11 @@
 // Every screen of the app and the card page, on the narrowest phone and with the longest names.
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
-import { dirname, join, sep } from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { root } from '../../scripts/run.js';
 import { assertAccessible, fill, needsBrowser, see, tap } from '../support/browser.js';
 import { openApp } from '../support/open-app.js';
 import { newPhone } from '../support/client.js';
+import { fullWedding, ROUTES } from '../support/full-wedding.js';
 import { startQuickServer } from '../support/quick-server.js';
-import { ownWords } from '../support/sends.js';
-import { addMember, createWedding, order, sendAndSettle } from '../support/wedding.js';
 
 const NARROW = { width: 320, height: 640 };
 const [EVENT, DAY] = ['/events/[eventId]', '/events/[eventId]/days/[dayId]'];
@@ -63,44 +59,15 @@ async function inspect(page, words) {
   assert.deepEqual(await page.evaluate(textsCutOff), []);
 }
 
-/** A wedding with something on every screen → `{owner, guest, addressOf(route)}`. */
-async function fullWedding(server) {
-  const owner = await server.signIn();
-  const { event, day, guests } = await createWedding(owner, {
-    event: { title: longName('Title'), hostNames: longName('Hosts') },
-    day: { label: longName('Day'), venue: longName('Venue'), cardMessage: longName('Message') },
-    guests: [
-      { name: longName('Asha'), phone: '+255712000001', partySize: 4 },
-      { name: longName('Juma'), phone: '+00012345' },
-    ],
-  });
-  const [guest] = guests;
-  const batch = await sendAndSettle(owner, day, 'invite', 'not_sent', { templateId: 'custom', text: 'Karibu {name}' });
-  await owner.ok.post(`/guests/${guest.id}/checkin`, { count: 2 });
-  const planned = order('reminder', 'all', { ...ownWords(longName('Words')), when: { daysBefore: 1, time: '18:00' } });
-  await owner.ok.post(`/days/${day.id}/sends`, planned);
-  const pledge = { kind: 'pledge', amount: '999999999', guestId: guest.id };
-  const contribution = await owner.ok.post(`/days/${day.id}/contributions`, pledge);
-  const { member } = await addMember(server, owner, { event, role: 'scanner', dayIds: [day.id] });
-  await owner.ok.patch('/me', { lastEventId: event.id });
-  const rows = { eventId: event, dayId: day, guestId: guest, memberId: member, contributionId: contribution };
-  const addressOf = (route) =>
-    route.replace(/\[(\w+)\]/g, (_, name) => rows[name].id).replace(/progress$/, `$&?send=${batch.sendId}`);
-  return { owner, guest, addressOf };
-}
-
 test('no route of the app is left out here', () => {
-  const routes = readdirSync(join(root, 'mobile/app'), { recursive: true })
-    .filter((file) => file.endsWith('index.js'))
-    .map((file) => dirname(sep + file).replaceAll(sep, '/'));
-  assert.deepEqual(routes.sort(), [...Object.keys(SCREENS), ...BEFORE_THE_FIRST_EVENT].sort());
+  assert.deepEqual([...ROUTES].sort(), [...Object.keys(SCREENS), ...BEFORE_THE_FIRST_EVENT].sort());
 });
 
 describe('axe-core finds nothing serious, and no text is cut off', needsBrowser, () => {
   let server, wedding;
   before(async () => {
     server = await startQuickServer();
-    wedding = await fullWedding(server);
+    wedding = await fullWedding(server, { named: longName });
   });
   after(() => server.stop());
 
