@@ -56,7 +56,8 @@ export function answerRereads(app) {
       return null;
     }
     const wantsDiff = headers['a-im'] === DIFF_ENCODING && payload.length > WORTH_A_DIFF_BYTES;
-    return wantsDiff ? asDiff(reply, payload.toString(), etag, oldMarks) : payload;
+    const isJson = reply.getHeader('content-type').startsWith('application/json');
+    return wantsDiff && isJson ? asDiff(reply, payload.toString(), etag, oldMarks) : payload;
   }
 
   app.addHook('onRoute', (route) => {
