@@ -84,9 +84,9 @@ async function cardRoutes(app) {
       : new Refusal(404, 'not_found', 'server.cards.notFound');
   }
 
-  /** Records an opening → whether its page shows today's details. A request with no stamp is taken to. */
+  /** Records an opening → whether its page shows today's details. A request with no stamp counts as one that does. */
   async function countAsOpened(card, { query: { shown = card } }) {
-    await noteOpened(db, card, { revision: shown.revision, guestRevision: shown.guestRevision });
+    await noteOpened(db, card, shown);
     return stampOf(shown) === stampOf(card);
   }
 

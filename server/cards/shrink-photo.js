@@ -1,4 +1,4 @@
-// A program: reads the photo in the file that it is given, and answers `{jpeg}`, `{tooLarge}` (a phrase) or `{}`.
+// A program: reads the photo in the file that it is sent, and answers `{jpeg}`, `{tooLarge}` (a phrase) or `{}`.
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { LIMITS } from '../../rules/limits.js';
@@ -34,4 +34,4 @@ async function shrink(upload) {
   return { jpeg: await photo.toBuffer() };
 }
 
-process.send(await shrink(readFileSync(process.argv[2])).catch(() => ({})));
+process.once('message', async (file) => process.send(await shrink(readFileSync(file)).catch(() => ({}))));
