@@ -1,110 +1,111 @@
 import { createNearSearch } from '@karibu/rules/name-search.js';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FilterStrip } from '@/components/ui/FilterStrip';
 import { List } from '@/components/ui/List';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { toast } from '@/components/ui/Toast';
+import { useSummary } from '@/hooks/days/useDays';
 import { useUndoWalkIn } from '@/hooks/door-hosts/useDoorLog';
-import { usePlace } from '@/hooks/door-hosts/usePlace';
+import { useVenueWording } from '@/hooks/door-hosts/useVenueWording';
+import { LOG_FILTERS, peopleUnder, readLog } from '@/lib/door-hosts/door-log';
 import { dayPath } from '@/lib/shell/routes';
-import { peopleOf } from '@/lib/words';
 import { DoorLogRow } from './DoorLogRow';
-import { DoorTotals } from './DoorTotals';
+import { GateAlarmsRow } from './GateAlarms';
 import { GatesCard } from './GatesCard';
+import { HeadCounts } from './HeadCounts';
 
-const FILTERS = [
-  { value: 'all', label: 'All', icon: 'list-outline', fits: () => true },
-  {
-    value: 'duplicate',
-    label: 'Duplicates',
-    icon: 'copy-outline',
-    fits: ({ action }) => action === 'duplicate',
-    note: 'A duplicate is a card that was shown again. It may have been forwarded: open the guest to replace it.',
-  },
-  {
-    value: 'refused',
-    label: 'Refused',
-    icon: 'close-circle-outline',
-    fits: ({ action }) => action === 'refused',
-    note: 'Nobody was counted for these. If they did go in, open the guest and check them in.',
-  },
-  {
-    value: 'walk_in',
-    label: 'No card',
-    icon: 'walk-outline',
-    fits: ({ walkInId }) => Boolean(walkInId),
-    note: 'People whom a host admitted without a card. Tap a line to undo it.',
-  },
-];
-
-/** The lines whose name `query` finds, in the log's order → `{entries, isNear}`. */
-function useFoundEntries(log, query) {
-  const search = useMemo(() => createNearSearch(log), [log]);
+/** The lines whose name `query` finds, in the log's order → `{lines, isNear}`. */
+function useFoundLines(log, query) {
+  const all = useMemo(() => readLog(log), [log]);
+  const search = useMemo(() => createNearSearch(all), [all]);
   return useMemo(() => {
     const { found, isNear } = search(query);
     const isFound = new Set(found);
-    return { entries: log.filter((entry) => isFound.has(entry)), isNear };
-  }, [log, search, query]);
+    return { lines: all.filter((line) => isFound.has(line)), isNear };
+  }, [all, search, query]);
 }
 
-const UndoWalkInSheet = ({ day, entry, onClose }) => {
+const UndoWalkInSheet = ({ day, line, onClose }) => {
+  const { t } = useTranslation();
   const undo = useUndoWalkIn(day.id);
   return (
     <ConfirmSheet
       open
-      title="Undo this admission?"
-      message={`${entry.name} (${peopleOf(entry.count)}) will no longer count as inside.`}
-      confirmLabel="Undo admission"
-      onConfirm={() => undo.mutateAsync(entry.walkInId).then(() => toast('Admission undone'))}
+      title={t('doorHosts.log.undo.title')}
+      message={t('doorHosts.log.undo.message', { name: line.name, count: line.count })}
+      confirmLabel={t('doorHosts.log.undo.confirm')}
+      onConfirm={() => undo.mutateAsync(line.walkInId).then(() => toast(t('doorHosts.log.undo.done')))}
       onClose={onClose}
     />
   );
 };
 
-/** The door log with its search and filters. Unnarrowed, it is headed by the totals and the gates. */
+const Totals = ({ day }) => {
+  const summary = useSummary(day.id).data;
+  return (
+    <View className="gap-2 px-gutter py-2.5">
+      {summary && <HeadCounts summary={summary} />}
+      <GateAlarmsRow day={day} />
+    </View>
+  );
+};
+
+/** The door log with its search and tabs. Unnarrowed, it has the totals and any alarm above it, and the gates below. */
 export const DoorLogEntries = ({ day, log }) => {
+  const wording = useVenueWording();
+  const { t } = wording;
   const [text, setText] = useState('');
-  const [filter, setFilter] = useState(FILTERS[0]);
+  const [filter, setFilter] = useState(LOG_FILTERS[0]);
   const [toUndo, setToUndo] = useState(null);
   const query = useDeferredValue(text.trim());
-  const { entries, isNear } = useFoundEntries(log, query);
-  const place = usePlace();
+  const { lines, isNear } = useFoundLines(log, query);
 
-  function pressOf(entry) {
-    if (entry.guestId) return () => router.push(dayPath(day, 'guests', entry.guestId));
-    const isUndone = log.some(({ walkInId, action }) => walkInId === entry.walkInId && action === 'undone');
-    return isUndone ? undefined : () => setToUndo(entry);
+  function pressOf(line) {
+    if (line.guestId) return () => router.push(dayPath(day, 'guests', line.guestId));
+    return line.isUndone || line.action === 'undone' ? undefined : () => setToUndo(line);
   }
 
-  const note = isNear ? 'No exact match. The nearest names:' : filter.note;
-  const overview = !query && (
-    <View className="gap-gutter p-gutter">
-      <DoorTotals day={day} />
+  const isWhole = !query && filter.value === 'all';
+  const note = isNear ? t('door.name.nearest') : filter.value !== 'all' && t(`doorHosts.log.notes.${filter.value}`);
+  const header = note ? <Text className="p-gutter text-sm text-label">{note}</Text> : null;
+  const gates = (
+    <View className="p-gutter">
       <GatesCard day={day} />
     </View>
   );
   return (
     <>
       <View className="bg-surface px-gutter pb-1 pt-2.5">
-        <SearchBox label="Search the door log" placeholder="Search by name" value={text} onChangeText={setText} />
+        <SearchBox
+          label={t('doorHosts.log.search')}
+          placeholder={t('door.name.search')}
+          value={text}
+          onChangeText={setText}
+        />
       </View>
       <FilterStrip
-        label="Show"
-        options={FILTERS.map((option) => ({ ...option, count: entries.filter(option.fits).length }))}
+        label={t('doorHosts.log.show')}
+        options={LOG_FILTERS.map((option) => ({
+          ...option,
+          label: t(`doorHosts.log.tabs.${option.value}`),
+          count: peopleUnder(option, lines),
+        }))}
         value={filter.value}
-        onChange={(chosen) => setFilter(FILTERS.find(({ value }) => value === chosen))}
+        onChange={(chosen) => setFilter(LOG_FILTERS.find(({ value }) => value === chosen))}
       />
       <List
         key={`${filter.value} ${query}`}
-        data={entries.filter(filter.fits)}
-        ListHeaderComponent={note ? <Text className="p-gutter text-sm text-label">{note}</Text> : overview || null}
-        empty={query ? `No line here has the name “${query}”.` : 'None so far.'}
-        renderItem={({ item }) => <DoorLogRow entry={item} place={place} onPress={pressOf(item)} />}
+        data={lines.filter(filter.fits)}
+        ListHeaderComponent={isWhole ? <Totals day={day} /> : header}
+        ListFooterComponent={isWhole ? gates : null}
+        empty={query ? t('doorHosts.log.noName', { name: query }) : t('doorHosts.log.none')}
+        renderItem={({ item }) => <DoorLogRow line={item} wording={wording} onPress={pressOf(item)} />}
       />
-      {toUndo && <UndoWalkInSheet day={day} entry={toUndo} onClose={() => setToUndo(null)} />}
+      {toUndo && <UndoWalkInSheet day={day} line={toUndo} onClose={() => setToUndo(null)} />}
     </>
   );
 };

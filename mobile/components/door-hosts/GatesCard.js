@@ -1,57 +1,69 @@
 import { Text, View } from 'react-native';
+import { isDayOver } from '@karibu/rules/day-hours.js';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { useGates } from '@/hooks/door-hosts/useGates';
-import { usePlace } from '@/hooks/door-hosts/usePlace';
+import { useVenueWording } from '@/hooks/door-hosts/useVenueWording';
 import { useMembers } from '@/hooks/team/useTeam';
-import { daysUntil } from '@/lib/days/day-progress';
-import { gateName, venueTime } from '@/lib/door-hosts/wording';
+import { titledGates } from '@/lib/door-hosts/gates';
+import { doorTime } from '@/lib/scanner/wording';
 import { memberName } from '@/lib/team/members';
+import { GateAlarms } from './GateAlarms';
 
-const HEARD = { tone: 'good', icon: 'checkmark', label: 'In touch' };
-const SILENT = { tone: 'warn', icon: 'cloud-offline-outline', label: 'Silent' };
-const READY = { tone: 'good', icon: 'checkmark', label: 'Ready' };
-const NOT_READY = { tone: 'neutral', icon: 'time-outline', label: 'Not ready' };
+const GOOD = { tone: 'good', icon: 'checkmark' };
+const NOT_READY = { tone: 'neutral', icon: 'time-outline', label: 'doorHosts.gates.notReady' };
+const PILLS = {
+  ready: { ...GOOD, label: 'doorHosts.gates.ready' },
+  at_door: { ...GOOD, label: 'doorHosts.gates.inTouch' },
+  silent: { tone: 'warn', icon: 'cloud-offline-outline', label: 'doorHosts.gates.silent' },
+  away: { tone: 'neutral', icon: 'exit-outline', label: 'doorHosts.gates.away' },
+};
 
-const Gate = ({ name, detail, status }) => (
-  <View className="flex-row items-center gap-3">
-    <View className="flex-1">
-      <Text numberOfLines={2} className="text-base font-medium text-ink">
-        {name}
-      </Text>
-      <Text className="text-sm text-label">{detail}</Text>
-    </View>
-    <View>
-      <Pill {...status} />
-    </View>
-  </View>
-);
-
-function describeGate({ lastSeenAt, isSilent }, place, isAhead) {
-  if (!lastSeenAt) return { detail: 'Has never opened the door', status: NOT_READY };
-  const onTheDay = isSilent ? SILENT : HEARD;
-  return { detail: `Last heard at ${venueTime(lastSeenAt, place)}`, status: isAhead ? READY : onTheDay };
+function detailOf({ state, lastSeenAt }, wording) {
+  const { t } = wording;
+  if (state === 'invited') return t('doorHosts.gates.invited');
+  if (!lastSeenAt) return t('doorHosts.gates.neverOpened');
+  return t(state === 'lapsed' ? 'doorHosts.gates.lapsed' : 'doorHosts.gates.lastHeard', {
+    time: doorTime(lastSeenAt, wording),
+  });
 }
 
-/** Who works the day's door, and when each was last heard, if anybody does. Before the day, silence is no alarm. */
-export const GatesCard = ({ day }) => {
-  const place = usePlace();
-  const isAhead = daysUntil(day, place.timeZone, place.now) > 0;
-  const gates = useGates(day.id, isAhead);
-  const members = useMembers(day.eventId).data ?? [];
-  const invited = members.filter(({ status, dayIds }) => status === 'pending' && dayIds.includes(day.id));
-  if (gates.length + invited.length === 0) return null;
+const Gate = ({ gate, wording }) => {
+  const pill = PILLS[gate.state] ?? NOT_READY;
   return (
-    <Card icon="scan" title="Gates">
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text numberOfLines={2} className="text-base font-medium text-ink">
+          {gate.title}
+        </Text>
+        <Text className="text-sm text-label">{detailOf(gate, wording)}</Text>
+      </View>
+      <View>
+        <Pill {...pill} label={wording.t(pill.label)} />
+      </View>
+    </View>
+  );
+};
+
+const Gates = ({ day, wording }) => {
+  const members = useMembers(day.eventId).data ?? [];
+  const invited = members
+    .filter(({ status, dayIds }) => status === 'pending' && dayIds.includes(day.id))
+    .map((member) => ({ id: member.id, title: memberName(member), state: 'invited' }));
+  const gates = [...titledGates(useGates(day.id), wording.t), ...invited];
+  if (gates.length === 0) return null;
+  return (
+    <Card icon="scan" title={wording.t('doorHosts.gates.title')}>
+      <GateAlarms day={day} />
       {gates.map((gate) => (
-        <Gate key={gate.userId} name={gateName(gate)} {...describeGate(gate, place, isAhead)} />
+        <Gate key={gate.id ?? gate.userId} gate={gate} wording={wording} />
       ))}
-      {invited.map((member) => (
-        <Gate key={member.id} name={memberName(member)} detail="Invited, not joined yet" status={NOT_READY} />
-      ))}
-      {!isAhead && gates.some(({ isSilent }) => isSilent) && (
-        <Text className="text-sm text-label">A silent gate&apos;s check-ins are not counted yet.</Text>
-      )}
     </Card>
   );
+};
+
+/** Each phone of the day's door and how it stands, until the day is over. */
+export const GatesCard = ({ day }) => {
+  const wording = useVenueWording();
+  return isDayOver(day, wording.timeZone, wording.now) ? null : <Gates day={day} wording={wording} />;
 };

@@ -1,17 +1,22 @@
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { Notice } from '@/components/ui/Notice';
 import { useGates } from '@/hooks/door-hosts/useGates';
-import { usePlace } from '@/hooks/door-hosts/usePlace';
-import { lastHeard } from '@/lib/door-hosts/wording';
+import { useVenueWording } from '@/hooks/door-hosts/useVenueWording';
+import { lastHeard, titledGates } from '@/lib/door-hosts/gates';
+import { languageOf } from '@/lib/words';
 
-// A gate that was heard a moment ago may have lost its signal since, so this does not wait for it to count as silent.
+// Any phone that holds the list can check guests in unheard, so this does not wait for one to count as silent.
 const DayWarning = ({ day, userId, remedy }) => {
-  const place = usePlace();
-  const gates = useGates(day.id).filter((gate) => gate.lastSeenAt && (!userId || gate.userId === userId));
+  const wording = useVenueWording();
+  const { t } = wording;
+  const gates = titledGates(useGates(day.id), t).filter(
+    (gate) => gate.lastSeenAt && (!userId || gate.userId === userId),
+  );
   if (gates.length === 0) return null;
   return (
     <Notice tone="warn">
-      Check-ins for {day.label} may still be waiting on {gates.length === 1 ? 'a phone' : `${gates.length} phones`}.{' '}
-      {remedy} {gates.map((gate) => lastHeard(gate, place)).join(' ')}
+      {t('doorHosts.gates.mayBeUnsent', { day: dayName(day, languageOf(t)), count: gates.length })} {remedy}{' '}
+      {gates.map((gate) => lastHeard(gate, wording)).join(' ')}
     </Notice>
   );
 };

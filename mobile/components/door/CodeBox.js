@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { DOOR_CODE_LENGTH } from '@karibu/rules/scan-verdict.js';
 import { TextBox } from '@/components/ui/TextField';
 
-const BLANKS = '•'.repeat(DOOR_CODE_LENGTH);
+export const BLANKS = '•'.repeat(DOOR_CODE_LENGTH);
 
 /** The digits typed so far. It raises no keyboard, but keeps the focus for a hardware one, or for pasting. */
 export const CodeBox = ({ ref, digits, isMistyped, isCovered, onChange }) => {

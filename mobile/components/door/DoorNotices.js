@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, useWindowDimensions, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Pressable } from '@/components/ui/Pressable';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBacklog, useDoor } from '@/hooks/door/useDoor';
-import { usePlace } from '@/hooks/door/usePlace';
+import { useWording } from '@/hooks/door/useWording';
 import { describeNotice } from '@/lib/scanner/wording';
 
 // Below this height, a notice in full would leave the door code's box no room.
@@ -14,7 +15,7 @@ const ROOM_FOR_REASON = 700;
 
 const DoorNotice = ({ notice, lines }) => {
   const door = useDoor();
-  const place = usePlace();
+  const wording = useWording();
   return (
     <View className="flex-row items-center gap-2.5 bg-warn-soft py-1.5 pl-gutter pr-1">
       <Icon name="warning" color="warn" />
@@ -22,12 +23,12 @@ const DoorNotice = ({ notice, lines }) => {
         <Text numberOfLines={lines} className="text-sm font-bold text-warn">
           {notice.name}
         </Text>
-        <Text className="text-xs text-warn">{describeNotice(notice, place)}</Text>
+        <Text className="text-xs text-warn">{describeNotice(notice, wording)}</Text>
       </View>
       <IconButton
         icon="close"
         color="warn"
-        label={place.t('door.notices.dismiss', { name: notice.name })}
+        label={wording.t('door.notices.dismiss', { name: notice.name })}
         onPress={() => door.dismiss(notice.id)}
       />
     </View>
@@ -71,7 +72,7 @@ const Folded = ({ notices }) => {
   );
 };
 
-/** Check-ins that the server did not take. However many there are, they take one row from the screen. */
+/** Check-ins that the server did not take whole. However many there are, they take one row from the screen. */
 export const DoorNotices = () => {
   const { notices } = useBacklog();
   const { height } = useWindowDimensions();

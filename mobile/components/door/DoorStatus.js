@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/tones';
 import { useDecoder } from '@/hooks/door/useDecoder';
 import { useBacklog } from '@/hooks/door/useDoor';
-import { usePlace } from '@/hooks/door/usePlace';
+import { useWording } from '@/hooks/door/useWording';
 import { useIsKeyboardShown } from '@/hooks/forms/useIsKeyboardShown';
 import { useNow } from '@/hooks/ui/useNow';
 import { describeStatus } from '@/lib/scanner/status';
@@ -26,9 +26,9 @@ const Large = ({ children }) => <Text className="text-3xl font-bold text-heading
 export const DoorStatus = ({ day }) => {
   // "Synced just now" has to lapse even when nothing else changes.
   useNow(TICK_MS);
-  const place = usePlace(day);
+  const wording = useWording(day.timeZone);
   const device = { canDecode: useDecoder(), isAppSaved: useIsAppSaved() };
-  const { readiness, sync, backlog } = describeStatus({ day, device, backlog: useBacklog() }, place);
+  const { readiness, sync, backlog } = describeStatus({ day, device, backlog: useBacklog() }, wording);
   // A small phone has room for the keyboard and the names found, but not for this too.
   if (useIsKeyboardShown()) return null;
 
@@ -50,7 +50,7 @@ export const DoorStatus = ({ day }) => {
         <View className={ROW}>
           {counts && (
             <Text className="text-sm text-label">
-              {place.t('door.status.peopleIn', { inside: counts.peopleIn, count: counts.people })}
+              {wording.t('door.status.peopleIn', { inside: counts.inside, count: counts.expected })}
             </Text>
           )}
           {backlog && <Part {...backlog} />}

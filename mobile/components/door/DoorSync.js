@@ -2,10 +2,8 @@ import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { InLanguage } from '@/components/language/translated';
 import { useBacklog, useDoorSync } from '@/hooks/door/useDoor';
 import { useUser } from '@/hooks/account/useUser';
-import { useLanguageByRole } from '@/hooks/language/useLanguageByRole';
 import { DoorNotices } from './DoorNotices';
 
 const SignedInSync = () => {
@@ -27,11 +25,5 @@ const SignedInSync = () => {
   );
 };
 
-const SignedIn = () => (
-  <InLanguage language={useLanguageByRole()}>
-    <SignedInSync />
-  </InLanguage>
-);
-
 /** Syncs the user's check-ins under every screen, and shows their notices where Scanner home is not there to. */
-export const DoorSync = () => (useUser() ? <SignedIn /> : null);
+export const DoorSync = () => (useUser() ? <SignedInSync /> : null);

@@ -4,8 +4,11 @@ import { IconButton } from '@/components/ui/IconButton';
 
 const ON_WHITE = { text: 'text-ink', color: 'ink', border: 'border-line' };
 
-/** How many are coming in now, from 1 to `most`. `look` has the `text` and `border` classes, and the icons' `color`. */
-export const HeadCount = ({ count, most, look = ON_WHITE, onChange }) => {
+/**
+ * How many are coming in now, from 1 to `most`. `look` has the `text` and `border` classes, and the icons' `color`.
+ * `children` stand between the two steps, in place of the label and the number.
+ */
+export const HeadCount = ({ count, most, look = ON_WHITE, onChange, children }) => {
   const { t } = useTranslation();
   const step = (icon, label, next) => (
     <IconButton
@@ -19,9 +22,9 @@ export const HeadCount = ({ count, most, look = ON_WHITE, onChange }) => {
   );
   return (
     <View className="flex-row items-center gap-2">
-      <Text className={`flex-1 text-base font-medium ${look.text}`}>{t('door.admit.comingIn')}</Text>
+      {!children && <Text className={`flex-1 text-base font-medium ${look.text}`}>{t('door.admit.comingIn')}</Text>}
       {step('remove', t('door.admit.fewer'), count - 1)}
-      <Text className={`min-w-10 text-center text-2xl font-bold ${look.text}`}>{count}</Text>
+      {children ?? <Text className={`min-w-10 text-center text-2xl font-bold ${look.text}`}>{count}</Text>}
       {step('add', t('door.admit.more'), count + 1)}
     </View>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -71,13 +70,15 @@ const Matches = ({ day, query, onPick }) => {
   );
 };
 
-/** `onWalkIn`, which only hosts are given, gets the name that was typed. */
-export const NamePanel = ({ day, onPick, onStart, onWalkIn }) => {
+/**
+ * The names are hidden while the panel `isCovered` by a result card, so that a stray tap cannot swap its guest.
+ * `onWalkIn`, which only hosts are given, gets the name that was typed.
+ */
+export const NamePanel = ({ day, query, isCovered, onQuery, onPick, onStart, onWalkIn }) => {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
 
   function change(text) {
-    setQuery(text);
+    onQuery(text);
     onStart();
   }
 
@@ -103,7 +104,11 @@ export const NamePanel = ({ day, onPick, onStart, onWalkIn }) => {
           selectTextOnFocus
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2.5 p-gutter">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className={isCovered ? 'hidden' : ''}
+        contentContainerClassName="gap-2.5 p-gutter"
+      >
         <Matches day={day} query={query} onPick={pick} />
         {onWalkIn && (
           <Button label={t('door.offers.walkIn')} icon="person-add-outline" variant="secondary" onPress={walkIn} />

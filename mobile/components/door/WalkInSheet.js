@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextBox } from '@/components/ui/TextField';
 import { HeadCount } from './HeadCount';
 
-const nameSchema = requiredLine('The name');
+const nameSchema = requiredLine('rules.fields.names.name');
 
 /** Asks a host who is being let in without a card, and how many. `onAdmit` gets `{name, count}`. */
 export const WalkInSheet = ({ suggestedName, onAdmit, onClose }) => {

@@ -23,8 +23,10 @@ export function useCheckIn(guest) {
 /** Undoes as many as the host was shown, or nothing. */
 export const useUndoCheckIn = (guest) =>
   useMutation({
-    mutationFn: () => api.delete(`/guests/${guest.id}/checkin?count=${guest.checkedInCount}`),
-    onSuccess: () => showSavedGuest({ ...guest, checkedInAt: null, checkedInBy: null, checkedInCount: 0 }),
+    mutationFn: () =>
+      api.delete(`/guests/${guest.id}/checkin`, { params: { count: guest.checkedInCount || undefined } }),
+    onSuccess: () =>
+      showSavedGuest({ ...guest, checkedInAt: null, checkedInBy: null, checkedInCount: 0, extraPeople: 0 }),
     onError: () => refreshDay(guest.dayId),
   });
 

@@ -43,14 +43,17 @@ export function useDoorSync() {
   }, [door, isInForeground]);
 }
 
-/** A day as its door sees it, following the other gates while `isFollowed`. */
+/** A day as its door sees it, following the other gates while `isFollowed`, for which time this phone is at that door. */
 export function useDoorDay(dayId, isFollowed) {
   const door = useDoor();
   useEffect(() => {
     if (!isFollowed) return;
     door.refresh(dayId);
     const timer = setInterval(() => door.follow(dayId), POLL_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      door.leave(dayId);
+    };
   }, [door, dayId, isFollowed]);
   return useSyncExternalStore(door.subscribe, () => door.view(dayId));
 }

@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dayName } from '@karibu/rules/spoken-time.js';
+import { toast } from '@/components/ui/Toast';
 import { chooseDay } from '@/lib/door/choose-day';
 import { keys, queryClient } from '@/lib/remote/query-client';
 import { useDays } from '@/hooks/days/useDays';
 import { prefer } from '@/lib/shell/preferences';
+import { languageOf } from '@/lib/words';
 import { useDoor } from './useDoor';
 import { useEvent, useRememberEvent } from '@/hooks/events/useEvents';
 
@@ -44,6 +48,20 @@ export function useKeepGate({ event, isHost, days }, dayId, { phase, language })
 
   // The lists of events and days are behind then, and would lead back to this door.
   useEffect(() => void (phase === 'gone' && queryClient.invalidateQueries()), [phase]);
+}
+
+/** Once this door `isGone` and the list of days agrees, goes on with `onSwitch(dayId)` to one that is still theirs. */
+export function useOwnDoor({ days = [] }, dayId, isGone, onSwitch) {
+  const { t } = useTranslation();
+  const door = useDoor();
+  const isMoved = isGone && days.length > 0 && !days.some(({ id }) => id === dayId);
+  const move = useEffectEvent(() => {
+    const ownId = chooseDay(days, null, door.now());
+    const own = days.find(({ id }) => id === ownId);
+    toast(t('door.gone.moved', { day: dayName(own, languageOf(t)) }), 'warn');
+    onSwitch(ownId);
+  });
+  useEffect(() => void (isMoved && move()), [isMoved]);
 }
 
 /**

@@ -2,7 +2,7 @@ import { oneAtATime } from './one-at-a-time.js';
 import { succeeds } from './records.js';
 import { createRoster } from './roster.js';
 
-// With nothing new, a save only keeps "saved at 17:42" true.
+// With nothing new, a save only brings the list's time up to date.
 const IDLE_SAVE_MS = 30_000;
 // A quiet door makes one request that waits for news in place of four. A busy one would rather learn soon of a lost signal.
 const QUIET_AFTER_MS = 20_000;
@@ -46,11 +46,18 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
     const changedIds = [...removedIds.filter(roster.remove), ...guests.filter(roster.put).map(({ id }) => id)];
     const retiredIds = replacedCards.map(roster.retire);
     const ids = full ? null : [...changedIds, ...retiredIds];
-    const details = { ...day, syncedAt: serverTime };
     queue.release(settledIds);
+    // The server sends heads only when they may have changed, and names each recorded operation once.
+    const recorded = new Set([state.details?.recordedOpIds, day.recordedOpIds].flat());
+    const details = {
+      ...day,
+      heads: day.heads ?? state.details?.heads,
+      recordedOpIds: queue.ofDay(dayId).flatMap(({ id }) => (recorded.has(id) ? [id] : [])),
+      syncedAt: serverTime,
+    };
     update({ phase: 'ready', roster, details, isInTouch: true });
 
-    const hasNews = full || ids.length > 0 || settledIds.length > 0;
+    const hasNews = full || ids.length > 0 || settledIds.length > 0 || Boolean(day.heads);
     if (hasNews) lastNewsAt = deviceNow();
     if (!hasNews && Math.abs(deviceNow() - lastSaveAt) < IDLE_SAVE_MS) return;
     lastSaveAt = deviceNow();
@@ -69,18 +76,16 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
   const ask = oneAtATime(async () => {
     await loaded;
     if (isUnread && !state.roster && state.phase !== 'gone') await readSaved();
-    const isStandby = !isDoorOpen;
-    isDoorOpen = false;
     // What was heard is out of date if another answer has moved the cursor meanwhile.
     const current = heard?.cursor === state.details?.cursor ? heard : null;
     heard = null;
-    const { answer, settledIds, askedAt } = current ?? (await request({ isStandby }));
+    const { answer, settledIds, askedAt } = current ?? (await request({ isStandby: !isDoorOpen }));
     if (!answer) return update({ isInTouch: false, phase: state.phase === 'loading' ? 'missing' : state.phase });
     if (answer.isGone) return wipe(settledIds);
     await Promise.all([clock.correct(answer.serverTime, askedAt), take(answer, settledIds)]);
   });
 
-  /** On standby the roster is only kept ready, and the hosts are not told of a new gate. */
+  /** On standby the roster is only kept ready. Otherwise the hosts see this phone at the door, until it leaves. */
   function refresh({ isStandby }) {
     isDoorOpen ||= !isStandby;
     return ask();
@@ -88,6 +93,7 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
 
   /** An open door's poll. Its wait is outside the line of requests, so that looking up a card is not held behind it. */
   async function follow() {
+    isDoorOpen = true;
     if (isListening) return;
     const isQuiet = state.phase === 'ready' && state.isInTouch && deviceNow() - lastNewsAt > QUIET_AFTER_MS;
     if (isQuiet) {
@@ -95,8 +101,14 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
       heard = await request({ waitSeconds: WAIT_SECONDS });
       isListening = false;
     }
-    await refresh({ isStandby: false });
+    await ask();
   }
 
-  return { state, loaded, refresh, follow };
+  /** Tells the hosts that silence from now on is no alarm, unless check-ins are still to come from this phone. */
+  function leave() {
+    isDoorOpen = false;
+    if (!queue.waiting().some((operation) => operation.dayId === dayId)) calls.leave(dayId);
+  }
+
+  return { state, loaded, refresh, follow, leave };
 }

@@ -1,10 +1,13 @@
-import { afterOperations } from './queue.js';
+import { peopleInside } from '@karibu/rules/head-count.js';
+import { afterOperations, peopleLetIn } from './queue.js';
 import { tally } from './roster.js';
 
-/** A day as its door sees it: the server's roster with this device's own `operations` on top. */
-export function viewOfDay({ roster, details, ...status }, operations) {
+/** A day as its door sees it: the server's roster with this device's own operations on top. */
+export function viewOfDay({ roster, details, ...status }, queued) {
   if (!roster) return status;
 
+  // An operation whose answer was lost is still queued, though the roster has its people already.
+  const operations = queued.filter(({ id }) => !details.recordedOpIds?.includes(id));
   const operationsByGuest = new Map();
   for (const operation of operations) {
     operationsByGuest.set(operation.guestId, [...(operationsByGuest.get(operation.guestId) ?? []), operation]);
@@ -15,7 +18,12 @@ export function viewOfDay({ roster, details, ...status }, operations) {
     return guest && { guest, qrToken: card.qrToken };
   }
 
-  const counts = { ...roster.counts };
+  const heads = details.heads ?? { peopleExpected: roster.counts.people, walkIns: 0, extraPeople: 0 };
+  const inside = operations.reduce(
+    (sum, operation) => sum + peopleLetIn(operation),
+    peopleInside({ ...heads, peopleIn: roster.counts.peopleIn }),
+  );
+  const counts = { ...roster.counts, inside, expected: heads.peopleExpected };
   for (const guest of [...operationsByGuest.keys()].map(roster.byId).filter(Boolean)) {
     tally(counts, guest, -1);
     tally(counts, current(guest), 1);

@@ -1,10 +1,10 @@
 import { doorCodeVerdict, guestVerdict, scanVerdict } from '@karibu/rules/scan-verdict.js';
-import { cardFor, hasButton, isMiss } from './result-card.js';
+import { admissible, awaitsAnswer, cardFor, isMiss } from './result-card.js';
 
 const SERVER_WAIT_MS = 1_000;
 // A camera reports a code about twice a second, and loses it for a moment when a hand shakes.
 const OUT_OF_VIEW_MS = 3_000;
-// Long enough to read, and for a double tap not to land on the next guest's button.
+// How long a confirmation stays before the next guest's card may replace it.
 const CONFIRMATION_MS = 800;
 // Long enough to turn the camera to the next guest, when the card was closed on purpose.
 const RESCAN_MS = 1_000;
@@ -22,7 +22,10 @@ function comesInTime(promise) {
   });
 }
 
-/** What is in front of the volunteer at one day's door. `onShow` gets it at each change, or null for nothing. */
+/**
+ * What is in front of the volunteer at one day's door. `onShow` gets it at each change, or null for nothing.
+ * A `role` is that of `offersOn`.
+ */
 export function createDesk({ door, dayId, deviceNow, onShow }) {
   const lastSeenAt = new Map();
   let shown = null;
@@ -30,6 +33,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
   let confirmedAt = -Infinity;
   let closed = null;
   let lastCard = null;
+  let waitingCodes = [];
 
   const card = () => shown && cardFor(shown, door.view(dayId));
   const isRecent = (time, span) => Math.abs(deviceNow() - time) < span;
@@ -37,7 +41,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
 
   function show(next) {
     shown = next;
-    onShow(shown);
+    onShow(shown && { ...shown, isNextWaiting: shown.isNextWaiting || waitingCodes.length > 0 });
   }
 
   /** Changes what is shown, unless the volunteer has moved on since `ownTurn`. */
@@ -48,7 +52,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
   /** A used or replaced card may have been forwarded, which the hosts can learn only from the door log. */
   function reportIfTurnedAway({ kind, guest, outside, qrToken }, hasCard) {
     // A card that was good a moment ago is news again once it has been replaced.
-    const token = kind === 'replaced' ? `replaced ${qrToken}` : guest?.qrToken;
+    const token = kind === 'replaced' ? `${kind}:${qrToken}` : guest?.qrToken;
     const isSameHand = token && lastCard?.token === token && isRecent(lastCard.at, SAME_HAND_MS);
     const isTurnedAway = kind === 'replaced' || (kind === 'already_in' && outside === 0);
     if (hasCard && isTurnedAway && !isSameHand) door.reportRepeat(dayId, guest, qrToken);
@@ -67,23 +71,38 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
     reportIfTurnedAway(cardFor(subject, door.view(dayId)), subject.hasCard);
   }
 
-  /** Takes a text that the camera read. `role` is that of `offersOn`. */
+  /** Takes a text that the camera read. */
   function scan(text, role) {
     if (text === closed?.text && isRecent(closed.at, RESCAN_MS)) return;
-    const isHeld = shown && hasButton(card(), role);
+    const isHeld = shown && awaitsAnswer(card(), role);
     if (isRecent(lastSeenAt.get(text), OUT_OF_VIEW_MS) || (text === shown?.text && (isHeld || !shown.admission))) {
       lastSeenAt.set(text, deviceNow());
     } else if (isHeld) {
       // Swapping the card now could put the volunteer's tap on someone else.
-      holdBack();
+      if (!shown.isNextWaiting) amend(turn, { isNextWaiting: true });
     } else if (!isConfirming()) {
       lastSeenAt.set(text, deviceNow());
       present({ judge: (day) => scanVerdict(text, day), hasCard: true, text });
     }
   }
 
-  function holdBack() {
-    if (!shown.isNextWaiting) amend(turn, { isNextWaiting: true });
+  const presentCode = (code) =>
+    present({ judge: (day) => ({ ...doorCodeVerdict(code, day), code }), hasCard: true, code });
+
+  /** Whether people on the card that is up have yet to be let in, or the server has yet to answer for them. */
+  const isBusy = (role) => Boolean(shown) && (admissible(card(), role) > 0 || card().stage === 'posting');
+
+  /** A typed code cannot be read again as a QR code can, so one that must wait is kept. */
+  function enterCode(code, role) {
+    if (!isBusy(role) && waitingCodes.length === 0) return presentCode(code);
+    if (code !== shown.code && !waitingCodes.includes(code)) waitingCodes.push(code);
+    return show(shown);
+  }
+
+  /** After a confirmation that has had its time, brings up the code that waits. A refusal stays until it is closed. */
+  function moveOn(ownTurn) {
+    const isConfirmed = shown?.turn === ownTurn && ['synced', 'queued'].includes(card().stage);
+    if (isConfirmed && waitingCodes.length > 0) presentCode(waitingCodes.shift());
   }
 
   /** Follows a check-in that `record` makes, on the card that is up, until the server's last word. */
@@ -95,18 +114,20 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
     };
     report({ stage: 'posting' });
 
-    const { isSaved, outcome } = await record();
+    const { isSaved, outcome } = await record(() => shown?.turn === ownTurn && admission.stage === 'posting');
     const answered = outcome.then((outcome) => report({ outcome }));
-    if (door.view(dayId).isInTouch && (await comesInTime(answered))) return;
-    report({ stage: isSaved ? 'queued' : 'unsaved' });
+    const isAnswered = door.view(dayId).isInTouch && (await comesInTime(answered));
+    if (!isAnswered) report({ stage: isSaved ? 'queued' : 'unsaved' });
+    if (waitingCodes.length > 0) setTimeout(moveOn, CONFIRMATION_MS, ownTurn);
   }
 
-  async function admit(wanted) {
-    const { guest, outside } = card() ?? {};
-    if (!(outside > 0)) return;
-    const count = Math.min(wanted, outside);
-    const qrToken = shown.hasCard ? guest.qrToken : undefined;
-    await follow({ guest, count }, () => door.admit(dayId, { guest, count, qrToken }));
+  async function admit(wanted, role) {
+    const count = shown ? Math.min(wanted, admissible(card(), role)) : 0;
+    if (count === 0) return;
+    const { kind, guest } = card();
+    // A host who lets in the holder of a replaced card vouches for the guest, not for that card.
+    const qrToken = shown.hasCard && kind !== 'replaced' ? guest.qrToken : undefined;
+    await follow({ guest, count }, (isAtGate) => door.admit(dayId, { guest, count, qrToken, isAtGate }));
   }
 
   function admitWalkIn({ name, count }) {
@@ -120,7 +141,8 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
       lastSeenAt.delete(shown.text);
       closed = { text: shown.text, at: deviceNow() };
     }
-    show(null);
+    if (waitingCodes.length > 0) presentCode(waitingCodes.shift());
+    else show(null);
   }
 
   return {
@@ -128,19 +150,15 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
     admit,
     admitWalkIn,
     close,
-    enterCode: (code) => present({ judge: (day) => ({ ...doorCodeVerdict(code, day), code }), hasCard: true }),
+    enterCode,
     pick: (guestId) => present({ judge: (day) => guestVerdict(day.byId(guestId)), hasCard: false }),
-    /** Makes way for the next door code → false if people on the card that is up have yet to be let in. */
-    makeWay() {
-      const isHeld = card()?.outside > 0;
-      if (isHeld) holdBack();
-      else show(null);
-      return !isHeld;
-    },
+    /** Takes away a card that needs nothing more, when the next door code is being typed. */
+    makeWay: (role) => void (isBusy(role) || waitingCodes.length > 0 || show(null)),
     /** For when the camera stops: whatever it sees next is a new scan. */
     reset() {
       lastSeenAt.clear();
       closed = null;
+      waitingCodes = [];
       show(null);
     },
   };

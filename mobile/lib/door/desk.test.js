@@ -24,7 +24,7 @@ async function atTheDoor({ guests = [asha, juma], storage } = {}) {
     const found = shown && cardFor(shown, day);
     return (
       found && {
-        ...describeCard(found, { ...day, language: 'en', t: TRANSLATORS.en.t, now: door.now() }),
+        ...describeCard(found, { t: TRANSLATORS.en.t, now: door.now(), timeZone: day.timeZone }),
         name: found.guest?.name,
       }
     );
@@ -41,7 +41,7 @@ test('five reports of one code and two taps make one check-in, which stays green
   phone.answer = accepts;
   for (let report = 0; report < 15; report += 1) {
     desk.scan(cardOf(asha));
-    if (report === 4) [1, 1].forEach(desk.admit);
+    if (report === 4) [1, 1].forEach((count) => desk.admit(count));
     await pass(600);
     expect(card().tone).toBe(report < 4 ? 'go' : 'done');
   }
@@ -246,10 +246,65 @@ test.each([
   [1, { tone: 'caution', detail: 'The card had room for only 1 of your 2. Ask the host about the rest.' }],
   [0, { tone: 'caution', detail: 'Do not let them in yet. Ask the host.' }],
 ])('when another gate had the party first, and %i of 2 fitted', async (counted, expected) => {
-  const { phone, desk, card } = await atTheDoor();
+  const { phone, door, desk, card } = await atTheDoor();
   const guest = { ...juma, checkedInAt: IN_AT, checkedInCount: 4 };
   phone.answer = () => refusal(409, 'already_checked_in', { guest, counted });
   desk.scan(cardOf(juma));
   await desk.admit(2);
   expect(card()).toMatchObject(expected);
+  expect(door.backlog().notices).toHaveLength(counted === 2 ? 0 : 1);
+});
+
+test.each([
+  ['in time, they are turned away', 500, [true]],
+  ['after the volunteer let them in, the server is told so', 1_500, [true, undefined]],
+])('when people are refused %s', async (_, delay, sent) => {
+  const { phone, desk, pass } = await atTheDoor();
+  const answer = refusal(409, 'already_checked_in', { guest: { ...asha, checkedInAt: IN_AT, checkedInCount: 2 } });
+  phone.answer = () => new Promise((resolve) => setTimeout(resolve, delay, answer));
+  desk.scan(cardOf(asha));
+  desk.admit(2);
+  await pass(5_000);
+  expect(phone.posts().map(({ body }) => body.provisional)).toEqual(sent);
+});
+
+test('an amber card names who let the guest in, this phone too while it has no signal', async () => {
+  const inside = { ...juma, checkedInAt: IN_AT, checkedInCount: 4, checkedInByName: 'Pendo' };
+  const { desk, card, pass } = await atTheDoor({ guests: [asha, inside] });
+  desk.pick(juma.id);
+  expect(card().by).toBe('Let in by Pendo');
+  desk.pick(asha.id);
+  desk.admit(2);
+  await pass(1_000);
+  desk.pick(asha.id);
+  expect(card().by).toBe('Let in by Zawadi');
+});
+
+describe('a second door code, typed while a green card is up', () => {
+  async function typeBoth(answer) {
+    const at = await atTheDoor();
+    at.phone.answer = answer;
+    for (const guest of [asha, juma, asha]) at.desk.enterCode(doorCode(guest.qrToken));
+    expect(at.card().name).toBe('Asha');
+    return at;
+  }
+
+  test('comes up after the confirmation, and only once', async () => {
+    const { desk, card, pass } = await typeBoth(accepts);
+    await desk.admit(2);
+    expect(card()).toMatchObject({ name: 'Asha', title: 'Checked in' });
+    await pass(800);
+    expect(card()).toMatchObject({ name: 'Juma', title: 'On the list' });
+    desk.close();
+    expect(card()).toBeNull();
+  });
+
+  test('waits behind a refusal until that is closed', async () => {
+    const { desk, card, pass } = await typeBoth(() => refusal(422, 'card_replaced'));
+    await desk.admit(2);
+    await pass(5_000);
+    expect(card().title).toBe('Not checked in');
+    desk.close();
+    expect(card().name).toBe('Juma');
+  });
 });

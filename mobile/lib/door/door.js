@@ -10,7 +10,6 @@ import { createSavedRoster } from './saved-roster.js';
 import { createSender } from './sender.js';
 import { LAST_GATE, NOTICE, OPERATION } from './stored-formats.js';
 
-// Under a minute, after which the hosts are told that a gate is silent.
 const RECHECK_MS = 40_000;
 const RECHECK_HELD_MS = 10_000;
 
@@ -18,7 +17,7 @@ const RECHECK_HELD_MS = 10_000;
  * One user's door on this device: rosters, the queue of check-ins and the notices, all kept in `storage`
  * (AsyncStorage's interface). It starts no timer: whoever holds it calls `follow`, `drain` and `catchUp`.
  */
-export function createDoor({ userId, storage, api, deviceNow, newId }) {
+export function createDoor({ userId, userName, storage, api, deviceNow, newId }) {
   const prefix = `door/${userId}`;
   const calls = createCalls(api);
   const clock = createClock({ storage, key: 'door/clock', deviceNow });
@@ -74,25 +73,27 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
   });
 
   /** Resolves once the operation is on disk, or could not be put there, to `{isSaved, outcome}`: the server's last word. */
-  async function record(dayId, fields) {
+  async function record(dayId, fields, isAtGate) {
     const id = newId();
-    const outcome = sender.outcomeOf(id);
+    const outcome = sender.outcomeOf(id, isAtGate);
     const isSaved = await queue.add({ id, dayId, ...fields, scannedAt: clock.now(), timeZone: view(dayId).timeZone });
     publish();
     sender.drain();
     return { isSaved, outcome };
   }
 
-  /** Lets `count` of a guest's party in; `qrToken` names the card that they showed, if any. */
-  const admit = (dayId, { guest, count, qrToken }) =>
-    record(dayId, {
-      action: guest.checkedInAt ? 'more' : 'checkin',
-      guestId: guest.id,
-      name: guest.name,
-      count,
-      insideAfter: guest.checkedInCount + count,
-      qrToken,
-    });
+  /**
+   * Lets `count` of a guest's party in. `qrToken` names the card that they showed, if any, and `isAtGate()` says
+   * whether the volunteer is still holding them for the server's answer.
+   */
+  function admit(dayId, { guest, count, qrToken, isAtGate }) {
+    const action = guest.checkedInAt ? 'more' : 'checkin';
+    return record(
+      dayId,
+      { action, guestId: guest.id, name: guest.name, count, byName: userName?.(), qrToken },
+      isAtGate,
+    );
+  }
 
   async function sync(dayId, ask) {
     const { state } = day(dayId);
@@ -136,6 +137,7 @@ export function createDoor({ userId, storage, api, deviceNow, newId }) {
     refresh: (dayId) => refresh(dayId, false),
     /** As `refresh`, for a timer: at a quiet door it costs less data, and may take some seconds. */
     follow: (dayId) => sync(dayId, day(dayId).follow),
+    leave: (dayId) => day(dayId).leave(),
     /** Saves a day's roster for a door that may be opened later. */
     prepare: (dayId) => refresh(dayId, true),
     catchUp,

@@ -75,19 +75,52 @@ describe('the queue', () => {
     const door = await phone.startWith([checkedIn(juma, 1)]);
     await admitAndDrain(door, checkedIn(juma, 1), 1);
     expect(door.view(dayId).counts.peopleIn).toBe(2);
+    const recordedOpIds = [phone.posts()[0].body.opId];
 
-    phone.answer = ({ body }) => (body ? noSignal() : changes([checkedIn(juma, 2)]));
+    phone.answer = ({ body }) => (body ? noSignal() : changes([checkedIn(juma, 2)], { recordedOpIds }));
     await door.refresh(dayId);
-    expect([door.view(dayId).counts.peopleIn, door.backlog().waiting]).toEqual([2, 1]);
+    phone.answer = () => changes([]);
+    await door.refresh(dayId);
+    for (const after of [door, await phone.restart()]) {
+      expect([after.view(dayId).counts, after.backlog().waiting]).toMatchObject([{ peopleIn: 2, inside: 2 }, 1]);
+    }
   });
 
   test('adds its own people to those of another gate while they wait', async () => {
     const phone = scriptedPhone();
     const door = await phone.startWith([juma]);
     await admitAndDrain(door, juma, 2);
-    phone.answer = ({ body }) => (body ? noSignal() : changes([checkedIn(juma, 1)]));
+    phone.answer = ({ body }) => (body ? noSignal() : changes([checkedIn(juma, 2)]));
     await door.refresh(dayId);
-    expect(door.view(dayId).byId(juma.id).checkedInCount).toBe(3);
+    expect(door.view(dayId).byId(juma.id).checkedInCount).toBe(4);
+  });
+
+  test('counts everyone let in against those expected, with its own that wait', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([asha, juma]);
+    await admitAndDrain(door, asha);
+    await door.admitWalkIn(dayId, { name: 'The band', count: 4 });
+    const heads = { peopleExpected: 5, walkIns: 1, extraPeople: 3 };
+    for (const answer of [changes([checkedIn(asha, 2)], { heads }), changes([], { heads: null })]) {
+      phone.answer = ({ body }) => (body ? noSignal() : answer);
+      await door.refresh(dayId);
+      expect(door.view(dayId).counts).toMatchObject({ inside: 2 + 1 + 3 + 2 + 4, expected: 5 });
+    }
+  });
+
+  test('says that it has left the door, unless check-ins are still to come from it', async () => {
+    const phone = scriptedPhone();
+    const door = await phone.startWith([asha]);
+    const pathsAfterLeaving = async () => {
+      phone.requests.length = 0;
+      door.leave(dayId);
+      await door.prepare(dayId);
+      return phone.requests.map(({ path }) => path.split('/').pop());
+    };
+    const standby = 'scan-roster?since=cursor1&standby=true';
+    expect(await pathsAfterLeaving()).toEqual(['leave', standby]);
+    await admitAndDrain(door, asha);
+    expect(await pathsAfterLeaving()).toEqual([standby]);
   });
 
   test('keeps a walk-in through a restart, and sends it with its door time', async () => {
@@ -231,7 +264,7 @@ describe('the saved roster', () => {
       });
       expect(doorCodeVerdict(doorCode(guests[1].qrToken), day).kind).toBe('replaced');
     }
-    expect(door.view(dayId).counts).toEqual({ guests: 399, people: 798, guestsIn: 398, peopleIn: 398 });
+    expect(door.view(dayId).counts).toMatchObject({ guests: 399, people: 798, guestsIn: 398, peopleIn: 398 });
     expect((await phone.storage.getAllKeys()).filter((key) => key.includes('/rosters/'))).toHaveLength(2);
   });
 

@@ -1,6 +1,6 @@
 /**
- * Check-ins that the server did not simply take, as
- * `{id, name, count, counted, scannedAt, timeZone, refusal: {code}, checkedInAt?}`.
+ * Check-ins whose people the server did not all count on their card, as
+ * `{id, name, count, counted, extra?, scannedAt, timeZone, refusal: {code}, checkedInAt?}`.
  */
 export function createNotices(records) {
   let notices = [];
@@ -14,8 +14,8 @@ export function createNotices(records) {
     },
 
     /** A notice has its operation's id, so a replay cannot raise it twice. */
-    raise({ id, name, count, scannedAt, timeZone }, { refusal, counted, checkIn }) {
-      const notice = { id, name, count, counted, scannedAt, timeZone, refusal, checkedInAt: checkIn?.checkedInAt };
+    raise({ id, name, count, scannedAt, timeZone }, { checkIn, ...outcome }) {
+      const notice = { id, name, count, scannedAt, timeZone, ...outcome, checkedInAt: checkIn?.checkedInAt };
       notices = [...notices.filter((other) => other.id !== id), notice];
       return records.save(notice);
     },

@@ -1,6 +1,6 @@
 /**
  * Check-ins made on this device, in order. An operation is
- * `{id, order, dayId, action, guestId, name, count, insideAfter, scannedAt, qrToken?, heldAt?, outcome?}`, and its
+ * `{id, order, dayId, action, guestId, name, count, byName, scannedAt, qrToken?, heldAt?, outcome?}`, and its
  * action is `checkin`, `more`, `walk_in` (which has no guest) or `repeat`.
  * A repeat only tells the hosts that a card was turned away, so it does not count as a check-in that waits.
  * An operation stays after its outcome is known, until a roster that includes it is saved; else a restart could forget it.
@@ -47,16 +47,19 @@ export function createQueue(records) {
   };
 }
 
-/** A guest of the roster as they stand after this device's `operations` on them. */
+/** A guest of the roster as they stand after those of this device's `operations` that the roster lacks. */
 export const afterOperations = (guest, operations) => operations.reduce(afterOperation, guest);
 
-function afterOperation(guest, { action, count, insideAfter, scannedAt, outcome }) {
+function afterOperation(guest, { action, count, byName, scannedAt, outcome }) {
   if (outcome) return { ...guest, ...outcome.checkIn };
-  // When only the answer was lost, the roster has these people already.
-  if (action === 'repeat' || guest.checkedInCount >= insideAfter) return guest;
+  if (action === 'repeat') return guest;
   return {
     ...guest,
-    checkedInAt: guest.checkedInAt ?? scannedAt,
+    ...(!guest.checkedInAt && { checkedInAt: scannedAt, checkedInByName: byName }),
     checkedInCount: Math.min(guest.partySize, guest.checkedInCount + count),
   };
 }
+
+/** How many people an operation lets in. */
+export const peopleLetIn = ({ count = 0, outcome }) =>
+  outcome ? (outcome.counted ?? 0) + (outcome.extra ?? 0) : count;

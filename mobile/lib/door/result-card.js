@@ -13,7 +13,9 @@ export function cardFor({ judge, admission, lookUp }, day) {
   if (admission) return cardAfterAdmission(admission, judge, day);
   const verdict = day.phase === 'ready' ? judge(day) : { kind: 'no_roster' };
   if (lookUp === 'running' && isMiss(verdict)) return { kind: 'checking' };
-  return verdict.kind === 'unknown' ? { ...verdict, isListFresh: lookUp === 'answered' } : verdict;
+  return verdict.kind === 'unknown'
+    ? { ...verdict, isListFresh: lookUp === 'answered', syncedAt: day.syncedAt }
+    : verdict;
 }
 
 function cardAfterAdmission({ guest, count, stage, outcome }, judge, day) {
@@ -29,14 +31,24 @@ function cardAfterAdmission({ guest, count, stage, outcome }, judge, day) {
   return { kind: 'refused', guest, refusal };
 }
 
-/** What a red card lets this user do next: `switch`, `search`, `walkIn`. `dayIds` are the days that they may open. */
-export function offersOn({ kind, dayId, code }, { isHost = false, dayIds = [] } = {}) {
-  if (!RED_KINDS.includes(kind)) return [];
+/** How many this user may let in from a card. A host may check in the guest of a replaced one. */
+export function admissible({ kind, guest, outside = 0 }, { isHost = false } = {}) {
+  return kind === 'replaced' && isHost ? guest.partySize - guest.checkedInCount : outside;
+}
+
+/** What else a card lets this user do: `switch`, `search`, `walkIn`, `extra`. `dayIds` are the days that they may open. */
+export function offersOn(card, role = {}) {
+  const { kind, dayId, code, guest, isWalkIn } = card;
+  const { isHost = false, dayIds = [] } = role;
+  const isAllIn = ['admitted', 'already_in'].includes(kind) && !isWalkIn && guest.checkedInCount >= guest.partySize;
   return [
     kind === 'other_day' && dayIds.includes(dayId) && 'switch',
     kind === 'unknown' && code && 'search',
-    isHost && 'walkIn',
+    isHost && RED_KINDS.includes(kind) && admissible(card, role) === 0 && 'walkIn',
+    isHost && isAllIn && 'extra',
   ].filter(Boolean);
 }
 
-export const hasButton = (card, role) => card.outside > 0 || offersOn(card, role).length > 0;
+/** Whether a card waits for the volunteer's answer, so that the next guest's must not replace it. */
+export const awaitsAnswer = (card, role) =>
+  admissible(card, role) > 0 || (RED_KINDS.includes(card.kind) && offersOn(card, role).length > 0);

@@ -1,7 +1,7 @@
 import { doorCode } from '@karibu/rules/door-code.js';
 import { createNearSearch } from '@karibu/rules/name-search.js';
 
-const FIELDS = ['id', 'name', 'partySize', 'qrToken', 'checkedInAt', 'checkedInCount'];
+const FIELDS = ['id', 'name', 'partySize', 'qrToken', 'checkedInAt', 'checkedInCount', 'checkedInByName'];
 
 /** Adds a guest to `counts`, or with a `sign` of -1 takes them out. */
 export function tally(counts, guest, sign) {
@@ -60,8 +60,8 @@ export function createRoster(guests) {
   /** A guest as they are stored: their `FIELDS`, and then the tokens of their replaced cards. */
   const toRow = (guest) => [...FIELDS.map((field) => guest[field]), ...(oldTokensById.get(guest.id) ?? [])];
 
-  function putRow([id, name, partySize, qrToken, checkedInAt, checkedInCount, ...oldTokens]) {
-    put({ id, name, partySize, qrToken, checkedInAt, checkedInCount });
+  function putRow([id, name, partySize, qrToken, checkedInAt, checkedInCount, checkedInByName, ...oldTokens]) {
+    put({ id, name, partySize, qrToken, checkedInAt, checkedInCount, checkedInByName });
     for (const oldToken of oldTokens) retire({ qrToken: oldToken, guestId: id });
   }
 

@@ -1,8 +1,8 @@
 import { keysUnder, readItem } from './records.js';
 import { createRoster } from './roster.js';
-import { ROSTER_HEAD } from './stored-formats.js';
+import { ROSTER_HEAD, rowsUnder } from './stored-formats.js';
 
-// Android cannot read back a value over 2 MB. This many of the longest names come to half of that.
+// Android cannot read back a value over 2 MB. This many rows with the longest names stay under that.
 const ROWS_PER_PIECE = 2_000;
 const MOST_CHANGES = 300;
 
@@ -67,9 +67,9 @@ export function createSavedRoster({ storage, key, newId }) {
       if (!head || pieces.includes(null)) return null;
 
       const roster = createRoster([]);
-      for (const piece of pieces) JSON.parse(piece).forEach(roster.putRow);
+      for (const piece of pieces) rowsUnder(head, JSON.parse(piece)).forEach(roster.putRow);
       head.removedIds.forEach(roster.remove);
-      head.rows.forEach(roster.putRow);
+      rowsUnder(head, head.rows).forEach(roster.putRow);
       // Changes would never bring back the guests that a damaged piece has lost.
       if ('size' in head && head.size !== roster.counts.guests) return null;
       for (const id of [...head.removedIds, ...head.rows.map(([id]) => id)]) changedIds.add(id);

@@ -13,16 +13,17 @@ const notCounted = (code) => ({ counted: 0, refusal: { code } });
  * and goes once `isOpen(dayId)` says that the day has been given back.
  */
 export function createSender({ queue, notices, calls, clock, deviceNow, isOpen, beforeSending, onChange }) {
-  const [refusedAt, outcomeListeners] = [new Map(), new Map()];
+  const [refusedAt, watchers] = [new Map(), new Map()];
   const isExpired = ({ heldAt }) => Date.parse(clock.now()) - Date.parse(heldAt) > HELD_AT_MOST_MS;
   const tell = (operation, outcome) => operation.action !== 'repeat' && notices.raise(operation, outcome);
 
   async function settle(operation, outcome) {
-    if (outcome.refusal) await tell(operation, outcome);
+    // When another gate had the party first and all of these fitted too, nothing is wrong.
+    if (outcome.refusal && outcome.counted !== operation.count) await tell(operation, outcome);
     else if (notices.all().some(({ id }) => id === operation.id)) await notices.dismiss([operation.id]);
     await queue.settle(operation, outcome);
-    outcomeListeners.get(operation.id)?.(outcome);
-    outcomeListeners.delete(operation.id);
+    watchers.get(operation.id)?.resolve(outcome);
+    watchers.delete(operation.id);
     onChange();
   }
 
@@ -38,12 +39,20 @@ export function createSender({ queue, notices, calls, clock, deviceNow, isOpen, 
   const isDue = ({ id, dayId, heldAt }) =>
     !heldAt || (isOpen(dayId) && !(Math.abs(deviceNow() - refusedAt.get(id)) < HELD_RETRY_MS));
 
+  /** People who are refused while the volunteer still has them at the gate are turned away. Any others have gone in. */
+  async function post(operation) {
+    const isAtGate = watchers.get(operation.id)?.isAtGate;
+    if (!isAtGate?.()) return calls.post(operation);
+    const outcome = await calls.post({ ...operation, provisional: true });
+    return outcome?.counted < operation.count && !isAtGate() ? calls.post(operation) : outcome;
+  }
+
   /** Posts what waits, in order, and stops at the first operation that gets no answer from Karibu. */
   const drain = oneAtATime(async () => {
     await beforeSending();
     for (const operation of queue.unsent()) {
       if (isDue(operation)) {
-        const outcome = await calls.post(operation);
+        const outcome = await post(operation);
         if (!outcome) return;
         await (outcome.isShutOut ? hold(operation) : settle(operation, outcome));
       }
@@ -56,5 +65,7 @@ export function createSender({ queue, notices, calls, clock, deviceNow, isOpen, 
     for (const operation of expired) await settle(operation, notCounted('expired'));
   }
 
-  return { drain, expire, outcomeOf: (id) => new Promise((resolve) => outcomeListeners.set(id, resolve)) };
+  const outcomeOf = (id, isAtGate) => new Promise((resolve) => watchers.set(id, { resolve, isAtGate }));
+
+  return { drain, expire, outcomeOf };
 }

@@ -1,6 +1,7 @@
 import { memoryStorage } from '@/testing/door/memory-storage';
 import { DAY, guestNumber, rosterAnswer, scriptedPhone, SERVER_TIME } from '@/testing/door/scripted-door';
-import RELEASED from '@/testing/door/storage-0.1.0.json';
+import RECORDS_1 from '@/testing/door/storage-0.1.0.json';
+import RECORDS_2 from '@/testing/door/storage-records-2.json';
 
 const { dayId } = DAY;
 const guests = [guestNumber(1), guestNumber(2)];
@@ -25,15 +26,20 @@ function failReads({ storage }, call, times) {
   return () => (left = 0);
 }
 
-test('what release 0.1.0 left on a phone opens whole, and its check-ins are sent', async () => {
+const THE_BAND = [`/days/${dayId}/walk-ins`, { opId: 'op7', name: 'The band', count: 4, scannedAt: SERVER_TIME }];
+
+test.each([
+  [1, RECORDS_1, []],
+  [2, RECORDS_2, [THE_BAND]],
+])('records of version %i open whole, and their check-ins are sent', async (_, records, walkIns) => {
   const phone = scriptedPhone();
   phone.time -= 60_000;
-  for (const [key, text] of Object.entries(RELEASED)) await phone.storage.setItem(key, text);
+  for (const [key, text] of Object.entries(records)) await phone.storage.setItem(key, text);
   const door = await phone.restart();
   expect([door.now(), door.view(dayId).counts.peopleIn]).toEqual([SERVER_TIME, 6]);
   expect(await door.gates.load()).toEqual([{ id: 'event1', dayId, openedAt: SERVER_TIME }]);
   expect(door.backlog()).toMatchObject({
-    waiting: 3,
+    waiting: 3 + walkIns.length,
     notices: [{ name: 'Rehema', counted: 0, refusal: { code: 'already_checked_in' } }],
   });
 
@@ -45,19 +51,33 @@ test('what release 0.1.0 left on a phone opens whole, and its check-ins are sent
     ['/guests/guest2/checkin', { ...sent, opId: 'op4', count: 1 }],
     ['/guests/guest2/checkin/more', { ...sent, opId: 'op5', count: 2 }],
     ['/guests/guest3/checkin', { scannedAt: SERVER_TIME, opId: 'op6', repeat: true }],
+    ...walkIns,
   ]);
   await door.refresh(dayId);
   expect(phone.requests.at(-1).path).toBe(`/days/${dayId}/scan-roster`);
+});
+
+test('a roster of version 2 keeps its replaced cards, and is saved anew from the next whole list', async () => {
+  const phone = scriptedPhone();
+  for (const [key, text] of Object.entries(RECORDS_2)) await phone.storage.setItem(key, text);
+  const door = await phone.restart();
+  const holders = [1, 2].map((number) => door.view(dayId).replacedByToken(`replaced${number}`.padEnd(22, '_')).guest);
+  expect(holders.map(({ name }) => name)).toEqual(['Asha', 'Juma']);
+
+  const inside = guestNumber(4, { checkedInAt: SERVER_TIME, checkedInCount: 1, checkedInByName: 'Pendo' });
+  phone.answer = () => rosterAnswer([inside]);
+  await door.refresh(dayId);
+  expect((await phone.restart()).view(dayId).all()).toEqual([inside]);
 });
 
 test('every record carries a version, and a piece of a roster goes by its head', async () => {
   const { storage } = await usedPhone();
   const records = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
   const versions = records.map((text) => JSON.parse(text)).flatMap((record) => (record.length ? [] : [record.version]));
-  expect(versions).toEqual([2, 2, 2, 2, 2]);
+  expect(versions.sort()).toEqual([2, 2, 2, 2, 3]);
 });
 
-test.each(['{"id":"op', 'null', '7e400', '[]', '[[1]]', '{"version":2,"id":"x"}', '{"version":3}'])(
+test.each(['{"id":"op', 'null', '7e400', '[]', '[[1]]', '{"version":2,"id":"x"}', '{"version":4}'])(
   'any one record that reads %s is passed over',
   async (damage) => {
     const keys = [...(await (await usedPhone()).storage.getAllKeys()), 'door/juma/notices/x'];

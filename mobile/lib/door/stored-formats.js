@@ -1,5 +1,4 @@
 // How the door's records lie on the device. Each is JSON with a `version`; one without is of version 1.
-const VERSION = 2;
 
 const isText = (value) => typeof value === 'string';
 const isTime = (value) => isText(value) && !Number.isNaN(Date.parse(value));
@@ -12,15 +11,20 @@ const NEEDS_BY_ACTION = new Map([
   ['walk_in', ({ name, count }) => isText(name) && isCount(count)],
 ]);
 
-function format({ isWhole, fromVersion1 = (record) => record }) {
+const unchanged = (record) => record;
+
+/** The first of `upgrades` takes a record from version 1 to 2, and so on to the version that is written now. */
+function format({ isWhole, upgrades = [unchanged] }) {
+  const latest = upgrades.length + 1;
   return {
-    write: (record) => JSON.stringify({ version: VERSION, ...record }),
+    write: (record) => JSON.stringify({ version: latest, ...record }),
     /** The record, or null for none, a damaged one, or one that only a newer app can read. */
     read(text) {
       try {
         const stored = JSON.parse(text);
-        const { version, ...record } = stored.version ? stored : { ...fromVersion1(stored), version: VERSION };
-        return version === VERSION && isWhole(record) ? record : null;
+        const from = stored.version ?? 1;
+        const { version, ...record } = upgrades.slice(from - 1).reduce((older, upgrade) => upgrade(older), stored);
+        return from <= latest && isWhole(record) ? record : null;
       } catch {
         return null;
       }
@@ -34,13 +38,11 @@ export const OPERATION = format({
     isCount(operation.order) &&
     isTime(operation.scannedAt) &&
     NEEDS_BY_ACTION.get(operation.action)?.(operation),
-  fromVersion1: (operation) =>
-    operation.action === 'checkin' ? { ...operation, insideAfter: operation.count } : operation,
 });
 
 export const NOTICE = format({
   isWhole: ({ id, name, scannedAt, refusal }) => [id, name, refusal.code].every(isText) && isTime(scannedAt),
-  fromVersion1: (notice) => ({ ...notice, counted: 0, refusal: { code: notice.refusal.code } }),
+  upgrades: [(notice) => ({ ...notice, counted: 0, refusal: { code: notice.refusal.code } })],
 });
 
 export const LAST_GATE = format({
@@ -49,7 +51,7 @@ export const LAST_GATE = format({
 
 export const CLOCK = format({
   isWhole: ({ offset }) => Number.isFinite(offset) && !Number.isNaN(new Date(offset).getTime()),
-  fromVersion1: (offset) => ({ offset }),
+  upgrades: [(offset) => ({ offset })],
 });
 
 export const ROSTER_HEAD = format({
@@ -57,6 +59,10 @@ export const ROSTER_HEAD = format({
     [details.eventId, details.dayId, details.timeZone].every(isText) &&
     isTime(details.syncedAt) &&
     [details.otherDays, pieceKeys, rows, removedIds].every(Array.isArray),
-  // It kept no replaced cards, which only a whole list brings.
-  fromVersion1: (head) => ({ ...head, details: { ...head.details, cursor: undefined } }),
+  // What older heads lack comes only with a whole list, so their cursor is dropped.
+  upgrades: [unchanged, (head) => ({ ...head, hasOldRows: true, details: { ...head.details, cursor: undefined } })],
 });
+
+/** The `rows` of a head or of its pieces, as they are written now. Before version 3 they had no `checkedInByName`. */
+export const rowsUnder = ({ hasOldRows }, rows) =>
+  hasOldRows ? rows.map((row) => [...row.slice(0, 6), null, ...row.slice(6)]) : rows;

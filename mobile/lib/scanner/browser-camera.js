@@ -33,23 +33,45 @@ async function readCodes(video, track, onScan) {
   return hasFilmed;
 }
 
+// Older browsers cannot say which way a camera faces, but Android's name it in English.
+const facesUser = (device) => device.getCapabilities?.().facingMode?.includes('user') || /front/i.test(device.label);
+
+/** The ids of the cameras that do not face the user. A browser lists them only once one is running. */
+async function rearCameras() {
+  const devices = await navigator.mediaDevices.enumerateDevices();
+  return devices
+    .filter((device) => device.kind === 'videoinput' && device.deviceId && !facesUser(device))
+    .map(({ deviceId }) => deviceId);
+}
+
+/** The stream of the chosen `camera`, or of the browser's own choice when there is none or it will not start. */
+function openCamera(camera) {
+  const open = (video) => navigator.mediaDevices.getUserMedia({ video });
+  if (!camera) return open({ facingMode: 'environment' });
+  return open({ deviceId: { exact: camera } }).catch((error) =>
+    error.name === 'NotAllowedError' ? Promise.reject(error) : openCamera(),
+  );
+}
+
 /**
  * Films into `video` and reads codes, until the function that it returns is called. It asks for the camera itself
  * each time, and never about the permission: Safari lets a grant lapse, and Safari 15 cannot be asked.
  */
-export function runCamera(video, { onTrack, onScan, onProblem }) {
+export function runCamera(video, { camera, onRunning, onScan, onProblem }) {
   let isWanted = true;
   let track;
 
   async function run() {
     // A track that the browser ended is asked for again.
     while (isWanted) {
-      const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
+      const stream = await openCamera(camera);
       [track] = stream.getVideoTracks();
       if (!isWanted) return;
       video.srcObject = stream;
       video.play().catch(() => {});
-      onTrack(track);
+      const cameras = await rearCameras();
+      if (!isWanted) return;
+      onRunning({ track, cameras });
       if (!(await readCodes(video, track, onScan))) throw new Error('The camera ended at once.');
     }
   }

@@ -7,6 +7,8 @@ let audio;
 /** A browser plays nothing until the page is touched, and Safari stops again after a call or a locked screen. */
 export function prepareSounds() {
   if (audio) return;
+  // On an iPhone, Web Audio obeys the mute switch unless the page says that it plays media.
+  if (navigator.audioSession) navigator.audioSession.type = 'playback';
   audio = new AudioContext();
   for (const gesture of ['click', 'keydown']) document.addEventListener(gesture, wake, { capture: true });
 }

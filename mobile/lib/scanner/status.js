@@ -14,15 +14,15 @@ function describeReadiness({ phase, saveFailed, counts }, { canDecode, isAppSave
   return { tone: 'good', icon: 'checkmark-circle', text: t('door.status.ready', { count: counts.guests }) };
 }
 
-function describeSync({ phase, isInTouch, syncedAt }, place) {
-  const { t, now } = place;
+function describeSync({ phase, isInTouch, syncedAt }, wording) {
+  const { t, now } = wording;
   if (phase !== 'ready') return null;
   return isInTouch && Date.parse(now) - Date.parse(syncedAt) < OUT_OF_TOUCH_MS
     ? { tone: 'neutral', icon: 'cloud-done-outline', text: t('door.status.synced') }
     : {
         tone: 'warn',
         icon: 'cloud-offline-outline',
-        text: t('door.status.lastSynced', { time: doorTime(syncedAt, place) }),
+        text: t('door.status.lastSynced', { time: doorTime(syncedAt, wording) }),
       };
 }
 
@@ -32,8 +32,8 @@ function describeBacklog({ waiting, unsaved }, t) {
 }
 
 /** The parts of the status line, each `{tone, icon, text}` where there is something to say. */
-export const describeStatus = ({ day, device, backlog }, place) => ({
-  readiness: describeReadiness(day, device, place.t),
-  sync: describeSync(day, place),
-  backlog: describeBacklog(backlog, place.t),
+export const describeStatus = ({ day, device, backlog }, wording) => ({
+  readiness: describeReadiness(day, device, wording.t),
+  sync: describeSync(day, wording),
+  backlog: describeBacklog(backlog, wording.t),
 });

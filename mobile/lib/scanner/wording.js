@@ -1,12 +1,13 @@
-// What the door says, kept apart from how it is drawn. `place` is `{t, language, now, timeZone, syncedAt}`.
+// What the door says, kept apart from how it is drawn. `wording` is that of `useWording`.
 import { localDate } from '@karibu/rules/local-time.js';
-import { dayName, shortDate, spokenTime } from '@karibu/rules/spoken-time.js';
+import { dayName } from '@karibu/rules/spoken-time.js';
+import { languageOf, shortDateInWords, timeInWords } from '@/lib/words';
 
 /** "17:42" at the venue, or "17:42 on Fri 11 Jun" when that is not today there. */
-export function doorTime(instant, { t, language, timeZone, now }) {
-  const time = spokenTime(instant, timeZone, language);
+export function doorTime(instant, { t, timeZone, now }) {
+  const time = timeInWords(instant, timeZone, t);
   const isToday = localDate(instant, timeZone) === localDate(now, timeZone);
-  return isToday ? time : t('door.onDate', { time, date: shortDate(instant, timeZone, language) });
+  return isToday ? time : t('door.onDate', { time, date: shortDateInWords(instant, timeZone, t) });
 }
 
 export const partyLine = ({ partySize, checkedInCount }, t) =>
@@ -31,16 +32,20 @@ function admitted({ stage, isWalkIn }, { t }) {
   return stage === 'posting' ? { ...said, icon: 'ellipsis-horizontal-circle' } : said;
 }
 
-function alreadyIn({ guest, outside, count, counted }, place) {
-  const { t } = place;
-  const title = t('door.card.alreadyIn', { time: doorTime(guest.checkedInAt, place) });
-  if (counted > 0) return say('caution', title, t('door.card.someFitted', { counted, wanted: count }));
-  return say('caution', title, t(outside > 0 ? 'door.card.admitTheRest' : 'door.card.allInside'));
+function alreadyIn({ guest, outside, count, counted, isForHost }, wording) {
+  const { t } = wording;
+  const title = t('door.card.alreadyIn', { time: doorTime(guest.checkedInAt, wording) });
+  const whenAllIn = isForHost ? 'door.card.cardIsUsed' : 'door.card.allInside';
+  const advice = t(outside > 0 ? 'door.card.admitTheRest' : whenAllIn);
+  return {
+    ...say('caution', title, counted > 0 ? t('door.card.someFitted', { counted, wanted: count }) : advice),
+    by: guest.checkedInByName && t('door.card.letInBy', { name: guest.checkedInByName }),
+  };
 }
 
-function unknown({ code, isListFresh }, place) {
-  const { t } = place;
-  const onOldList = () => t('door.card.notOnSavedList', { time: doorTime(place.syncedAt, place) });
+function unknown({ code, isListFresh, syncedAt }, wording) {
+  const { t } = wording;
+  const onOldList = () => t('door.card.notOnSavedList', { time: doorTime(syncedAt, wording) });
   if (code)
     return say('stop', t('door.card.noSuchCode', { code }), isListFresh ? t('door.card.checkDigits') : onOldList());
   if (isListFresh) return say('stop', t('door.card.invalid'), t('door.card.notOnList'));
@@ -52,9 +57,10 @@ const CARDS = {
   admitted,
   already_in: alreadyIn,
   unknown,
-  replaced: (_, { t }) => say('stop', t('door.card.replaced'), t('door.card.askHost')),
-  other_day: (day, { t, language }) =>
-    say('stop', t('door.card.invitedTo', { day: dayName(day, language) }), t('door.card.otherDay')),
+  replaced: ({ isForHost }, { t }) =>
+    say('stop', t('door.card.replaced'), t(isForHost ? 'door.card.checkWho' : 'door.card.askHost')),
+  other_day: (day, { t }) =>
+    say('stop', t('door.card.invitedTo', { day: dayName(day, languageOf(t)) }), t('door.card.otherDay')),
   other_event: (_, { t }) => say('stop', t('door.card.invalid'), t('door.card.otherEvent')),
   invalid: (_, { t }) => say('stop', t('door.card.invalid'), t('door.card.notACard')),
   refused: ({ refusal }, { t }) =>
@@ -63,18 +69,21 @@ const CARDS = {
   no_roster: (_, { t }) => say('neutral', t('door.card.cannotCheck'), t('door.card.noList')),
 };
 
-/** `{tone, icon, title, detail?}` for a card of the desk. */
-export const describeCard = (card, place) => CARDS[card.kind](card, place);
+/** `{tone, icon, title, by?, detail?}` for a card of the desk. */
+export const describeCard = (card, wording) => CARDS[card.kind](card, wording);
 
-export function describeNotice({ refusal, count, counted, checkedInAt, scannedAt, timeZone }, place) {
-  const { t } = place;
-  const timeOf = (instant) => doorTime(instant, { ...place, timeZone });
+export function describeNotice({ refusal, name, count, counted, extra, checkedInAt, scannedAt, timeZone }, wording) {
+  const { t } = wording;
+  const timeOf = (instant) => doorTime(instant, { ...wording, timeZone });
   const time = timeOf(scannedAt);
-  const fitted = t('door.notices.fitted', { counted, wanted: count });
   if (refusal.code === 'no_access') return t('door.notices.held', { time });
-  if (refusal.code === 'already_checked_in') {
-    const elsewhere = t('door.notices.elsewhere', { earlier: timeOf(checkedInAt), time });
-    return counted > 0 ? `${elsewhere} ${fitted}` : elsewhere;
-  }
-  return `${counted > 0 ? fitted : t('door.notices.notRecorded', { time })} ${reasonFor(refusal, t)}`;
+  if (refusal.code === 'hosts_only') return t('door.notices.hostMustAdd', { name, count, time });
+  const isElsewhere = refusal.code === 'already_checked_in';
+  const sentences = [
+    isElsewhere ? t('door.notices.elsewhere', { earlier: timeOf(checkedInAt), time }) : reasonFor(refusal, t),
+    counted > 0 && t('door.notices.fitted', { counted, wanted: count }),
+    extra > 0 && t('door.notices.apart', { count: extra }),
+    !isElsewhere && !counted && !extra && t('door.notices.notRecorded', { time }),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }

@@ -40,6 +40,7 @@ const ANSWERS = {
   '/events': [{ id: eventId, title: 'Our wedding', role: 'scanner' }],
   [`/events/${eventId}/days`]: [{ id: dayId, eventId, label: 'Wedding' }],
   [`/days/${dayId}/scan-roster`]: rosterAnswer([asha, juma]).body,
+  [`/days/${dayId}/gates/leave`]: {},
   [`/guests/${asha.id}/checkin`]: { ...asha, checkedInAt: '2027-06-12T14:42:00.000Z', checkedInCount: 2 },
   [`/guests/${juma.id}/checkin`]: juma,
 };
@@ -48,7 +49,8 @@ const connect = (changes) =>
   answerWith(({ url }) => ({ status: 200, data: { ...ANSWERS, ...changes }[url.split('?')[0]] }));
 const camera = () => screen.UNSAFE_getByType('CameraView');
 const scan = (data) => act(async () => camera().props.onBarcodeScanned({ data }));
-const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
+const findEnabled = (name, role = 'button') => screen.findByRole(role, { name, disabled: false });
+const press = async (name, role) => fireEventAsync.press(await findEnabled(name, role));
 
 let sessions = 0;
 async function openDoor(permission = { status: 'granted', granted: true }) {
@@ -109,6 +111,18 @@ test('the torch lights, and a camera that does not start says so and can be trie
   await screen.findByText('On the list');
 });
 
+test('an iPhone steps through its lenses, and goes back to its own choice when one does not start', async () => {
+  await openDoor();
+  expect(screen.queryByRole('button', { name: 'Change camera' })).toBeNull();
+  await act(async () => camera().props.onAvailableLensesChanged({ lenses: ['Back Camera', 'Back Ultra Wide Camera'] }));
+  await press('Change camera');
+  await press('Change camera');
+  expect(camera().props.selectedLens).toBe('Back Ultra Wide Camera');
+  await act(async () => camera().props.onMountError({ message: 'In use' }));
+  await press('Try again');
+  expect(camera().props.selectedLens).toBeUndefined();
+});
+
 test('the queue drains when the server answers, though netinfo says nothing of it', async () => {
   await openDoor();
   await act(async () => {
@@ -116,7 +130,7 @@ test('the queue drains when the server answers, though netinfo says nothing of i
     NetInfo.addEventListener.mock.calls.forEach(([listener]) => listener({ type: 'none', isConnected: false }));
   });
   await scan(cardOf(asha));
-  fireEvent.press(screen.getByRole('button', { name: 'Check in' }));
+  fireEvent.press(await findEnabled('Check in'));
   await screen.findByText('Checked in, will sync', {}, { timeout: 2_000 });
   expect(screen.getByText('1 check-in waiting')).toBeTruthy();
 

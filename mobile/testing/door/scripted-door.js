@@ -14,6 +14,7 @@ export const guestNumber = (number, fields) => ({
   qrToken: `token${number}`.padEnd(22, '_'),
   checkedInAt: null,
   checkedInCount: 0,
+  checkedInByName: null,
   ...fields,
 });
 
@@ -50,8 +51,9 @@ export function scriptedPhone(storage = memoryStorage()) {
     start: (userId = 'juma') =>
       createDoor({
         userId,
+        userName: () => 'Zawadi',
         storage,
-        api,
+        api: { ...api, postOnLeaving: api.post },
         deviceNow: () => phone.time,
         newId: () => `id${(lastId += 1)}`,
       }),

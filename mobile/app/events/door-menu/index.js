@@ -5,7 +5,6 @@ import { dayName } from '@karibu/rules/spoken-time.js';
 import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { DoorSettings } from '@/components/door/DoorSettings';
-import { translated } from '@/components/language/translated';
 import { LeaveEventButton } from '@/components/team/LeaveEventButton';
 import { PendingInvitations } from '@/components/team/PendingInvitations';
 import { ChoiceChips } from '@/components/ui/Chips';
@@ -77,4 +76,4 @@ const DoorMenuScreen = () => {
   );
 };
 
-export default translated(DoorMenuScreen);
+export default DoorMenuScreen;

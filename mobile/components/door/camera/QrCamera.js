@@ -1,8 +1,8 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
+import { forgetChosenCamera, NextCameraButton, TorchButton, useChosenCamera } from './CameraButtons';
 import { NoCamera } from './NoCamera';
-import { TorchButton } from './TorchButton';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 const START_WAIT_MS = 6_000;
@@ -22,7 +22,8 @@ function useCameraAccess(isWanted) {
   return { permission, ask };
 }
 
-const Lens = ({ isLit, onScan, setFailed }) => {
+const Lens = ({ isLit, onScan, onCameras, setFailed }) => {
+  const camera = useChosenCamera();
   const [isReady, setReady] = useState(false);
   // While another app holds the camera, Android reports no error: it just never says that the camera is ready.
   useEffect(() => {
@@ -34,6 +35,8 @@ const Lens = ({ isLit, onScan, setFailed }) => {
     <CameraView
       style={StyleSheet.absoluteFill}
       facing="back"
+      selectedLens={camera ?? undefined}
+      onAvailableLensesChanged={({ lenses }) => onCameras(lenses)}
       enableTorch={isLit}
       barcodeScannerSettings={QR_ONLY}
       onBarcodeScanned={({ data }) => onScan(data)}
@@ -48,6 +51,8 @@ export const QrCamera = ({ isOn, onScan, onSearch, children }) => {
   const { permission, ask } = useCameraAccess(isOn);
   const [hasFailed, setFailed] = useState(false);
   const [isLit, setLit] = useState(false);
+  // Only iOS lists its lenses. On Android, expo-camera leaves the choice to the system.
+  const [cameras, setCameras] = useState([]);
   // The volunteer may be away closing the other app.
   if (hasFailed && !isOn) setFailed(false);
 
@@ -55,11 +60,17 @@ export const QrCamera = ({ isOn, onScan, onSearch, children }) => {
     const [problem, onMend] = permission.canAskAgain ? ['refused', ask] : ['blocked', () => Linking.openSettings()];
     return <NoCamera problem={problem} onMend={onMend} onSearch={onSearch} />;
   }
-  if (hasFailed) return <NoCamera problem="failed" onMend={() => setFailed(false)} onSearch={onSearch} />;
+  function tryAgain() {
+    forgetChosenCamera();
+    setFailed(false);
+  }
+
+  if (hasFailed) return <NoCamera problem="failed" onMend={tryAgain} onSearch={onSearch} />;
   return (
     <>
-      {permission && isOn && <Lens isLit={isLit} onScan={onScan} setFailed={setFailed} />}
+      {permission && isOn && <Lens isLit={isLit} onScan={onScan} onCameras={setCameras} setFailed={setFailed} />}
       {children}
+      <NextCameraButton cameras={cameras} />
       <TorchButton isLit={isLit} onChange={setLit} />
     </>
   );

@@ -1,17 +1,18 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { runCamera } from '@/lib/scanner/browser-camera';
+import { forgetChosenCamera, NextCameraButton, TorchButton, useChosenCamera } from './CameraButtons';
 import { NoCamera } from './NoCamera';
-import { TorchButton } from './TorchButton';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 const Lens = ({ isLit, setLit, onScan, onProblem, children }) => {
   const video = useRef();
-  const [track, setTrack] = useState();
+  const camera = useChosenCamera();
+  const [{ track, cameras }, setRunning] = useState({ cameras: [] });
   const report = useEffectEvent((text) => onScan(text));
   useEffect(
-    () => runCamera(video.current, { onTrack: setTrack, onScan: (text) => report(text), onProblem }),
-    [onProblem],
+    () => runCamera(video.current, { camera, onRunning: setRunning, onScan: (text) => report(text), onProblem }),
+    [camera, onProblem],
   );
 
   // Older Firefox cannot say what a camera can do.
@@ -24,6 +25,7 @@ const Lens = ({ isLit, setLit, onScan, onProblem, children }) => {
     <>
       <video ref={video} aria-hidden muted playsInline style={FILL} />
       {children}
+      <NextCameraButton cameras={cameras} inUse={track?.getSettings().deviceId} />
       {hasTorch && <TorchButton isLit={isLit} onChange={setLit} />}
     </>
   );
@@ -35,7 +37,12 @@ export const QrCamera = ({ isOn, onSearch, ...lens }) => {
   const [isLit, setLit] = useState(false);
   if (problem && !isOn) setProblem(null);
 
+  function tryAgain() {
+    if (problem === 'failed') forgetChosenCamera();
+    setProblem(null);
+  }
+
   if (!window.isSecureContext) return <NoCamera problem="insecure" onSearch={onSearch} />;
-  if (problem) return <NoCamera problem={problem} onMend={() => setProblem(null)} onSearch={onSearch} />;
+  if (problem) return <NoCamera problem={problem} onMend={tryAgain} onSearch={onSearch} />;
   return isOn && <Lens {...lens} isLit={isLit} setLit={setLit} onProblem={setProblem} />;
 };

@@ -2,7 +2,6 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { DoorFrame } from '@/components/door/DoorFrame';
 import { DoorNotices } from '@/components/door/DoorNotices';
-import { translated } from '@/components/language/translated';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -36,4 +35,4 @@ const ChooseDoorScreen = () => {
   );
 };
 
-export default translated(ChooseDoorScreen);
+export default ChooseDoorScreen;

@@ -5,12 +5,11 @@ import { dayName } from '@karibu/rules/spoken-time.js';
 import { DoorDesk } from '@/components/door/DoorDesk';
 import { DoorFrame } from '@/components/door/DoorFrame';
 import { DoorNotices } from '@/components/door/DoorNotices';
-import { translated } from '@/components/language/translated';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { useBacklog, useDoorDay, useIsInForeground } from '@/hooks/door/useDoor';
-import { useGate, useKeepGate, useShift } from '@/hooks/door/useGate';
+import { useGate, useKeepGate, useOwnDoor, useShift } from '@/hooks/door/useGate';
 import { startAt } from '@/lib/shell/routes';
 
 const Gone = () => {
@@ -36,6 +35,7 @@ const ScannerHome = () => {
   const gate = useGate(eventId);
   const switchTo = (id) => router.setParams({ dayId: id });
   useKeepGate(gate, dayId, day);
+  useOwnDoor(gate, dayId, isInView && day.phase === 'gone', switchTo);
   useShift(gate, dayId, isInView && day.phase === 'ready', switchTo);
 
   const named = day.type ? day : (gate.days?.find(({ id }) => id === dayId) ?? day);
@@ -52,4 +52,4 @@ const ScannerHome = () => {
   );
 };
 
-export default translated(ScannerHome);
+export default ScannerHome;

@@ -22,18 +22,18 @@ const row = (tag, cells) => `<tr>${cells.map((cell) => `<${tag}>${text(cell)}</$
 export function printableList(eventTitle, day, { t, language }) {
   const { counts, syncedAt, timeZone } = day;
   const title = `${eventTitle}: ${dayName(day, language)}`;
-  const summary = t('door.print.summary', {
+  const summary = t('doorHosts.print.summary', {
     cards: counts.guests,
-    people: counts.people,
+    people: counts.expected,
     date: spokenDate(syncedAt, timeZone, language),
     time: spokenTime(syncedAt, timeZone, language),
   });
-  const headings = COLUMNS.map((column) => t(`door.print.columns.${column}`));
+  const headings = COLUMNS.map((column) => t(`doorHosts.print.columns.${column}`));
   const cellsOf = ({ name, partySize, qrToken, checkedInCount: count }) => [
     name,
     partySize,
     doorCode(qrToken),
-    count === 0 ? '☐' : t('door.print.inside', { count }),
+    count === 0 ? '☐' : t('doorHosts.print.inside', { count }),
   ];
   const collator = new Intl.Collator('en', { numeric: true });
   const guests = day.all().sort((a, b) => collator.compare(a.name, b.name));
