@@ -1,7 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, confirm, dayScreen, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import {
+  assertAccessible,
+  confirm,
+  dayScreen,
+  fill,
+  needsBrowser,
+  see,
+  seeButton,
+  seeNo,
+  tap,
+} from '../support/browser.js';
 import { sharedServer } from '../support/host.js';
+import { loseNextAnswer } from '../support/lost-answer.js';
 
 const host = sharedServer();
 const seeTotal = (page, total) => see(page.getByRole('group', { name: 'Total' }), new RegExp(`^TZS ${total}$`));
@@ -58,7 +69,7 @@ test("a guest's pledge is recorded, paid, and deleted, and the totals follow", n
   await save(page);
   await seeTotal(page, '60,000');
   await see(page, /^Received\s*TZS 10,000$/);
-  await see(page, /^Pledged\s*TZS 50,000$/);
+  await see(page, /^Still owed\s*TZS 50,000$/);
   await see(page, 'Not counted: 1 entry in another currency');
   const [pledge] = await owner.ok.get(`/days/${day.id}/contributions`);
   assert.equal(pledge.guestId, guest.id);
@@ -71,10 +82,91 @@ test("a guest's pledge is recorded, paid, and deleted, and the totals follow", n
   await page.getByRole('button', { name: 'Asha Mushi Mobile money' }).click();
   await fill(page, 'Note (optional)', 'Entered twice');
   await tap(page, 'Delete contribution');
-  await see(page, 'Mobile money of TZS 50,000 from Asha Mushi is deleted for good.');
+  await see(page, 'Asha Mushi · Mobile money · TZS 50,000');
   await confirm(page, 'Delete contribution');
   await seeTotal(page, '10,000');
   await seeNo(page, 'Asha Mushi');
+});
+
+async function withPledge(t) {
+  const wedding = await host(t);
+  const { owner, day } = wedding;
+  const list = `/days/${day.id}/contributions`;
+  const guest = await owner.ok.post(`/days/${day.id}/guests`, { name: 'Asha Mushi', phone: '0712000001' });
+  const pledge = await owner.ok.post(list, { kind: 'pledge', amount: 100_000, guestId: guest.id });
+  return { ...wedding, list, guest, pledge };
+}
+
+test('a pledge takes its payments from its row, and keeps them when it is deleted', needsBrowser, async (t) => {
+  const { open, day } = await withPledge(t);
+  const page = await open(dayScreen(day, 'contributions'));
+  await tap(page, 'Add payment: Asha Mushi');
+  await fill(page, 'Amount', '60,000');
+  await save(page);
+  await see(page, 'Still owed TZS 40,000');
+  await see(page, /^Received\s*TZS 60,000$/);
+  await seeTotal(page, '100,000');
+  await seeButton(page, 'Remind those who owe');
+  await assertAccessible(page);
+
+  await tap(page, 'Add payment: Asha Mushi');
+  await save(page);
+  await see(page, 'Paid in full');
+  await seeNo(page, 'Remind those who owe');
+
+  await page.getByRole('button', { name: 'Asha Mushi Pledge' }).click();
+  await tap(page, 'Delete contribution');
+  await see(page, 'The TZS 100,000 that was paid stays on the list.');
+  await confirm(page, 'Delete contribution');
+  await seeNo(page, 'Pays a pledge');
+  await seeTotal(page, '100,000');
+});
+
+test(
+  'money from a guest who has pledged starts as a payment, and can be made a gift apart',
+  needsBrowser,
+  async (t) => {
+    const { open, owner, day, guest, pledge, list } = await withPledge(t);
+    const page = await open(dayScreen(day, 'contributions'));
+    await tap(page, 'Add contribution');
+    await fill(page, 'From', 'ash');
+    await tap(page, /^Asha Mushi \+255/);
+    await see(page, 'Asha Mushi still owes TZS 100,000.');
+    await tap(page, 'A separate gift', 'radio');
+    await fill(page, 'Amount', '5,000');
+    await save(page);
+    await seeTotal(page, '105,000');
+
+    // The first try pays the pledge off, and the second must still be the same payment.
+    await page.goto(`/app${dayScreen(day, `guests/${guest.id}`)}`);
+    await tap(page, 'Add contribution');
+    await fill(page, 'Amount', '100,000');
+    await loseNextAnswer(page, list);
+    await tap(page, 'Save');
+    await see(page, 'Asha Mushi still owes TZS 0.');
+    await tap(page, 'Save');
+    await see(page, 'Paid in full');
+    assert.deepEqual(
+      (await owner.ok.get(list)).map(({ pledgeId }) => pledgeId),
+      [pledge.id, null, null],
+    );
+  },
+);
+
+test('contributions are found by name, kind or note', needsBrowser, async (t) => {
+  const { open, owner, day, list } = await withPledge(t);
+  await owner.ok.post(list, { kind: 'item', contributorName: 'Mjomba Ali', note: 'Two goats' });
+  const page = await open(dayScreen(day, 'contributions'));
+  for (const [query, found, other] of [
+    ['mushi', 'Asha Mushi', 'Mjomba Ali'],
+    ['goat', 'Mjomba Ali', 'Asha Mushi'],
+    ['pledge', 'Asha Mushi', 'Mjomba Ali'],
+    ['zzz', 'Nothing matches', 'Asha Mushi'],
+  ]) {
+    await page.getByRole('searchbox').fill(query);
+    await seeNo(page, other);
+    await see(page, found);
+  }
 });
 
 test('a contribution that could not be saved stays in the form', needsBrowser, async (t) => {

@@ -40,6 +40,9 @@ test('an event is saved when its card image fails, and a retry puts the image on
   assert.equal(event.cardImageKey, null);
   await tap(page, 'Try again');
   await seeNo(page, 'The card image was not uploaded');
+  await tap(page, 'Show the whole card image');
+  await page.getByRole('dialog').getByRole('img', { name: 'The card image' }).waitFor({ state: 'attached' });
+  await tap(page, 'Close');
 
   const [day] = await owner.ok.get(`/events/${event.id}/days`);
   const { cardUrl } = await owner.ok.post(`/days/${day.id}/guests`, { name: 'Asha', phone: '0712000001' });

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
+import { assertAccessible, dayScreen, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
 import { startGatewayStandIn } from '../support/gateway-stand-in.js';
 import { startLiveKaribu } from '../support/live.js';
 import { openApp } from '../support/open-app.js';
 import { startQuickServer } from '../support/quick-server.js';
 import { eventually } from '../support/waiting.js';
+import { createWedding } from '../support/wedding.js';
 
 const PRACTICE_CODE = '123456';
 
@@ -48,6 +49,39 @@ describe('signing in and starting up', needsBrowser, () => {
     await page.getByRole('tab', { name: 'Wedding', selected: true }).waitFor();
     await see(page, 'Practice mode: no SMS is sent');
     await assertAccessible(page);
+  });
+
+  test('a link that was opened while signed out opens after it, also after going back from a wrong number', async (t) => {
+    const owner = await server.signIn('+255712100020');
+    const { day } = await createWedding(owner);
+    const page = await openApp(t, server, { path: dayScreen(day, 'contributions') });
+    await askForCode(page, '0712 100 029');
+    await fill(page, '6-digit code', PRACTICE_CODE);
+    await see(page, 'Signed in as +255 712 100 029.');
+    await tap(page, 'Back');
+    await askForCode(page, '0712 100 020');
+    await fill(page, '6-digit code', PRACTICE_CODE);
+    await seeTitle(page, 'Contributions');
+    await tap(page, 'Back');
+    await seeTitle(page, 'Neema & Baraka');
+  });
+
+  test('a first event is made in Kiswahili, with Kiswahili cards and a number to ring', async (t) => {
+    const owner = await server.signIn();
+    const page = await openApp(t, server, { token: owner.token, path: '/settings' });
+    await tap(page, 'Kiswahili', 'radio');
+    await tap(page, 'Rudi');
+    await tap(page, 'Anzisha sherehe');
+    await fill(page, 'Jina la sherehe', 'Harusi ya Amina');
+    await fill(page, 'Majina ya maharusi au wenyeji', 'Amina na Juma');
+    await fill(page, 'Simu ya mawasiliano (si lazima)', '0712');
+    await tap(page, 'Anzisha sherehe');
+    await see(page, 'Namba hii ya simu ni fupi mno.');
+    await fill(page, 'Simu ya mawasiliano (si lazima)', '0712 100 030');
+    await tap(page, 'Anzisha sherehe');
+    await seeTitle(page, 'Harusi ya Amina');
+    const [{ language, contactPhone }] = await owner.ok.get('/events');
+    assert.deepEqual([language, contactPhone], ['sw', '+255712100030']);
   });
 
   test('a wrong code counts down the tries, a spent one has expired, and a new one starts afresh', async (t) => {

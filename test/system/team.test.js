@@ -60,7 +60,7 @@ test(
   },
 );
 
-test('an invitation is declined', needsBrowser, async (t) => {
+test('an invitation is declined, and the host is told', needsBrowser, async (t) => {
   const { server, open, owner, event } = await host(t);
   const zuhura = await server.signIn('+255712000002', 'Zuhura');
   await owner.ok.post(`/events/${event.id}/members`, { phone: '0712000002', role: 'editor' });
@@ -71,6 +71,27 @@ test('an invitation is declined', needsBrowser, async (t) => {
   await seeNo(page, 'You are invited');
   assert.deepEqual(await zuhura.ok.get('/events'), []);
   assert.equal((await owner.ok.get(`/events/${event.id}/members`)).length, 1);
+
+  const dashboard = await open(`/events/${event.id}`);
+  await see(dashboard, '+255 712 000 002 declined to join the team of Neema & Baraka.');
+  await tap(dashboard, 'Dismiss');
+  await seeNo(dashboard, 'declined');
+  assert.deepEqual(await owner.ok.get('/me/notices'), []);
+});
+
+test('an editor is told why their event has closed', needsBrowser, async (t) => {
+  const { server, open, owner, event } = await host(t);
+  const editor = await addMember(server, owner, { event, role: 'editor' });
+  const page = await open(`/events/${event.id}/team`, editor);
+  await see(page, 'Members');
+  await owner.ok.delete(`/events/${event.id}`);
+  await see(page, 'Neema & Baraka was deleted by its owner.');
+  await assertAccessible(page);
+
+  await owner.ok.post(`/events/${event.id}/restore`);
+  await owner.ok.delete(`/events/${event.id}/members/${editor.member.id}`);
+  await see(page, 'You were taken off the team of Neema & Baraka.');
+  await seeNo(page, 'was deleted');
 });
 
 test('a number is invited once, joins by signing in, and is removed', needsBrowser, async (t) => {

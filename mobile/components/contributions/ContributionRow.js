@@ -12,11 +12,6 @@ export const ContributionRow = ({ entry, event }) => {
   const { t } = useTranslation();
   const { id, dayId, contributorName, kind, amount, currency, note, pledgeId, balance, createdAt } = entry;
   const day = { id: dayId, eventId: event.id };
-  const facts = [
-    kindInWords(kind, t),
-    pledgeId && t('contributions.pledge.payment'),
-    shortDateInWords(createdAt, event.timeZone, t),
-  ];
   return (
     <View className="bg-surface">
       <ListRow
@@ -25,9 +20,12 @@ export const ContributionRow = ({ entry, event }) => {
         onPress={() => router.push(dayPath(day, 'contributions', id))}
       >
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text className="shrink text-sm text-label">{facts.filter(Boolean).join(' · ')}</Text>
-          {amount && <Text className="text-base font-semibold text-ink">{formatMoney(amount, currency)}</Text>}
+          <Text className="shrink text-sm text-label">
+            {kindInWords(kind, t)} · {shortDateInWords(createdAt, event.timeZone, t)}
+          </Text>
+          {amount && <Text className="ml-auto text-base font-semibold text-ink">{formatMoney(amount, currency)}</Text>}
         </View>
+        {pledgeId && <Text className="text-sm text-label">{t('contributions.pledge.payment')}</Text>}
         {Boolean(note) && (
           <Text numberOfLines={2} className="text-sm text-label">
             {note}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { dayName } from '@karibu/rules/spoken-time.js';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,14 +14,16 @@ export const MemberRow = ({ member, days, isUser, onPress }) => {
     <ListRow
       title={isUser ? t('team.you', { name: memberName(member) }) : memberName(member)}
       subtitle={member.displayName && formatPhone(member.phone)}
-      right={<RolePill role={member.role} />}
       onPress={onPress}
     >
-      {member.role === 'scanner' && (
-        <Text numberOfLines={2} className="text-sm text-label">
-          {theirDays.join(', ') || t('team.noDay')}
-        </Text>
-      )}
+      <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <RolePill role={member.role} />
+        {member.role === 'scanner' && (
+          <Text numberOfLines={2} className="shrink text-sm text-label">
+            {theirDays.join(', ') || t('team.noDay')}
+          </Text>
+        )}
+      </View>
     </ListRow>
   );
 };

@@ -84,14 +84,14 @@ test('a file that cannot be read is refused before any upload, and the earlier c
   const { uri } = form.current.image;
   picks(undefined);
   await act(() => form.current.image.pick());
-  expect(form.current.image).toMatchObject({ uri, error: expect.stringContaining('not a photo') });
+  expect(form.current.image).toMatchObject({ uri, error: 'eventForm.image.notAPhoto' });
 });
 
 test("a new event's failed upload is kept, and the retry sends the phone's small copy", async () => {
   const append = jest.spyOn(FormData.prototype, 'append');
   const form = openForm({ isNew: true });
   await failToUpload(form);
-  expect(form.current.failure).toMatchObject({ isBadPhoto: false, message: expect.stringContaining('connection') });
+  expect(form.current.failure).toMatchObject({ isBadPhoto: false, message: 'common.unreachable' });
 
   network.mockResolvedValueOnce({ status: 200, data: { cardImageKey: 'new' } });
   await act(() => form.current.failure.retry());
