@@ -1,4 +1,4 @@
-// The words for where a message stands, as the API gives them.
+// The words for where a message stands, as the API gives them. Their sentences are in locales/*/delivery.json.
 
 export const STATUSES = ['queued', 'sent', 'delivered', 'failed'];
 
@@ -7,7 +7,9 @@ export const ERROR_CODES = ['rejected', 'undelivered', 'unreachable', 'cancelled
 export const SEND_STATES = ['planned', 'queued', 'missed', 'cancelled'];
 
 /** Why a guest counts as not reached, the most pressing first. */
-export const TROUBLES = ['failed', 'unknown', 'needs_invitation', 'no_report'];
+export const TROUBLES = ['failed', 'unknown', 'needs_invitation', 'no_phone', 'outdated', 'no_report'];
+
+export const REMEDIES = ['resend', 'invite', 'remind', 'update', 'correct'];
 
 /** Why a failure is no longer open → the reason for which a resend skips its guest. */
 export const CLOSINGS = {
@@ -16,27 +18,35 @@ export const CLOSINGS = {
   checked_in: 'already_reached',
   reached: 'already_reached',
   opted_out: 'opted_out',
+  not_coming: 'not_coming',
+  no_longer_fits: 'no_longer_fits',
+  owes_nothing: 'owes_nothing',
   replaced: 'replaced',
+  day_over: 'day_over',
 };
 
-/** Why a message failed, as it is stored → what the host reads. */
-export const FAILURES = {
-  undelivered: 'It did not arrive. The phone may be off, or the number out of use.',
-  number_refused: 'The network refused this number.',
-  message_refused: 'The network refused this message. Tell whoever runs this server.',
-  not_passed_on: 'The SMS gateway could not pass this on to the network in time. Nothing was sent.',
-  gateway_refused: 'The SMS gateway refused this message. Tell whoever runs this server.',
-  unreachable: 'The SMS gateway could not be reached. Nothing was sent.',
-  unknown: 'We could not tell whether this was sent. It may have arrived.',
-  event_deleted: 'The event was deleted before this was sent.',
-  card_changed: 'The number or the card changed before this was sent.',
-  opted_out: 'The guest stopped reminders before this was sent.',
-  waited_too_long: 'This reminder waited over 6 hours, so it was not sent.',
-  stopped: 'A host stopped this before it was sent.',
-  too_long: 'The details changed before this was sent, and the text no longer fitted in an SMS.',
-  missing_detail: 'The date or the venue that this text names was removed before it was sent.',
-  day_over: 'The day was moved into the past before this was sent.',
+/** Of several messages that say the same to a guest, the one whose result comes last here is where that guest stands. */
+export const RESULTS_BY_RANK = ['stopped', 'failed', 'unknown', 'queued', 'sent', 'delivered'];
+
+const RESULT_BY_OUTCOME = {
+  waiting: 'queued',
+  claimed: 'queued',
+  held: 'queued',
+  sent: 'sent',
+  delivered: 'delivered',
+  unknown: 'unknown',
 };
+
+/** One of RESULTS_BY_RANK, from a message's stored outcome and its failure's code. */
+export const resultOf = (outcome, failure) =>
+  RESULT_BY_OUTCOME[outcome] ?? (failure === 'stopped' ? 'stopped' : 'failed');
+
+export const statusOf = ({ result }) => (STATUSES.includes(result) ? result : 'failed');
+
+export const errorCodeOf = (message) => (statusOf(message) === 'failed' ? message.outcome : null);
 
 /** Whether this failed in a way after which the SMS may still have reached the phone. */
 export const mayHaveArrived = ({ errorCode }) => errorCode === 'unknown';
+
+/** The phrase for a failure's code. */
+export const failurePhrase = (failure) => `rules.delivery.failed.${failure}`;

@@ -19,6 +19,7 @@ export const LIMITS = Object.freeze({
   invitesPerDay: 3,
   plannedPerDay: 20,
   daysBefore: 60,
+  daysAfter: 14,
   minutesAfterStart: 720,
   codeTries: 5,
   restoreDays: 30,

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { english } from '../server/language.js';
+import { inWords } from './phrase.js';
 import { formatLocal, localDate } from './local-time.js';
 import { dueAt, LATECOMERS, nextMorning, usualPlan, whenProblem, whenSchema } from './planned.js';
 
@@ -13,6 +15,7 @@ const timesOf = (place, now) => usualPlan(place, now).map(({ when }) => dueAt(wh
 test('each kind of when names an instant', () => {
   assert.equal(dueAt(EVENING_BEFORE, WEDDING), '2027-06-11T15:00:00.000Z');
   assert.equal(dueAt(LATECOMERS.when, WEDDING), '2027-06-12T13:30:00.000Z');
+  assert.equal(dueAt({ daysAfter: 1, time: '10:00' }, WEDDING), '2027-06-13T07:00:00.000Z');
   assert.equal(dueAt({ minutesAfterStart: 0 }, WEDDING), '2027-06-12T13:00:00.000Z');
   assert.equal(dueAt({ at: '2027-06-01T09:00:00+03:00' }, { timeZone: DAR }), '2027-06-01T06:00:00.000Z');
 });
@@ -59,9 +62,10 @@ test("the next morning is on the venue's next date, just after midnight too", ()
   assert.deepEqual(nextMorning('2027-06-11T21:01:00Z', DAR), { at: '2027-06-13T05:00:00.000Z' });
 });
 
-test('a when is one of three shapes, within its limits', () => {
+test('a when is one of four shapes, within its limits', () => {
   for (const [when, words] of [
     [{ daysBefore: 61, time: '10:00' }, /0 to 60 days/],
+    [{ daysAfter: 0, time: '10:00' }, /1 to 14 days after/],
     [{ daysBefore: 1, time: '24:00' }, /HH:mm/],
     [{ minutesAfterStart: -1 }, /0 to 720 minutes/],
     [{ at: '2027-06-12 10:00' }, /with its zone/],
@@ -69,6 +73,6 @@ test('a when is one of three shapes, within its limits', () => {
     [{ ...EVENING_BEFORE, minutesAfterStart: 5 }, /Say when/],
     ['tomorrow', /Say when/],
   ]) {
-    assert.match(whenSchema.safeParse(when).error.issues[0].message, words);
+    assert.match(inWords(whenSchema.safeParse(when).error.issues[0].message, english), words);
   }
 });

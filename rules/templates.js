@@ -1,39 +1,30 @@
+// What an SMS says. A `wording` is `{templateId, text?}`, and a `scene` has the `day`, its `event` and `now`.
+import { hasStarted, isDayOver } from './day-hours.js';
 import { LIMITS } from './limits.js';
+import { DAY_MS, localDate } from './local-time.js';
+import { phrase } from './phrase.js';
 import { measureSms, plainSms, smsRoom } from './sms-text.js';
-import { dayName, hasOwnLabel, shortDate, spokenTime } from './spoken-time.js';
+import { admitsInWords, ownDrafts, readyMadeDrafts } from './sms-wordings.js';
+import { dayName, shortDate, spokenTime } from './spoken-time.js';
 
-export const TEMPLATE_IDS = Object.freeze({ invite: ['invite', 'custom'], reminder: ['reminder', 'update', 'custom'] });
+export const TEMPLATE_IDS = Object.freeze({
+  invite: ['invite', 'custom'],
+  reminder: ['reminder', 'ask', 'update', 'thanks', 'custom'],
+});
 
-export const PLACEHOLDERS = ['{name}', '{hosts}', '{day}', '{date}', '{time}', '{venue}', '{link}', '{code}'];
+export const PLACEHOLDERS = '{name} {hosts} {day} {date} {time} {venue} {admits} {balance} {link} {code}'.split(' ');
 
 const IN_BRACES = /(\{[^{}]+\})/;
 const WITH_A_BRACE = /\{+[^{}]*\}+|\{+[^\s{}]*|[^\s{}]*\}+/g;
-const DAY_LASTS_MS = 24 * 3_600_000;
 
-// Each template lists its wordings, and the first that fits is sent. The link comes last, with nothing after it that
-// a phone could take for part of the address. A host's own label gets no "the … of" or "ya", whose grammar depends on it.
-const WORDS = {
-  en: {
-    occasion: '{day} of {hosts}',
-    article: 'the ',
-    when: '{date} at {time}',
-    code: 'Door code {code}',
-    admits: (people) => `Admits ${people}`,
-    invite: (what) => [`Dear {name}, you are invited to ${what}`, `You are invited to ${what}`],
-    reminder: (what) => [`Reminder: ${what}`],
-    update: (what) => [`Change of plan: ${what}`],
-  },
-  sw: {
-    occasion: '{day} ya {hosts}',
-    article: '',
-    when: '{date}, {time}',
-    code: 'Namba {code}',
-    admits: (people) => (people === 1 ? 'Kadi ya mtu 1' : `Kadi ya watu ${people}`),
-    invite: (what) => [`Mpendwa {name}, unaalikwa kwenye ${what}`, `Unaalikwa kwenye ${what}`],
-    reminder: (what) => [`Kumbusho: ${what}`],
-    update: (what) => [`Mabadiliko: ${what}`],
-  },
-};
+export const isReadyMadeReminder = ({ templateId }) => templateId === 'reminder' || templateId === 'ask';
+
+/** Whether a wording takes the host's own text. Thanks may. */
+export const takesOwnWords = ({ templateId }) => templateId === 'custom' || templateId === 'thanks';
+
+export const ownWordsOf = (wording) => (takesOwnWords(wording) && wording.text) || undefined;
+
+export const usesPlaceholder = (wording, placeholder) => plainSms(ownWordsOf(wording) ?? '').includes(placeholder);
 
 /** What has a brace and is no placeholder, as typed: `['{nmae}', '{{name}}', '{venue,']`. */
 export function unknownPlaceholders(text) {
@@ -43,21 +34,20 @@ export function unknownPlaceholders(text) {
 /** Which of `date` and `venue` the day lacks. */
 export const missingDetails = ({ startsAt, venue }) => [...(startsAt ? [] : ['date']), ...(venue ? [] : ['venue'])];
 
-export const isDayOver = ({ startsAt }, now) => Boolean(startsAt) && new Date(now) - new Date(startsAt) >= DAY_LASTS_MS;
-
 const NEEDS = { date: ['{date}', '{time}'], venue: ['{venue}'] };
 
-/** Why this wording cannot be said of `day` as it stands at `now` → `{code, message}`, or undefined. */
-export function dayProblem({ templateId, text }, day, now) {
-  if (templateId !== 'custom') {
-    if (!isDayOver(day, now)) return undefined;
-    return { code: 'day_over', message: 'This day is over. To thank your guests, use your own words.' };
+const isOverIn = ({ day, event, now, isOver }) => isOver ?? isDayOver(day, event.timeZone, now);
+
+/** Why this wording cannot be said in this scene → `{code, message}`, or undefined. */
+export function dayProblem(wording, scene) {
+  if (wording.templateId === 'thanks' && !hasStarted(scene.day, scene.now)) {
+    return { code: 'not_started', message: 'rules.delivery.blocked.not_started' };
   }
-  for (const detail of missingDetails(day)) {
-    const used = NEEDS[detail].find((placeholder) => plainSms(text).includes(placeholder));
-    if (!used) continue;
-    const message = `This day has no ${detail} yet, so ${used} cannot be filled in. Add it, or take ${used} out.`;
-    return { code: 'missing_detail', message };
+  if (!takesOwnWords(wording) && isOverIn(scene)) return { code: 'day_over', message: 'rules.delivery.dayOver' };
+  for (const detail of missingDetails(scene.day)) {
+    const placeholder = NEEDS[detail].find((each) => usesPlaceholder(wording, each));
+    if (placeholder)
+      return { code: 'missing_detail', message: phrase(`rules.delivery.lacks.${detail}`, { placeholder }) };
   }
 }
 
@@ -65,44 +55,22 @@ export function dayProblem({ templateId, text }, day, now) {
 export function placeholderProblem(text) {
   const [unknown] = unknownPlaceholders(text);
   if (!unknown) return undefined;
-  const advice = /^\{[^{}]*\}$/.test(unknown) ? 'Use' : 'Each has one brace on either side:';
-  return {
-    code: 'unknown_placeholder',
-    message: `${unknown} is not a placeholder. ${advice} ${PLACEHOLDERS.join(' ')}.`,
-  };
+  const key = /^\{[^{}]*\}$/.test(unknown) ? 'rules.delivery.unknownPlaceholder' : 'rules.delivery.strayBrace';
+  return { code: 'unknown_placeholder', message: phrase(key, { unknown, known: PLACEHOLDERS.join(' ') }) };
 }
 
 /** Why this wording can go to nobody, its length aside → `{code, message}`, or undefined. */
-export const wordingProblem = ({ templateId, text = '' }, day, now) =>
-  (templateId === 'custom' && placeholderProblem(text)) || dayProblem({ templateId, text }, day, now);
+export const wordingProblem = (wording, scene) =>
+  placeholderProblem(ownWordsOf(wording) ?? '') ?? dayProblem(wording, scene);
 
 /** How many characters a rendered SMS must lose to fit. */
 export const charactersOver = ({ encoding, units, fits }) =>
   fits ? 0 : Math.max(units - smsRoom(encoding, LIMITS.smsSegments), 1);
 
-function builtInWordings(templateId, words, day) {
-  const article = templateId === 'invite' ? words.article : '';
-  const occasion = hasOwnLabel(day) ? '{day} ({hosts})' : article + words.occasion;
-  const what = [occasion, day.startsAt && words.when, day.venue && '{venue}'].filter(Boolean).join(', ');
-  const bare = words[templateId](`${what}. ${words.code} {link}`);
-  if (templateId !== 'invite') return bare;
-  // A basic phone shows nothing of the card but this text.
-  return [...words.invite(`${what}. {admits}. ${words.code} {link}`), bare[bare.length - 1]];
-}
-
-function customWording(text, words, isOver) {
-  // A link that runs into the next word would open no card.
-  const own = plainSms(text)
-    .trim()
-    .replace(/\{link\}(?=\S*[\p{L}\p{N}{])/gu, '{link} ');
-  if (isOver) return own;
-  const lacking = [!own.includes('{code}') && words.code, !own.includes('{link}') && '{link}'].filter(Boolean);
-  return `${own}\n${lacking.join(' ')}`.trim();
-}
-
-function sharedValues({ hostNames, timeZone }, day, language) {
+function sharedValues({ hostNames, timeZone, contactPhone }, day, language) {
   return new Map([
     ['{hosts}', hostNames],
+    ['{contact}', contactPhone],
     ['{day}', dayName(day, language)],
     ['{date}', day.startsAt ? shortDate(day.startsAt, timeZone, language) : ''],
     ['{time}', day.startsAt ? spokenTime(day.startsAt, timeZone, language) : ''],
@@ -110,19 +78,16 @@ function sharedValues({ hostNames, timeZone }, day, language) {
   ]);
 }
 
-const GUEST_VALUES = new Map([
-  ['{name}', ({ name }) => name],
-  ['{link}', ({ link }) => link],
-  ['{code}', ({ code }) => code],
-  ['{admits}', ({ admits }) => admits],
-]);
+const GUEST_VALUES = new Map(
+  ['name', 'link', 'code', 'admits', 'balance'].map((key) => [`{${key}}`, (guest) => guest[key]]),
+);
 
 // Placeholders can blow a short text up a hundredfold, for each of 10,000 guests.
 const HOPELESS_LENGTH = 1_500;
 
-/** Fills in what all guests share, once. The wording is cut up before any value goes in, so no value is expanded. */
-function compile(wording, shared) {
-  const pieces = wording
+/** Fills in what all guests share, once. The version is cut up before any value goes in, so no value is expanded. */
+function compile(version, shared) {
+  const pieces = version
     .split(IN_BRACES)
     .map((piece) => GUEST_VALUES.get(piece) ?? plainSms(shared.get(piece) ?? piece));
   return (guest) => {
@@ -136,26 +101,61 @@ function compile(wording, shared) {
   };
 }
 
-/**
- * Prepares one send → `({name, link, code, partySize}) → {body, encoding, units, segments, fits}`.
- * A body is never cut to fit. One that is several times too long is left unfinished.
- * With `now`, own words get no link or door code added once the day is over.
- */
-export function createRenderer({ templateId, text, language, event, day, now }) {
-  const words = WORDS[language];
-  const shared = sharedValues(event, day, language);
-  const wordings =
-    templateId === 'custom'
-      ? [customWording(text, words, isDayOver(day, now))]
-      : builtInWordings(templateId, words, day);
-  const renderers = wordings.map((wording) => compile(wording, shared));
-  return ({ name, link, code, partySize = 1 }) => {
-    const guest = { name: plainSms(name), link, code, admits: words.admits(partySize) };
-    let sms;
-    for (const render of renderers) {
-      sms = render(guest);
-      if (sms.fits) break;
+function renderBest(drafts, guest) {
+  let barest;
+  for (const versions of drafts) {
+    barest = versions.at(-1)(guest);
+    if (!barest.fits) continue;
+    for (const render of versions.slice(0, -1)) {
+      const fuller = render(guest);
+      if (fuller.segments === barest.segments) return fuller;
     }
-    return sms;
-  };
+    break;
+  }
+  return barest;
+}
+
+function daysAwayIn({ day, event, now }) {
+  if (!day.startsAt || !now) return undefined;
+  const [then, today] = [day.startsAt, now].map((instant) => Date.parse(localDate(instant, event.timeZone)));
+  return (then - today) / DAY_MS;
+}
+
+/** The details that this wording brings as news to a guest who lacks `outdated`. With any, it is a change of plan. */
+export const newsIn = (wording, outdated) =>
+  isReadyMadeReminder(wording) || wording.templateId === 'update' ? outdated : [];
+
+/**
+ * Prepares one send → `({name, link, code, partySize, balance?, outdated?}) → {body, encoding, units, segments, fits}`.
+ * A body is never cut to fit. One that is several times too long is left unfinished.
+ */
+export function createRenderer({ templateId, text, language, ...scene }) {
+  const { day, event } = scene;
+  const wording = { templateId, text };
+  const shared = sharedValues(event, day, language);
+  const facts = { language, day, hasContact: Boolean(event.contactPhone), daysAway: daysAwayIn(scene) };
+  const compiled = (drafts) => drafts.map((versions) => versions.map((version) => compile(version, shared)));
+
+  const isOwn = templateId === 'custom' || ownWordsOf(wording);
+  const withCard = templateId === 'custom' && !isOverIn(scene);
+  const plain = compiled(
+    isOwn ? ownDrafts(plainSms(text), { language, withCard }) : readyMadeDrafts(templateId, facts),
+  );
+  const asNews = new Map();
+  function draftsFor(news) {
+    if (news.length === 0) return plain;
+    const hasNewParty = news.includes('partySize');
+    if (!asNews.has(hasNewParty))
+      asNews.set(hasNewParty, compiled(readyMadeDrafts('update', { ...facts, hasNewParty })));
+    return asNews.get(hasNewParty);
+  }
+
+  return ({ name, link, code, partySize = 1, balance = '', outdated = [] }) =>
+    renderBest(draftsFor(newsIn(wording, outdated)), {
+      name: plainSms(name),
+      link,
+      code,
+      balance,
+      admits: admitsInWords(partySize, language),
+    });
 }

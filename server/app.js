@@ -23,8 +23,8 @@ import { describeRoutes } from './http/open-api.js';
 import { answerRereads } from './http/rereading.js';
 import { checkIdsInPath, described } from './http/route.js';
 import { webApp } from './http/web-app.js';
-import { messageRoutes } from './messages/routes.js';
 import { notFound } from './refusal.js';
+import { sendingRoutes } from './sending/routes.js';
 import { reportRoutes } from './sms/routes.js';
 import { teamRoutes } from './team/routes.js';
 
@@ -38,7 +38,7 @@ const SIGNED_IN_ROUTES = [
   cardPrintRoutes,
   dayRoutes,
   guestRoutes,
-  messageRoutes,
+  sendingRoutes,
   doorRoutes,
   contributionRoutes,
   exportRoutes,

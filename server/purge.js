@@ -10,6 +10,7 @@ const STATEMENTS = [
   "delete from code_requests where at < clock() - interval '1 day'",
   'delete from daily_places where local_date < clock()::date - 3',
   "delete from sms_spending where at < clock() - interval '24 hours'",
+  'delete from undigested where not exists (select from events where id = event_id)',
   PURGE_CHANGES,
 ];
 

@@ -125,10 +125,13 @@ onBothEngines('what has changed', (karibu) => {
     assert.deepEqual(unfollowed, [
       'changes',
       'daily_places',
+      'digests',
       'gates',
       'idempotency_keys',
       'removed_guests',
       'replaced_cards',
+      'send_totals',
+      'undigested',
     ]);
   });
 

@@ -20,8 +20,8 @@ onBothEngines('events and days', (karibu) => {
       days.map(({ type, label }) => [type, label]),
       [['wedding', 'Wedding']],
     );
-    const { contributions, ...counts } = await owner.ok.get(`/days/${days[0].id}/summary`);
-    assert.deepEqual(new Set(Object.values(counts)), new Set([0]));
+    const { contributions, lacking, ...counts } = await owner.ok.get(`/days/${days[0].id}/summary`);
+    assert.deepEqual(new Set(Object.values({ ...counts, ...lacking })), new Set([0]));
     assert.deepEqual(contributions, {
       currency: 'TZS',
       total: '0',

@@ -175,8 +175,10 @@ onBothEngines(
     it('is missed, with why, when nobody is left or its words can no longer be said', async () => {
       const { at, send } = await planOne({ isInvited: false });
       const withVenue = await at.plan(EVENING_BEFORE, ownWords('See you at {venue}'));
-      const afterwards = await at.plan({ at: '2027-06-14T08:00:00Z' });
-      const thanks = await at.plan({ at: '2027-06-14T08:00:00Z' }, ownWords('Asante sana'));
+      await at.moveTo('2027-06-14T12:00:00Z');
+      const afterwards = await at.plan({ at: '2027-06-14T13:00:00Z' });
+      await at.moveTo(at.day.startsAt);
+      const thanks = await at.plan({ at: '2027-06-14T13:00:00Z' }, ownWords('Asante sana'));
       await at.host.ok.patch(`/days/${at.day.id}`, { venue: '' });
       await at.reach(THAT_EVENING);
       assert.deepEqual(await at.stateOf(send), missed('no_recipients'));
@@ -185,7 +187,7 @@ onBothEngines(
 
       await at.invite();
       at.mendNetwork();
-      await at.reach('2027-06-14T08:00:00Z');
+      await at.reach('2027-06-14T13:00:00Z');
       assert.deepEqual([await at.stateOf(afterwards), await at.stateOf(thanks)], [missed('day_over'), QUEUED]);
       assert.deepEqual(at.texts(), Array(3).fill('Asante sana'));
     });

@@ -144,12 +144,17 @@ onBothEngines(
       for (let count = 0; count < 3; count += 1) await at.remind([at.guests[0]]);
       const planned = [await at.plan({ daysBefore: 1, time: '21:00' })];
       for (const time of ['07:00', '08:00', '09:00', '10:00']) planned.push(await at.plan(onTheDayAt(time)));
-      planned.push(await at.plan({ at: '2027-06-14T08:00:00Z' }));
+      planned.push(await at.plan({ at: '2027-06-14T08:00:00Z' }, ownWords('At {venue}')));
+      await at.host.ok.patch(`/days/${at.day.id}`, { venue: '' });
 
       const forecasts = await at.get('planned/forecasts');
       assert.deepEqual(
         forecasts.map(({ sendId, guests, problem }) => [sendId, guests, problem?.code]),
-        [[2], [3], [3], [3], [0], [0, 'day_over']].map(([guests, code], index) => [planned[index].id, guests, code]),
+        [[2], [3], [3], [3], [0], [0, 'missing_detail']].map(([guests, code], index) => [
+          planned[index].id,
+          guests,
+          code,
+        ]),
       );
     });
 
@@ -160,14 +165,16 @@ onBothEngines(
       const { guestIds, dueAt, refusal } = await at.preview('reminder', 'all', { when: EVENING_BEFORE });
       assert.deepEqual([guestIds.length, dueAt, refusal], [3, THAT_EVENING, null]);
       const afterwards = order('reminder', 'all', { when: { at: '2027-06-14T08:00:00Z' } });
-      await assertRefused(at.host.post(`/days/${at.day.id}/sends/preview`, afterwards), 422, 'day_over');
+      for (const route of ['sends/preview', 'sends']) {
+        await assertRefused(at.host.post(`/days/${at.day.id}/${route}`, afterwards), 422, 'day_over');
+      }
     });
 
     it('says which planned sends a send by hand would crowd out, and is right', async () => {
       const at = await planningAWedding(karibu, { now: THAT_MORNING });
       await at.remind(at.guests.slice(0, 2));
       const [first, last] = [await at.plan(onTheDayAt('08:00')), await at.plan(onTheDayAt('12:00'))];
-      await at.plan({ at: '2027-06-13T05:00:00Z' });
+      await at.plan({ at: '2027-06-13T05:00:00Z' }, ownWords('Asante'));
       const crowdsOut = async (...asked) => (await at.preview('reminder', ...asked)).crowdsOut;
 
       assert.deepEqual(await crowdsOut('all'), [{ sendId: last.id, dueAt: last.dueAt, guests: 2 }]);

@@ -29,7 +29,7 @@ onBothEngines('resending', (karibu) => {
     assert.equal(w.texts().filter((text) => /^Change of plan.*Mlimani Hall/.test(text)).length, 3);
     await w.resend(pledge);
     assert.deepEqual(w.texts().slice(3), [
-      `Ahadi yako, ${guests[0].name}\nNamba ${guests[0].doorCode} ${guests[0].cardUrl}`,
+      `Ahadi yako, ${guests[0].name}\nNamba ya mlangoni ${guests[0].doorCode} ${guests[0].cardUrl}`,
     ]);
 
     const { counts, total, guests: standing } = await w.read(change);
@@ -165,7 +165,10 @@ onBothEngines('resending', (karibu) => {
 
     await w.resend(invitation);
     const { to, text } = karibu.gateway.sent.at(-1);
-    assert.deepEqual([to, text], [fixed.phone, `Karibu ${fixed.name}\nNamba ${fixed.doorCode} ${fixed.cardUrl}`]);
+    assert.deepEqual(
+      [to, text],
+      [fixed.phone, `Karibu ${fixed.name}\nNamba ya mlangoni ${fixed.doorCode} ${fixed.cardUrl}`],
+    );
     assert.deepEqual([(await w.guest(0)).inviteStatus, await w.get('not-reached')], ['delivered', []]);
   });
 

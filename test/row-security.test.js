@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
 import { VERSION_TABLE } from '../server/db/migrate.js';
+import { digestAll } from '../server/standing/digesting.js';
 import { fullWedding } from './support/cast.js';
 import { onBothEngines } from './support/in-process.js';
+import { createWedding } from './support/wedding.js';
 
 const DENIED = '42501';
 const RELATIONS = `
@@ -36,6 +38,8 @@ onBothEngines('row-level security', (karibu) => {
   }
 
   it('covers every table with a policy, and every table has rows to hide here', async () => {
+    await digestAll(karibu.db);
+    await karibu.db.run('update messages set error = error');
     for (const { name, isSecured, hasPolicy } of tables) {
       assert.ok(isSecured && hasPolicy, `${name} needs row-level security and a policy`);
       assert.ok(await karibu.db.row(`select from ${name} limit 1`), `fullWedding() must put a row in ${name}`);
@@ -121,6 +125,21 @@ onBothEngines('row-level security', (karibu) => {
     await cast.scanner.ok.post(`/guests/${cast.guests[0].id}/checkin`);
     const left = await karibu.db.row("select my_id() as user_id, current_user = 'karibu_app' as is_app_role");
     assert.deepEqual(left, { userId: null, isAppRole: false });
+  });
+
+  it("refuses a message that names another event's guest, or a batch of another send", async () => {
+    const { guests } = await createWedding(cast.owner, { guests: 1 });
+    for (const [guestId, batchId] of [[guests[0].id], [null, cast.failedBatch.id]]) {
+      const insert = karibu.db.asUser(cast.owner.user.id, (tx) =>
+        tx.run(
+          `insert into messages (id, event_id, day_id, guest_id, send_id, batch_id, kind, phone, card_version, body, segments)
+           select 'stray', event_id, day_id, coalesce($1, guest_id), send_id, coalesce($2, batch_id), kind, phone, 1, body, 1
+           from messages where send_id = $3 limit 1`,
+          [guestId, batchId, cast.batch.sendId],
+        ),
+      );
+      await assert.rejects(insert, { code: '23503' });
+    }
   });
 
   it('refuses a fourth reminder that is written straight into the table', async () => {

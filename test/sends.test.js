@@ -135,8 +135,8 @@ onBothEngines('a send', (karibu) => {
     assert.deepEqual([stopped, open.failed, w.texts().length], [2, 8, 8]);
 
     w.mendNetwork();
-    const again = await w.resend(invitation);
-    assert.deepEqual([again.queued, reasons(again), w.texts().length], [8, ['stopped', 'stopped'], 8]);
+    assert.deepEqual(reasons(await assertRefused(w.tryResend(invitation), 422, 'stopped')), Array(10).fill('stopped'));
+    assert.deepEqual([(await w.invite('left_out', { replaces: invitation.id })).total, w.texts().length], [10, 10]);
     assert.equal((await stop(await w.remind('all'))).state, 'queued');
   });
 

@@ -1,5 +1,6 @@
 import { DAY_LABELS } from '../../rules/day-types.js';
 import { LIMITS } from '../../rules/limits.js';
+import { phrase } from '../../rules/phrase.js';
 import { notFound, overLimit, Refusal } from '../refusal.js';
 import { newId } from '../secrets.js';
 
@@ -33,7 +34,7 @@ export async function readDay(tx, id) {
 /** → the new day's id. */
 export async function addDay(tx, eventId, day) {
   if ((await countDays(tx, eventId)) >= LIMITS.daysPerEvent) {
-    throw overLimit(`An event can have at most ${LIMITS.daysPerEvent} days.`);
+    throw overLimit(phrase('server.days.tooMany', { most: LIMITS.daysPerEvent }));
   }
   return tx.value(
     `insert into days (id, event_id, type, label, starts_at, venue, card_message, position)
@@ -59,8 +60,8 @@ export async function deleteDay(tx, day) {
     [day.id],
   );
   if (isInUse) {
-    throw new Refusal(422, 'day_not_empty', 'This day still has guests or contributions. Delete those first.');
+    throw new Refusal(422, 'day_not_empty', 'server.days.notEmpty');
   }
-  if ((await countDays(tx, day.eventId)) === 1) throw new Refusal(422, 'last_day', 'An event needs at least one day.');
+  if ((await countDays(tx, day.eventId)) === 1) throw new Refusal(422, 'last_day', 'server.days.last');
   await tx.run('delete from days where id = $1', [day.id]);
 }

@@ -3,15 +3,13 @@ import { startFields } from '../../rules/day-start.js';
 import { DAY_TYPES } from '../../rules/day-types.js';
 import { daySchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange } from '../access.js';
-import { Totals } from '../contributions/totals.js';
-import { HEAD_COUNTS } from '../door/heads.js';
-import { countsOf, described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
+import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
-import { rewriteWaiting } from '../messages/rewrite.js';
+import { rewriteWaiting } from '../messages/leaving.js';
 import { followDays } from '../planned/planning.js';
 import { addDay, changeDay, deleteDay, listDays, readDay } from './days.js';
 import { withStart } from './start.js';
-import { summariseDay } from './summary.js';
+import { summariseDay, Summary } from './summary.js';
 
 const ScannerDay = z.object({
   id: z.string(),
@@ -22,11 +20,6 @@ const ScannerDay = z.object({
   order: z.int(),
 });
 const Day = ScannerDay.extend({ venue: z.string(), cardMessage: z.string() });
-const Summary = countsOf(`invited people notComing ${HEAD_COUNTS}`).extend({
-  ...countsOf('notSent toInvite queued sent delivered failed unknown failedButReached reached').shape,
-  ...countsOf('notReached openFailed openUnknown needInvitation noReport missedReminder').shape,
-  contributions: Totals,
-});
 const dayBody = daySchema.extend(startFields);
 
 export async function dayRoutes(app) {
@@ -52,7 +45,7 @@ export async function dayRoutes(app) {
       const day = await hostedForChange(tx, 'day', request.params.id);
       const changed = await changeDay(tx, day, await withStart(tx, day, request.body));
       await followDays(tx, day.eventId);
-      await rewriteWaiting(tx, day.eventId, app.settings);
+      await rewriteWaiting(tx, day, app.settings);
       return changed;
     }),
   );
@@ -63,6 +56,6 @@ export async function dayRoutes(app) {
   });
 
   app.get('/days/:id/summary', described("Count a day's guests and contributions", { answer: Summary }), (request) =>
-    request.asUser(async (tx) => summariseDay(tx, await hosted(tx, 'day', request.params.id))),
+    request.asUser(async (tx) => summariseDay(tx, await hosted(tx, 'day', request.params.id), app.settings)),
   );
 }

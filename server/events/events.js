@@ -1,5 +1,7 @@
+import { z } from 'zod';
+import { phone } from '../../rules/fields.js';
 import { addDay } from '../days/days.js';
-import { invalid, Refusal } from '../refusal.js';
+import { invalid, parseOrRefuse, Refusal } from '../refusal.js';
 import { newId } from '../secrets.js';
 import { checkOwnerLimit } from './owner-limit.js';
 
@@ -8,7 +10,7 @@ const INVALID_PARAMETER = '22023';
 
 const DETAILS = `
   e.host_names, (select key from card_images where event_id = e.id) as card_image_key, e.owner_id, e.time_zone,
-  e.country, e.currency, e.language, e.created_at, e.deleted_at`;
+  e.country, e.currency, e.language, e.contact_phone, e.created_at, e.deleted_at`;
 const MY_EVENTS = `select mine.id, mine.title, mine.role, ${DETAILS} from my_events mine left join events e using (id)`;
 const DATED_DAYS = 'select event_id, label, starts_at from my_days where starts_at is not null order by starts_at';
 const RESTORABLE = `
@@ -35,14 +37,24 @@ export const listRestorable = (tx) => tx.rows(`${RESTORABLE} order by e.deleted_
 const checkZone = (tx, timeZone) =>
   tx.run('select clock() at time zone $1', [timeZone]).catch((error) => {
     if (error.code !== INVALID_PARAMETER) throw error;
-    throw invalid('This server does not know that time zone. Choose a nearby city.', 'timeZone');
+    throw invalid('server.events.unknownZone', 'timeZone');
   });
 
+/** The contact number as typed → E.164, or null for none. */
+const readContact = ({ contactPhone, country }, { practice }) =>
+  contactPhone?.trim()
+    ? parseOrRefuse(z.object({ contactPhone: phone({ country, practice }) }), { contactPhone }).contactPhone
+    : null;
+
 /** Creates the event `id` with its wedding day → that id. */
-export async function createEvent(tx, id, given) {
-  const details = { ...DEFAULTS, ...given };
+export async function createEvent(tx, id, given, settings) {
+  const { contactPhone, ...details } = { ...DEFAULTS, ...given };
   await checkZone(tx, details.timeZone);
   await tx.run('select create_event($1, $2, $3)', [id, newId(), details]);
+  await tx.run('update events set contact_phone = $2 where id = $1', [
+    id,
+    readContact({ ...details, contactPhone }, settings),
+  ]);
   await checkOwnerLimit(tx, id);
   await addDay(tx, id, { type: 'wedding' });
   return id;
@@ -56,21 +68,24 @@ async function checkZoneMayChange(tx, eventId) {
     [eventId],
   );
   if (!remindedLately) return;
-  throw new Refusal(422, 'time_zone_locked', 'The time zone cannot change within 24 hours of a reminder.', {
+  throw new Refusal(422, 'time_zone_locked', 'server.events.zoneLocked', {
     field: 'timeZone',
   });
 }
 
-export async function changeEvent(tx, event, changes) {
-  const { id, title, hostNames, timeZone, country, currency, language } = { ...event, ...changes };
+export async function changeEvent(tx, event, changes, settings) {
+  const changed = { ...event, ...changes };
+  const { id, title, hostNames, timeZone, country, currency, language } = changed;
+  const contactPhone = 'contactPhone' in changes ? readContact(changed, settings) : event.contactPhone;
   if (timeZone !== event.timeZone) {
     await checkZoneMayChange(tx, id);
     await checkZone(tx, timeZone);
   }
   await tx.run(
-    `update events set title = $2, host_names = $3, time_zone = $4, country = $5, currency = $6, language = $7
+    `update events set title = $2, host_names = $3, time_zone = $4, country = $5, currency = $6, language = $7,
+       contact_phone = $8
      where id = $1`,
-    [id, title, hostNames, timeZone, country, currency, language],
+    [id, title, hostNames, timeZone, country, currency, language, contactPhone],
   );
   return readEvent(tx, id);
 }

@@ -3,7 +3,7 @@ import { eventSchema, language } from '../../rules/schemas.js';
 import { hosted, hostedForChange, requireOwner } from '../access.js';
 import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
-import { rewriteWaiting } from '../messages/rewrite.js';
+import { cancelUnwanted, rewriteWaiting } from '../messages/leaving.js';
 import { followDays } from '../planned/planning.js';
 import { newId } from '../secrets.js';
 import { changeEvent, createEvent, listEvents, listRestorable, readEvent } from './events.js';
@@ -19,6 +19,7 @@ const Event = ScannerEvent.extend({
   country: z.string(),
   currency: z.string(),
   language,
+  contactPhone: z.string().nullable(),
   createdAt: time,
   deletedAt: time.nullable(),
 });
@@ -49,15 +50,16 @@ export async function eventRoutes(app) {
     (request) =>
       request.asUser(async (tx) => {
         const id = newId();
-        return readEvent(tx, await addOnce(tx, request, id, () => createEvent(tx, id, request.body)));
+        return readEvent(tx, await addOnce(tx, request, id, () => createEvent(tx, id, request.body, app.settings)));
       }),
   );
 
   app.patch('/events/:id', described('Change an event', { body: eventSchema.partial(), answer: Event }), (request) =>
     request.asUser(async (tx) => {
-      const event = await changeEvent(tx, await hostedForChange(tx, 'event', request.params.id), request.body);
+      const stored = await hostedForChange(tx, 'event', request.params.id);
+      const event = await changeEvent(tx, stored, request.body, app.settings);
       await followDays(tx, event.id);
-      await rewriteWaiting(tx, event.id, app.settings);
+      await rewriteWaiting(tx, { eventId: event.id }, app.settings);
       return event;
     }),
   );
@@ -65,10 +67,10 @@ export async function eventRoutes(app) {
   app.delete('/events/:id', described('Delete an event; it can be restored for 30 days'), async (request, reply) => {
     await request.asUser(async (tx) => {
       const event = await hostedForChange(tx, 'event', request.params.id);
-      requireOwner(event, request.userId, 'delete this event');
+      requireOwner(event, request.userId, 'server.events.onlyOwnerDeletes');
       await tx.run('select delete_event($1)', [event.id]);
     });
-    await app.outbox.cancelOutdated(request.params.id);
+    await cancelUnwanted(app.db, { eventId: request.params.id });
     return sendNothing(reply);
   });
 
@@ -76,7 +78,7 @@ export async function eventRoutes(app) {
     request.asUser(async (tx) => {
       await tx.run('select restore_event($1)', [request.params.id]);
       const event = await hosted(tx, 'event', request.params.id);
-      requireOwner(event, request.userId, 'restore this event');
+      requireOwner(event, request.userId, 'server.events.onlyOwnerRestores');
       await checkOwnerLimit(tx, event.id);
       return readEvent(tx, event.id);
     }),

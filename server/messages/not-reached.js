@@ -1,99 +1,72 @@
-// One query says who is not reached, so the list, the guests' filter and the counts cannot disagree.
-import { isInvited } from '../../rules/audiences.js';
+// Guests' troubles as the rows of Not reached.
 import { TROUBLES } from '../../rules/delivery.js';
-import { cardLinkBase } from '../guests/cards.js';
-import { inWords, INVITE_STATUS, IS_REACHED, JOIN_INVITATION, notStopped, REACHED } from './delivery.js';
-import { CLOSED_BY, HAS_FAILED, IS_AN_HOUR_OLD, IS_BEST, IS_OPEN } from './standing.js';
+import { remedyFor } from '../../rules/remedies.js';
+import { cardLinkOf } from '../card-link.js';
+import { countLeftOut } from './corrections.js';
+import { deliveryOf } from './delivery.js';
+import { listSends } from './sends.js';
 
-// A missing report is no worry once a later reminder has arrived, and of reminders only the latest is asked about.
-const IS_SILENT = `case
-  when not ${IS_AN_HOUR_OLD} then false
-  when exists (
-    select from messages later
-    where later.guest_id = m.guest_id and later.kind = 'reminder' and later.position > m.position
-      and ${notStopped('later')} and (m.kind = 'reminder' or later.outcome = 'delivered')
-  ) then false
-  else ${IS_BEST} and ${CLOSED_BY} is null and (
-    select case m.kind when 'invite' then card_version = m.card_version else phone = m.phone end
-    from guests where id = m.guest_id
-  )
-end`;
+const NOT_SENT = { status: 'not_sent', error: null, errorCode: null, failure: null };
 
-const HAS_NEW_CARD = `(g.card_version > 1 and invitation.outcome is null and not ${IS_REACHED})`;
+const kindOf = ({ trouble, message }) => message?.send.kind ?? (trouble === 'outdated' ? 'reminder' : 'invite');
+const isSilence = ({ trouble }) => Number(trouble === 'no_report');
 
-const SCOPES = { day: ['m.day_id', 'g.day_id'], guest: ['m.guest_id', 'g.id'] };
+const byPrecedence = (a, b) =>
+  isSilence(a) - isSilence(b) ||
+  kindOf(a).localeCompare(kindOf(b)) ||
+  TROUBLES.indexOf(a.trouble) - TROUBLES.indexOf(b.trouble) ||
+  b.message.position - a.message.position;
 
-/**
- * SQL for what is amiss on the `day`, or for the `guest`, whose id is `$1`: a row for each open failure and each
- * silence, and one for a guest whose new card has no invitation, unless resending a failed one would bring it.
- */
-function troublesOf(scope) {
-  const [ofMessage, ofGuest] = SCOPES[scope];
-  return `
-    select m.guest_id, m.send_id, m.kind, m.outcome, m.error, m.created_at as at, m.position,
-      case when m.outcome = 'unknown' then 'unknown' when ${HAS_FAILED} then 'failed' else 'no_report' end as trouble
-    from messages m
-    where ${ofMessage} = $1 and m.outcome <> 'delivered' and case when ${HAS_FAILED} then ${IS_OPEN} else ${IS_SILENT} end
-    union all
-    select g.id, last.send_id, 'invite', null, null, last.created_at, last.position, 'needs_invitation'
-    from guests g ${JOIN_INVITATION} cross join lateral (
-      select (array_agg(m.send_id order by m.position desc))[1] as send_id, max(m.created_at) as created_at,
-        max(m.position) as position
-      from messages m where m.guest_id = g.id and m.kind = 'invite' and ${notStopped('m')}
-      having not bool_or(${IS_OPEN})
-    ) last
-    where ${ofGuest} = $1 and ${HAS_NEW_CARD}`;
+function rowOf(open, guest, { scene, settings, t }) {
+  const { trouble, message } = open;
+  const source = message ?? (trouble === 'needs_invitation' ? guest.lastInvitation : undefined);
+  return {
+    guestId: guest.id,
+    name: guest.name,
+    phone: guest.phone,
+    notes: guest.notes,
+    cardUrl: cardLinkOf(guest, settings),
+    doorCode: guest.doorCode,
+    partySize: guest.partySize,
+    optedOutAt: guest.optedOutAt,
+    hasNewCard: guest.hasNewCard,
+    outdated: guest.outdated,
+    invitationSendId: guest.lastInvitation?.send.id ?? null,
+    trouble,
+    kind: kindOf(open),
+    sendId: source?.send.id ?? null,
+    at: source ? new Date(source.at).toISOString() : null,
+    ...(message ? deliveryOf(message, t) : NOT_SENT),
+    ...remedyFor(open, guest, scene),
+  };
 }
 
-const URGENCY = `array_position('{${TROUBLES}}'::text[], trouble)`;
+const silencesLast = (rows) => rows.sort((a, b) => isSilence(a) - isSilence(b));
 
-/** SQL for each such guest's most pressing `trouble`, and whether it `is_only_reminders` that they miss, by `guest_id`. */
-export const worstTroublesOf = (scope) => `
-  select guest_id, ('{${TROUBLES}}'::text[])[min(${URGENCY})] as trouble, bool_and(kind = 'reminder') as is_only_reminders
-  from (${troublesOf(scope)}) t group by guest_id`;
-
-const ROWS = `
-  select t.guest_id, t.send_id, t.kind, coalesce(status_of(t.outcome), 'not_sent') as status,
-    ${inWords('t.error')} as error, error_code_of(t.outcome) as error_code, iso(t.at) as at, t.trouble, guest.name,
-    guest.phone, $2 || guest.card_key as card_url, guest.door_code, guest.party_size, guest.has_new_card,
-    guest.invite_status, guest.reached
-  from (${troublesOf('day')}) t cross join lateral (
-    select g.position, g.name, g.phone, g.card_key, g.door_code, g.party_size, ${HAS_NEW_CARD} as has_new_card,
-      ${INVITE_STATUS} as invite_status, ${REACHED} as reached
-    from guests g ${JOIN_INVITATION} where g.id = t.guest_id limit 1
-  ) guest
-  order by t.trouble = 'no_report', guest.position, t.kind, ${URGENCY}, t.position desc`;
-
-// An invitation that was sent cannot be repeated, but a reminder carries the same link and code.
-function remedyFor({ kind, status }, guest) {
-  if (status === 'queued' || guest.inviteStatus === 'queued') return null;
-  if (kind === 'reminder') return isInvited(guest) ? 'resend' : 'invite';
-  return { failed: 'resend', not_sent: 'invite', sent: 'remind' }[status];
+/** Each guest who is not reached, by their first trouble. An invitation for a card that has ended reads as not sent. */
+export function listNotReached({ scene, guests }, settings, t) {
+  const rows = guests
+    .filter(({ troubles }) => troubles.length > 0)
+    .map((guest) => rowOf(guest.troubles.toSorted(byPrecedence)[0], guest, { scene, settings, t }))
+    .map((row) => (row.kind === 'invite' && row.hasNewCard ? { ...row, ...NOT_SENT } : row));
+  return silencesLast(rows);
 }
 
-/** Everything amiss on a day: failures before silences, then in the list's order, a guest's invitation first. */
-export async function listTroubles(tx, dayId, settings) {
-  const rows = await tx.rows(ROWS, [dayId, cardLinkBase(settings)]);
-  return rows.map(({ inviteStatus, reached, ...row }) => ({
-    ...row,
-    remedy: remedyFor(row, { inviteStatus, reached }),
-  }));
-}
-
-/** The first of each guest's troubles. An invitation for a card that has since ended reads as not sent. */
-export function oneRowAGuest(troubles) {
-  const rows = new Map();
-  for (const row of troubles) {
-    if (rows.has(row.guestId)) continue;
-    const isOutdated = row.kind === 'invite' && row.hasNewCard;
-    rows.set(row.guestId, isOutdated ? { ...row, status: 'not_sent', error: null, errorCode: null } : row);
+/** Every trouble under its send, the newest first, and last those that no send is the cause of. */
+export async function listFailures(tx, standings, settings, t) {
+  const { scene, guests } = standings;
+  const groups = new Map();
+  for (const guest of guests) {
+    for (const open of guest.troubles) {
+      const sendId = open.message?.send.id;
+      if (!groups.has(sendId)) groups.set(sendId, []);
+      groups.get(sendId).push(rowOf(open, guest, { scene, settings, t }));
+    }
   }
-  return [...rows.values()];
-}
-
-/** The troubles under their `sends`, in those sends' order, and last the guests who only need a new invitation. */
-export function groupBySend(troubles, sends) {
-  const groups = new Map([...sends, null].map((send) => [send?.id, { send, guests: [] }]));
-  for (const row of troubles) groups.get(row.trouble === 'needs_invitation' ? undefined : row.sendId).guests.push(row);
-  return [...groups.values()].filter(({ guests }) => guests.length > 0);
+  const sends = await listSends(tx, scene.day.id, settings, { ids: [...groups.keys()].filter(Boolean), standings });
+  const withLeftOut = ({ skipped, ...send }) =>
+    send.wasStopped ? { ...send, leftOut: countLeftOut(scene.sends.get(send.id), skipped, guests) } : send;
+  return [...sends.map(withLeftOut), null]
+    .filter((send) => groups.has(send?.id))
+    .map((send) => ({ send, guests: silencesLast(groups.get(send?.id)) }));
 }

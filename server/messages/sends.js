@@ -1,85 +1,146 @@
-// Sends as the API gives them. Each is read in one statement, so its counts agree with its guests while reports come in.
-import { inWords } from './delivery.js';
-import { BEST_FIRST, CLOSED_BY, HAS_FAILED, IS_OPEN } from './standing.js';
+// Sends as the API gives them.
+import { isLoss } from '../../rules/audiences.js';
+import { resultOf } from '../../rules/delivery.js';
+import { bestIn, bestOf, closingOf, isFailure, isStopped } from '../../rules/standing.js';
+import { readStandings } from '../standing/standings.js';
+import { countLeftOut } from './corrections.js';
+import { deliveryOf } from './delivery.js';
+import { commonestReason } from './refusals.js';
 
 const FIRST_WORDS = 80;
 
-const COUNTS = `
-  select json_build_object(
-      'queued', count(*) filter (where best = 'queued'), 'sent', count(*) filter (where best = 'sent'),
-      'delivered', count(*) filter (where best = 'delivered'), 'failed', count(*) filter (where best <= 'failed'),
-      'unknown', count(*) filter (where best = 'unknown')
-    ) as counts,
-    count(*) filter (where best = 'stopped')::int as stopped, count(*) filter (where is_waiting)::int as stoppable,
-    coalesce(bool_or(is_held) or (bool_or(is_waiting) and gateway_is_down()), false) as waiting_for_gateway,
-    json_build_object(
-      'failed', count(*) filter (where is_open and best = 'failed'),
-      'unknown', count(*) filter (where is_open and best = 'unknown')
-    ) as open
-  from (
-    select max(standing_of(m.outcome, m.error)) as best, bool_or(m.outcome = 'waiting') as is_waiting,
-      bool_or(m.outcome = 'held') as is_held, bool_or(${IS_OPEN}) as is_open
-    from messages m where m.send_id = sent.id group by m.guest_id
-  ) guest`;
+const sends = (...more) => `
+  select s.id, s.day_id, s.kind, s.template_id, s.text, s.filter, s.state, s.replaces,
+    coalesce(s.language, (select language from events where id = s.event_id)) as language,
+    s.guest_ids, s.timing as "when", s.due_at, s.missed_reason, s.created_at, s.queued_at,
+    (select display_name from users where id = s.created_by) as by_name, s.total,
+    jsonb_array_length(s.skipped) as skipped_count, case when s.state = 'missed' then s.skipped end as missed_skipped,
+    (select body from messages where send_id = s.id order by position limit 1) as sample,
+    (select gateway_is_down()) as is_gateway_down, ${['totals_of(s.id) as totals', ...more].join(', ')}
+  from sends s`;
 
-// The last to be queued tells the day as it stood last. The offset keeps the search to this send's own index entries.
-const SAMPLE = `(
-  select body from (select body, position from messages where send_id = sent.id offset 0) m order by position desc limit 1
-)`;
-
-const GUESTS = `(
-  select coalesce(json_agg(json_build_object(
-    'guestId', guest_id, 'name', name, 'status', status_of(outcome), 'error', ${inWords('error')},
-    'errorCode', error_code_of(outcome), 'open', has_failed and closed_by is null, 'closedBy', closed_by
-  ) order by place), '[]')
-  from (
-    select m.*, ${HAS_FAILED} as has_failed, case when ${HAS_FAILED} then ${CLOSED_BY} end as closed_by
-    from (
-      select distinct on (guest.position) guest.position as place, guest.name, m.guest_id, m.send_id, m.kind,
-        m.outcome, m.error, m.position, m.created_at
-      from messages m cross join lateral (select position, name from guests where id = m.guest_id limit 1) guest
-      where m.send_id = sent.id order by guest.position, ${BEST_FIRST}
-    ) m offset 0
-  ) standing
-)`;
+// In the statement that reads the totals, so that the two agree while reports come in.
+const RECIPIENTS = `(
+  select coalesce(json_agg(json_build_array(m.guest_id, g.name, m.outcome, m.error) order by g.position, m.position), '[]')
+  from messages m cross join lateral (select position, name from guests where id = m.guest_id limit 1) g
+  where m.send_id = s.id
+) as recipients`;
 
 const SKIPPED_NAMES = `(
   select coalesce(json_object_agg(id, name order by position), '{}') from guests
-  where id = any (array(select skip ->> 'guestId' from jsonb_array_elements(sent.skipped) skip)) and day_id = sent.day_id
-)`;
+  where id = any (array(select skip ->> 'guestId' from jsonb_array_elements(s.skipped) skip)) and day_id = s.day_id
+) as skipped_names`;
 
-const sends = (...more) => `
-  select sent.id, sent.day_id, sent.kind, sent.template_id, sent.text, sent.filter, sent.state,
-    coalesce(sent.language, (select language from events where id = sent.event_id)) as language,
-    sent.guest_ids, sent.timing as "when", sent.due_at, sent.missed_reason,
-    sent.created_at, sent.queued_at, (select display_name from users where id = sent.created_by) as by_name,
-    sent.total, jsonb_array_length(sent.skipped) as skipped_count, ${SAMPLE} as sample, ${['tally.*', ...more].join(', ')}
-  from sends sent cross join lateral (${COUNTS}) tally`;
+const MORNING = "(select id from sends where follows = s.id and state <> 'cancelled' limit 1) as morning_send_id";
 
-function withFirstWords(send) {
-  const characters = [...(send.text ?? send.sample ?? '').replace(/\s+/g, ' ')];
+function firstWordsOf({ text, sample }) {
+  const characters = [...(text ?? sample ?? '').replace(/\s+/g, ' ')];
   const start = characters.slice(0, FIRST_WORDS).join('');
-  const firstWords = characters.length > FIRST_WORDS ? `${start.replace(/ \S*$/, '')}…` : start;
-  return { ...send, firstWords: firstWords || null };
+  return (characters.length > FIRST_WORDS ? `${start.replace(/ \S*$/, '')}…` : start) || null;
 }
 
-export const readSend = async (tx, id) =>
-  withFirstWords(
-    await tx.row(
-      `${sends('sent.skipped', `${SKIPPED_NAMES} as skipped_names`, `${GUESTS} as guests`)} where sent.id = $1`,
-      [id],
-    ),
-  );
+/** A map from each send's id to how many of its failures are open among `guests`. */
+function countOpen(guests) {
+  const open = new Map();
+  for (const { troubles } of guests) {
+    for (const { trouble, message } of troubles) {
+      if (!message || !isFailure(message)) continue;
+      if (!open.has(message.send.id)) open.set(message.send.id, { failed: 0, unknown: 0 });
+      open.get(message.send.id)[trouble] += 1;
+    }
+  }
+  return open;
+}
 
-/** The answer to a request that queued `queued` messages of a send. */
-export const readQueuedSend = async (tx, { sendId, queued }) => ({ ...(await readSend(tx, sendId)), queued });
+function present({ totals, missedSkipped, isGatewayDown, ...send }, open, { practice, smsPerSecond }) {
+  const { queued, sent, delivered, failed, unknown, stopped, stoppable, held, waitingSegments } = totals;
+  const waitingForGateway = held > 0 || (stoppable > 0 && isGatewayDown);
+  const isPaced = !practice && !waitingForGateway && stoppable > 0;
+  return {
+    ...send,
+    firstWords: firstWordsOf(send),
+    counts: { queued, sent, delivered, failed, unknown },
+    open: open.get(send.id) ?? { failed: 0, unknown: 0 },
+    stopped,
+    stoppable,
+    wasStopped: send.state === 'cancelled' && send.queuedAt !== null,
+    waitingForGateway,
+    secondsLeft: isPaced ? Math.ceil(waitingSegments / smsPerSecond) : null,
+    missedFor: commonestReason(missedSkipped?.filter(({ reason }) => isLoss(reason)) ?? []) ?? null,
+  };
+}
 
-/** A day's sends without their guests, newest first: all, or those in `ids`. `brief` leaves out `skipped` too. */
-export async function listSends(tx, dayId, { brief = false, ids } = {}) {
+const mayHaveOpenFailures = ({ totals }) => totals.failed - totals.stopped + totals.unknown > 0;
+
+/**
+ * A day's sends without their guests, newest first: all, or those in `ids`. `brief` leaves out `skipped` too.
+ * `standings` spares reading the day's guests again.
+ */
+export async function listSends(tx, dayId, settings, { brief = false, ids, standings } = {}) {
   const rows = await tx.rows(
-    `${brief ? sends() : sends('sent.skipped')} where sent.day_id = $1 and ($2::text[] is null or sent.id = any ($2))
-     order by coalesce(sent.queued_at, sent.created_at) desc`,
+    `${brief ? sends() : sends('s.skipped')} where s.day_id = $1 and ($2::text[] is null or s.id = any ($2))
+     order by coalesce(s.queued_at, s.created_at) desc`,
     [dayId, ids],
   );
-  return rows.map(withFirstWords);
+  const { guests } = standings ?? (rows.some(mayHaveOpenFailures) ? await readStandings(tx, dayId, settings) : {});
+  const open = countOpen(guests ?? []);
+  return rows.map((row) => present(row, open, settings));
 }
+
+/** Each recipient once, in the list's order, with the `message` by which they stand. */
+function recipientsOf(rows) {
+  const byGuest = new Map();
+  for (const [guestId, name, outcome, failure] of rows) {
+    if (!byGuest.has(guestId)) byGuest.set(guestId, { guestId, name, messages: [] });
+    byGuest.get(guestId).messages.push({ outcome, failure, result: resultOf(outcome, failure) });
+  }
+  return Array.from(byGuest.values(), ({ guestId, name, messages }) => ({ guestId, name, message: bestOf(messages) }));
+}
+
+/** A send with its guests. `isFollowed` adds what only Progress shows: who is `outdated`, and how many are `leftOut`. */
+export async function readSend(tx, id, settings, t, { isFollowed = false } = {}) {
+  const { recipients: rows, ...row } = await tx.row(
+    `${sends('s.skipped', SKIPPED_NAMES, RECIPIENTS, MORNING)} where s.id = $1`,
+    [id],
+  );
+  const recipients = recipientsOf(rows);
+  const wholeFor = recipients.filter(({ message }) => isFailure(message)).map(({ guestId }) => guestId);
+  const { scene, guests = [] } =
+    isFollowed || wholeFor.length > 0
+      ? await readStandings(tx, row.dayId, settings, { wholeFor, guestIds: isFollowed ? undefined : wholeFor })
+      : {};
+  const [send, standings] = [scene?.sends.get(id), new Map(guests.map((guest) => [guest.id, guest]))];
+
+  function lineOf({ guestId, name, message }) {
+    const guest = standings.get(guestId);
+    const hasFailed = isFailure(message) && guest !== undefined;
+    const closedBy = hasFailed ? closingOf(bestIn(send, guest.messages), guest, scene) : null;
+    return {
+      guestId,
+      name,
+      ...deliveryOf(message, t),
+      open: hasFailed && !closedBy,
+      closedBy: isStopped(message) ? 'stopped' : closedBy,
+      outdated: isFollowed ? (guest?.outdated ?? []) : undefined,
+    };
+  }
+  const lines = recipients.map(lineOf);
+  return {
+    ...present(row, countOpen(guests), settings),
+    guests: lines,
+    ...(isFollowed && {
+      outdated: lines.filter(({ outdated }) => outdated.length > 0).length,
+      leftOut: countLeftOut(send, row.skipped, guests),
+    }),
+  };
+}
+
+/** The answer to a request that queued `queued` messages of a send. */
+export const readQueuedSend = async (tx, { sendId, ...queued }, settings, t) => ({
+  ...(await readSend(tx, sendId, settings, t)),
+  ...queued,
+});
+
+/** The SMS of a day that are billed, as segments. */
+export const countBilled = (tx, dayId) =>
+  tx.value("select coalesce(sum((totals_of(id) -> 'billed')::int), 0)::int from sends where day_id = $1", [dayId]);

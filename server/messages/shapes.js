@@ -1,23 +1,28 @@
 // The answers of the sending routes.
 import { z } from 'zod';
-import { FILTERS, KINDS, SKIP_REASONS } from '../../rules/audiences.js';
-import { CLOSINGS, ERROR_CODES, SEND_STATES, STATUSES, TROUBLES } from '../../rules/delivery.js';
+import { audiencesOf, KINDS, SKIP_REASONS } from '../../rules/audiences.js';
+import { CLOSINGS, ERROR_CODES, REMEDIES, SEND_STATES, STATUSES, TROUBLES } from '../../rules/delivery.js';
+import { DETAILS } from '../../rules/details.js';
 import { whenSchema } from '../../rules/planned.js';
 import { language } from '../../rules/schemas.js';
 import { countsOf, time } from '../http/route.js';
 
-export const Kind = z.enum(KINDS, 'The kind must be invite or reminder.');
+export const Kind = z.enum(KINDS, 'server.sending.kind');
 export const Status = z.enum(STATUSES);
 export const InviteStatus = z.enum(['not_sent', ...STATUSES]);
 export const ErrorCode = z.enum(ERROR_CODES).nullable();
 export const Trouble = z.enum(TROUBLES);
+export const Details = z.array(z.enum(DETAILS));
 
-export const Skip = z.object({ guestId: z.string(), reason: z.enum(Object.keys(SKIP_REASONS)) });
+export const Skip = z.object({ guestId: z.string(), reason: z.enum(SKIP_REASONS) });
 const Skipped = z.array(Skip);
 export const Queued = z.object({ queued: z.int(), skipped: Skipped });
 
 export const Outcome = z.object({ status: Status, error: z.string().nullable(), errorCode: ErrorCode });
 export const Delivery = Outcome.extend({ guestId: z.string() });
+const CodedDelivery = Delivery.extend({
+  failure: z.string().nullable().describe('The code of which `error` is the sentence.'),
+});
 
 export const Cost = z.object({ amount: z.string(), currency: z.string() }).nullable();
 export const Sample = z.object({ guestId: z.string(), body: z.string(), segments: z.int() }).nullable();
@@ -32,6 +37,9 @@ export const Preview = z.object({
   tooLongBy: z.int(),
   inDoubt: z.int(),
   places: z.array(z.int()).nullable(),
+  atNight: z.boolean(),
+  morningAt: time.nullable(),
+  staleDetails: Details,
   refusal: z.looseObject({ code: z.string(), message: z.string() }).nullable(),
 });
 
@@ -53,6 +61,11 @@ export const BriefSend = Worded.extend({
   when: whenSchema.nullable(),
   dueAt: time.nullable(),
   missedReason: z.string().nullable(),
+  missedFor: z.enum(SKIP_REASONS).nullable(),
+  replaces: z.string().nullable(),
+  wasStopped: z.boolean(),
+  secondsLeft: z.int().nullable(),
+  leftOut: z.int().optional(),
   waitingForGateway: z.boolean(),
   queuedAt: time.nullable(),
   byName: z.string().nullable(),
@@ -70,13 +83,20 @@ export const Send = BriefSend.extend({
   skipped: Skipped,
   skippedNames: z.record(z.string(), z.string()),
   guests: z.array(
-    Delivery.extend({ name: z.string(), open: z.boolean(), closedBy: z.enum(Object.keys(CLOSINGS)).nullable() }),
+    CodedDelivery.extend({
+      name: z.string(),
+      open: z.boolean(),
+      closedBy: z.enum(Object.keys(CLOSINGS)).nullable(),
+      outdated: Details.optional(),
+    }),
   ),
+  outdated: z.int().optional(),
+  morningSendId: z.string().nullable(),
 });
 
 export const QueuedSend = Send.extend({ queued: z.int() });
 
-export const Message = Delivery.extend({
+export const Message = CodedDelivery.extend({
   id: z.string(),
   batchId: z.string(),
   sendId: z.string(),
@@ -89,22 +109,27 @@ export const Message = Delivery.extend({
   createdAt: time,
 });
 
-export const NotReached = Delivery.extend({
+export const NotReached = CodedDelivery.extend({
   status: InviteStatus,
   name: z.string(),
-  phone: z.string(),
+  phone: z.string().nullable(),
+  notes: z.string(),
+  optedOutAt: time.nullable(),
   cardUrl: z.string(),
   doorCode: z.string(),
   partySize: z.int(),
   kind: Kind,
-  sendId: z.string(),
-  at: time,
+  sendId: z.string().nullable(),
+  invitationSendId: z.string().nullable(),
+  at: time.nullable(),
+  outdated: Details,
   trouble: Trouble,
   hasNewCard: z.boolean(),
-  remedy: z.enum(['resend', 'invite', 'remind']).nullable(),
+  remedy: z.enum(REMEDIES).nullable(),
+  blockedBy: z.string().nullable(),
 });
 
-const byFilter = (kind) => countsOf(Object.keys(FILTERS[kind]).join(' '));
+const byFilter = (kind) => countsOf(audiencesOf(kind).join(' '));
 export const Audiences = z.object({
   invite: byFilter('invite'),
   reminder: byFilter('reminder'),

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { id } from '../../rules/fields.js';
 import { LIMITS } from '../../rules/limits.js';
+import { phrase } from '../../rules/phrase.js';
 import { whenSchema } from '../../rules/planned.js';
 import { listOf, time } from '../http/route.js';
 import { orderSchema } from '../messages/order.js';
@@ -10,21 +11,26 @@ import { Cost, Preview, Sample } from '../messages/shapes.js';
 export const previewSchema = orderSchema.extend({ when: whenSchema.optional(), sendId: id.optional() });
 
 const plannedOrder = orderSchema.extend({ when: whenSchema });
-const { filter, guestIds } = orderSchema.shape;
+const { filter, guestIds, replaces } = orderSchema.shape;
 
 export const changesSchema = plannedOrder
   .omit({ kind: true })
-  .extend({ filter: filter.nullable(), guestIds: guestIds.nullable() })
+  .extend({ filter: filter.nullable(), guestIds: guestIds.nullable(), replaces: replaces.nullable() })
   .partial();
 
 export const planSchema = z.object({
-  sends: listOf(plannedOrder, LIMITS.plannedPerDay, `A plan has at most ${LIMITS.plannedPerDay} reminders.`),
+  sends: listOf(
+    plannedOrder,
+    LIMITS.plannedPerDay,
+    phrase('server.sending.planTooLong', { most: LIMITS.plannedPerDay }),
+  ),
 });
 
 const Charge = z.object({ segments: z.int(), cost: Cost });
 const Figures = Charge.extend({ guests: z.int(), sample: Sample });
 const Forecast = Figures.extend({
   dueAt: time,
+  atNight: z.boolean(),
   onceInvited: Figures,
   problem: z.object({ code: z.string(), message: z.string() }).nullable(),
 });

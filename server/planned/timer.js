@@ -1,8 +1,10 @@
 // Queues planned sends when they are due. It runs past row-level security, in any number of processes at once.
 import { setImmediate } from 'node:timers/promises';
-import { hosted } from '../access.js';
+import { reasonToSkip } from '../../rules/audiences.js';
 import { DatabaseUnavailable } from '../db/queries.js';
-import { orderOf, sendTo } from '../messages/send.js';
+import { readMailing } from '../messages/mailing.js';
+import { storedOrder } from '../messages/order.js';
+import { queueSend } from '../messages/send.js';
 import { Refusal } from '../refusal.js';
 import { repeat } from '../repeat.js';
 
@@ -21,10 +23,15 @@ const FIRST_DUE = `
   from events e join days d on d.event_id = e.id join sends s on s.day_id = d.id
   where e.id = $1 and s.state = 'planned' and s.due_at <= clock() order by s.due_at, s.created_at limit 1`;
 
-/** Queues a stored send as it stands now → `sendTo`'s answer, or throws its refusal. Needs the event's lock. */
-export async function fire(tx, send, settings) {
-  const day = await hosted(tx, 'day', send.dayId);
-  return sendTo(tx, day, orderOf(send), settings, send.id);
+/**
+ * Queues a stored send as it stands now → `queueSend`'s answer, or throws its refusal. With `confirmedIds`, those of
+ * its audience who are not among them are skipped. Needs the event's lock.
+ */
+export async function fire(tx, send, settings, confirmedIds) {
+  const confirmed = confirmedIds && new Set(confirmedIds);
+  const whySkip = (guest, order) =>
+    reasonToSkip(guest, order) ?? (confirmed?.has(guest.id) === false ? 'no_longer_fits' : undefined);
+  return queueSend(tx, await readMailing(tx, send.dayId, storedOrder(send), settings, whySkip), settings, send.id);
 }
 
 const miss = (tx, { id }, reason, skipped = []) =>

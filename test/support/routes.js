@@ -7,7 +7,7 @@ const reminder = { kind: 'reminder', filter: 'all', templateId: 'custom', text: 
 const confirmed = (cast) => ({ ...reminder, guestIds: [cast.guests[1].id] });
 const planned = (cast) => ({ ...confirmed(cast), when: { at: '2099-01-02T09:00:00Z' } });
 const planning = (cast) => [[cast.day.id], { sends: [planned(cast)] }];
-const resending = (cast) => [[cast.failedBatch.sendId], { guestIds: [cast.partyGuest.id] }];
+const resending = (cast) => [[cast.failedBatch.sendId], { guestIds: [cast.partyGuest.id], acceptsDoubt: true }];
 const guest = { name: 'Upendo Swai', phone: '0714000001', partySize: 2, notes: 'Cousin' };
 const day = { type: 'send_off', label: 'Send-off', startsAt: '2027-06-10T15:00:00Z', venue: 'Hall', cardMessage: 'Hi' };
 const event = {
@@ -17,6 +17,7 @@ const event = {
   country: 'TZ',
   currency: 'TZS',
   language: 'sw',
+  contactPhone: '0714000009',
 };
 const gift = (cast) => ({
   kind: 'cash',
@@ -126,7 +127,19 @@ export const ROUTES = {
   ],
   'POST /days/{id}/contributions': ['hosts', (cast) => [[cast.day.id], gift(cast)]],
   'GET /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],
-  'PATCH /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id], { ...guest, notComing: true }]],
+  'PATCH /guests/{id}': [
+    'hosts',
+    (cast) => [[cast.guests[0].id], { ...guest, notComing: false, coming: true, comingCount: 1, optedOut: true }],
+  ],
+  'POST /guests/{id}/text': [
+    'hosts',
+    (cast) => [[cast.guests[0].id], { templateId: 'custom', text: 'Karibu', language: 'sw' }],
+  ],
+  'POST /days/{id}/told': ['hosts', (cast) => [[cast.day.id], { guestIds: [cast.guests[0].id] }]],
+  'POST /days/{id}/reached': [
+    'hosts',
+    (cast) => [[cast.day.id], { guestIds: [cast.guests[0].id], optOut: [cast.guests[0].id] }],
+  ],
   'POST /guests/{id}/reached': ['hosts', (cast) => [[cast.guests[0].id]]],
   'DELETE /guests/{id}/reached': ['hosts', (cast) => [[cast.guests[0].id]]],
   'DELETE /guests/{id}': ['hosts', (cast) => [[cast.guests[0].id]]],

@@ -31,13 +31,14 @@ create index on contributions (pledge_id) where pledge_id is not null;
 -- `past_details` has the day's start, zone and venue as they stood at each revision before the present one.
 alter table days add revision int not null default 0, add past_details jsonb not null default '[]';
 
-create function details_of(day days, time_zone text) returns jsonb language sql stable
-  return jsonb_build_object('startsAt', iso(day.starts_at), 'timeZone', time_zone, 'venue', day.venue);
+create function details_of(starts_at timestamptz, venue text, time_zone text) returns jsonb language sql stable
+  return jsonb_build_object('startsAt', iso(starts_at), 'timeZone', time_zone, 'venue', venue);
 
 create function revise_day() returns trigger language plpgsql as $$
 begin
   new.revision := old.revision + 1;
-  new.past_details := old.past_details || details_of(old, (select time_zone from events where id = old.event_id));
+  new.past_details := old.past_details
+    || details_of(old.starts_at, old.venue, (select time_zone from events where id = old.event_id));
   return new;
 end $$;
 create trigger revise_day before update of starts_at, venue on days
@@ -46,7 +47,7 @@ create trigger revise_day before update of starts_at, venue on days
 create function revise_days() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  update days d set revision = revision + 1, past_details = past_details || details_of(d, old.time_zone)
+  update days set revision = revision + 1, past_details = past_details || details_of(starts_at, venue, old.time_zone)
   where event_id = new.id;
   return null;
 end $$;

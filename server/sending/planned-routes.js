@@ -1,20 +1,21 @@
 import { z } from 'zod';
-import { hosted, hostedForChange } from '../access.js';
 import { described, withIdempotencyKey } from '../http/route.js';
-import { readOrder } from '../messages/order.js';
+import { speakerFor } from '../language.js';
+import { readOrder, someGuestsSchema } from '../messages/order.js';
 import { costOf } from '../messages/preview.js';
-import { queueing, reading } from '../messages/requests.js';
 import { listSends, readQueuedSend, readSend } from '../messages/sends.js';
 import { BriefSend, QueuedSend, Send } from '../messages/shapes.js';
-import { forecast, readOutlook, readStoredOutlooks } from './forecast.js';
-import { changePlanned, planOrders, requireState } from './planning.js';
-import { changesSchema, PlanPreview, planSchema, StoredForecast } from './shapes.js';
-import { fire } from './timer.js';
+import { forecast, readOutlook, readStoredOutlooks } from '../planned/forecast.js';
+import { changePlanned, preparePlan, requireState } from '../planned/planning.js';
+import { changesSchema, PlanPreview, planSchema, StoredForecast } from '../planned/shapes.js';
+import { fire } from '../planned/timer.js';
+import { readScene } from '../standing/scene.js';
+import { changing, queueing, reading } from './requests.js';
 
 const WAITING = "select array(select id from sends where day_id = $1 and state in ('planned', 'missed'))";
 
-async function listWaiting(tx, day) {
-  const sends = await listSends(tx, day.id, { brief: true, ids: await tx.value(WAITING, [day.id]) });
+async function listWaiting(tx, day, settings) {
+  const sends = await listSends(tx, day.id, settings, { brief: true, ids: await tx.value(WAITING, [day.id]) });
   return sends.reverse().sort((a, b) => a.dueAt - b.dueAt);
 }
 
@@ -29,7 +30,7 @@ export async function plannedRoutes(app) {
   app.get(
     '/days/:id/planned',
     described("List a day's planned and missed sends, soonest first", { answer: z.array(BriefSend) }),
-    reading('day', listWaiting),
+    reading('day', (tx, day) => listWaiting(tx, day, settings)),
   );
 
   app.get(
@@ -38,7 +39,7 @@ export async function plannedRoutes(app) {
     async (request) => {
       const forecasts = [];
       const outlooks = await reading('day', (tx, day) => readStoredOutlooks(tx, day, settings))(request);
-      for (const outlook of outlooks) forecasts.push(...(await forecast(outlook, settings)));
+      for (const outlook of outlooks) forecasts.push(...(await forecast(outlook, settings, speakerFor(request))));
       return forecasts;
     },
   );
@@ -48,7 +49,7 @@ export async function plannedRoutes(app) {
     described('Show what several planned reminders would do', { body: planSchema, answer: PlanPreview }),
     async (request) => {
       const read = reading('day', (tx, day) => readOutlook(tx, day, request.body.sends.map(readOrder), settings));
-      const sends = await forecast(await read(request), settings);
+      const sends = await forecast(await read(request), settings, speakerFor(request));
       return { sends, ...chargeOf(sends), onceInvited: chargeOf(sends.map((send) => send.onceInvited)) };
     },
   );
@@ -64,39 +65,47 @@ export async function plannedRoutes(app) {
       'day',
       (day, { body }) => {
         const orders = body.sends.map(readOrder);
-        const queue = (tx) => planOrders(tx, day, orders, settings, { onlyOnce: true });
+        async function queue(tx) {
+          const plan = await preparePlan(tx, await readScene(tx, day.id, settings), orders, { onlyOnce: true });
+          return plan();
+        }
         return { asked: ['plan', day.id, orders], queue };
       },
-      async (tx, ids) => {
+      async (tx, ids, t) => {
         const sends = [];
-        for (const id of ids) sends.push(await readSend(tx, id));
+        for (const id of ids) sends.push(await readSend(tx, id, settings, t));
         return sends;
       },
     ),
   );
 
-  app.patch('/sends/:id', described('Change a planned send', { body: changesSchema, answer: Send }), (request) =>
-    request.asUser(async (tx) => {
-      const send = await hostedForChange(tx, 'send', request.params.id);
-      await changePlanned(tx, await hosted(tx, 'day', send.dayId), send, request.body, settings);
-      return readSend(tx, send.id);
+  app.patch(
+    '/sends/:id',
+    described('Change a planned send', { body: changesSchema, answer: Send }),
+    changing('send', async (tx, send, { body }, t) => {
+      await changePlanned(tx, await readScene(tx, send.dayId, settings), send, body);
+      return readSend(tx, send.id, settings, t);
     }),
   );
 
   app.post(
     '/sends/:id/fire',
-    described('Queue a planned or missed send now', { headers: withIdempotencyKey, answer: QueuedSend }),
+    described('Queue a planned or missed send now', {
+      headers: withIdempotencyKey,
+      body: someGuestsSchema.nullish(),
+      answer: QueuedSend,
+    }),
     queueing(
       'send',
-      (send) => ({
+      (send, { body }) => ({
         asked: ['fire', send.id],
         async queue(tx) {
           requireState(send, 'planned', 'missed');
-          const { sendId, queued } = await fire(tx, send, settings);
+          const { sendId, queued } = await fire(tx, send, settings, body?.guestIds);
           return { sendId, queued };
         },
       }),
-      readQueuedSend,
+      (tx, kept, t) => readQueuedSend(tx, kept, settings, t),
     ),
   );
 }

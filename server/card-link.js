@@ -1,0 +1,1 @@
+export const cardLinkOf = ({ cardKey }, settings) => `${settings.publicUrl}/c/${cardKey}`;

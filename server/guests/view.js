@@ -1,0 +1,96 @@
+// Guests as the API gives them to hosts.
+import { z } from 'zod';
+import { cardLinkOf } from '../card-link.js';
+import { joinAsJsonArray } from '../db/queries.js';
+import { RosterGuest } from '../door/shapes.js';
+import { time } from '../http/route.js';
+import { english } from '../language.js';
+import { failureInWords } from '../messages/delivery.js';
+import { Details, ErrorCode, InviteStatus, Outcome, Trouble } from '../messages/shapes.js';
+import { notFound } from '../refusal.js';
+import { readStandings } from '../standing/standings.js';
+
+export const Guest = RosterGuest.extend({
+  dayId: z.string(),
+  eventId: z.string(),
+  phone: z.string().nullable(),
+  notes: z.string(),
+  doorCode: z.string(),
+  cardUrl: z.string(),
+  inviteStatus: InviteStatus,
+  inviteError: z.string().nullable(),
+  inviteErrorCode: ErrorCode,
+  reached: z.object({ by: z.enum(['hand', 'sms', 'opened', 'door']), at: time }).nullable(),
+  notReached: Trouble.nullable(),
+  outdated: Details,
+  lastMessageAt: time.nullable(),
+  remindersToday: z.int(),
+  invitesToday: z.int(),
+  lastReminder: Outcome.extend({ at: time }).nullable(),
+  cardOpenedAt: time.nullable(),
+  optedOutAt: time.nullable(),
+  optedOutByHost: z.boolean(),
+  comingAt: time.nullable(),
+  comingCount: z.int().nullable(),
+  notComingAt: time.nullable(),
+  extraPeople: z.int(),
+});
+
+const iso = (at) => (at ? new Date(at).toISOString() : null);
+
+function present(guest, { day }, settings, t) {
+  const { invitation, lastReminder } = guest;
+  return {
+    id: guest.id,
+    dayId: day.id,
+    eventId: day.eventId,
+    name: guest.name,
+    phone: guest.phone,
+    partySize: guest.partySize,
+    notes: guest.notes,
+    qrToken: guest.qrToken,
+    doorCode: guest.doorCode,
+    cardUrl: cardLinkOf(guest, settings),
+    inviteStatus: guest.inviteStatus,
+    inviteError: failureInWords(invitation?.failure, t),
+    inviteErrorCode: guest.inviteErrorCode,
+    reached: guest.reached,
+    notReached: guest.notReached,
+    outdated: guest.outdated,
+    lastMessageAt: iso(Math.max(invitation?.at ?? 0, lastReminder?.at ?? 0)),
+    remindersToday: guest.remindersToday,
+    invitesToday: guest.invitesToday,
+    lastReminder: lastReminder && {
+      status: lastReminder.status,
+      error: failureInWords(lastReminder.failure, t),
+      errorCode: lastReminder.errorCode,
+      at: iso(lastReminder.at),
+    },
+    cardOpenedAt: guest.cardOpenedAt,
+    optedOutAt: guest.optedOutAt,
+    optedOutByHost: guest.optedOutByHost,
+    comingAt: guest.comingAt,
+    comingCount: guest.comingCount,
+    notComingAt: guest.notComingAt,
+    checkedInAt: guest.checkedInAt,
+    checkedInBy: guest.checkedInBy,
+    checkedInCount: guest.checkedInCount,
+    extraPeople: guest.extraPeople,
+  };
+}
+
+/** A day's guests in the order added: all, or those in `guestIds`. */
+export async function readGuests(tx, day, settings, t = english, guestIds = undefined) {
+  const { scene, guests } = await readStandings(tx, day.id, settings, { guestIds, inFull: true });
+  return guests.map((guest) => present(guest, scene, settings, t));
+}
+
+/** The same as the bytes of JSON. */
+export const listGuests = async (...asked) =>
+  joinAsJsonArray((await readGuests(...asked)).map((guest) => [JSON.stringify(guest)]));
+
+export async function readGuest(tx, { id, dayId }, settings, t) {
+  const [guest] = await readGuests(tx, { id: dayId }, settings, t, [id]);
+  if (!guest) throw notFound('guest');
+  return guest;
+}
