@@ -62,7 +62,7 @@ onBothEngines('the card page', (karibu) => {
   it("links to the hosts' number, and to the addresses and numbers in the venue and the message", async () => {
     const links = async () => [...(await page()).matchAll(/<a[^>]* href="(\w+:[^"]*)"/g)].map(([, href]) => href);
     assert.deepEqual(await links(), []);
-    await karibu.db.run("update events set contact_phone = '+255754123456' where id = $1", [day.eventId]);
+    await owner.ok.patch(`/events/${day.eventId}`, { contactPhone: '0754123456' });
     await owner.ok.patch(`/days/${day.id}`, {
       venue: 'Msasani, maps.app.goo.gl/Ab1',
       cardMessage: [

@@ -49,7 +49,7 @@ onBothEngines('cards', (karibu) => {
     it(`keeps the longest texts of ${what} as text, under 15 KB and 10 KB on the wire`, async () => {
       const text = (length) => [...piece.repeat(length)].slice(0, length).join('');
       await owner.ok.patch(`/events/${event.id}`, { title: text(100), hostNames: text(99), language: 'sw' });
-      await karibu.db.run("update events set contact_phone = '+255754123456' where id = $1", [event.id]);
+      await owner.ok.patch(`/events/${event.id}`, { contactPhone: '0754123456' });
       await owner.ok.patch(`/days/${day.id}`, { label: text(100), venue: text(200), cardMessage: text(300) });
       await owner.ok.patch(`/guests/${guest.id}`, { name: text(100), partySize: 20 });
       const page = await karibu.stranger.ok.get(path);

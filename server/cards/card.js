@@ -1,4 +1,5 @@
 // A guest has no account: the key in their link is what opens these queries, past row-level security.
+import { cancelUnwanted } from '../messages/leaving.js';
 import { INVITATION_COLUMNS } from './invitation.js';
 
 // A guest is most likely to have come from an SMS that may have arrived, so those count first.
@@ -26,13 +27,15 @@ export const findCard = (db, key) =>
   );
 
 /** The stop becomes the guest's own even if a host made it first, so that no host can undo it. */
-export const stopReminders = (db, { eventId, dayId, phone }) =>
-  phone &&
-  db.run(
+export async function stopReminders(db, { id, eventId, dayId, phone }) {
+  if (!phone) return;
+  await db.run(
     `insert into opt_outs (event_id, day_id, phone) values ($1, $2, $3)
      on conflict (day_id, phone) do update set by_host = false where opt_outs.by_host`,
     [eventId, dayId, phone],
   );
+  await cancelUnwanted(db, { guestId: id });
+}
 
 export const resumeReminders = (db, { dayId, phone }) =>
   db.run('delete from opt_outs where day_id = $1 and phone = $2', [dayId, phone]);

@@ -4,20 +4,18 @@ import { z } from 'zod';
 import { headCount } from '../../rules/fields.js';
 import { qrPayload } from '../../rules/qr-payload.js';
 import { language } from '../../rules/schemas.js';
+import { cardLinkOf } from '../card-link.js';
 import { setAnswer } from '../guests/answers.js';
-import { cardLinkBase } from '../guests/cards.js';
 import { answerError } from '../http/errors.js';
 import { described, sendNothing } from '../http/route.js';
 import { parseOrRefuse, Refusal } from '../refusal.js';
+import { noteOpened } from '../standing/tellings.js';
 import { calendarFile } from './calendar.js';
 import { findCard, resumeReminders, stopReminders } from './card.js';
 import { createLane } from './lane.js';
 import { OUT_OF_DATE, stamp, stampOf } from './opening.js';
 import { cardPage, languageQuery, PAGE_HEADERS, problemPage } from './page.js';
 import { qrPng } from './qr-image.js';
-
-const noteOpened = (db, { cardKey }) =>
-  db.run('update guests set card_opened_at = clock() where card_key = $1 and card_opened_at is null', [cardKey]);
 
 const params = z.object({ key: z.string() });
 const querystring = z.object({ lang: language.optional().catch(undefined) });
@@ -28,7 +26,7 @@ function comingCountIn(form, { partySize }) {
   return parseOrRefuse(z.object({ count }), { count: form?.count }).count;
 }
 
-// Each is a form in the `part` of the card that the guest is sent back to. `change` → whether anything changed.
+// Each is a form in the `part` of the card that the guest is sent back to.
 const BUTTONS = [
   { action: 'stop', part: 'reminders', summary: 'Stop reminders', change: stopReminders },
   { action: 'resume', part: 'reminders', summary: 'Resume reminders', change: resumeReminders },
@@ -61,7 +59,7 @@ const sendFile = (reply, type, name, contents) =>
   reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(contents);
 
 async function cardRoutes(app) {
-  const { db, outbox, settings } = app;
+  const { db, settings } = app;
   const { publicUrl } = settings;
   const basePath = new URL(publicUrl).pathname.replace(/\/$/, '');
 
@@ -132,7 +130,7 @@ async function cardRoutes(app) {
     async (request, reply) => {
       const card = await cardOf(request);
       if (!card.startsAt) throw new Refusal(404, 'not_found', 'server.cards.noCalendar');
-      const view = { language: request.query.lang ?? card.language, link: cardLinkBase(settings) + card.cardKey };
+      const view = { language: request.query.lang ?? card.language, link: cardLinkOf(card, settings) };
       return sendFile(reply, 'text/calendar; charset=utf-8', 'karibu.ics', calendarFile(card, view));
     },
   );
@@ -148,10 +146,9 @@ async function cardRoutes(app) {
     const schema = { summary: `${summary}, and go back to the card`, params, querystring: fromAPage };
     app.post(`/:key/${action}`, { schema }, async (request, reply) => {
       const card = await cardOf(request);
-      const hasChanged = await change(db, card, request.body);
+      await change(db, card, request.body);
       // With no JavaScript, a tap is the only sign that a person has seen the card.
       const isUpToDate = await countAsOpened(card, request);
-      if (hasChanged) await outbox.cancelOutdated(card.eventId);
       // A guest who answered on an old page goes to the top of the new one, where its details are.
       const address = `${request.cardPath}${languageQuery(request.query.lang)}${isUpToDate ? `#${part}` : ''}`;
       return reply.redirect(address, 303);

@@ -1,8 +1,6 @@
 import { doorCode } from '../../rules/door-code.js';
 import { newCardKey, newQrToken } from '../secrets.js';
 
-export const cardLinkBase = (settings) => `${settings.publicUrl}/c/`;
-
 /** `count` new cards whose door codes differ from each other's and from the day's. Needs the event's lock. */
 export async function drawCards(tx, dayId, count, drawToken = newQrToken) {
   const cards = new Map();
