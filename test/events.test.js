@@ -54,8 +54,8 @@ onBothEngines('events and days', (karibu) => {
     const undated = await createWedding(owner, { day: { startsAt: null } });
     const dates = new Map((await owner.ok.get('/events')).map(({ id, dates }) => [id, dates]));
     assert.deepEqual(dates.get(event.id), [
-      { label: 'Send-off', startsAt },
-      { label: 'Wedding', startsAt: day.startsAt },
+      { type: 'send_off', label: 'Send-off', startsAt },
+      { type: 'wedding', label: 'Wedding', startsAt: day.startsAt },
     ]);
     assert.deepEqual(dates.get(undated.event.id), []);
   });

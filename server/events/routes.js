@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_TYPES } from '../../rules/day-types.js';
 import { eventSchema, language } from '../../rules/schemas.js';
 import { hosted, hostedForChange, requireOwner } from '../access.js';
 import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
@@ -25,7 +26,7 @@ const Event = ScannerEvent.extend({
 });
 const ListedEvent = Event.extend({
   dates: z
-    .array(z.object({ label: z.string(), startsAt: time }))
+    .array(z.object({ type: z.enum(DAY_TYPES), label: z.string(), startsAt: time }))
     .optional()
     .describe('The days that have a date, earliest first. A deleted event has none.'),
 });
