@@ -65,6 +65,21 @@ onBothEngines('imports', (karibu) => {
     assert.deepEqual([name, partySize, notes], ['Rehema', 3, 'Upande: Bride']);
   });
 
+  it('rejects a pasted guest with no phone, and those whose size is in question, in the language asked for', async () => {
+    const text = 'Mzee Kimaro\nWaliopewa kadi za double:\nRehema 0713000001\nJuma 0713000002 Single';
+    const { added, rejected } = await importing({ text });
+    assert.deepEqual([added, rejected.map(({ notAGuest }) => notAGuest)], [1, [undefined, true, undefined]]);
+    assert.match(rejected[2].message, /"Waliopewa kadi za double" on line 2/);
+    const inKiswahili = await owner.ok.post(`${list}/import`, { text }, { 'Accept-Language': 'sw' });
+    assert.equal(inKiswahili.rejected[0].message, 'Mstari huu hauna namba ya simu.');
+  });
+
+  it('refuses a table of more than 100 columns whole', async () => {
+    const row = (...cells) => [...cells, ...Array(99).fill('1')].join('\t');
+    const text = [row('Jina', 'Simu'), row('Rehema', '0713000001')].join('\n');
+    await assertRefused(owner.post(`${list}/import`, { text }), 422, 'limit_reached', /at most 100 columns/);
+  });
+
   it('takes guests with no phone, each name once', async () => {
     const rows = [
       { name: 'Mzee Kimaro', phone: null, partySize: 2 },

@@ -1,57 +1,75 @@
 // The lines of a list that were never meant as guests. A guest who lacks a phone must not be taken for one.
-import { LONGEST_ROW } from './cells.js';
-import { kindOfHeading } from './headings.js';
-import { hasLetter, NO_PHONE } from './text.js';
 import { wordsOf } from '../search-words.js';
+import { kindOfHeading, soleCardWord } from './headings.js';
+import { partyWordsIn } from './party.js';
+import { hasLetter, LONGEST_LINE, quoted, tidy, unlisted } from './text.js';
 
-export const HEADINGS = 'These are column headings, not a guest.';
-const TOTAL = 'This is a total, not a guest.';
-
-const TOTAL_WORD = /^(?:jumla|totals?|subtotal|sum)$/;
-const BESIDE_TOTAL =
-  /^(?:\d+|grand|sub|kuu|ndogo|ya|of|all|wote|wageni|waalikwa|invited|guests|watu|people|kadi|cards|rows|ahadi|pledges|michango|single|double|tshs?|tzs|kshs?|kes|ugx)$/;
-const OPENS_SECTION = /\b(?:upande|side|orodha|list|wageni|waalikwa|guests)\b/;
+const TOTAL = /^(?:\d+ )?(?:grand |sub ?)?(?:jumla|totals?|sum)(?: kuu| ndogo)?(?:$| .*\d| (?:ya|of) )/;
+const GROUP = '(?:wageni|ndugu|familia|marafiki|majirani|wafanyakazi|kamati|family|friends|relatives|colleagues)';
+const COUPLE = '(?:(?:bibi|bi|bwana|bw) h?arusi|(?:bride|groom|bridegroom)s?)';
+const SIDE = new RegExp(
+  `^(?:\\w )?(?:upande .*|\\w+ side|${GROUP}|(?:${GROUP} )?(?:[wyz]a |kwa )?${COUPLE}(?: ${GROUP})?)(?: single| double)?(?: \\d+)?$`,
+);
+const PERSON =
+  /^(?:mzee|mama|baba|bibi|babu|bi|bw|bwana|mr|mrs|ms|miss|dr|dkt|prof|mch|mchungaji|mwl|mhe|eng|shangazi|mjomba|kaka|dada|shee?i?k?he?|padri|askofu) /;
+const TITLE = /\b(?:orodha|list|wageni|waalikwa|guests|imeandaliwa|prepared by|sahihi|asanteni|karibuni)\b|^nb /;
 const OPENS_LIST =
-  /\b(?:harusi|wedding|weds|send ?off|kitchen party|sherehe|kamati|committee|mialiko|invitations?|majina|jina|names?|hi|hello|habari|tafadhali|please|20\d\d)\b/;
-const FILE_MARK = /^\W?(?:sep=|```)/;
-const DIALLED = /(?:^|[^\d,])0\d\d|\+\d|\d{9}/;
-const NUMBERED = /^\W*\d{1,4}\W/;
+  /\b(?:harusi|wedding|weds|send ?off|kitchen party|sherehe|mialiko|invitations?|majina|jina|names?|hi|hello|habari|tafadhali|please|20\d\d)\b|^(?:kamati|committee)/;
+const OF_MANY = /\b(?:za|wenye|wote|zote|all|walio\w+|wafuatao|hawa|following|cards)\b/;
+const DIALLED = /(?:^|[^\d,.])0\d\d|\+\d|\d{9}|\d{3}[ -]\d{3}[ -]\d\d/;
 
-const isTotal = (words) =>
-  words.some((word) => TOTAL_WORD.test(word)) &&
-  words.every((word) => TOTAL_WORD.test(word) || BESIDE_TOTAL.test(word));
+const spoken = (text) => wordsOf(text).join(' ');
 
-function isTitle(text, words, isAtTop) {
-  if (!hasLetter(text) || FILE_MARK.test(text)) return true;
-  if (NUMBERED.test(text)) return false;
+/** Whether `text` names a side of the family, as `Bibi harusi` does and `Mama wa Bibi harusi` does not. */
+export const isSide = (text) => SIDE.test(spoken(text));
+
+/** The number that a line of a list starts with, if any. */
+export const listNumberOf = (text) => Number(/^\W*(\d{1,4})\W/.exec(text)?.[1]) || undefined;
+
+/** Whether a line starts as a person's name does: with Mzee, Mama, Dr and the like. */
+export const isPerson = (text) => PERSON.test(spoken(unlisted(tidy(text)).body));
+
+function isTitle(text, next, { isAtTop, isAboveHeadings }) {
+  if (!hasLetter(text) || /^\W?(?:sep=|```)/.test(text)) return true;
+  const { body } = unlisted(tidy(text));
+  // What stands in brackets or after a dash describes a guest: Juma Said (Kamati).
+  const [words, opening] = [body.replace(/\([^)]*\)/g, ''), body.replace(/(?:\(| \p{Pd} ).*/u, '')].map(spoken);
   const isAlone = !/[^\t;|,\s] *[\t;|][\t;|\s]*[^\t;|\s]/.test(text);
-  const spoken = words.join(' ');
-  return isAlone && (/:[\s*,;]*$/.test(text) || OPENS_SECTION.test(spoken) || (isAtTop && OPENS_LIST.test(spoken)));
+  if (soleCardWord(body.replace(/^[a-z][.)]/i, '')) || (isAlone && isSide(words))) return true;
+  if (PERSON.test(words) && !/\bweds\b|\d{4}/.test(words)) return false;
+  if (partyWordsIn(body).length > (OF_MANY.test(words) ? 0 : isAtTop ? 1 : Infinity)) return true;
+  if (listNumberOf(text)) return false;
+  // Among lines like `Asha: 0712…`, one that ends in a colon lacks its phone.
+  const introduces = /:[\s*,;]*$/.test(text) && !/^[^\d:]+: *[+0]/.test(next.replace(/^\W*\d+\W/, ''));
+  return isAboveHeadings || (isAlone && (introduces || TITLE.test(words) || (isAtTop && OPENS_LIST.test(opening))));
+}
+
+/** Whether a title is that of some guests, such as a side of the family, and not that of the list or of a card. */
+function namesGroup(text, isAboveGuests) {
+  const words = spoken(quoted(text));
+  if (isSide(words) || /\b(?:upande|side)\b/.test(words)) return true;
+  const isOfList = isAboveGuests && (!/:\W*$/.test(text) || TITLE.test(words) || OPENS_LIST.test(words));
+  return hasLetter(words) && !isOfList && partyWordsIn(words).length === 0;
 }
 
 /**
- * For each of `rows`, the message to pass it over with should it not read as a guest, or null where that is a fault.
- * It yields after each row.
+ * Gives each of `rows` an `aside` where it is plainly `headings`, a `total` or a `title`, which may name a `group`; and
+ * `isDialled` where it has a phone, right or faulty, and not just a date or an amount. It yields after each row.
  */
 export function* findAsides(rows) {
-  const firstHeading = rows.findIndex((row) => row.isHeading);
-  // Above the headings, a long number is more often a date or a budget.
-  const phones = rows.map((row, at) => row.holdsPhone && (at > firstHeading || DIALLED.test(row.text)));
-  const [firstPhone, lastPhone] = [phones.indexOf(true), phones.lastIndexOf(true)];
-  const asides = [];
-  let isAfterLastTotal = false;
-  for (const [at, { text, isHeading }] of rows.entries()) {
-    const words = text.length > LONGEST_ROW ? [] : wordsOf(text);
-    const isAboveHeadings = at < firstHeading && (firstPhone < 0 || at <= firstPhone || firstPhone > firstHeading);
-    const isAtTop = at < firstPhone || rows[at + 1]?.isHeading;
-    if (isHeading) asides.push(HEADINGS);
-    else if (isTotal(words)) asides.push(TOTAL);
-    else if (phones[at]) asides.push(null);
-    else asides.push(isAboveHeadings || isAfterLastTotal || isTitle(text, words, isAtTop) ? NO_PHONE : null);
-    isAfterLastTotal ||= asides[at] === TOTAL && at >= lastPhone;
+  for (const row of rows) row.isDialled = row.holdsPhone && DIALLED.test(row.text.replace(/\d\d?[/.]\d\d?[/.]\d+/, ''));
+  const [firstHeading, firstPhone] = ['isHeading', 'isDialled'].map((is) => rows.findIndex((row) => row[is]));
+  for (const [at, row] of rows.entries()) {
+    const [{ text }, next] = [row, rows[at + 1]];
+    const isAboveGuests = firstPhone < 0 || at < firstPhone;
+    const place = { isAtTop: isAboveGuests || next?.isHeading, isAboveHeadings: isAboveGuests && at < firstHeading };
+    if (row.isHeading) row.aside = 'headings';
+    else if (text.length > LONGEST_LINE) continue;
+    else if (TOTAL.test(spoken(text)) && !/\b0\d{3}|\+\d/.test(text)) row.aside = 'total';
+    else if (!row.isDialled && isTitle(text, next?.text ?? '', place)) row.aside = 'title';
+    if (row.aside === 'title' && namesGroup(text, isAboveGuests)) row.group = quoted(text);
     yield;
   }
-  return asides;
 }
 
 /**
@@ -59,8 +77,9 @@ export function* findAsides(rows) {
  * something else than the party size → the heading that does so, such as Meza, if `text` has one.
  */
 export function otherNumberIn(text) {
-  const words = text.match(/plus.?ones?|extra|\p{L}+/giu) ?? [];
+  const words = (!/\d{2}/.test(text) && text.match(/plus.?ones?|extra|\p{L}+/giu)) || [];
   const kinds = words.map(kindOfHeading);
-  if (!kinds.includes('name') || !(kinds.includes('phone') || kinds.includes('mobile'))) return undefined;
-  return words.find((_, at) => kinds[at] === 'other' || kinds[at] === 'plusOnes');
+  const has = (...wanted) => wanted.every((kind) => kinds.includes(kind));
+  if (!has('name', 'phone') && !has('name', 'mobile') && !has('single', 'double')) return undefined;
+  return words.find((_, at) => ['other', 'plusOnes', 'double'].includes(kinds[at]));
 }

@@ -62,5 +62,3 @@ export const isSurelyPhoneCell = (cell = '') =>
 export const firstCells = (cells) => cells.slice(0, CELLS_TO_JUDGE_BY);
 
 export const isMostly = (cells, test) => firstCells(cells).filter(test).length * 2 > firstCells(cells).length;
-
-export const isFilled = (column) => column.cells.length > 0;

@@ -1,42 +1,34 @@
 // One free line, as in a chat: cut it into cells, then find one phone, one name and at most one party size.
-import { LIMITS } from '../limits.js';
+import { phrase } from '../phrase.js';
+import { isSide } from './asides.js';
 import { readPastedNumber } from './number.js';
-import { agreedSize, cardWordIn, NUMBER_AFTER_NAME, partyOf, sizeOfWord, takePartyMarks } from './party.js';
-import {
-  damage,
-  DIGIT_RUN,
-  hasLetter,
-  hasOpenQuote,
-  mayBePhone,
-  NO_NAME,
-  NO_PHONE,
-  OPEN_QUOTE,
-  tidy,
-  unlisted,
-  unpadded,
-} from './text.js';
+import { isSize, NUMBER_AFTER_NAME, partyOf, partyWordsIn, sizeOfWord, takePartyMarks } from './party.js';
+import { ask } from './size.js';
+import { damage, DIGIT_RUN, hasLetter, hasOpenQuote, mayBePhone, quoted, tidy, unlisted, unpadded } from './text.js';
 
-const LABEL = /\b(?:name|jina|phone|tel|mobile|simu|namba)(?: no| number)? ?:|\b(?:idadi|party size) ?:|\btel\./giu;
+const LABEL =
+  /\b(?:name|jina|phone|tel|mobile|simu|namba)(?: no| number)? ?:|\b(?:idadi|party size) ?:|\btel\.|\(?\b(?:hana simu|no phone)\b\)?/giu;
 const NUMBER_IN_THOUSANDS = /(?:^|[\t";])\d{3}(?:,\d{3}){2,3}(?=$|[\t";])/g;
 const QUOTED_NUMBER = /=?["“]([+(\d][\d ().-]*)["”](?!")/g;
 const CELL = /\s*=?["“”]((?:[^"“”]|"")*)["“”] *(?=$|[\t,;|:\p{Pd}]|[+(\d])|((?:(?! \p{Pd}|\p{Pd} )[^\t,;|:])+)/gu;
 const NUMBER_SIGN = '(?:no\\.?|na\\.|namba|number|ya|#)';
 const NUMBERED = `(?:(?:meza|table|tbl|group|kundi|kikundi|bus|basi|seat|kiti|room|chumba|gate|geti|zone|row|age|umri) ?${NUMBER_SIGN}?|(?:card|kadi) ?${NUMBER_SIGN}):? ?[1-9]\\d{0,2}`;
 const MONEY =
-  '(?:(?:ahadi|mchango|pledge|paid):? )?(?:(?:tshs?|tzs|kshs?|kes|ugx)\\.? ?)?[1-9]\\d{0,2}(?:,\\d{3})?,[05]00(?! [1-9]\\d\\d)(?:/[=-])?';
+  '(?:(?:ahadi|mchango|pledge|paid):? )?(?:(?:tshs?|tzs|kshs?|kes|ugx)\\.? ?)?(?:[1-9]\\d{0,2}(?:,\\d{3})?,[05]00(?! [1-9]\\d\\d)|[1-9]\\d{1,3}000)(?:/[=-])?';
 const SHORT_MONEY = '(?:elfu|laki|milioni) [1-9]\\d{0,2}(?![.,]\\d)|[1-9]\\d{0,2}(?:\\.\\d)?[km]';
 const NOTE = new RegExp(`([\\s,;|])\\(?(${NUMBERED}|${MONEY}|${SHORT_MONEY})\\)?(?!\\d|,\\d{3}\\b|\\p{L})`, 'giu');
-const NAMES_A_NUMBER = / (kadi|cards?|no\.?|namba|number|#)$/i;
-// After a name in capitals, a word without one may be what the number counts: `Deo Kessy kreti 5`, `Balozi wa nyumba 10`.
-const THING_AFTER_NAME = /\p{Lu}\S* (?:\p{Lu}\S*|wa|ya|la|cha) (\p{Ll}+)$/u;
+// A number may count the word before it: `Asha kadi 12`, `Deo Kessy kreti 5`, `Balozi wa nyumba 10`.
+const COUNTED_THING = / ([Kk]adi|KADI|[Cc]ards?|[Nn]o\.?|[Nn]amba|#)$|\p{Lu}\S* (?:\p{Lu}\S*|wa|ya|la|cha) (\p{Ll}+)$/u;
 // WhatsApp's way to cross out. One ~ alone comes before a sender's name.
 const STRUCK_OUT = /~[^~\s][^~]*[^~\s]~/;
 
+const isKnown = (text) => isSide(text) || sizeOfWord(text) || partyWordsIn(text).length > 0;
+
 function problemOf(line) {
   if (damage(line)) return damage(line);
-  if (hasOpenQuote(line)) return OPEN_QUOTE;
-  if (STRUCK_OUT.test(line)) return 'This guest is struck out. Delete the line, or take off the ~ marks to add them.';
-  return /[\t,;] ?-\d\d?(?![\d -]*\d)/.test(line) ? 'A party size cannot be negative.' : null;
+  if (hasOpenQuote(line)) return 'rules.paste.openQuote';
+  if (STRUCK_OUT.test(line)) return 'rules.paste.struckOut';
+  return /[\t,;] ?-\d\d?(?![\d -]*\d)/.test(line) ? 'rules.paste.negative' : null;
 }
 
 /**
@@ -60,31 +52,32 @@ function cellsOf(line) {
   return cells;
 }
 
-/** Sorts a piece of a cell into `found`: `phones` as written, `names`, and other `numbers`. */
-function sortPiece(text, found, startsLine) {
-  // Away from the phone, digits beside words belong to the name, as in "Table 4 aunties".
-  if (!text.match(DIGIT_RUN)?.some(mayBePhone) && hasLetter(text)) {
-    found.names.push(startsLine ? text.replace(/^\d{1,5}[ \p{Pd}]/u, '') : text);
-    return;
+/** Sorts a piece of a cell into `found`: `phones` as written, `texts`, and other `numbers`. */
+function sortPiece(text, found, { startsLine, isFenced }) {
+  const match = [...text.matchAll(DIGIT_RUN)].find(([run]) => mayBePhone(run));
+  if (match) {
+    const [before, after] = [text.slice(0, match.index), text.slice(match.index + match[0].length)];
+    const endOfWord = /\p{L}$/u.test(before) ? (/^\d{1,2}(?= |$)/.exec(match[0])?.[0] ?? '') : '';
+    sortPiece(before + endOfWord, found, { startsLine, isFenced });
+    const run = match[0].slice(endOfWord.length).trim();
+    found.phones.push({ run, isFirst: startsLine && !hasLetter(before), after });
+    sortPiece(after, found, {});
+  } else if (hasLetter(text)) {
+    // Away from the phone, digits beside words belong to the name, as in "Table 4 aunties".
+    const written = unpadded(startsLine ? text.replace(/^\d{1,5}[ \p{Pd}]/u, '') : text);
+    found.texts.push({ written, isFenced, isAfterPhone: found.phones.length > 0 });
+  } else if (!(startsLine && /^\d+$/.test(text.trim()))) {
+    found.numbers.push(...(text.match(DIGIT_RUN) ?? []).map((run) => run.replace(/^\((.*)\)$/, '$1')));
   }
-  let from = 0;
-  for (const { 0: match, index } of text.matchAll(DIGIT_RUN)) {
-    const before = text.slice(from, index);
-    const endOfWord = /\p{L}$/u.test(before) ? (/^\d{1,2}(?= |$)/.exec(match)?.[0] ?? '') : '';
-    const run = match.slice(endOfWord.length).trim();
-    if (hasLetter(before)) found.names.push(before + endOfWord);
-    const isFirst = startsLine && from === 0 && !hasLetter(before);
-    if (mayBePhone(run)) found.phones.push({ run, isFirst });
-    else if (run && !(isFirst && /^\d+$/.test(run))) found.numbers.push(run.replace(/^\((.*)\)$/, '$1'));
-    from = index + match.length;
-  }
-  if (hasLetter(text.slice(from))) found.names.push(text.slice(from));
 }
 
-/** → `{phones, names, numbers, parties, notes, isNameFenced}`, where `parties` are the sizes that say what they are. */
+/** → `{phones, texts, numbers, parties, notes}`, where `parties` are the sizes that say what they are. */
 function sortLine(line) {
-  const found = { phones: [], names: [], numbers: [], parties: [], notes: [], isNameFenced: false };
-  const takeNote = (_, before, note) => {
+  const found = { phones: [], texts: [], numbers: [], parties: [], notes: [] };
+  const takeNote = (whole, before, note, at, all) => {
+    // Bare digits are a part of the phone, unless it is whole without them.
+    const beside = /[\d ()-]{0,20}$/.exec(all.slice(0, at + 1)) + /^[\d ()-]*/.exec(all.slice(at + whole.length));
+    if (/^\d+$/.test(note) && /^\d{1,8}$/.test(beside.replace(/\D/g, ''))) return whole;
     found.notes.push(note);
     return `${before},`;
   };
@@ -98,58 +91,48 @@ function sortLine(line) {
     .replace(/\bO(?=\d{3})/g, '0');
   cellsOf(bare).forEach(({ text, isFenced }, cellAt) => {
     const { parties, pieces } = takePartyMarks(text);
-    const namesBefore = found.names.length;
     found.parties.push(...parties);
-    pieces.forEach((piece, at) => sortPiece(piece, found, !wasNumbered && cellAt === 0 && at === 0));
-    if (found.names.length > namesBefore) found.isNameFenced ||= isFenced;
+    pieces.forEach((piece, at) => sortPiece(piece, found, { startsLine: !wasNumbered && cellAt + at === 0, isFenced }));
   });
-
-  const names = found.names.map(unpadded);
-  const words = names.length > 1 ? names.filter(sizeOfWord) : [];
-  return {
-    ...found,
-    names: names.filter((name) => !words.includes(name)),
-    parties: [...found.parties, ...words.map(partyOf)],
-  };
+  return found;
 }
 
 /**
- * → `{fields: {name, phone, partySize, notes}}` or `{error}`. `readPhone(text)` reads a number.
+ * → `{fields}`, as `sizeGuest` takes them and with a `phone` or null, or `{error}`. `readPhone(text)` reads a number.
  * `otherNumber` is a heading above, such as Meza, that a bare number on this line may belong to.
  */
 export function readGuestLine(content, readPhone, otherNumber) {
   const line = tidy(content).replace(/([\t,;])[\t,; ]{2,}/g, '$1 ');
-  const problem = problemOf(line);
-  if (problem) return { error: problem };
-
-  const { phones, names, numbers, parties, notes, isNameFenced } = sortLine(line);
-  if (phones.length === 0) return { error: NO_PHONE };
-  if (phones.length > 1) return { error: 'There is more than one long number on this line. Keep one phone.' };
-  const { phone, size: besidePhone, error } = readPastedNumber(phones[0], readPhone);
+  if (problemOf(line)) return { error: problemOf(line) };
+  const { phones, texts, numbers, parties, notes } = sortLine(line);
+  if (phones.length > 1) return { error: 'rules.paste.twoPhones' };
+  const { phone = null, size: besidePhone, error } = phones[0] ? readPastedNumber(phones[0], readPhone) : {};
   if (error) return { error };
-  if (names.length === 0) return { error: NO_NAME };
-  if (names.length > 1) {
-    return { error: `Is the name "${names[0]}" or "${names[1]}"? Keep one name, the phone and the party size.` };
+  if (texts.length === 0) return { error: phone ? 'rules.paste.noName' : 'rules.paste.noPhone' };
+
+  const named = texts.find(({ written }) => !isSide(written) && !sizeOfWord(written)) ?? texts[0];
+  const others = texts.filter((text) => text !== named);
+  const strange = others.filter(({ written }) => phone && !isKnown(written));
+  const rival = strange.find(({ isAfterPhone }) => !isAfterPhone);
+  if (rival) return { error: phrase('rules.paste.twoNames', { one: named.written, other: rival.written }) };
+  const unread = [];
+  for (const { written } of others) {
+    if (sizeOfWord(written)) parties.push(partyOf(written));
+    else notes.push(written);
+    unread.push(...partyWordsIn(written));
   }
 
-  let [name] = names;
   if (besidePhone) numbers.push(besidePhone);
-  const [, shorter, afterName] = NUMBER_AFTER_NAME.exec(name) ?? [];
-  if (numbers.length + parties.length === 0 && afterName <= LIMITS.partySize && !isNameFenced) {
-    name = shorter;
-    numbers.push(afterName);
-  }
-  const doubt = doubtOf(name, numbers, parties, otherNumber);
-  const { size, error: conflict } = agreedSize([...parties, ...numbers.map(partyOf)]);
-  return doubt || conflict ? { error: doubt ?? conflict } : { fields: { name, phone, partySize: size, notes } };
-}
+  const [, shorter, afterName] = NUMBER_AFTER_NAME.exec(named.written) ?? [];
+  const endsInSize = numbers.length + parties.length === 0 && isSize(Number(afterName)) && !named.isFenced;
+  const name = endsInSize ? shorter : named.written;
+  if (endsInSize) numbers.push(afterName);
+  // Words that stand where the size would, and that we do not know, may be another way to say it.
+  if (numbers.length + parties.length + unread.length === 0) unread.push(...strange);
 
-function doubtOf(name, numbers, parties, otherNumber) {
-  if (numbers.length > 1) return `Is the party size ${numbers[0]} or ${numbers[1]}? Keep only that number.`;
-  const meaning = otherNumber ?? (NAMES_A_NUMBER.exec(name) ?? THING_AFTER_NAME.exec(name))?.[1];
-  if (numbers.length > 0 && meaning) {
-    return `Is ${numbers[0]} the party size, or "${meaning}"? Write a party size as x${numbers[0]}, or take the number out.`;
-  }
-  const word = numbers.length + parties.length === 0 && cardWordIn(name);
-  return word ? `Is "${word}" a part of the name? Put the party size after the phone.` : null;
+  const counted = strange.find(({ written }) => besidePhone && phones[0].after.trim() === written);
+  const thing = otherNumber ?? counted?.written ?? COUNTED_THING.exec(name)?.slice(1).find(Boolean);
+  const number = thing && numbers.length === 1 && numbers.pop();
+  const doubt = number && ask('number', { number, thing: quoted(thing) }, [Number(number)], `${thing} ${number}`);
+  return { fields: { name, phone, notes, parties: [...parties, ...numbers.map(partyOf)], unread, doubt } };
 }

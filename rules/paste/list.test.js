@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { isEmptyLine, splitLines } from './cells.js';
-import { readPastedList } from './list.js';
+import { readPaste, readPastedList } from '../../test/support/paste.js';
 
 const SEEDED = { seed: 255, numRuns: 400 };
 const PHONE = '+255712000001';
@@ -48,6 +48,8 @@ describe('reads', () => {
     ['Asha ٠٧١٢٠٠٠٠٠١', 1],
     ['Asha，０７１２０００００１，２', 2],
     ['\ufeffAsha\u00a0\u202d+255 712 000 001\u202c', 1],
+    ['Asha ...... 0712000001', 1],
+    ['Asha……0712000001……2', 2],
     // List numbers
     ['3,Asha,0712000001', 1],
     ['3 Asha 0712000001 4', 4],
@@ -131,10 +133,13 @@ describe('never guesses at', () => {
     ['Asha,0712000001,2.5', /party size/],
     ['Asha,0712000001,-2', /party size/],
     ['Asha,0712000001,2,5', /2 or 5/],
-    ['Asha - 0712000001 - Bride', /"Asha" or "Bride"/],
+    ['Asha - Arusha - 0712000001', /"Asha" or "Arusha"/],
+    ['Asha 0712000001 Mr & Mrs', /"Mr & Mrs" the party size/],
+    ['Asha 0712000001 2 kreti', /2 the party size, or "kreti"/],
+    ['Asha watu kumi na wawili 0712000001', /watu kumi/],
     ['Asha 0712000001 Double +1', /party size \+1 or Double/],
     ['Asha (3) 0712000001 double', /party size/],
-    ['Double Asha 0712000001', /part of the name/],
+    ['Double Asha 0712000001', /"Double" the party size/],
     ['Asha #5 0712000001', /5 the party size/],
     ['Asha kadi 12 0712000001', /12 the party size, or "kadi"/],
     ['Asha,2.55712E+11', /spreadsheet shortened/],
@@ -157,6 +162,11 @@ describe('keeps in the notes', () => {
     ['John Massawe, 0712000001, Table No. 12, 2', 'Table No. 12', 2],
     ['John Massawe 0712000001 (card #7) double', 'card #7', 2],
     ['John Massawe 0712000001 ahadi 10,000/=', 'ahadi 10,000/='],
+    ['John Massawe 0712000001 50000', '50000'],
+    ['John Massawe 100000 0712 000 001 double', '100000', 2],
+    ['John Massawe - 0712000001 - Double - Bibi harusi', 'Bibi harusi', 2],
+    ['John Massawe - Bride - 0712000001', 'Bride'],
+    ['John Massawe, 0712000001, Single, amelipa', 'amelipa'],
   ]) {
     test(JSON.stringify(line), () => {
       assert.deepEqual(read(line).guests, [{ line: 1, name: 'John Massawe', phone: PHONE, partySize, notes }]);
@@ -189,6 +199,44 @@ test('a guest without a phone is a fault wherever they stand, and a title or a t
       [4, false],
       [5, true],
     ],
+  );
+});
+
+test('a name with no phone is not taken for a title by its place or by a word beside it', () => {
+  for (const [lines, name] of [
+    [['Mzee Juma (Kamati)', 'Asha 0712000001'], 'Mzee Juma (Kamati)'],
+    [['Juma Said - Kamati ya harusi', 'Asha 0712000001'], 'Juma Said'],
+    [['Mama wa Bibi harusi', 'Jina→Simu', 'Asha→0712000001'], 'Mama wa Bibi harusi'],
+    [['Juma Said:', 'Asha: 0712000001'], 'Juma Said'],
+    [['Jina→Simu→Kadi', 'Asha→0712000001→Single', 'JUMLA→→1', 'Mzee Kimaro→→Double'], 'Mzee Kimaro'],
+    [['Asha 0712000001', 'Jumla 1', 'Juma Said (hana simu)'], 'Juma Said'],
+  ]) {
+    const text = lines.join('\n');
+    const phoneless = readPaste(text).rows.filter(({ guest }) => guest?.phone === null);
+    assert.deepEqual(
+      phoneless.map(({ guest }) => guest.name),
+      [name],
+    );
+    assert.equal(read(text).rejected.filter(({ notAGuest }) => !notAGuest).length, 1);
+  }
+});
+
+test('a name over its phone is not a guest with no phone', () => {
+  assert.match(read('Asha Mushi\n0712000001').rejected[0].message, /on the next line/);
+});
+
+test("a side's title is a line of its guests' notes, until the next one", () => {
+  const lines = [
+    'Orodha ya wageni:',
+    '*UPANDE WA BIBI HARUSI*',
+    'Asha 0712000001 meza 5',
+    'Bwana harusi',
+    'Wa kazini:',
+    'Juma 0712000002',
+  ];
+  assert.deepEqual(
+    read(lines.join('\n')).guests.map(({ notes }) => notes),
+    ['meza 5\nUPANDE WA BIBI HARUSI', 'Bwana harusi\nWa kazini'],
   );
 });
 

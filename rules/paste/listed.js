@@ -1,7 +1,8 @@
 // Whether a guest of an import is on the day's list already. The server and the preview both ask here.
 import { wordsOf } from '../search-words.js';
 
-const nameKey = (name) => `name ${wordsOf(name).join(' ') || name}`;
+/** The same for one name, however its capitals, accents and signs are written. */
+export const nameKey = (name) => `name ${wordsOf(name).join(' ') || name}`;
 const keyOf = ({ phone, name }) => phone ?? nameKey(name);
 
 /**

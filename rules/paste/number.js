@@ -1,12 +1,11 @@
 // Where only spaces or dashes part the columns, a party size or a list number runs into the phone's own digits.
 import { LIMITS } from '../limits.js';
-import { digitCount } from './text.js';
+import { phrase } from '../phrase.js';
+import { holdsTwoPhones } from './text.js';
 
-export const LONGEST_PHONE = 17;
-export const TWO_PHONES = 'There is more than one phone number on this line. Keep one.';
+const TWO_WAYS = 'rules.paste.runsTogether';
 const TRAILING_NUMBER = /^(?<rest>.*\d)[ \p{Pd}]+(?<number>\d|[1-9]\d\d?)$/u;
 const LEADING_NUMBER = /^(?<number>[1-9]\d{0,4})[ \p{Pd}]+(?<rest>.+)$/u;
-const TWO_WAYS = 'The phone number runs into another number. Put a comma between them.';
 
 /**
  * Reads a run of digits that holds a phone → `{phone, size?}` or `{error}`.
@@ -15,7 +14,7 @@ const TWO_WAYS = 'The phone number runs into another number. Put a comma between
 export function readPastedNumber({ run, isFirst }, readPhone) {
   // A spreadsheet that took the phone for a quantity may have given it decimals.
   const digits = run.replace(/^(\+?\d+)\.00?$/, '$1');
-  if (digitCount(digits) > LONGEST_PHONE) return { error: TWO_PHONES };
+  if (holdsTwoPhones(digits)) return { error: 'rules.paste.twoPhones' };
   const read = (text) => readWithTrailingSize(text, readPhone);
   const whole = read(digits);
   const leading = LEADING_NUMBER.exec(digits)?.groups;
@@ -26,7 +25,7 @@ export function readPastedNumber({ run, isFirst }, readPhone) {
   const split = read(rest);
   if (split.error) return whole;
   const mayBeCountryCode = /^[1-9]/.test(rest) && readWithTrailingSize(`+${digits}`, readPhone).phone;
-  if (mayBeCountryCode) return { error: `If ${number} is a country code, put + before it. If not, a comma after it.` };
+  if (mayBeCountryCode) return { error: phrase('rules.paste.countryCode', { number }) };
   if (isFirst) return split;
   return split.size ? { error: TWO_WAYS } : { ...split, size: number };
 }

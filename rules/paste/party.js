@@ -1,61 +1,66 @@
-// The ways in which people write how many a card admits.
-const CARD_WORDS = {
-  single: 1,
-  sgl: 1,
-  mmoja: 1,
-  double: 2,
-  dbl: 2,
-  couple: 2,
-  wawili: 2,
-  triple: 3,
-  watatu: 3,
-  wanne: 4,
-  watano: 5,
+// The ways in which people write how many a card admits. A party is `{written, size}`.
+import { LIMITS } from '../limits.js';
+
+const CARD_WORDS = ['single|sgl|mmoja', 'double|dbl|couple|wawili', 'triple|watatu', 'wanne', 'watano'];
+// These mean a party only when they stand alone or after `watu`: Juma S is a name, and so is Tatu.
+const LONE_WORDS = ['s|one|moja', 'd|two|mbili', 'three|tatu', 'four|nne', 'tano', 'sita', 'saba', 'nane', 'tisa'];
+// These are never read, only asked about: Singo is a surname too.
+const NEAR_WORDS = [
+  'sing(?:le|o|[eo]?l[ei]?)s?|sigle|sngl',
+  'd(?:ou|au|[oua])bb?(?:le|[eou]?l[eiou]?|o)s?|couples|(?:na|and|with|&|\\+) ?(?:mke|mume|mwenza|wife|husband|spouse)(?:we)?',
+  'tripp?les?',
+];
+const sizeIn = (...tables) => {
+  const patterns = tables.flatMap((table) => table.map((words, at) => [new RegExp(`^(?:${words})$`, 'i'), at + 1]));
+  return (word) => patterns.find(([pattern]) => pattern.test(word))?.[1];
 };
-// These mean a party only when they stand alone: Juma S is a name.
-const LONE_WORDS = { s: 1, d: 2, one: 1, two: 2, three: 3, four: 4, moja: 1, mbili: 2, tatu: 3, nne: 4 };
-const WORDS = new Map(Object.entries({ ...CARD_WORDS, ...LONE_WORDS }));
-const CARD_WORD = Object.keys(CARD_WORDS).join('|');
+const [sizeOfKnown, sizeOfNear] = [sizeIn(CARD_WORDS, LONE_WORDS), sizeIn(NEAR_WORDS)];
+const [CARD_WORD, LONE_WORD, NEAR_WORD] = [CARD_WORDS, LONE_WORDS, NEAR_WORDS].map((table) => table.join('|'));
 
 const PEOPLE = '(?:people|persons?|pax|guests?|seats?|watu|mtu)';
-const COUNTED = `[x×] ?\\d\\d?|(?:watu|mtu|party of|admits?) \\d\\d?|\\d\\d? ?${PEOPLE}`;
+const COUNTED = `[x×] ?\\d+|(?:watu|mtu|party of|admits?) (?:\\d+|${LONE_WORD})|\\d+ ?${PEOPLE}`;
 const WORDED = `(?:(?:watu|mtu|kadi(?: ya)?) )?(?:${CARD_WORD})(?: card)?`;
 // +1 and +7 are country codes too, before any other digit than 0.
 const PLUS = '\\+ ?[2-689](?!\\d)|\\+ ?[17](?!\\d|[ ().\\p{Pd}]*[1-9])|plus (?:one|[1-9](?!\\d))';
 const MARKS = [
-  `(^|\\s)[(\\[]?(${COUNTED})[)\\]]?(?=$|\\s)`,
+  `(^|\\s)[(\\[]?(${COUNTED.replaceAll('\\d+', '\\d\\d?')})[)\\]]?(?=$|\\s)`,
   `(^|[\\s\\p{L}])[(\\[]?(${PLUS})[)\\]]?`,
   `(\\p{L}\\.? ?|^\\s*(?=\\S+$)|\\d ?(?=\\S+$))[(\\[]([1-9]\\d?)[)\\]]`,
-  `()[(\\[] ?(${WORDED}|${Object.keys(LONE_WORDS).join('|')}) ?[)\\]]`,
+  `()[(\\[] ?(${WORDED}|${LONE_WORD}) ?[)\\]]`,
   `( \\p{Pd} ?)([sd])$`,
   // A card's word ends the name, or stands beside the phone.
   `(^|[\\s\\d*_=/\\p{Pd}])(${WORDED})[.*_]*(?=$|[^\\p{L}]*$|[\\s\\p{Pd}]*[+(\\d\\0])`,
 ].map((mark) => new RegExp(mark, 'giu'));
-const CARD_WORD_INSIDE = new RegExp(`(?:^|[^\\p{L}])(${CARD_WORD})(?!\\p{L})`, 'iu');
+const UNCOUNTED = 'watu (?:kumi|ishirini|wengi)|kadi (?:mbili|tatu|nne)';
+const ANY_WORD = new RegExp(
+  `(?:^|[^\\p{L}])(${COUNTED}|${PLUS}|${UNCOUNTED}|${CARD_WORD}|${NEAR_WORD})(?!\\p{L})|^[^\\p{L}\\d]*([sd])[^\\p{L}\\d]*$`,
+  'giu',
+);
+export const NUMBER_AFTER_NAME = /^(.*\p{L}\.?)[ \p{Pd}]+([1-9]\d?)$/u;
 
-export const NUMBER_AFTER_NAME = /^(.*\p{L}\.?) ([1-9]\d?)$/u;
-const WHOLE_NUMBER = /^(\d+)(?:[.,]0{1,2})?$/;
-const NOTHING = /^(?:\p{Pd}*|n\/?a)$/iu;
-const TICK_AFTER = /(\S) ?[✓✔✅☑]\ufe0f?$/u;
-const YES = /^(?:yes|y|true|ndiyo|ndio|x|[✓✔✅☑√]\ufe0f?)$/iu;
-const NO = /^(?:no|n|none|false|hapana|0)$/i;
+export const isSize = (size) => Number.isInteger(size) && size >= 1 && size <= LIMITS.partySize;
 
 /** The size that `text` names if it is all one word, such as Double, D or wawili. */
-export const sizeOfWord = (text) => WORDS.get(text.toLowerCase().replace(/^[\s(*]+|[\s).*]+$/g, ''));
+export const sizeOfWord = (text) => sizeOfKnown(text.replace(/^[\s(*]+|[\s).*]+$/g, ''));
 
-/** A word such as Double that stands where it may be a part of the name, if there is one. */
-export const cardWordIn = (name) => CARD_WORD_INSIDE.exec(name)?.[1];
+/** A number or one word as a party. It has no size if it is neither. */
+export const partyOf = (written) => ({
+  written,
+  size: sizeOfWord(written) ?? (/^\d+(?:[.,]0{1,2})?$/.test(written) ? parseInt(written) : undefined),
+});
 
 function partyOfMark(written) {
-  const count = /\d+/.exec(written)?.[0] ?? written.split(' ').map(sizeOfWord).find(Boolean);
-  const isPlus = /^(?:\+|plus)/i.test(written);
-  return { written, size: Number(count) + (isPlus ? 1 : 0), isPlus };
+  const count = Number(/\d+/.exec(written)?.[0]) || written.split(' ').map(sizeOfWord).find(Boolean);
+  const isPlus = Boolean(count) && /^(?:\+|plus)/i.test(written);
+  return { written, size: isPlus ? count + 1 : (count ?? sizeOfNear(written)), isPlus };
 }
 
 /** Takes marks such as `x2`, `(2)`, `+1` and `Double` out of `text` → `{parties, pieces}`, the text between them. */
 export function takePartyMarks(text) {
   const parties = [];
-  const take = (_, before, written) => {
+  const take = (whole, before, written, at, all) => {
+    // Juma Mmoja may be his name.
+    if (/^ mmoja/i.test(whole) && /\p{L}/u.test(all[at - 1] ?? '')) return whole;
     parties.push(partyOfMark(written));
     return `${before}\0`;
   };
@@ -63,39 +68,25 @@ export function takePartyMarks(text) {
   return { parties, pieces: marked.split('\0').map((piece) => piece.trim()) };
 }
 
-/** A number or a word as a party: `{written, size}`. A size that is no number stays text, for the schema to refuse. */
-export const partyOf = (written) => ({
-  written,
-  size: sizeOfWord(written) ?? (WHOLE_NUMBER.test(written) ? Number(WHOLE_NUMBER.exec(written)[1]) : written),
-});
+/** Every word in `text` that may speak of a card or a party, wherever it stands and however it is spelled. */
+export const partyWordsIn = (text) =>
+  (text.search(ANY_WORD) < 0 ? [] : [...text.matchAll(ANY_WORD)])
+    .map(([, word, letter]) => partyOfMark(word ?? letter))
+    .filter(({ size }) => !(size > LIMITS.partySize));
 
-/** The one size that all of `parties` give → `{size}`, with none for no parties, or `{error}`. */
-export function agreedSize([first, ...others]) {
-  // Double +1 may be two people or three, and Double x2 two or four.
-  const multiplies = (word, times) => sizeOfWord(word.written) > 1 && /^[x×]/i.test(times.written);
-  const other = others.find(
-    (next) =>
-      next.size !== first.size || next.isPlus || first.isPlus || multiplies(first, next) || multiplies(next, first),
-  );
-  if (!other) return { size: first?.size };
-  return { error: `Is the party size ${first.written} or ${other.written}? Keep only that number.` };
-}
-
-/** The parties that a cell of party sizes gives. Under a `heading` such as Double, a tick stands for the heading. */
-export function partiesInCell(cell, heading) {
-  if (NOTHING.test(cell)) return [];
-  if (sizeOfWord(heading) && (NO.test(cell) || YES.test(cell) || cell === '1')) {
-    return NO.test(cell) ? [] : [partyOf(heading)];
-  }
-  const written = cell.replace(TICK_AFTER, '$1');
+/** The parties that a cell of party sizes gives. */
+export function partiesInCell(cell) {
+  const written = cell.replace(/(\S) ?[✓✔✅☑]\ufe0f?$/u, '$1');
   const { parties, pieces } = takePartyMarks(written);
   return parties.length > 0 && !pieces.some(Boolean) ? parties : [partyOf(written)];
 }
 
-/** How many a cell of plus ones adds, or nothing if it does not say. */
-export function plusOnesInCell(cell) {
-  if (NOTHING.test(cell) || NO.test(cell)) return 0;
-  if (YES.test(cell)) return 1;
-  const digits = WHOLE_NUMBER.exec(cell.replace(/^\+ ?/, ''))?.[1];
-  return digits && Number(digits);
+/** Whether a cell would pass for a party size. */
+export const isSizeCell = (cell) => cell.length <= 40 && isSize(partiesInCell(cell)[0].size);
+
+/** How many a cell that is ticked or counted stands for: 0 for a no, 1 for a yes, and nothing if it does not say. */
+export function countInCell(cell) {
+  if (/^(?:\p{Pd}*|n\/?a|no|n|none|false|hapana|[✗✘❌☐])$/iu.test(cell)) return 0;
+  if (/^(?:yes|y|true|ndiyo|ndio|x|v|[✓✔✅☑√]\ufe0f?)$/iu.test(cell)) return 1;
+  return /^\+? ?\d+(?:[.,]0{1,2})?$/.test(cell) ? parseInt(cell.replace('+', '')) : undefined;
 }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { readPastedList } from './list.js';
+import { readPastedList } from '../../test/support/paste.js';
 
 const SEEDED = { seed: 12, numRuns: 400 };
 const oneOf = (...values) => fc.constantFrom(...values);

@@ -1,127 +1,115 @@
 // One row of a table, read by the roles of its columns.
+import { phrase } from '../phrase.js';
 import { isPhoneCell, isSurelyPhoneCell, phoneInCell } from './cells.js';
-import { columnName, missingRole } from './columns.js';
+import { missingRole, PARTY_ROLES } from './columns.js';
 import { NAME_KINDS, PHONE_KINDS } from './headings.js';
 import { isProse } from './layout.js';
-import { LONGEST_PHONE, TWO_PHONES } from './number.js';
-import { mayBeSize } from './party-columns.js';
-import { agreedSize, NUMBER_AFTER_NAME, partiesInCell, plusOnesInCell, sizeOfWord, takePartyMarks } from './party.js';
-import {
-  damage,
-  digitCount,
-  hasLetter,
-  holdsPhone,
-  NO_NAME,
-  NO_PHONE,
-  OPEN_QUOTE,
-  tidy,
-  unlisted,
-  unpadded,
-} from './text.js';
+import { countInCell, isSizeCell, NUMBER_AFTER_NAME, partiesInCell, partyWordsIn, takePartyMarks } from './party.js';
+import { ask } from './size.js';
+import { damage, hasLetter, holdsPhone, holdsTwoPhones, quoted, tidy, unlisted, unpadded } from './text.js';
 
-const OUT_OF_LINE = 'This row does not line up with the columns. Look for a missing cell, or a comma too many.';
-
-const rankIn = (kinds) => (column) => (kinds.includes(column.kind) ? kinds.indexOf(column.kind) : 1);
-const sortedBy = (rank, columns) => [...columns].sort((a, b) => rank(a) - rank(b));
-const isPartyColumn = ({ role }) => role === 'partySize' || role === 'plusOnes';
+const rankIn = (kinds, { kind }) => (kinds.includes(kind) ? kinds.indexOf(kind) : 1);
+const sortedBy = (kinds, cells) => [...cells].sort((a, b) => rankIn(kinds, a) - rankIn(kinds, b));
+const isPartyColumn = ({ role }) => PARTY_ROLES.includes(role);
 const noteOf = ({ heading, text }) => (heading ? `${heading}: ${text}` : text);
+const nameOf = ({ heading, at }) =>
+  phrase(heading ? 'rules.paste.heading' : 'rules.paste.column', { heading: quoted(heading), number: at + 1 });
 
 /** A surname that is also in the whole name is not said twice. */
 const joinNames = (parts) =>
   parts.reduce((name, part) => (name.includes(' ') && name.endsWith(` ${part}`) ? name : `${name} ${part}`.trim()), '');
 
-function readParty(filled, nameMarks) {
-  const unsure = filled.filter(
-    ({ isUnsure, kind, text }) => isUnsure && (kind === 'plusOnes' ? plusOnesInCell(text) : mayBeSize(text)),
-  );
-  if (unsure.length > 0) {
-    const [values, names] = [unsure.map(({ text }) => text), unsure.map(columnName)];
-    return { error: `Is ${values.join(' or ')} the party size? Say what is in ${names.join(' and ')}.` };
-  }
-  const cells = filled.filter(isPartyColumn).map((cell) => ({ ...cell, text: tidy(cell.text) }));
-  const sizes = cells.filter(({ role }) => role === 'partySize');
-  const { size, error } = agreedSize([
-    ...sizes.flatMap(({ text, heading }) => partiesInCell(text, heading)),
-    ...nameMarks,
-  ]);
-  if (error) return { error };
-  const cards = filled.find(({ kind, role, text }) => kind === 'cardCount' && role === 'notes' && text > 1);
-  if (cards && sizes.some(({ text }) => sizeOfWord(text))) {
-    return { error: `This row has ${cards.text} cards, and a guest gets one. Write how many people it admits.` };
-  }
-  if (typeof size === 'string' && hasLetter(size)) {
-    return { error: `"${size}" is not a party size. Write a number, Single or Double.` };
-  }
-  const plusOnes = cells.filter(({ role }) => role === 'plusOnes');
-  const unread = plusOnes.find(({ text }) => plusOnesInCell(text) === undefined);
-  if (unread) return { error: `Write a number under ${columnName(unread)}, in place of "${unread.text}".` };
-  if (typeof size === 'string' || plusOnes.length === 0) return { size };
-  return { size: plusOnes.reduce((sum, { text }) => sum + plusOnesInCell(text), size ?? 1) };
+/** The words for a party in a cell or a heading that its column does not account for. Room: Double is no card. */
+export function unreadIn(text, { role, kind, heading, isChosen }) {
+  if (PARTY_ROLES.includes(role) || kind === 'noCard' || (isChosen && role !== 'name' && role !== 'phone')) return [];
+  const words = partyWordsIn(text).filter(({ written }) => kind !== 'other' || written.length > 1);
+  return words.map((word) => ({ ...word, heading: quoted(heading) }));
 }
 
-function readCells(filled, { columns, isChosen }, readPhone) {
+/** The parties that a cell gives by its role. One that has no size becomes a question. */
+function partiesOf(cell) {
+  const [{ role, heading }, text, note] = [cell, tidy(cell.text), noteOf(cell)];
+  if (/^n\/?a$/i.test(text)) return [];
+  if (role === 'partySize') return partiesInCell(text).map((party) => ({ ...party, note }));
+  const [count, size] = [countInCell(text), role === 'single' ? 1 : 2];
+  if (count === 0 || (role === 'plusOnes' && count)) return [];
+  const isMark = role !== 'plusOnes' && (count === 1 || !/\d/.test(text));
+  return isMark ? [{ written: quoted(heading) || String(size), size }, ...partyWordsIn(text)] : [{ written: note }];
+}
+
+/** The first of a row's `cells` of phones that has a number → `{phone, cell}`, or `{error}`. */
+function phoneOf(cells, readPhone) {
+  const [cell, ...others] = sortedBy(PHONE_KINDS, cells).filter(({ text }) => /\d/.test(tidy(text)));
+  if (!cell) return { phone: null };
+  const rival = others.find(({ kind, text, isChosen }) => kind === cell.kind && text !== cell.text && !isChosen);
+  if (rival?.kind === 'likePhone') {
+    return { error: phrase('rules.paste.whichPhone', { one: nameOf(cell), other: nameOf(rival) }) };
+  }
+  const digits = phoneInCell(cell.text);
+  const error = damage(digits) ?? (holdsTwoPhones(digits) && 'rules.paste.twoPhones');
+  return error ? { error } : { ...readPhone(digits), cell };
+}
+
+function readCells(filled, columns, readPhone) {
   const withRole = (role) => filled.filter((cell) => cell.role === role);
-  const names = sortedBy(rankIn(NAME_KINDS), withRole('name'));
-  const [phoneCell, ...otherPhones] = sortedBy(rankIn(PHONE_KINDS), withRole('phone'));
+  const [names, sizeCells] = [sortedBy(NAME_KINDS, withRole('name')), filled.filter(isPartyColumn)];
   const written = joinNames(names.map(({ text }) => tidy(text.replace(/\t/g, ' '))));
-  const problem = [written, ...[phoneCell, ...filled.filter(isPartyColumn)].map((cell) => tidy(cell?.text ?? ''))]
-    .map(damage)
-    .find(Boolean);
+  const problem = [written, ...sizeCells.map(({ text }) => tidy(text))].map(damage).find(Boolean);
   if (problem) return { error: problem };
   const isSideBySide = columns.filter(({ role }) => role === 'phone').length > 1;
-  if (isSideBySide && names.filter(({ kind }) => kind === 'name').length > 1) {
-    return { error: 'There are two guests in this row. Put each in a row of their own.' };
-  }
-  if (holdsPhone(written))
-    return { error: 'There is a phone number in this name. Give each guest a row, and each number a cell.' };
-  if (!phoneCell || !/\d/.test(tidy(phoneCell.text))) return { error: NO_PHONE, isUnfilled: !written && !phoneCell };
-  const rival = otherPhones.find(({ kind, text }) => kind === 'likePhone' && text !== phoneCell.text);
-  if (rival && phoneCell.kind === 'likePhone' && !isChosen) {
-    return { error: `Is the guest's phone under ${columnName(phoneCell)} or ${columnName(rival)}? Say which.` };
-  }
-
-  const digits = phoneInCell(phoneCell.text);
-  const { phone, error } = digitCount(digits) > LONGEST_PHONE ? { error: TWO_PHONES } : readPhone(digits);
+  if (isSideBySide && names.filter(({ kind }) => kind === 'name').length > 1) return { error: 'rules.paste.twoGuests' };
+  if (holdsPhone(written)) return { error: 'rules.paste.phoneInName' };
+  const { phone, cell: phoneCell, error } = phoneOf(withRole('phone'), readPhone);
   if (error) return { error };
-  if (!hasLetter(written)) return { error: NO_NAME };
+  const marks = takePartyMarks(unlisted(written).body);
+  const name = unpadded(marks.pieces.join(' '));
+  if (!hasLetter(name)) return phone ? { error: 'rules.paste.noName' } : { isUnfilled: true };
 
-  const { body } = unlisted(written);
-  const { parties, pieces } = filled.some(isPartyColumn) ? { parties: [], pieces: [body] } : takePartyMarks(body);
-  const party = readParty(filled, parties);
-  if (party.error) return party;
-  const notes = filled.filter((cell) => cell.role === 'notes' || otherPhones.includes(cell)).map(noteOf);
-  return { fields: { name: unpadded(pieces.join(' ')), phone, partySize: party.size, notes } };
+  const mayCount = ({ kind, text }) => (kind === 'plusOnes' ? countInCell(text) : isSizeCell(text));
+  const unsure = filled.find((cell) => cell.isUnsure && mayCount(cell));
+  if (unsure) return { error: phrase('rules.paste.whichColumn', { value: unsure.text, column: nameOf(unsure) }) };
+  const rest = filled.filter((cell) => cell !== phoneCell && cell.role !== 'name' && !isPartyColumn(cell));
+  const cards = rest.find(({ kind, role, text }) => kind === 'cardCount' && role === 'notes' && text > 1);
+  const card = cards && sizeCells.find(({ role, text }) => role !== 'partySize' || hasLetter(text));
+  const fields = {
+    name,
+    phone,
+    notes: rest.filter(({ role }) => role !== 'skip').map(noteOf),
+    parties: [...sizeCells.flatMap(partiesOf), ...marks.parties],
+    plusOnes: withRole('plusOnes').map(({ text }) => countInCell(tidy(text)) ?? 0),
+    unread: rest.flatMap((cell) => unreadIn(cell.text, cell)),
+    doubt: card && ask('cards', { cards: cards.text, card: quoted(noteOf(card)) }, []),
+  };
+  return { fields, hasSizeCell: sizeCells.length > 0 };
 }
 
 // Where a table has other columns, a number out of its place may be a table or an age, so it is never guessed at.
 function isSimple(columns) {
-  const used = columns.filter(
-    ({ at, heading, samples, role }) => (heading || samples.length > 0) && !(at === 0 && role === 'skip'),
-  );
-  const others = used.filter(({ role }) => role !== 'phone' && role !== 'partySize');
-  return others.length === 1 && others[0].role === 'name';
+  const used = columns.filter(({ at, heading, samples, role }) => (heading || samples[0]) && (at || role !== 'skip'));
+  return used.filter(({ role }) => role !== 'phone' && role !== 'partySize').length === 1;
 }
 
 /**
- * Reads a row's `cells` under a table's `{separator, columns, isPlainList, isChosen}` → `{fields}` or `{error}`.
- * → null where it is better read as a free line: it is no row of this table, or the table adds nothing to it.
+ * Reads a row's `cells` under a table's `{separator, columns, isPlainList}`, as `readGuestLine` does a line.
+ * → null where it is better read as one: it is no row of this table, or the table adds nothing to it.
  */
-export function readTableRow({ text, cells }, table, readPhone) {
-  const { separator, columns, isPlainList, isChosen } = table;
+export function readTableRow({ text, cells }, { separator, columns, isPlainList }, readPhone) {
   if (isPlainList || !text.includes(separator)) return null;
-  if (!cells) return { error: damage(text) ?? OPEN_QUOTE };
+  if (!cells) return { error: damage(text) ?? 'rules.paste.openQuote' };
   const missing = missingRole(columns.map(({ role }) => role));
-  if (missing) return { error: `Say which column holds the ${missing}.` };
+  if (missing) return { error: `rules.paste.missing.${missing}` };
 
   const filled = columns
-    .map((column) => ({ ...column, text: cells[column.at] ?? '' }))
-    .filter(({ text }) => /[^\s\p{Pd}\p{Cf}]/u.test(text));
+    .filter(({ at }) => /[^\s\p{Pd}\p{Cf}]/u.test(cells[at] ?? ''))
+    .map((column) => ({ ...column, text: cells[column.at] }));
   const overflows = cells.slice(columns.length).some(Boolean);
   const hasPhone = filled.some(({ role, text }) => role === 'phone' && isPhoneCell(text));
   const isChatLine = isProse(text, separator) && !filled.some(isPartyColumn);
-  if (isSimple(columns) && (overflows || isChatLine || !(hasPhone || isChosen))) return null;
-  if (overflows || (!hasPhone && cells.some(isSurelyPhoneCell))) return { error: OUT_OF_LINE };
-  const read = readCells(filled, table, readPhone);
-  const [, , afterName] = (isChatLine && NUMBER_AFTER_NAME.exec(read.fields?.name)) || [];
-  return afterName ? { error: `Is ${afterName} the party size? Write it as (${afterName}), or take it out.` } : read;
+  const isAstray = !hasPhone && holdsPhone(text) && !columns.some(({ isChosen }) => isChosen);
+  if (isSimple(columns) && (overflows || isChatLine || isAstray)) return null;
+  if (overflows || (!hasPhone && cells.some(isSurelyPhoneCell))) return { error: 'rules.paste.outOfLine' };
+  const read = readCells(filled, columns, readPhone);
+  const [, , word] = (isChatLine && NUMBER_AFTER_NAME.exec(read.fields?.name)) || [];
+  if (word) read.fields.unread.push({ written: word, size: Number(word) });
+  return read;
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { readPastedList } from './list.js';
+import { readPastedList } from '../../test/support/paste.js';
 
 const PHONE = '+255712000001';
 /** `→` is a tab. */
@@ -108,6 +108,12 @@ describe('reads Asha Mushi', () => {
     ['with the party size first', ['Party size,Name,Phone', '3,Asha Mushi,0712000001'], 3],
     ['with the party size in the name', ['Name→Phone→Side', '1. Asha Mushi (Double)→0712000001→'], 2],
     ['under a title with a long number', ['Bajeti 15000000', 'Jina→Simu', 'Asha Mushi→0712000001']],
+    [
+      'under headings over a title',
+      ['JINA LA MCHANGIAJI→NAMBA YA SIMU', 'A: NDUGU→', 'Asha Mushi→0712000001'],
+      1,
+      'A: NDUGU',
+    ],
     ['under Guests and Number', ['Guests→Number', 'Asha Mushi→0712000001']],
     ['under headings in another language', ['Nom→Portable→Table', 'Asha Mushi→0712000001→5'], 1, 'Table: 5'],
     ['under headings between dashes', ['Jina - Simu - Meza', 'Asha Mushi - 0712000001 - 5'], 1, 'Meza: 5'],
@@ -167,8 +173,13 @@ describe('hands back', () => {
     ['two phones in a cell', ['Name→Phone→Side', 'Asha→0712000001/0713000001→Bride'], /more than one/],
     ['a phone that a spreadsheet shortened', ['Name→Phone→Side', 'Asha→2.55712E+11→Bride'], /shortened/],
     ['a typed line whose number may be the table', ['Name→Phone→Table', 'Asha 0712000001 5'], /or "Table"/],
-    ['a typed name that ends in a number', ['Jina - Simu - Meza', 'Asha 2 - 0712000001 - 5'], /Is 2 the party/],
+    ['a typed name that ends in a number', ['Jina - Simu - Meza', 'Asha 2 - 0712000001 - 5'], /Is "2" the party/],
     ['a sheet with no column of names', ['Phone→Side', '0712000001→Bride', '0712000002→Bride'], /holds the name/],
+    [
+      'a sheet whose only words are its sides',
+      ['Phone,Party size,Side', '0712000001,2,Bride', '0712000002,1,Groom'],
+      /holds the name/,
+    ],
     ['a name in two columns without headings', ['Asha→Mushi→0712000001'], /which column holds the name/],
     ['a number among other columns without headings', ['Asha Mushi→0712000001→Bride→5'], /column 4/],
   ]) {
@@ -211,8 +222,8 @@ describe('a list in parts', () => {
       ['Double', asha, '2. Single za vijana', juma],
       [asha, 'Double', juma],
     ]) {
-      assert.match(faultsOf(read(lines)).pop().message, /Is "Double", above, meant for this guest/);
-      assert.equal(read(lines).guests.length, 1);
+      assert.match(faultsOf(read(lines)).pop().message, /Does ".*(Double|Single).*" on line \d give the party size/);
+      assert.deepEqual(sizesOf(read(lines)), lines[0] === asha ? [] : [2]);
     }
   });
 });

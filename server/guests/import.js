@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { LIMITS } from '../../rules/limits.js';
 import { COLUMN_ROLES, missingRole } from '../../rules/paste/columns.js';
-import { MOST_COLUMNS } from '../../rules/paste/layout.js';
-import { createPasteReader, runSteps, sortRows } from '../../rules/paste/list.js';
+import { MOST_COLUMNS, TOO_MANY_ROWS } from '../../rules/paste/layout.js';
+import { createPasteReader, faultOf, runSteps } from '../../rules/paste/list.js';
 import { matchWithList } from '../../rules/paste/listed.js';
 import { inWords, phrase } from '../../rules/phrase.js';
 import { guestSchema } from '../../rules/schemas.js';
@@ -12,7 +12,6 @@ import { english } from '../language.js';
 import { overLimit } from '../refusal.js';
 import { insertGuests, LIST_IS_FULL, roomOnList } from './guests.js';
 
-const TOO_MANY_ROWS = phrase('server.imports.tooManyRows', { most: LIMITS.importRows });
 const LONGEST_TURN_MS = 5;
 
 export const importBody = z
@@ -48,27 +47,29 @@ async function runInTurns(steps) {
   }
 }
 
-function* readGivenRows(guests, phoneOptions) {
+function* readGiven(guests, phoneOptions) {
   const [schema, rows] = [guestSchema(phoneOptions), []];
   for (const given of guests) {
     const { data, error } = schema.safeParse(given);
     const [issue] = error?.issues ?? [];
-    rows.push({
-      line: rows.length + 1,
-      guest: data,
-      error: issue?.path.length ? issue.message : 'server.imports.notAGuest',
-    });
+    const message = issue && (issue.path.length > 0 ? issue.message : 'server.imports.notAGuest');
+    rows.push({ line: rows.length + 1, guest: data, message });
     yield;
   }
-  return { rows };
+  return rows;
 }
 
-/** Reads an import's body → `{guests, rejected, update}`, each row with its `line`. */
+function* readPasted(text, columns, phoneOptions) {
+  const rolesOf = (_, index) => (index === 0 ? columns : undefined);
+  const { rows, refusal } = yield* createPasteReader(phoneOptions)(text, { rolesOf });
+  if (refusal) throw overLimit(refusal);
+  return rows.map((row) => ({ ...row, message: faultOf(row) }));
+}
+
+/** Reads an import's body → `{rows, update}`. A row has its `line`, and a `guest` or the `message` that rejects it. */
 export async function readImport({ text, columns, guests, update = false }, phoneOptions) {
-  const steps = guests ? readGivenRows(guests, phoneOptions) : createPasteReader(phoneOptions)(text, columns);
-  const { rows, isTooLong } = await runInTurns(steps);
-  if (isTooLong) throw overLimit(TOO_MANY_ROWS);
-  return { ...sortRows(rows), update };
+  const steps = guests ? readGiven(guests, phoneOptions) : readPasted(text, columns, phoneOptions);
+  return { rows: await runInTurns(steps), update };
 }
 
 // Check-ins do not take the event's lock, so only the statement itself can know how many are inside.
@@ -86,19 +87,20 @@ async function setPartySizes(tx, rows) {
  * Saves those who are new to the list and, with `update`, the party sizes that differ → `{added, updated, rejected}`,
  * in the language of `t`. Needs the event's lock.
  */
-export async function saveImport(tx, day, read, t = english) {
+export async function saveImport(tx, day, { rows, update }, t = english) {
+  const [read, rejected] = [rows.filter(({ message }) => !message), rows.filter(({ message }) => message)];
   const listed = await tx.rows(
     'select id, name, phone, party_size from guests where day_id = $1 and (phone = any ($2) or phone is null)',
-    [day.id, read.guests.map(({ phone }) => phone).filter(Boolean)],
+    [day.id, read.map(({ guest }) => guest.phone).filter(Boolean)],
   );
   const match = matchWithList(listed);
   const room = await roomOnList(tx, day);
-  const [fresh, differing, rejected] = [[], [], [...read.rejected]];
+  const [fresh, differing] = [[], []];
 
-  for (const { line, ...guest } of read.guests) {
+  for (const { line, guest } of read) {
     const { verdict, holder } = match(guest);
     if (verdict === 'new') fresh.push({ line, guest });
-    else if (verdict === 'differs' && read.update) differing.push({ line, holder, partySize: guest.partySize });
+    else if (verdict === 'differs' && update) differing.push({ line, holder, partySize: guest.partySize });
     else rejected.push({ line, message: 'rules.fields.alreadyListed', holder, differs: verdict === 'differs' });
   }
 
@@ -112,10 +114,11 @@ export async function saveImport(tx, day, read, t = english) {
     rejected.push({ line, message: 'server.common.belowThoseInside', holder, differs: true });
   }
 
-  const shown = ({ message, holder, differs, ...row }) => ({
-    ...row,
+  const shown = ({ line, message, notAGuest, holder, differs }) => ({
+    line,
     message: inWords(holder && !holder.id ? LIST_IS_FULL : message, t),
     ...(holder?.id && { holder: { id: holder.id, name: holder.name } }),
+    ...(notAGuest && { notAGuest }),
     ...(differs && { differs }),
   });
   return { added: added.length, updated: updated.size, rejected: rejected.sort((a, b) => a.line - b.line).map(shown) };

@@ -2,41 +2,98 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatPhone } from '../../rules/phone.js';
 import { madeUpGuests } from '../../server/demo/guests.js';
-import { assertAccessible, dayScreen, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
+import {
+  assertAccessible,
+  confirm,
+  dayScreen,
+  fill,
+  needsBrowser,
+  see,
+  seeButton,
+  seeNo,
+  tap,
+} from '../support/browser.js';
 import { sharedServer } from '../support/host.js';
 import { eventually } from '../support/waiting.js';
+import { addGuests } from '../support/wedding.js';
 
 const host = sharedServer();
 
-test('a pasted list is added, and the lines left out stay in the box with their reasons', needsBrowser, async (t) => {
+const tapRow = (page, text) => page.getByRole('button').filter({ hasText: text }).click();
+const listOf = async (owner, day) =>
+  (await owner.ok.get(`/days/${day.id}/guests`)).map(({ name, phone, partySize }) => [name, phone, partySize]);
+
+test('a pasted list is added, and its faulty lines are mended where they stand', needsBrowser, async (t) => {
   const { open, owner, day } = await host(t);
   const page = await open(dayScreen(day, 'guests'));
   await tap(page, 'Paste a list');
-  const [title, repeat, short] = ['Harusi ya Neema', 'Asha tena, +255712000001', 'Bibi Zuhura 0712 000 00'];
-  const lines = [title, '1. Asha Mushi - 0712 000 001 - 2', '', 'Juma;712000002', repeat, short];
+  const [title, short] = ['Harusi ya Neema', 'Bibi Zuhura 0712 000 00'];
+  const lines = [title, '1. Asha Mushi - 0712 000 001 - 2', '', 'Juma;712000002', short];
   await fill(page, 'Guest list', lines.join('\r\n'));
   await see(page, '+255 712 000 001 · 2 people');
-  await see(page, `Line 1: ${title}`);
+  await tapRow(page, '+255 712 000 002 · 1 person');
+  await assertAccessible(page);
+  await tap(page, 'More');
+  await tap(page, '4');
+  await see(page, '2 cards · 6 people · 1 to fix');
   await tap(page, 'Add 2 guests');
 
-  await see(page, '2 guests added.');
-  assert.equal(await page.getByRole('textbox', { name: 'Guest list' }).inputValue(), [repeat, short].join('\n'));
-  await see(page, 'Line 1: Already on this list, as Asha Mushi.');
-  await see(page, 'Line 2: This phone number is too short.');
+  await see(page, '2 guests added');
+  await see(page, '2 already on this list');
   await assertAccessible(page);
-
-  await fill(page, 'Guest list', `${short}3`);
+  await tapRow(page, 'Line 5: This phone number is too short.');
+  await fill(page, 'As pasted', `${short}3`);
+  await confirm(page, 'Done');
   await tap(page, 'Add 1 guest');
   await page.waitForURL('**/guests');
   await see(page, 'Bibi Zuhura');
-  const guests = await owner.ok.get(`/days/${day.id}/guests`);
+  assert.deepEqual(await listOf(owner, day), [
+    ['Asha Mushi', '+255712000001', 2],
+    ['Juma', '+255712000002', 4],
+    ['Bibi Zuhura', '+255712000003', 1],
+  ]);
+});
+
+test('a part is asked about once, and guests with no phone are added one by one or all', needsBrowser, async (t) => {
+  const { open, owner, day } = await host(t);
+  const page = await open(dayScreen(day, 'guests/paste'));
+  const lines = ['Waliopewa kadi za double:', '1. Asha 0712000001', '2. Juma 0712000002', '3. Mama Asha 0712000001'];
+  await fill(page, 'Guest list', [...lines, '4. Mzee Kimaro', '5. Bibi Zuhura Single', 'Tuonane'].join('\n'));
+  await see(page, 'Your answer is for 2 guests, from Asha to Juma.');
+  await seeButton(page, 'Add guests', { disabled: true });
+  await assertAccessible(page);
+  await tap(page, 'Double');
+  await tapRow(page, 'Line 4: Asha has this number.');
+  await confirm(page, 'Add with no phone');
+  await tapRow(page, 'Tuonane');
+  await confirm(page, 'Leave out');
+  await tap(page, 'Add all 2 with no phone');
+  await tap(page, 'Add 5 guests');
+  await page.waitForURL('**/guests');
+  assert.deepEqual(await listOf(owner, day), [
+    ['Asha', '+255712000001', 2],
+    ['Juma', '+255712000002', 2],
+    ['Mama Asha', null, 2],
+    ['Mzee Kimaro', null, 2],
+    ['Bibi Zuhura', null, 1],
+  ]);
+});
+
+test('a changed sheet updates the sizes that differ, and leads on to telling those guests', needsBrowser, async (t) => {
+  const { open, owner, day } = await host(t);
+  const guests = await addGuests(owner, day, madeUpGuests(3));
+  await owner.ok.post(`/guests/${guests[0].id}/reached`);
+  const page = await open(dayScreen(day, 'guests/paste'));
+  const rows = guests.map(({ name, phone }, at) => [name, phone, ['Double', '', 'Double'][at]].join('\t'));
+  await fill(page, 'Guest list', ['JINA\tSIMU\tKADI', ...rows].join('\n'));
+  await see(page, '2 differ: update them?');
+  await see(page, 'Double, was Single');
+  await tap(page, 'Update 2 cards');
+  await page.waitForURL('**/guests');
+  await see(page, '2 cards updated');
   assert.deepEqual(
-    guests.map(({ name, phone, partySize }) => [name, phone, partySize]),
-    [
-      ['Asha Mushi', '+255712000001', 2],
-      ['Juma', '+255712000002', 1],
-      ['Bibi Zuhura', '+255712000003', 1],
-    ],
+    await listOf(owner, day),
+    guests.map(({ name, phone }) => [name, phone, 2]),
   );
 });
 
@@ -73,7 +130,7 @@ test(
       .hover();
     await eventually(async () => {
       await page.mouse.wheel(0, 5_000);
-      assert.ok(await page.getByText('Line 123: JUMLA').isVisible());
+      assert.ok(await page.getByText('Line 123', { exact: true }).isVisible());
     });
     await see(page, formatPhone(people[119].phone));
     await tap(page, 'Add 120 guests');
@@ -86,22 +143,16 @@ test(
     const faulty = [rows[121].replace(people[121].phone, ''), rows[122].replace('\t2\t', '\tDoble\t')];
     await paste([...rows.slice(0, 121), ...faulty]);
     await see(page, '1 card · 2 people · 2 to fix');
+    await see(page, '"Doble" is not a party size');
+    await tap(page, 'Double');
+    await tap(page, 'Add 2 guests');
+    await see(page, '2 guests added');
     await see(page, 'Line 124: There is no phone number');
-    await see(page, 'Line 125: "Doble" is not a party size');
-    const top = async (text) => (await page.getByRole('heading', { name: text }).boundingBox()).y;
-    assert.ok((await top('2 lines to fix')) < (await top('120 already on this list')));
-    await tap(page, 'Add 1 guest');
-    await see(page, '1 guest added.');
-    assert.equal(
-      await page.getByRole('textbox', { name: 'Guest list' }).inputValue(),
-      [headings, ...faulty].join('\n'),
-    );
-    await see(page, 'Line 3: "Doble" is not a party size');
 
     await fill(page, 'Guest list', [headings, rows[0]].join('\n'));
     await see(page, 'Everyone here is on the list already.');
     await tap(page, 'Done');
-    await see(page, '121 cards · 242 people');
+    await see(page, '122 cards · 244 people');
   },
 );
 
@@ -145,7 +196,7 @@ test(
     await see(page, 'Line 5000: This phone number is too short.');
     await seeButton(page, 'Add 4,999 guests', { disabled: false });
     await page.keyboard.type('\nA');
-    await see(page, 'Paste at most 5,000 lines at a time.');
+    await see(page, 'An import takes at most 5,000 rows.');
     await seeButton(page, 'Add guests', { disabled: true });
   },
 );

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createSearch } from '@karibu/rules/name-search.js';
 import { List } from '@/components/ui/List';
@@ -8,6 +9,7 @@ import { ContactSheet } from './ContactSheet';
 
 /** Searches and ticks `choices`. `chosen` maps a contact's id to its guest, and `onChange` gets the next such map. */
 export const ContactList = ({ choices, chosen, onChange }) => {
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [asking, setAsking] = useState(null);
   const search = useMemo(() => createSearch(choices), [choices]);
@@ -22,12 +24,12 @@ export const ContactList = ({ choices, chosen, onChange }) => {
   return (
     <>
       <View className="border-b border-hairline bg-surface px-gutter py-2">
-        <SearchBox label="Search contacts" value={query} onChangeText={setQuery} />
+        <SearchBox label={t('contacts.search')} value={query} onChangeText={setQuery} />
       </View>
       <List
         data={query.trim() ? search(query) : choices}
         extraData={chosen}
-        empty="No contact matches. Try fewer letters."
+        empty={t('contacts.noMatch')}
         renderItem={({ item }) => (
           <ContactRow choice={item} chosen={chosen.get(item.id)} onChange={() => toggle(item)} />
         )}

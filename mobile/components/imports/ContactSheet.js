@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { typedGuestSchema } from '@karibu/rules/schemas.js';
 import { Button } from '@/components/ui/Button';
@@ -6,14 +7,15 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
 
-const numberOption = ({ label, phone, isListed }) => ({
+const numberOption = ({ label, phone, isListed }, t) => ({
   value: phone,
-  label: [formatPhone(phone), isListed ? 'on the list' : label].filter(Boolean).join(' · '),
+  label: [formatPhone(phone), isListed ? t('contacts.onList') : label].filter(Boolean).join(' · '),
   disabled: isListed,
 });
 
 /** Asks for what a contact leaves open: the guest's name, or which number gets the SMS. */
 export const ContactSheet = ({ choice, onChoose, onClose }) => {
+  const { t } = useTranslation();
   const { control, submit } = useSaveForm({
     schema: typedGuestSchema,
     defaultValues: { name: choice.name, phone: choice.numbers.find(({ isListed }) => !isListed)?.phone },
@@ -21,15 +23,15 @@ export const ContactSheet = ({ choice, onChoose, onClose }) => {
     onSaved: onClose,
   });
   return (
-    <Sheet open title={choice.name ? 'Check this guest' : 'Who is this?'} onClose={onClose}>
-      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+    <Sheet open title={choice.name ? t('contacts.check') : t('contacts.who')} onClose={onClose}>
+      <TextField control={control} name="name" label={t('contacts.name')} autoCapitalize="words" />
       <ChoiceField
         control={control}
         name="phone"
-        label="Number for the SMS"
-        options={choice.numbers.map(numberOption)}
+        label={t('contacts.number')}
+        options={choice.numbers.map((number) => numberOption(number, t))}
       />
-      <Button label="Select" onPress={submit} />
+      <Button label={t('contacts.select')} onPress={submit} />
     </Sheet>
   );
 };

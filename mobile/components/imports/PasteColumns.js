@@ -1,17 +1,21 @@
 import { useState } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { COLUMN_ROLES } from '@karibu/rules/paste/columns.js';
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { columnTitle, examplesOf, isFilled, ROLE_WORDS, withRole } from '@/lib/imports/paste-columns';
+import { columnTitle, examplesOf, isFilled } from '@/lib/imports/paste-columns';
 
 const ColumnTile = ({ column, onPress }) => {
-  const { label } = column.isUnsure ? { label: 'Not sure' } : ROLE_WORDS[column.role];
+  const { t } = useTranslation();
+  const label = column.isUnsure ? t('paste.columns.unsure') : t(`paste.roles.${column.role}.label`);
   const isAside = column.role === 'notes' || column.role === 'skip';
   return (
     <Pressable
       role="button"
-      aria-label={`${columnTitle(column)}: ${label}`}
+      aria-label={`${columnTitle(column, t)}: ${label}`}
       onPress={onPress}
       className={`min-h-11 max-w-40 rounded-xl border px-3 py-1.5 active:opacity-60 ${isAside ? 'border-line bg-surface' : 'border-brand bg-blush'}`}
     >
@@ -42,32 +46,38 @@ const RoleOption = ({ label, detail, isChosen, onPress }) => (
   </Pressable>
 );
 
-/** What each column of a pasted `table` was taken for. A tap on one changes that, through `onChoose(columns)`. */
+/** What each column of a pasted `table` was taken for. A tap on one changes that, through `onChoose(table, roles)`. */
 export const PasteColumns = ({ table, onChoose }) => {
+  const { t } = useTranslation();
   const [asking, setAsking] = useState(null);
   const filled = table.columns.filter(isFilled);
   const choose = (role) => {
     setAsking(null);
-    onChoose(withRole(table, asking.at, role));
+    onChoose(table, { [asking.at]: role });
   };
   if (filled.length === 0) return null;
   return (
-    <Section title="Columns">
+    <Section title={t('paste.columns.title')}>
       <View className="flex-row flex-wrap gap-2">
         {filled.map((column) => (
           <ColumnTile key={column.at} column={column} onPress={() => setAsking(column)} />
         ))}
       </View>
       {asking && (
-        <Sheet open title={`What is in ${columnTitle(asking)}?`} onClose={() => setAsking(null)}>
+        <Sheet
+          open
+          title={t('paste.columns.whatIsIn', { column: columnTitle(asking, t) })}
+          onClose={() => setAsking(null)}
+        >
           <Text numberOfLines={2} className="text-base text-label">
-            It has {examplesOf(asking)}.
+            {t('paste.columns.has', { examples: examplesOf(asking) })}
           </Text>
-          <View role="radiogroup" aria-label={columnTitle(asking)}>
-            {Object.entries(ROLE_WORDS).map(([role, words]) => (
+          <View role="radiogroup" aria-label={columnTitle(asking, t)}>
+            {COLUMN_ROLES.map((role) => (
               <RoleOption
                 key={role}
-                {...words}
+                label={t(`paste.roles.${role}.label`)}
+                detail={t(`paste.roles.${role}.detail`)}
                 isChosen={role === asking.role && !asking.isUnsure}
                 onPress={() => choose(role)}
               />

@@ -11,7 +11,7 @@ export function useListedPhones(dayId) {
   return useMemo(() => new Set(guests?.map(({ phone }) => phone)), [guests]);
 }
 
-/** Takes `{text}` or `{guests}` → `{added, rejected: [{line, message}]}`. */
+/** Takes `{guests, update?}` → `{added, updated, rejected: [{line, message, holder?}]}`. */
 export const useImportGuests = (dayId) =>
   useSave({
     send: (list, api) => api.post(`/days/${dayId}/guests/import`, list, { timeout: IMPORT_TIMEOUT_MS }),

@@ -1,68 +1,69 @@
 import { useMemo, useState } from 'react';
-import { ALREADY_LISTED } from '@karibu/rules/schemas.js';
 import { useGuests } from '@/hooks/guests/useGuests';
 import { usePractice } from '@/hooks/remote/usePractice';
-import { settled } from '@/lib/imports/paste-columns';
-import { sortPaste, textOfRows } from '@/lib/imports/paste-preview';
+import { columnQuestionOf } from '@/lib/imports/paste-columns';
+import { sizeQuestionOf, sortPaste } from '@/lib/imports/paste-preview';
 import { useImportGuests } from './useImportGuests';
+import { usePasteDraft } from './usePasteDraft';
 import { usePastedLines } from './usePastedLines';
 
 const NOBODY = [];
+const NO_REFUSALS = new Map();
 
 /**
- * The paste box: its `text`, its `table` and the `unsure` columns of it, and its rows as `sortPaste` sorts them.
- * `choose` takes the host's word on the columns. After `add()`, only the faults stay in the box.
+ * The paste box: its draft (`usePasteDraft`), its rows as `sortPaste` sorts them, and the questions that are open.
+ * `add()` and `update()` save the guests as the preview shows them. `saved` is `{added, updated, isComplete}` after
+ * that, until the text changes.
  */
 export function usePastedList({ country }, dayId) {
-  const [text, setText] = useState('');
-  const [chosen, choose] = useState(null);
-  const [attempt, setAttempt] = useState(null);
-  const [last, setLast] = useState({ added: null, leftover: '', refusals: new Map() });
-  const { mutate, isPending, error } = useImportGuests(dayId);
-  const { rows, table, isTooLong, isSlow, isBehind } = usePastedLines(text, chosen, {
+  const draft = usePasteDraft();
+  const { text, answers, corrections } = draft;
+  const { rows, tables, refusal, isSlow, isBehind } = usePastedLines(text, answers, {
     country,
     practice: usePractice(),
   });
+  const { mutate, isPending, error } = useImportGuests(dayId);
+  const [attempt, setAttempt] = useState(null);
+  const [last, setLast] = useState(null);
+  const saved = last?.text === text ? last : null;
   const stored = useGuests(dayId).data ?? NOBODY;
   // Until its answer comes, the guests that this very paste added are no repeats.
   const listed = attempt?.text === text ? attempt.listed : stored;
-  const sorted = useMemo(() => sortPaste(rows, listed, last.refusals), [rows, listed, last]);
+  const refusals = saved?.refusals ?? NO_REFUSALS;
+  const sorted = useMemo(() => sortPaste(rows, listed, corrections, refusals), [rows, listed, corrections, refusals]);
+  const toFix = sorted.faults.length + sorted.phoneless.length;
+  const toSave = sorted.ready.length + sorted.differing.length;
 
-  function keepFaults({ added, rejected }) {
-    const reasons = new Map(rejected.map(({ line, message }) => [line, message]));
-    const isRefused = ({ line }) => reasons.has(line) && reasons.get(line) !== ALREADY_LISTED;
-    const refused = sorted.ready.filter(isRefused);
-    const leftover = textOfRows([...sorted.faults, ...refused].sort((a, b) => a.line - b.line));
-    // A few faulty rows are too little to judge the columns by again.
-    if (table && !table.isPlainList) choose(settled(table));
-    setText(leftover);
-    setAttempt(null);
-    const kept = [...refused, ...sorted.faults.filter(({ dependsOnPlace }) => dependsOnPlace)];
-    setLast({ added, leftover, refusals: new Map(kept.map((row) => [row.text, reasons.get(row.line)])) });
-  }
-
-  function add() {
+  function save(sent, update) {
     if (isBehind) return;
     setAttempt({ text, listed });
-    mutate({ text, ...(table?.isChosen && { columns: settled(table).roles }) }, { onSuccess: keepFaults });
+    function onSuccess({ added, updated, rejected }) {
+      // A guest whom a teammate has just added shows as such once the list is read again.
+      const refused = rejected.filter(({ holder }) => !holder);
+      const reasons = new Map(refused.map(({ line, message }) => [sent[line - 1].text, message]));
+      const isComplete = toFix === 0 && toSave === sent.length && rejected.length === 0;
+      setAttempt(null);
+      setLast({ text, added, updated, isComplete, refusals: reasons });
+    }
+    mutate({ guests: sent.map(({ guest }) => guest), update }, { onSuccess });
   }
 
-  const isAllListed = sorted.repeats.length > 0 && sorted.ready.length + sorted.faults.length === 0;
+  const isAllListed = sorted.repeats.length > 0 && toFix + toSave === 0;
   return {
-    ...sorted,
-    text,
-    setText,
-    table,
-    unsure: table?.columns.filter(({ isUnsure }) => isUnsure) ?? [],
-    choose,
-    isTooLong,
-    isReading: isSlow,
+    ...draft,
+    sorted,
+    tables,
+    refusal,
+    columnQuestion: columnQuestionOf(tables),
+    sizeQuestion: sizeQuestionOf(sorted.faults),
+    toFix,
+    saved,
     isAllListed,
-    added: last.added,
-    isComplete: last.added !== null && last.leftover === '',
-    isDirty: text.trim() !== '' && text !== last.leftover && !isAllListed,
+    isDirty: text.trim() !== '' && !isAllListed && !saved?.isComplete && !(saved && toSave === 0),
+    isReading: isSlow,
     busy: isPending,
     error,
-    add,
+    add: () => save(sorted.ready, false),
+    update: () => save(sorted.differing, true),
   };
 }

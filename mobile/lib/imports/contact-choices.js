@@ -1,15 +1,15 @@
 import { readPhone } from '@karibu/rules/phone.js';
-import { ALREADY_LISTED, typedGuestSchema } from '@karibu/rules/schemas.js';
+import { typedGuestSchema } from '@karibu/rules/schemas.js';
 
 function whySkipped(read, usable, listedPhones) {
-  if (read.length === 0) return 'No phone number';
+  if (read.length === 0) return 'contacts.noNumber';
   if (usable.length === 0) return read[0].error;
-  return usable.every(({ phone }) => listedPhones.has(phone)) ? ALREADY_LISTED : null;
+  return usable.every(({ phone }) => listedPhones.has(phone)) ? 'rules.fields.alreadyListed' : null;
 }
 
 /**
  * What a contact can become on a list that has `listedPhones` → `{id, name, phone, numbers, skipped, isComplete}`.
- * `numbers` are its different real ones, each `{label, phone, isListed}`. If none can be added, `skipped` says why.
+ * `numbers` are its different real ones, each `{label, phone, isListed}`. If none can be added, `skipped` is a phrase that says why.
  * `isComplete` is false while the host has a name to give or a number to choose.
  */
 export function contactChoice({ id, name, numbers }, listedPhones, phoneOptions) {

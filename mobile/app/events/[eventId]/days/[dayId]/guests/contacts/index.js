@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AddChosenButton } from '@/components/imports/AddChosenButton';
 import { LimitedAccessNotice, NoContacts } from '@/components/imports/ContactAccess';
 import { ContactList } from '@/components/imports/ContactList';
@@ -8,23 +9,23 @@ import { Screen } from '@/components/ui/Screen';
 import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
 import { useContacts } from '@/hooks/imports/useContacts';
 import { useImportGuests } from '@/hooks/imports/useImportGuests';
-import { useLeaveOnceAdded } from '@/hooks/forms/useLeaveOnceAdded';
+import { useLeaveOnceSaved } from '@/hooks/imports/useLeaveOnceSaved';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { explain } from '@/lib/language/explain';
 import { dayPath } from '@/lib/shell/routes';
-import { countOf } from '@/lib/words';
 
 const MOST_NAMED = 3;
 
-const LeftOut = ({ added, rejected, guests }) => (
-  <Notice tone="warn">
-    {[
-      `${countOf(added, 'guest')} added, ${rejected.length} left out.`,
-      ...rejected.slice(0, MOST_NAMED).map(({ line, message }) => `${guests[line - 1].name}: ${message}`),
-    ].join('\n')}
-  </Notice>
-);
+const LeftOut = ({ added, rejected, guests }) => {
+  const { t } = useTranslation();
+  const named = rejected.slice(0, MOST_NAMED).map(({ line, message }) => `${guests[line - 1].name}: ${message}`);
+  return (
+    <Notice tone="warn">{[t('contacts.leftOut', { count: added, left: rejected.length }), ...named].join('\n')}</Notice>
+  );
+};
 
 const ContactsScreen = () => {
+  const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const guestList = dayPath(day, 'guests');
   const { query, choices } = useContacts(event, day.id);
@@ -33,17 +34,23 @@ const ContactsScreen = () => {
   const add = () => mutate({ guests: [...chosen.values()] }, { onSuccess: () => setChosen(new Map()) });
 
   const isComplete = result?.rejected.length === 0 && chosen.size === 0;
-  useLeaveOnceAdded(guestList, { isComplete, added: result?.added });
+  useLeaveOnceSaved(guestList, isComplete && t('paste.added', { count: result.added }));
 
   const footer = choices.length > 0 && (
     <>
-      {error && <Notice tone="bad">{error.message}</Notice>}
+      {error && <Notice tone="bad">{explain(error, t)}</Notice>}
       {result?.rejected.length > 0 && <LeftOut {...result} guests={variables.guests} />}
       <AddChosenButton count={chosen.size} busy={isPending} onPress={add} />
     </>
   );
   return (
-    <Screen title="From contacts" subtitle={day.label} back={guestList} scroll={choices.length === 0} footer={footer}>
+    <Screen
+      title={t('contacts.title')}
+      subtitle={day.label}
+      back={guestList}
+      scroll={choices.length === 0}
+      footer={footer}
+    >
       <QueryState query={query}>
         {({ access }) =>
           choices.length === 0 ? (
