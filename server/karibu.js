@@ -2,7 +2,6 @@ import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { unlessDiskFull } from './db/queries.js';
-import { rewriteWaiting } from './messages/rewrite.js';
 import { startTimer } from './planned/timer.js';
 import { purge, PURGE_EVERY_MS } from './purge.js';
 import { repeat } from './repeat.js';
@@ -25,8 +24,7 @@ export async function startKaribu({ settings, log, openGateway = gatewayFor(sett
     throw error;
   }
 
-  const rewrite = (tx, eventId) => rewriteWaiting(tx, eventId, settings);
-  const outbox = startOutbox({ db, log, openGateway, rewrite, practice: settings.practice });
+  const outbox = startOutbox({ db, log, openGateway, settings });
   const timer = startTimer({ db, settings, log, outbox });
   const stopPurging = repeat(PURGE_EVERY_MS, log, () => db.longTransaction(purge));
   const app = await buildApp({ settings, db, outbox, log });

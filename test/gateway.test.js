@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
-import { beforeEach, it, test } from 'node:test';
+import { beforeEach, describe, it, test } from 'node:test';
 import { RESULTS } from '../server/sms/results.js';
 import { WAITS } from '../server/sms/waits.js';
 import { newPhone } from './support/client.js';
 import { untilLength } from './support/gateway-stand-in.js';
 import { newPostgresDatabase, onBothEngines, startInProcess } from './support/in-process.js';
-import { queueBatch, stopClock, untilOutcomes } from './support/live.js';
+import { queueSend, sendToTheEnd, stopClock, untilOutcomes, untilSettled } from './support/live.js';
 import { needsPostgres } from './support/postgres.js';
 import { eventually } from './support/waiting.js';
-import { createWedding, sendAndSettle, settledBatch } from './support/wedding.js';
+import { createWedding } from './support/wedding.js';
 
 const outcomes = (counts) => Object.entries(counts).flatMap(([outcome, count]) => Array(count).fill(outcome));
 
@@ -21,7 +21,7 @@ async function weddingOf(host, count, result, ...gateways) {
 
 onBothEngines('the outbox and its gateway', (karibu) => {
   let host;
-  const invite = ({ day }, to = 'not_sent') => queueBatch(host, day, 'invite', to);
+  const invite = ({ day }, to = 'not_sent') => queueSend(host, day, 'invite', to);
   const doubtful = (count) => weddingOf(host, count, RESULTS.unknown, karibu.gateway);
   const untilDown = () => eventually(async () => assert.ok(await karibu.db.value('select gateway_is_down()')));
   async function at(seconds) {
@@ -32,23 +32,23 @@ onBothEngines('the outbox and its gateway', (karibu) => {
   beforeEach(async () => {
     host = await karibu.signIn();
     karibu.waits.firstPause = WAITS.firstPause;
-    await karibu.db.run("update messages set outcome = 'cancelled' where outcome = 'waiting'");
+    await karibu.db.run("update messages set outcome = 'cancelled' where outcome in ('waiting', 'held')");
     await karibu.gateway.comeBack();
     await at(0);
-    await sendAndSettle(host, (await weddingOf(host, 1)).day, 'invite', 'not_sent');
+    await sendToTheEnd(host, (await weddingOf(host, 1)).day, 'invite', 'not_sent');
     karibu.gateway.sent.length = 0;
   });
 
   it('waits out a short outage, and then sends each message once', async () => {
     const wedding = await weddingOf(host, 30);
     karibu.gateway.line.isDown = true;
-    const batchId = await invite(wedding);
+    const sendId = await invite(wedding);
     await untilDown();
     await at(59);
-    await untilOutcomes(host, batchId, outcomes({ queued: 30 }), { withinMs: 0 });
+    await untilOutcomes(host, sendId, outcomes({ queued: 30 }), { withinMs: 0 });
 
     await karibu.gateway.comeBack();
-    await untilOutcomes(host, batchId, outcomes({ delivered: 30 }));
+    await untilOutcomes(host, sendId, outcomes({ delivered: 30 }));
     assert.equal(karibu.gateway.sent.length, 30);
     assert.equal(await karibu.db.value('select gateway_is_down()'), false);
   });
@@ -76,10 +76,10 @@ onBothEngines('the outbox and its gateway', (karibu) => {
 
   it('looks for the gateway before it gives up, when it has not looked for an hour', async () => {
     await karibu.gateway.goDown();
-    const batchId = await invite(await weddingOf(host, 3));
+    const sendId = await invite(await weddingOf(host, 3));
     karibu.gateway.line.isDown = false;
     await at(3_600);
-    await untilOutcomes(host, batchId, outcomes({ delivered: 3 }));
+    await untilOutcomes(host, sendId, outcomes({ delivered: 3 }));
   });
 
   it('stops or writes again a message that comes back after a change passed it by', async () => {
@@ -115,6 +115,86 @@ onBothEngines('the outbox and its gateway', (karibu) => {
     assert.equal(await isWaiting(), false);
   });
 
+  describe("while the gateway's own link is down", () => {
+    const isWaiting = async (sendId) => (await host.ok.get(`/sends/${sendId}`)).waitingForGateway;
+    const untilHeld = (count) =>
+      eventually(async () => {
+        assert.equal(await karibu.db.value("select count(*)::int from messages where outcome = 'held'"), count);
+        assert.equal(karibu.gateway.sent.length, count);
+      });
+
+    /** 20 messages, of which the gateway holds the first 8 → the send's id. */
+    async function heldSend(kind = 'invite') {
+      const { day, guests } = await weddingOf(host, 20);
+      if (kind === 'reminder') await sendToTheEnd(host, day, 'invite', 'not_sent');
+      karibu.gateway.sent.length = 0;
+      for (const { phone } of guests) karibu.gateway.answers.set(phone, RESULTS.held);
+      const sendId = await queueSend(host, day, kind, kind === 'invite' ? 'not_sent' : 'all');
+      await untilHeld(8);
+      return sendId;
+    }
+
+    it('keeps the rest past 60 s and 30 minutes, where Stop reaches them, and tries one at intervals', async () => {
+      const sendId = await heldSend();
+      for (const [seconds, held] of [
+        [9, 8],
+        [10, 9],
+        [29, 9],
+        [30, 10],
+        [70, 11],
+        [3_600, 12],
+      ]) {
+        await at(seconds);
+        await untilHeld(held);
+      }
+      await untilOutcomes(host, sendId, outcomes({ queued: 20 }), { withinMs: 0 });
+      await host.ok.delete(`/sends/${sendId}`);
+      await untilOutcomes(host, sendId, outcomes({ queued: 12, cancelled: 8 }));
+    });
+
+    for (const [kind, hours] of [
+      ['reminder', 6],
+      ['invite', 48],
+    ]) {
+      it(`fails the rest after ${hours} hours (${kind}), as rejected and open`, async () => {
+        const sendId = await heldSend(kind);
+        await at(hours * 3_600 - 1);
+        await untilHeld(9);
+        await at(hours * 3_600 + 1);
+        const guests = await untilOutcomes(host, sendId, outcomes({ unknown: 8, queued: 1, rejected: 11 }));
+        assert.equal(guests.at(-1).open, true);
+        assert.match(guests.at(-1).error, /could not pass this on/);
+      });
+    }
+
+    for (const [sign, give] of [
+      ['a try is accepted', () => at(10)],
+      ['a report says that the network took one', () => karibu.outbox.record(karibu.gateway.sent[0], RESULTS.sent)],
+      ['a sign-in code is accepted', () => karibu.outbox.sendSignInCode({ to: newPhone(), text: '123456' })],
+    ]) {
+      it(`goes on once ${sign}`, async () => {
+        const sendId = await heldSend();
+        karibu.gateway.answers.clear();
+        await give();
+        await eventually(async () => assert.equal((await host.ok.get(`/sends/${sendId}`)).counts.delivered, 12));
+        assert.equal(await karibu.db.value('select gateway_is_down()'), false);
+      });
+    }
+
+    it('takes neither a refused try nor a late report of an earlier message for the link', async () => {
+      const earlier = await weddingOf(host, 1, RESULTS.sent, karibu.gateway);
+      await untilOutcomes(host, await invite(earlier), ['sent']);
+      const [accepted] = karibu.gateway.sent;
+      const sendId = await heldSend();
+      await karibu.outbox.record(accepted, RESULTS.delivered);
+      for (const phone of karibu.gateway.answers.keys()) karibu.gateway.answers.set(phone, RESULTS.gatewayRefused);
+      await at(10);
+      await untilOutcomes(host, sendId, [...outcomes({ queued: 8, rejected: 1 }), ...outcomes({ queued: 11 })]);
+      assert.equal(await karibu.db.value('select gateway_is_down()'), true);
+      assert.equal(await isWaiting(sendId), true);
+    });
+  });
+
   it('goes on at once, one at a time, after one or two calls that end unknown', async () => {
     const wedding = await doubtful(12);
     await untilOutcomes(host, await invite(wedding, wedding.guests.slice(0, 1)), ['unknown']);
@@ -126,36 +206,36 @@ onBothEngines('the outbox and its gateway', (karibu) => {
   it('tries a gateway in doubt after 10 s, then at doubling intervals up to 5 minutes', async (t) => {
     karibu.waits.outage = 3_600_000;
     t.after(() => (karibu.waits.outage = WAITS.outage));
-    const batchId = await invite(await doubtful(20));
+    const sendId = await invite(await doubtful(20));
     let [seconds, unknown] = [0, 8];
-    await untilOutcomes(host, batchId, outcomes({ unknown, queued: 12 }));
+    await untilOutcomes(host, sendId, outcomes({ unknown, queued: 12 }));
 
     for (const pause of [10, 20, 40, 80, 160, 300, 300]) {
       [seconds, unknown] = [seconds + pause, unknown + 1];
       const nextTryAt = await karibu.db.value('select next_try_at from gateway_health');
       await at(seconds);
       assert.deepEqual(nextTryAt, await karibu.db.value('select clock()'));
-      await untilOutcomes(host, batchId, outcomes({ unknown, queued: 20 - unknown }));
+      await untilOutcomes(host, sendId, outcomes({ unknown, queued: 20 - unknown }));
     }
     karibu.gateway.answers.clear();
     await at(seconds + 300);
-    await untilOutcomes(host, batchId, outcomes({ unknown, delivered: 20 - unknown }));
+    await untilOutcomes(host, sendId, outcomes({ unknown, delivered: 20 - unknown }));
   });
 
   it('lets a new send try at once, and the rest follow when that is accepted', async () => {
-    const batchId = await invite(await doubtful(20));
-    await untilOutcomes(host, batchId, outcomes({ unknown: 8, queued: 12 }));
+    const sendId = await invite(await doubtful(20));
+    await untilOutcomes(host, sendId, outcomes({ unknown: 8, queued: 12 }));
     karibu.gateway.answers.clear();
     await untilOutcomes(host, await invite(await weddingOf(host, 1)), ['delivered']);
-    await untilOutcomes(host, batchId, outcomes({ unknown: 8, delivered: 12 }));
+    await untilOutcomes(host, sendId, outcomes({ unknown: 8, delivered: 12 }));
   });
 
   it('sends a reminder next, and then lets events take turns, each in its own order', async () => {
     const [big, small, reminded] = [await weddingOf(host, 100), await weddingOf(host, 12), await weddingOf(host, 1)];
-    await sendAndSettle(host, reminded.day, 'invite', 'not_sent');
+    await sendToTheEnd(host, reminded.day, 'invite', 'not_sent');
     await karibu.gateway.goDown();
     for (const wedding of [big, small]) await invite(wedding);
-    await queueBatch(host, reminded.day, 'reminder', 'all');
+    await queueSend(host, reminded.day, 'reminder', 'all');
     karibu.gateway.sent.length = 0;
     await karibu.gateway.comeBack();
     await untilLength(karibu.gateway.sent, 113);
@@ -189,7 +269,7 @@ test('two processes share what they know: one try at a time, one pause, one reco
 
   const host = await signIn();
   const { day } = await weddingOf(host, 60, RESULTS.unknown, ...gateways);
-  const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+  const sendId = await queueSend(host, day, 'invite', 'not_sent');
   await eventually(async () => {
     assert.ok(
       await db.value("select gateway_is_down() and not exists (select from messages where outcome = 'claimed')"),
@@ -200,11 +280,11 @@ test('two processes share what they know: one try at a time, one pause, one reco
 
   for (const [index, seconds] of [10, 30].entries()) {
     await at(seconds);
-    await untilOutcomes(host, batchId, outcomes({ unknown: first + index + 1, queued: 59 - first - index }));
+    await untilOutcomes(host, sendId, outcomes({ unknown: first + index + 1, queued: 59 - first - index }));
   }
   for (const { answers } of gateways) answers.clear();
   await at(59);
-  await queueBatch(host, (await weddingOf(host, 1)).day, 'invite', 'not_sent');
-  assert.equal((await settledBatch(host, batchId)).counts.delivered, 58 - first);
+  await queueSend(host, (await weddingOf(host, 1)).day, 'invite', 'not_sent');
+  assert.equal((await untilSettled(host, sendId)).counts.delivered, 58 - first);
   await eventually(() => assert.deepEqual([given().length, new Set(given()).size], [61, 61]));
 });

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { fullWedding } from './support/cast.js';
 import { LIVE, newPostgresDatabase, startInProcess } from './support/in-process.js';
+import { sendToTheEnd } from './support/live.js';
 import { scratchFolder } from './support/machine.js';
 import { needsPostgres } from './support/postgres.js';
 import { assertRefused } from './support/refusals.js';
-import { sendAndSettle } from './support/wedding.js';
 
 for (const [engine, options, newDatabase] of [
   ['embedded', {}, () => ({ DATA_DIR: scratchFolder() })],
@@ -40,7 +40,7 @@ for (const [engine, options, newDatabase] of [
       );
       assert.deepEqual(await host.ok.get(`/days/${day.id}/contributions`), [contribution]);
       assert.deepEqual(await karibu.stranger.ok.get('/health'), { status: 'ok', sms: 'kannel' });
-      await sendAndSettle(host, day, 'invite', 'not_sent');
+      await sendToTheEnd(host, day, 'invite', 'not_sent');
       return host;
     });
 

@@ -1,9 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
+import { WAIT_HOURS } from '../../rules/limits.js';
+import { cancelUnwanted } from '../messages/leaving.js';
 import { repeat } from '../repeat.js';
-import { noteSigns, readHealth } from './gateway-health.js';
-import { cancelOutdated, sweep } from './queue.js';
+import { noteSigns, readHealth, signOf } from './gateway-health.js';
+import { isAnyWaiting } from './queue.js';
 import { createRecorder } from './recorder.js';
-import { VALIDITY_MINUTES } from './results.js';
+import { sweep } from './sweep.js';
 import { takeTurn } from './turn.js';
 import { WAITS } from './waits.js';
 
@@ -16,27 +18,27 @@ const MOST_AT_ONCE = 8;
  * `openGateway(record, log, waits)` gives `{send(sms), sendSignInCode(sms), canConnect(), close()}`. Both sends answer
  * one of RESULTS and never throw. The result adds `isOurOwn` when the gateway was not asked, and `isBusy` when it
  * refuses everything for now.
- * `rewrite(tx, eventId)` brings the texts of an event's waiting messages up to date.
  */
-export function startOutbox({ db, log, openGateway, rewrite, practice }) {
+export function startOutbox({ db, log, openGateway, settings }) {
   const waits = { ...WAITS };
-  const record = createRecorder(db);
+  const record = createRecorder(db, noteLinkUp);
   const gateway = openGateway(record, log, waits);
   const atGateway = new Set();
   const unstored = [];
   let atOnce = MOST_AT_ONCE;
-  let lastEventId;
+  let afterEventId;
   let isDue = false;
   let isStopping = false;
   let working;
+  let paceTimer;
 
-  function send({ id, secret, eventId, phone, body, kind }) {
-    const sms = { id, secret, kind, to: phone, text: body, validityMinutes: VALIDITY_MINUTES[kind] };
+  function send({ id, secret, phone, body, kind }) {
+    const sms = { id, secret, kind, to: phone, text: body, validityMinutes: WAIT_HOURS[kind] * 60 };
     const call = gateway.send(sms).then((result) => {
       // A busy gateway would fail the whole queue in seconds, so it gets one message after each sweep.
       atOnce = result.isBusy ? 0 : MOST_AT_ONCE;
       atGateway.delete(call);
-      unstored.push({ id, secret, eventId, ...result });
+      unstored.push({ id, secret, ...result });
       wake();
     });
     atGateway.add(call);
@@ -46,15 +48,17 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
   async function storeAndSend() {
     const results = [...unstored];
     const room = isStopping ? 0 : Math.max(0, atOnce - atGateway.size);
-    if (results.length + room === 0) return;
+    if (results.length === 0 && (room === 0 || !(await isAnyWaiting(db)))) return;
 
-    const messages = await takeTurn(db, { results, room, afterEventId: lastEventId, practice, rewrite, waits });
+    const turn = await db.transaction((tx) => takeTurn(tx, { results, room, afterEventId, settings, waits }));
     unstored.splice(0, results.length);
-    if (messages.length === 0) return;
-    lastEventId = messages.at(-1).eventId;
-    for (const message of messages) if (message.outcome === 'claimed') send(message);
-    // An event may have had fewer messages than places, or some that were cancelled.
-    if (atGateway.size < atOnce) isDue = true;
+    turn.messages.forEach(send);
+    afterEventId = turn.lastEventId ?? afterEventId;
+
+    clearTimeout(paceTimer);
+    if (turn.restMs > 0) paceTimer = setTimeout(wake, turn.restMs);
+    // An event may have had fewer messages than its share, or some that were cancelled.
+    else if (turn.lastEventId && atGateway.size < atOnce) isDue = true;
   }
 
   async function work() {
@@ -79,6 +83,17 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
     await db.transaction((tx) => noteSigns(tx, [sign], waits));
   }
 
+  // A failure here loses nothing: the next message to try the link finds it up.
+  async function noteLinkUp() {
+    try {
+      if (!(await readHealth(db)).isLinkDown) return;
+      await db.transaction((tx) => noteSigns(tx, ['linkUp'], waits));
+      wake();
+    } catch (err) {
+      log.error({ err }, "The return of the gateway's link could not be stored");
+    }
+  }
+
   const sweepNow = () =>
     lookForGateway()
       .then(() => sweep(db, waits))
@@ -95,16 +110,24 @@ export function startOutbox({ db, log, openGateway, rewrite, practice }) {
     wake,
     sweep: sweepNow,
     record,
-    sendSignInCode: gateway.sendSignInCode,
+    /** Goes at once, ahead of the queue and whatever the pace. */
+    async sendSignInCode(sms) {
+      const result = await gateway.sendSignInCode(sms);
+      if (signOf(result) === 'accepted') await noteLinkUp();
+      return result;
+    },
     /** Shows at once what a change has cancelled. The claim checks again, so a failure here loses nothing. */
     cancelOutdated: (eventId) =>
-      cancelOutdated(db, eventId).catch((err) => log.error({ err }, 'Outdated messages could not be cancelled yet')),
+      cancelUnwanted(db, { eventId }).catch((err) =>
+        log.error({ err }, 'Outdated messages could not be cancelled yet'),
+      ),
     async finishSending() {
       isStopping = true;
       await Promise.all([stopSweeping(), working]);
       await Promise.all(atGateway);
       wake();
       await working;
+      clearTimeout(paceTimer);
     },
     close: gateway.close,
   };

@@ -13,5 +13,3 @@ export const RESULTS = {
   unreachable: failure('unreachable', 'unreachable'),
   unknown: failure('unknown', 'unknown'),
 };
-
-export const VALIDITY_MINUTES = { invite: 48 * 60, reminder: 6 * 60 };

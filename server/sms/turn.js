@@ -1,41 +1,56 @@
-import { isWell, mayTry, noteSigns, noteTry, readHealth, signOf } from './gateway-health.js';
-import { cancelOutdated, handBack, recordAndClaim } from './queue.js';
+import { settleLeaving } from '../messages/leaving.js';
+import { afterTry, changeHealth, isWell, mayTry, noteSigns, signOf } from './gateway-health.js';
+import { backlogAfter, messagesAllowed, msUntilAllowed } from './pace.js';
+import { claim, handBack, recordAndLockNext } from './queue.js';
+import { giveUpOnLink } from './sweep.js';
 
 const neverLeft = (result) => signOf(result) === 'cutOff';
 
-// While they were claimed, a stop or a change of venue passed them by.
-async function putBack(tx, results, rewrite) {
-  for (const eventId of new Set(results.map((result) => result.eventId).sort())) {
-    await tx.run('select lock_event($1)', [eventId]);
-    await handBack(
-      tx,
-      results.filter((result) => result.eventId === eventId),
-    );
-    await cancelOutdated(tx, eventId);
-    await rewrite(tx, eventId);
-  }
+async function roomAtGateway(tx, health) {
+  if (isWell(health)) return Infinity;
+  if (!(await mayTry(tx, health))) return 0;
+  // Otherwise the try could cancel a reminder as too old, which would hide that the link is to blame.
+  await giveUpOnLink(tx);
+  return 1;
 }
 
-// The lock on the gateway's health makes "one at a time" hold for all processes together.
-async function takeCarefulTurn(tx, { results, rewrite, waits, ...claim }) {
-  const health = await noteSigns(tx, results.map(signOf).filter(Boolean), waits);
-  await putBack(tx, results.filter(neverLeft), rewrite);
-  const messages = await recordAndClaim(tx, { ...claim, results: results.filter((result) => !neverLeft(result)) });
-  if (isWell(health) || claim.room === 0 || !(await mayTry(tx, health))) return messages;
-
-  const tried = await recordAndClaim(tx, { ...claim, room: 1, isTry: true });
-  if (tried[0]?.outcome === 'claimed') await noteTry(tx, health);
-  return tried;
+async function settleAndClaim(tx, ids, settings) {
+  const messages = await settleLeaving(tx, ids, settings);
+  const secrets = await claim(
+    tx,
+    messages.map(({ id }) => id),
+  );
+  return messages
+    .map((message) => ({ ...message, secret: secrets.get(message.id) }))
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
 /**
- * Stores the `results` of calls that have ended, and claims up to `room` messages, as many as the gateway may be
- * given → those messages. While the gateway is well and there is work, that is one statement.
+ * Stores the `results` of calls that have ended, and claims up to `room` messages, as many as the gateway and the pace
+ * allow → `{messages, lastEventId, restMs}`. `lastEventId` is the event served last, if any was, and `restMs` how long
+ * the pace holds the next one back. The lock on the gateway's health makes both limits hold for all processes together.
  */
-export async function takeTurn(db, turn) {
-  if (turn.results.every((result) => (signOf(result) ?? 'answered') === 'answered')) {
-    const messages = await recordAndClaim(db, turn);
-    if (messages.length > 0 || isWell(await readHealth(db))) return messages;
-  }
-  return db.transaction((tx) => takeCarefulTurn(tx, turn));
+export async function takeTurn(tx, { results, room, afterEventId, settings, waits }) {
+  const { practice, smsPerSecond } = settings;
+  const health = await noteSigns(tx, results.map(signOf).filter(Boolean), waits);
+  // A stop passed these by while they were claimed, and the gateway may be away for too long to wait for their turn.
+  if (results.some(neverLeft)) await settleLeaving(tx, await handBack(tx, results.filter(neverLeft)), settings);
+
+  const before = backlogAfter(health.backlog, health.realNow - health.backlogAt, smsPerSecond);
+  const next = await recordAndLockNext(tx, {
+    results: results.filter((result) => !neverLeft(result)),
+    room: Math.min(room, messagesAllowed(before, smsPerSecond), await roomAtGateway(tx, health)),
+    afterEventId,
+    practice,
+  });
+  const ids = next.map(({ id }) => id);
+  const messages = ids.length > 0 ? await settleAndClaim(tx, ids, settings) : [];
+
+  const backlog = messages.reduce((sum, { segments }) => sum + segments, before);
+  const changes = {
+    ...(smsPerSecond && backlog > 0 && { backlog, backlogAt: health.realNow }),
+    ...(messages.length > 0 && !isWell(health) && afterTry(health)),
+  };
+  if (Object.keys(changes).length > 0) await changeHealth(tx, health, changes);
+  return { messages, lastEventId: next.at(-1)?.eventId, restMs: msUntilAllowed(backlog, smsPerSecond) };
 }

@@ -104,9 +104,13 @@ export function onBothEngines(title, define, env) {
   }
 }
 
+/** For tests that are not about the pace, and need not wait for it. */
+export const FAST_LINK = { SMS_PER_SECOND: '100000' };
+
 /** Settings under which the server is live, for use with the scripted gateway. */
 export const LIVE = {
   KANNEL_URL: 'http://127.0.0.1:13013/cgi-bin/sendsms?username=karibu&password=secret&from=Karibu',
   PUBLIC_URL: 'https://karibu.example',
   SMS_OWNERS: '*',
+  ...FAST_LINK,
 };

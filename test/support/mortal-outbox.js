@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import { rewriteWaiting } from '../../server/messages/rewrite.js';
 import { startOutbox } from '../../server/sms/outbox.js';
 
 const SILENT_LOG = { error() {} };
@@ -30,11 +29,10 @@ export function startMortalOutbox(db, onSend, settings) {
   }
 
   const outbox = startOutbox({
-    db: Object.fromEntries(['run', 'row', 'rows', 'transaction'].map((method) => [method, fallible(method)])),
+    db: Object.fromEntries(['run', 'row', 'rows', 'value', 'transaction'].map((method) => [method, fallible(method)])),
     log: SILENT_LOG,
     openGateway: () => ({ send, canConnect: async () => !line.isDown }),
-    rewrite: (tx, eventId) => rewriteWaiting(tx, eventId, settings),
-    practice: true,
+    settings,
   });
 
   /** Resolves once the outbox has done all that it can without an answer. */

@@ -1,7 +1,7 @@
 import { after, before, beforeEach } from 'node:test';
 import { startGatewayStandIn, untilLength } from './gateway-stand-in.js';
-import { queueBatch, startLiveKaribu, stopClock } from './live.js';
-import { createWedding, settledBatch } from './wedding.js';
+import { queueSend, startLiveKaribu, stopClock, untilSettled } from './live.js';
+import { createWedding } from './wedding.js';
 
 /** Gives the enclosing suite a Karibu behind the gateway stand-in → `{gateway, karibu, host}` and shortcuts. */
 export function standInSuite() {
@@ -10,17 +10,25 @@ export function standInSuite() {
     async invitedWedding(guests = 1) {
       suite.gateway.onCall = (call) => call.accept();
       const wedding = await createWedding(suite.host, { guests });
-      const batchId = await queueBatch(suite.host, wedding.day, 'invite', 'not_sent');
-      await settledBatch(suite.host, batchId, ['queued']);
+      const sendId = await queueSend(suite.host, wedding.day, 'invite', 'not_sent');
+      await untilSettled(suite.host, sendId, ['queued']);
       return wedding;
     },
 
-    /** Queues one message → `{batchId, call}`, with its call at the gateway and unanswered. */
+    /** Queues one message → `{sendId, call}`, with its call at the gateway and unanswered. */
     async sendOne(day, kind, to) {
       const held = suite.gateway.holdCalls();
-      const batchId = await queueBatch(suite.host, day, kind, to);
+      const sendId = await queueSend(suite.host, day, kind, to);
       await untilLength(held, 1);
-      return { batchId, call: held[0] };
+      return { sendId, call: held[0] };
+    },
+
+    /** Resends to one guest → the call, unanswered. */
+    async resendOne(sendId, guest) {
+      const held = suite.gateway.holdCalls();
+      await suite.host.ok.post(`/sends/${sendId}/resend`, { guestIds: [guest.id] });
+      await untilLength(held, 1);
+      return held[0];
     },
 
     firstGuest: async (day) => (await suite.host.ok.get(`/days/${day.id}/guests`))[0],

@@ -3,10 +3,10 @@ import { describe, test } from 'node:test';
 import { WAITS } from '../../server/sms/waits.js';
 import { newPhone } from '../support/client.js';
 import { untilLength } from '../support/gateway-stand-in.js';
-import { queueBatch, untilOutcomes } from '../support/live.js';
+import { queueSend, untilOutcomes, untilSettled } from '../support/live.js';
 import { standInSuite } from '../support/stand-in-suite.js';
 import { eventually } from '../support/waiting.js';
-import { createWedding, order, settledBatch } from '../support/wedding.js';
+import { createWedding, order } from '../support/wedding.js';
 
 const ANSWERS = [
   ['202', (call) => call.accept(), 'sent', 1],
@@ -26,9 +26,9 @@ describe('the gateway', () => {
   for (const [name, answer, outcome, placesTaken] of ANSWERS) {
     test(`${name} makes a reminder ${outcome}, and its place is ${placesTaken ? 'kept' : 'given back'}`, async () => {
       const { day } = await suite.invitedWedding();
-      const { batchId, call } = await suite.sendOne(day, 'reminder', 'all');
+      const { sendId, call } = await suite.sendOne(day, 'reminder', 'all');
       answer(call);
-      const [{ error }] = await untilOutcomes(suite.host, batchId, [outcome]);
+      const [{ error }] = await untilOutcomes(suite.host, sendId, [outcome]);
       assert.doesNotMatch(error ?? '', /\d/);
 
       const guest = await suite.firstGuest(day);
@@ -53,19 +53,18 @@ describe('the gateway', () => {
     const { day, guests } = await createWedding(suite.host, { guests: 1 });
     const first = await suite.sendOne(day, 'invite', 'not_sent');
     first.call.breakConnection();
-    await untilOutcomes(suite.host, first.batchId, ['unknown']);
+    await untilOutcomes(suite.host, first.sendId, ['unknown']);
 
-    const { status, body } = await suite.host.post(`/days/${day.id}/messages`, order('invite', 'failed'));
+    const { status, body } = await suite.host.post(`/days/${day.id}/sends`, order('invite', 'failed'));
     assert.deepEqual([status, body.code], [422, 'may_have_arrived']);
-    const second = await suite.sendOne(day, 'invite', guests);
-    second.call.accept();
-    await untilOutcomes(suite.host, second.batchId, ['sent']);
+    (await suite.resendOne(first.sendId, guests[0])).accept();
+    await untilOutcomes(suite.host, first.sendId, ['sent']);
   });
 
   test('has at most 8 messages at once, and a sign-in code does not wait for them', async () => {
     const { day } = await createWedding(suite.host, { guests: 30 });
     const held = suite.gateway.holdCalls();
-    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(suite.host, day, 'invite', 'not_sent');
     await untilLength(held, 8);
     await suite.karibu.signIn();
 
@@ -73,7 +72,7 @@ describe('the gateway', () => {
       await untilLength(held, Math.min(30, answered + 8), { everyMs: 5 });
       held[answered].accept();
     }
-    await untilOutcomes(suite.host, batchId, Array(30).fill('sent'));
+    await untilOutcomes(suite.host, sendId, Array(30).fill('sent'));
   });
 
   test('failing a sign-in code gives 503, and the log keeps no password or number', async (t) => {
@@ -93,15 +92,15 @@ describe('the gateway', () => {
     assert.equal(waits.answer, 30_000);
     waits.answer = 1_000;
     const startedAt = Date.now();
-    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(suite.host, day, 'invite', 'not_sent');
     await untilLength(held, 8, { everyMs: 5 });
     waits.answer = 30_000;
-    await untilOutcomes(suite.host, batchId, [...Array(8).fill('unknown'), ...Array(12).fill('queued')]);
+    await untilOutcomes(suite.host, sendId, [...Array(8).fill('unknown'), ...Array(12).fill('queued')]);
     assert.ok(Date.now() - startedAt >= 990);
 
     await untilLength(held, 9);
     held[8].breakConnection();
-    await eventually(async () => assert.equal((await suite.host.ok.get(`/batches/${batchId}`)).counts.failed, 9));
+    await eventually(async () => assert.equal((await suite.host.ok.get(`/sends/${sendId}`)).counts.unknown, 9));
     await untilLength(held, 10);
     held[9].answer(500);
     await untilLength(held, 11);
@@ -110,29 +109,29 @@ describe('the gateway', () => {
     await untilLength(held, 19);
     suite.gateway.onCall = (call) => call.accept();
     held.slice(11).forEach((call) => call.accept());
-    assert.equal((await settledBatch(suite.host, batchId, ['queued'])).counts.sent, 9);
+    assert.equal((await untilSettled(suite.host, sendId, ['queued'])).counts.sent, 9);
     assert.equal(new Set(held.map((call) => call.to)).size, held.length);
   });
 
   test('that refuses everything while it shuts down is offered one message a sweep, and the rest go after', async () => {
     const { day } = await createWedding(suite.host, { guests: 200 });
     suite.gateway.onCall = (call) => call.answer(503, 'Temporal failure, try again later.');
-    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(suite.host, day, 'invite', 'not_sent');
     await eventually(async () => {
       await suite.karibu.outbox.sweep();
-      assert.ok((await suite.host.ok.get(`/batches/${batchId}`)).counts.failed >= 10);
+      assert.ok((await suite.host.ok.get(`/sends/${sendId}`)).counts.failed >= 10);
     });
 
     suite.gateway.onCall = (call) => call.accept();
     await suite.karibu.outbox.sweep();
-    assert.ok((await settledBatch(suite.host, batchId, ['queued'])).counts.sent >= 180);
+    assert.ok((await untilSettled(suite.host, sendId, ['queued'])).counts.sent >= 180);
   });
 
   test('behind a proxy that answers 502 leaves a few of 200 in doubt; the rest wait, then certainly fail', async () => {
     suite.karibu.waits.firstPause = WAITS.firstPause;
     const { day } = await createWedding(suite.host, { guests: 200 });
     suite.gateway.onCall = (call) => call.answer(502);
-    const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(suite.host, day, 'invite', 'not_sent');
 
     for (const [seconds, inDoubt, rest] of [
       [0, 8, 'queued'],
@@ -142,7 +141,7 @@ describe('the gateway', () => {
       [60, 10, 'unreachable'],
     ]) {
       await suite.moveClock(`${seconds} seconds`);
-      await untilOutcomes(suite.host, batchId, [...Array(inDoubt).fill('unknown'), ...Array(200 - inDoubt).fill(rest)]);
+      await untilOutcomes(suite.host, sendId, [...Array(inDoubt).fill('unknown'), ...Array(200 - inDoubt).fill(rest)]);
     }
   });
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { untilLength } from '../support/gateway-stand-in.js';
-import { queueBatch, untilOutcomes } from '../support/live.js';
+import { queueSend, untilOutcomes } from '../support/live.js';
 import { standInSuite } from '../support/stand-in-suite.js';
 import { eventually } from '../support/waiting.js';
 import { createWedding } from '../support/wedding.js';
@@ -38,12 +38,12 @@ describe('delivery reports', () => {
       const orders = ordersOf(steps);
       const { day } = await createWedding(suite.host, { guests: orders.length });
       const held = suite.gateway.holdCalls();
-      const batchId = await queueBatch(suite.host, day, 'invite', 'not_sent');
+      const sendId = await queueSend(suite.host, day, 'invite', 'not_sent');
       for (const [index, order] of orders.entries()) {
         const call = await eventually(() => held[index] ?? assert.fail('not at the gateway yet'), { everyMs: 5 });
         for (const step of order) await (typeof step === 'number' ? call.report(step) : call[step]());
       }
-      await untilOutcomes(suite.host, batchId, Array(orders.length).fill(outcome));
+      await untilOutcomes(suite.host, sendId, Array(orders.length).fill(outcome));
     });
   }
 
@@ -106,13 +106,13 @@ describe('delivery reports', () => {
     const { day, guests } = await createWedding(suite.host, { guests: 1 });
     const first = await suite.sendOne(day, 'invite', 'not_sent');
     first.call.answer(500);
-    await untilOutcomes(suite.host, first.batchId, ['unknown']);
-    const resend = await suite.sendOne(day, 'invite', guests);
-    resend.call.accept();
-    await resend.call.report(1);
+    await untilOutcomes(suite.host, first.sendId, ['unknown']);
+    const resend = await suite.resendOne(first.sendId, guests[0]);
+    resend.accept();
+    await resend.report(1);
 
     await first.call.report(2);
-    await untilOutcomes(suite.host, first.batchId, ['undelivered']);
+    await untilOutcomes(suite.host, first.sendId, ['delivered'], { withinMs: 0 });
     assert.equal((await suite.firstGuest(day)).inviteStatus, 'delivered');
   });
 
@@ -120,10 +120,10 @@ describe('delivery reports', () => {
     const { day, guests } = await createWedding(suite.host, { guests: 1 });
     const first = await suite.sendOne(day, 'invite', 'not_sent');
     first.call.breakConnection();
-    await untilOutcomes(suite.host, first.batchId, ['unknown']);
-    const resend = await suite.sendOne(day, 'invite', guests);
-    resend.call.answer(403);
-    await untilOutcomes(suite.host, resend.batchId, ['rejected']);
+    await untilOutcomes(suite.host, first.sendId, ['unknown']);
+    const resend = await suite.resendOne(first.sendId, guests[0]);
+    resend.answer(403);
+    await untilAnswersAreStored();
 
     await first.call.report(1);
     assert.equal((await suite.firstGuest(day)).inviteStatus, 'delivered');
@@ -158,17 +158,17 @@ describe('delivery reports', () => {
     const invitation = await suite.sendOne(invited.day, 'invite', 'not_sent');
     for (const { call } of [reminder, invitation]) call.acceptForLater();
     await untilAnswersAreStored();
-    await untilOutcomes(suite.host, reminder.batchId, ['queued'], { withinMs: 0 });
+    await untilOutcomes(suite.host, reminder.sendId, ['queued'], { withinMs: 0 });
 
     await suite.moveClock('6 hours 1 second');
-    await untilOutcomes(suite.host, reminder.batchId, ['unknown']);
-    await untilOutcomes(suite.host, invitation.batchId, ['queued'], { withinMs: 0 });
+    await untilOutcomes(suite.host, reminder.sendId, ['unknown']);
+    await untilOutcomes(suite.host, invitation.sendId, ['queued'], { withinMs: 0 });
     assert.equal((await suite.firstGuest(reminded.day)).remindersToday, 1);
 
     await suite.moveClock('48 hours 1 second');
-    await untilOutcomes(suite.host, invitation.batchId, ['unknown']);
+    await untilOutcomes(suite.host, invitation.sendId, ['unknown']);
     await invitation.call.report(1);
-    await untilOutcomes(suite.host, invitation.batchId, ['delivered']);
+    await untilOutcomes(suite.host, invitation.sendId, ['delivered']);
   });
 });
 
@@ -180,18 +180,18 @@ describe('a message that waits its turn', () => {
     const wedding = await (kind === 'invite' ? createWedding(suite.host, { guests: 1 }) : suite.invitedWedding());
     const ahead = await createWedding(suite.host, { guests: 8 });
     const held = suite.gateway.holdCalls();
-    await queueBatch(suite.host, ahead.day, 'invite', 'not_sent');
+    await queueSend(suite.host, ahead.day, 'invite', 'not_sent');
     await untilLength(held, 8);
-    const batchId = await queueBatch(suite.host, wedding.day, kind, wedding.guests);
+    const sendId = await queueSend(suite.host, wedding.day, kind, wedding.guests);
     const behind = await createWedding(suite.host, { guests: 1 });
-    const lastBatchId = await queueBatch(suite.host, behind.day, 'invite', 'not_sent');
+    const lastSendId = await queueSend(suite.host, behind.day, 'invite', 'not_sent');
 
     await change({ ...wedding, guest: wedding.guests[0] });
     const callsBefore = suite.gateway.calls.length;
     suite.gateway.onCall = (call) => call.accept();
     held.forEach((call) => call.accept());
-    await untilOutcomes(suite.host, lastBatchId, ['sent']);
-    return { ...wedding, batchId, timesSent: () => suite.gateway.calls.length - callsBefore - 1 };
+    await untilOutcomes(suite.host, lastSendId, ['sent']);
+    return { ...wedding, sendId, timesSent: () => suite.gateway.calls.length - callsBefore - 1 };
   }
 
   for (const [cause, change, words] of [
@@ -218,8 +218,8 @@ describe('a message that waits its turn', () => {
     ],
   ]) {
     test(`is cancelled when ${cause}, and a reminder gives its place back`, async () => {
-      const { day, batchId, timesSent } = await changeWhileWaiting('reminder', change);
-      const [{ error }] = await untilOutcomes(suite.host, batchId, ['cancelled']);
+      const { day, sendId, timesSent } = await changeWhileWaiting('reminder', change);
+      const [{ error }] = await untilOutcomes(suite.host, sendId, ['cancelled']);
       assert.match(error, words);
       assert.equal(timesSent(), 0);
       assert.equal(
@@ -240,12 +240,12 @@ describe('a message that waits its turn', () => {
   });
 
   test('is still sent if it is an invitation, after an opt-out, a new name and a long wait', async () => {
-    const { batchId, timesSent } = await changeWhileWaiting('invite', async ({ guest }) => {
+    const { sendId, timesSent } = await changeWhileWaiting('invite', async ({ guest }) => {
       await suite.karibu.stranger.post(`${cardPath(guest)}/stop`);
       await suite.host.ok.patch(`/guests/${guest.id}`, { name: 'Asha Juma' });
       await suite.moveClock('7 hours');
     });
-    await untilOutcomes(suite.host, batchId, ['sent']);
+    await untilOutcomes(suite.host, sendId, ['sent']);
     assert.equal(timesSent(), 1);
   });
 });

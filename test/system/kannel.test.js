@@ -3,10 +3,10 @@ import { after, before, describe, test } from 'node:test';
 import { TEMPLATE_IDS } from '../../rules/templates.js';
 import { newPhone } from '../support/client.js';
 import { needsKannel, shippedValue, startKannel } from '../support/kannel.js';
-import { outcomeOf, queueBatch, startLiveServer, untilOutcomes } from '../support/live.js';
+import { outcomeOf, queueSend, sendToTheEnd, startLiveServer, untilOutcomes } from '../support/live.js';
 import { phoneThatIs } from '../support/smsc.js';
 import { eventually } from '../support/waiting.js';
-import { createWedding, order, sendAndSettle } from '../support/wedding.js';
+import { createWedding, order } from '../support/wedding.js';
 
 const GSM_ALPHABET = [
   '@£$¥èéùìòÇ\nØøÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !"#¤%&\'()*+,-./0123456789:;<=>?',
@@ -29,15 +29,15 @@ describe('through a real Kannel', needsKannel, () => {
 
   async function invite(fate, outcome, text) {
     const { day, guest } = await weddingOfOne(fate);
-    const batchId = await queueBatch(host, day, 'invite', 'not_sent', text && { templateId: 'custom', text });
-    const [message] = await untilOutcomes(host, batchId, [outcome]);
-    return { day, guest, message, batchId };
+    const sendId = await queueSend(host, day, 'invite', 'not_sent', text && { templateId: 'custom', text });
+    const [message] = await untilOutcomes(host, sendId, [outcome]);
+    return { day, guest, message, sendId };
   }
 
   async function assertArrivesAsPreviewed({ day, guest }, kind, extra) {
-    const { sample } = await host.ok.post(`/days/${day.id}/messages/preview`, order(kind, [guest], extra));
+    const { sample } = await host.ok.post(`/days/${day.id}/sends/preview`, order(kind, [guest], extra));
     const earlier = kannel.network.segmentsTo(guest.phone).length;
-    const { messages } = await sendAndSettle(host, day, kind, [guest], extra);
+    const { guests: messages } = await sendToTheEnd(host, day, kind, [guest], extra);
     assert.deepEqual(messages.map(outcomeOf), ['delivered']);
     await eventually(() => assert.equal(kannel.textsTo(guest.phone).at(-1), sample.body));
     const segments = kannel.network.segmentsTo(guest.phone).slice(earlier);
@@ -51,9 +51,9 @@ describe('through a real Kannel', needsKannel, () => {
   describe('outcomes', () => {
     test('an invitation turns sent, then delivered when the report comes', async () => {
       const releaseReceipts = kannel.network.holdReceipts();
-      const { day, batchId } = await invite('delivered', 'sent');
+      const { day, sendId } = await invite('delivered', 'sent');
       releaseReceipts();
-      await untilOutcomes(host, batchId, ['delivered']);
+      await untilOutcomes(host, sendId, ['delivered']);
       const [guest] = await host.ok.get(`/days/${day.id}/guests`);
       assert.equal(guest.inviteStatus, 'delivered');
       assert.equal(kannel.network.segmentsTo(guest.phone)[0].from, 'Karibu');
@@ -82,16 +82,16 @@ describe('through a real Kannel', needsKannel, () => {
     });
 
     test('a message with no report stays sent', async () => {
-      const { guest, batchId } = await invite('unreported', 'sent');
+      const { guest, sendId } = await invite('unreported', 'sent');
       await invite('delivered', 'delivered');
       assert.equal(kannel.textsTo(guest.phone).length, 1);
-      await untilOutcomes(host, batchId, ['sent'], { withinMs: 0 });
+      await untilOutcomes(host, sendId, ['sent'], { withinMs: 0 });
     });
 
     test('a receipt of UNKNOWN leaves the message sent, with nothing to resend', async () => {
-      const { day, batchId } = await invite('unknownToCarrier', 'sent');
+      const { day, sendId } = await invite('unknownToCarrier', 'sent');
       await invite('delivered', 'delivered');
-      await untilOutcomes(host, batchId, ['sent'], { withinMs: 0 });
+      await untilOutcomes(host, sendId, ['sent'], { withinMs: 0 });
       assert.equal((await host.ok.get(`/days/${day.id}/summary`)).failed, 0);
     });
 
@@ -104,23 +104,30 @@ describe('through a real Kannel', needsKannel, () => {
     });
 
     test('a refused second part fails the message, though the first is delivered, and it can be resent', async () => {
-      const { day, guest, batchId } = await invite('secondPartRefused', 'rejected', 'Karibu '.repeat(30));
+      const { day, guest, sendId } = await invite('secondPartRefused', 'rejected', 'Karibu '.repeat(30));
       await invite('delivered', 'delivered');
-      await untilOutcomes(host, batchId, ['rejected'], { withinMs: 0 });
+      await untilOutcomes(host, sendId, ['rejected'], { withinMs: 0 });
       assert.equal(kannel.network.segmentsTo(guest.phone).length, 1);
 
-      const resent = await sendAndSettle(host, day, 'invite', 'failed', { templateId: 'custom', text: 'Karibu' });
+      const resent = await sendToTheEnd(host, day, 'invite', 'failed', { templateId: 'custom', text: 'Karibu' });
       assert.equal(resent.counts.delivered, 1);
     });
 
     test('the network is told how long each kind of message is worth delivering', async () => {
       const start = Date.now();
       const { day, guest } = await invite('delivered', 'delivered', 'Karibu');
-      await sendAndSettle(host, day, 'reminder', 'all');
+      await sendToTheEnd(host, day, 'reminder', 'all');
       const { user } = await server.signIn();
       const segments = [guest, user].flatMap(({ phone }) => kannel.network.segmentsTo(phone));
       const minutes = segments.map(({ validUntil }) => Math.round((validUntil - start) / 600_000) * 10);
       assert.deepEqual(minutes, [48 * 60, 6 * 60, 10]);
+    });
+
+    test("a sign-in code and a reminder carry the priorities that take them past Kannel's queue", async () => {
+      const { day, guest } = await invite('delivered', 'delivered', 'Karibu');
+      await sendToTheEnd(host, day, 'reminder', 'all');
+      const segments = [guest, host.user].flatMap(({ phone }) => kannel.network.segmentsTo(phone));
+      assert.deepEqual([...new Set(segments.map(({ priority }) => priority))], [0, 1, 3]);
     });
 
     test("a guest's reply is not answered", async () => {

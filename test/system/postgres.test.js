@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import pg from 'pg';
+import { queueSend, untilSettled } from '../support/live.js';
 import { needsPostgres, queryOnce, startPostgres } from '../support/postgres.js';
 import { assertRefused } from '../support/refusals.js';
 import { runKaribu, startServer } from '../support/server.js';
 import { eventually } from '../support/waiting.js';
-import { createWedding, order, settledBatch, WEDDING_YEAR } from '../support/wedding.js';
+import { createWedding, order, WEDDING_YEAR } from '../support/wedding.js';
 
 describe('two processes on one PostgreSQL', needsPostgres, () => {
   let postgres, env, servers, owner, gates;
@@ -47,7 +48,7 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
   it('invite nobody twice when hosts send at once', async () => {
     const { day } = await createWedding(owner, { guests: 300 });
     assert.equal(day.startsAt, `${WEDDING_YEAR}-06-12T13:00:00.000Z`);
-    const answers = await race(4, (gate) => gate.post(`/days/${day.id}/messages`, order('invite', 'not_sent')));
+    const answers = await race(4, (gate) => gate.post(`/days/${day.id}/sends`, order('invite', 'not_sent')));
     assert.deepEqual([countOf(answers, 200), countOf(answers, 422)], [1, 3]);
   });
 
@@ -107,7 +108,7 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
 
   it('answer 503 while PostgreSQL is down, recover by themselves, and log nothing private', async () => {
     const { day, guests } = await createWedding(owner, { guests: 500 });
-    const { batchId } = await owner.ok.post(`/days/${day.id}/messages`, order('invite', 'not_sent'));
+    const sendId = await queueSend(owner, day, 'invite', 'not_sent');
     await postgres.stop('immediate');
     const checkIn = () => owner.post(`/guests/${guests[0].id}/checkin`, { opId: 'retried' });
     const cardPath = new URL(guests[0].cardUrl).pathname;
@@ -124,7 +125,7 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
     await postgres.start();
     await eventually(async () => assert.equal((await checkIn()).status, 200));
     // A claim whose answer was lost in the crash is settled as unknown, which takes 35 s.
-    const { messages } = await eventually(() => settledBatch(owner, batchId, ['queued']), { withinMs: 60_000 });
+    const { guests: messages } = await eventually(() => untilSettled(owner, sendId, ['queued']), { withinMs: 60_000 });
     assert.equal(messages.length, 500);
     assert.ok(messages.filter(({ status }) => status === 'failed').length <= 16);
 

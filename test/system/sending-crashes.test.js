@@ -3,11 +3,19 @@ import { describe, test } from 'node:test';
 import { startGatewayStandIn, untilLength } from '../support/gateway-stand-in.js';
 import { newPostgresDatabase } from '../support/in-process.js';
 import { needsKannel, startKannel } from '../support/kannel.js';
-import { outcomeOf, queueBatch, startLiveKaribu, startLiveServer, stopClock, untilOutcomes } from '../support/live.js';
+import {
+  outcomeOf,
+  queueSend,
+  startLiveKaribu,
+  startLiveServer,
+  stopClock,
+  untilOutcomes,
+  untilSettled,
+} from '../support/live.js';
 import { scratchFolder } from '../support/machine.js';
 import { needsPostgres, startPostgres } from '../support/postgres.js';
 import { eventually } from '../support/waiting.js';
-import { createWedding, settledBatch } from '../support/wedding.js';
+import { createWedding } from '../support/wedding.js';
 
 /** Has `part` stopped when the test ends. */
 async function during(t, part) {
@@ -17,7 +25,7 @@ async function during(t, part) {
 }
 
 /**
- * A way to Kannel that stalls after `count` messages, so that a kill finds the batch at a known point. Of the 8 then
+ * A way to Kannel that stalls after `count` messages, so that a kill finds the send at a known point. Of the 8 then
  * under way, every other one has reached Kannel. Each of `stalled` lets one go on, and `flow()` lets later ones pass.
  */
 async function stallingRelay(kannel, count) {
@@ -39,12 +47,12 @@ async function stallingRelay(kannel, count) {
 }
 
 /** Of 500, the 4 that never reached Kannel are shown as unknown, and each of the others arrived once. */
-async function assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests }) {
-  const { messages } = await eventually(
+async function assertNobodyTwiceOrUnseen({ host, kannel, sendId, guests }) {
+  const { guests: messages } = await eventually(
     async () => {
-      const batch = await host.ok.get(`/batches/${batchId}`);
-      assert.deepEqual(batch.counts, { queued: 0, sent: 0, delivered: 496, failed: 4 });
-      return batch;
+      const send = await host.ok.get(`/sends/${sendId}`);
+      assert.deepEqual(send.counts, { queued: 0, sent: 0, delivered: 496, failed: 0, unknown: 4 });
+      return send;
     },
     { withinMs: 90_000, everyMs: 250 },
   );
@@ -52,7 +60,7 @@ async function assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests }) {
     guests.map(({ phone }, index) => [outcomeOf(messages[index]), kannel.textsTo(phone).length]),
     messages.map(({ status }) => (status === 'failed' ? ['unknown', 0] : ['delivered', 1])),
   );
-  const shown = await host.ok.get(`/days/${guests[0].dayId}/not-reached`);
+  const shown = (await host.ok.get(`/days/${guests[0].dayId}/failures`)).flatMap((group) => group.guests);
   assert.deepEqual(shown.map(outcomeOf), Array(4).fill('unknown'));
 }
 
@@ -67,14 +75,14 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
     const server = await during(t, startLiveServer(relay, { DATA_DIR: scratchFolder() }));
     const host = await server.signIn();
     const { day, guests } = await createWedding(host, { guests: 500 });
-    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(host, day, 'invite', 'not_sent');
     await untilLength(relay.stalled, 8);
 
     await server.stop('SIGKILL');
     relay.flow();
     const restarted = await during(t, startLiveKaribu(relay, server.env));
     await restarted.db.script(after43Seconds());
-    await assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests });
+    await assertNobodyTwiceOrUnseen({ host, kannel, sendId, guests });
   });
 
   test('SIGKILL on PostgreSQL, where a second process carries on', { ...needsKannel, ...needsPostgres }, async (t) => {
@@ -84,7 +92,7 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
     const victim = await during(t, startLiveServer(relays[1], { DATABASE_URL, PUBLIC_URL: survivor.env.PUBLIC_URL }));
     const host = await survivor.signIn();
     const { day, guests } = await createWedding(host, { guests: 500 });
-    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(host, day, 'invite', 'not_sent');
     for (const relay of relays) await untilLength(relay.stalled, 8);
 
     await victim.stop('SIGKILL');
@@ -92,7 +100,7 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
     await Promise.all(relays[0].stalled.map((goOn) => goOn()));
     await survivor.db.script(after43Seconds());
     await survivor.outbox.sweep();
-    await assertNobodyTwiceOrUnseen({ host, kannel, batchId, guests });
+    await assertNobodyTwiceOrUnseen({ host, kannel, sendId, guests });
   });
 
   test('SIGTERM finishes the sends under way, and leaves the rest for the next start', needsPostgres, async (t) => {
@@ -101,7 +109,7 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
     const host = await server.signIn();
     const { day, guests } = await createWedding(host, { guests: 20 });
     const held = gateway.holdCalls();
-    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(host, day, 'invite', 'not_sent');
     await untilLength(held, 8);
 
     const exited = server.stop('SIGTERM');
@@ -112,7 +120,7 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
 
     gateway.onCall = (call) => call.accept();
     await during(t, startLiveKaribu(gateway, server.env));
-    await untilOutcomes(host, batchId, Array(20).fill('sent'));
+    await untilOutcomes(host, sendId, Array(20).fill('sent'));
     assert.deepEqual(
       gateway.calls.map((call) => call.to).sort(),
       guests.map((guest) => guest.phone),
@@ -126,7 +134,7 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
     const host = await server.signIn();
     const { day } = await createWedding(host, { guests: 20 });
     const held = gateway.holdCalls();
-    const batchId = await queueBatch(host, day, 'invite', 'not_sent');
+    const sendId = await queueSend(host, day, 'invite', 'not_sent');
     await untilLength(held, 8);
 
     await postgres.stop();
@@ -135,7 +143,7 @@ describe('a part that stops mid-send', { concurrency: true }, () => {
     await assert.rejects(held[0].report(1), /unavailable/);
     await postgres.start();
 
-    assert.equal((await settledBatch(host, batchId, ['queued'])).counts.sent, 20);
+    assert.equal((await untilSettled(host, sendId, ['queued'])).counts.sent, 20);
     assert.equal(gateway.calls.length, 20);
   });
 });
