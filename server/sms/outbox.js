@@ -9,15 +9,16 @@ import { sweep } from './sweep.js';
 import { takeTurn } from './turn.js';
 import { WAITS } from './waits.js';
 
+// A crash leaves this many unknown.
 const MOST_AT_ONCE = 8;
 
 /**
  * Sends what waits in the messages table. A claim is committed before the gateway is called, and a message is tried
  * again only if no connection was made for it: after a crash it is `unknown`, and never sent twice.
  *
- * `openGateway(record, log, waits)` gives `{send(sms), sendSignInCode(sms), canConnect(), close()}`. Both sends answer
- * one of RESULTS and never throw. The result adds `isOurOwn` when the gateway was not asked, and `isBusy` when it
- * refuses everything for now.
+ * `openGateway(record, log, waits)` gives `{send(sms), sendSignInCode(sms), canConnect(), close()}`, and may add
+ * `mostAtOnce`. Both sends answer one of RESULTS and never throw. The result adds `isOurOwn` when the gateway was not
+ * asked, and `isBusy` when it refuses everything for now.
  */
 export function startOutbox({ db, log, openGateway, settings }) {
   const waits = { ...WAITS };
@@ -25,7 +26,8 @@ export function startOutbox({ db, log, openGateway, settings }) {
   const gateway = openGateway(record, log, waits);
   const atGateway = new Set();
   const unstored = [];
-  let atOnce = MOST_AT_ONCE;
+  const mostAtOnce = gateway.mostAtOnce ?? MOST_AT_ONCE;
+  let atOnce = mostAtOnce;
   let afterEventId;
   let isDue = false;
   let isStopping = false;
@@ -36,7 +38,7 @@ export function startOutbox({ db, log, openGateway, settings }) {
     const sms = { id, secret, kind, to: phone, text: body, validityMinutes: WAIT_HOURS[kind] * 60 };
     const call = gateway.send(sms).then((result) => {
       // A busy gateway would fail the whole queue in seconds, so it gets one message after each sweep.
-      atOnce = result.isBusy ? 0 : MOST_AT_ONCE;
+      atOnce = result.isBusy ? 0 : mostAtOnce;
       atGateway.delete(call);
       unstored.push({ id, secret, ...result });
       wake();

@@ -8,10 +8,19 @@ const DELIVERED_AFTER_MS = 1_000;
 export function practiceGateway(record, log) {
   const reports = new Set();
 
+  // The messages of one turn share a timer, and so their reports share a write.
+  let delivery;
+  function nextDelivery() {
+    if (!delivery) queueMicrotask(() => (delivery = undefined));
+    return (delivery ??= pause(DELIVERED_AFTER_MS));
+  }
+
   return {
+    // Nothing is at stake in a crash, and larger turns get through a long list sooner.
+    mostAtOnce: 40,
     async send(sms) {
       if (isPracticeNumber(sms.to)) return RESULTS.networkRefused;
-      const report = pause(DELIVERED_AFTER_MS)
+      const report = nextDelivery()
         .then(() => record(sms, RESULTS.delivered))
         .catch((err) => log.error({ err }, 'A practice report could not be stored'))
         .finally(() => reports.delete(report));

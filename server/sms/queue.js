@@ -1,7 +1,9 @@
 // The outbox's statements. They run past row-level security, and any number of processes may run them at once.
 import { RECORD_RESULTS } from './recorder.js';
 
-export const isAnyWaiting = (db) => db.value("select exists (select from messages where outcome = 'waiting')");
+// The order makes this read the index. Without it, statistics from the middle of a send have it read every message.
+export const isAnyWaiting = async (db) =>
+  Boolean(await db.value("select kind from messages where outcome = 'waiting' order by kind limit 1"));
 
 const firstEventWaiting = (condition) => `(
   select event_id from messages where outcome = 'waiting' and kind = (select kind from first_kind) and ${condition}
