@@ -9,6 +9,7 @@ import { settleSmsMode } from './sms/going-live.js';
 import { kannelGateway } from './sms/kannel.js';
 import { startOutbox } from './sms/outbox.js';
 import { practiceGateway } from './sms/practice.js';
+import { startDigesting } from './standing/digesting.js';
 
 const gatewayFor = (settings) => (settings.practice ? practiceGateway : kannelGateway(settings));
 
@@ -27,13 +28,14 @@ export async function startKaribu({ settings, log, openGateway = gatewayFor(sett
   const outbox = startOutbox({ db, log, openGateway, settings });
   const timer = startTimer({ db, settings, log, outbox });
   const stopPurging = repeat(PURGE_EVERY_MS, log, () => db.longTransaction(purge));
+  const stopDigesting = startDigesting({ db, log });
   const app = await buildApp({ settings, db, outbox, log });
 
   /** Finishes the requests and the sends under way. What is still queued goes out after the next start. */
   async function stop() {
-    await Promise.all([app.close(), timer.stop(), outbox.finishSending(), stopPurging()]);
+    await Promise.all([app.close(), timer.stop(), outbox.finishSending(), stopPurging(), stopDigesting()]);
     await outbox.close();
     await db.close();
   }
-  return { app, db, outbox, timer, stop };
+  return { app, db, outbox, timer, stopDigesting, stop };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { digestAll } from '../server/standing/digesting.js';
 import { fullWedding } from './support/cast.js';
 import { LIVE, newPostgresDatabase, startInProcess } from './support/in-process.js';
 import { sendToTheEnd } from './support/live.js';
@@ -18,10 +19,12 @@ for (const [engine, options, newDatabase] of [
       return work(karibu).finally(karibu.stop);
     }
 
-    const { owner, day, guests, contribution } = await during({}, async (karibu) => {
+    const { owner, day, guests, partyGuest, contribution } = await during({}, async (karibu) => {
       const cast = await fullWedding(karibu);
       await karibu.stranger.ok.post(`${new URL(cast.guests[0].cardUrl).pathname}/opened`);
       await cast.owner.ok.post(`/guests/${cast.guests[0].id}/reached`);
+      await cast.owner.ok.patch(`/guests/${cast.partyGuest.id}`, { optedOut: true });
+      await digestAll(karibu.db);
       return cast;
     });
 
@@ -39,6 +42,7 @@ for (const [engine, options, newDatabase] of [
         ]),
       );
       assert.deepEqual(await host.ok.get(`/days/${day.id}/contributions`), [contribution]);
+      assert.ok((await host.ok.get(`/guests/${partyGuest.id}`)).optedOutAt, "a host's stop was cleared");
       assert.deepEqual(await karibu.stranger.ok.get('/health'), { status: 'ok', sms: 'kannel' });
       await sendToTheEnd(host, day, 'invite', 'not_sent');
       return host;

@@ -38,6 +38,7 @@ onBothEngines('row-level security', (karibu) => {
   }
 
   it('covers every table with a policy, and every table has rows to hide here', async () => {
+    await karibu.stopDigesting();
     await digestAll(karibu.db);
     await karibu.db.run('update messages set error = error');
     for (const { name, isSecured, hasPolicy } of tables) {

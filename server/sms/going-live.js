@@ -1,19 +1,22 @@
 import { OperatorError } from '../operator-error.js';
 
+// A stop that a host entered is a guest's own wish, passed on by word, so it stays.
 const FORGET_PRACTICE = `
   update sms_mode set has_had_gateway = true;
   delete from sessions;
   delete from sign_in_codes;
   delete from code_requests;
   delete from messages;
+  delete from digests;
+  delete from undigested;
   delete from sends where state <> 'planned';
   update sends set state = 'cancelled';
   delete from idempotency_keys;
   delete from daily_places;
   delete from sms_spending;
-  delete from opt_outs;
-  update guests set card_opened_at = null, marked_at = null, marked_card_version = null
-  where card_opened_at is not null or marked_at is not null;`;
+  delete from opt_outs where not by_host;
+  update guests set card_opened_at = null, marked_at = null, marked_card_version = null, tellings = '{}'
+  where card_opened_at is not null or marked_at is not null or tellings <> '{}';`;
 
 /** The answer holds until `tx` ends. The lock is no row's, so a database with a full disk can be asked too. */
 export async function hasHadGateway(tx) {

@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 import { WAIT_HOURS } from '../../rules/limits.js';
-import { cancelUnwanted } from '../messages/leaving.js';
 import { repeat } from '../repeat.js';
 import { noteSigns, readHealth, signOf } from './gateway-health.js';
 import { isAnyWaiting } from './queue.js';
@@ -118,11 +117,6 @@ export function startOutbox({ db, log, openGateway, settings }) {
       if (signOf(result) === 'accepted') await noteLinkUp();
       return result;
     },
-    /** Shows at once what a change has cancelled. The claim checks again, so a failure here loses nothing. */
-    cancelOutdated: (eventId) =>
-      cancelUnwanted(db, { eventId }).catch((err) =>
-        log.error({ err }, 'Outdated messages could not be cancelled yet'),
-      ),
     async finishSending() {
       isStopping = true;
       await Promise.all([stopSweeping(), working]);

@@ -47,6 +47,9 @@ export const claim = async (tx, ids) =>
     ),
   );
 
+export const isStillWaiting = (tx, ids) =>
+  tx.value("select coalesce(bool_or(outcome = 'waiting'), false) from messages where id = any ($1)", [ids]);
+
 /** Puts back in the queue the claimed messages for which no connection was made, and so which never left → their ids. */
 export const handBack = (tx, results) =>
   tx.value(

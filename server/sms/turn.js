@@ -1,8 +1,11 @@
 import { settleLeaving } from '../messages/leaving.js';
 import { afterTry, changeHealth, isWell, mayTry, noteSigns, signOf } from './gateway-health.js';
 import { backlogAfter, messagesAllowed, msUntilAllowed } from './pace.js';
-import { claim, handBack, recordAndLockNext } from './queue.js';
+import { claim, handBack, isStillWaiting, recordAndLockNext } from './queue.js';
 import { giveUpOnLink } from './sweep.js';
+
+// For a message that cannot be settled while a host is busy with its event.
+const ASK_AGAIN_MS = 100;
 
 const neverLeft = (result) => signOf(result) === 'cutOff';
 
@@ -20,15 +23,13 @@ async function settleAndClaim(tx, ids, settings) {
     tx,
     messages.map(({ id }) => id),
   );
-  return messages
-    .map((message) => ({ ...message, secret: secrets.get(message.id) }))
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return messages.map((message) => ({ ...message, secret: secrets.get(message.id) }));
 }
 
 /**
  * Stores the `results` of calls that have ended, and claims up to `room` messages, as many as the gateway and the pace
  * allow → `{messages, lastEventId, restMs}`. `lastEventId` is the event served last, if any was, and `restMs` how long
- * the pace holds the next one back. The lock on the gateway's health makes both limits hold for all processes together.
+ * the next one must wait. The lock on the gateway's health makes both limits hold for all processes together.
  */
 export async function takeTurn(tx, { results, room, afterEventId, settings, waits }) {
   const { practice, smsPerSecond } = settings;
@@ -52,5 +53,7 @@ export async function takeTurn(tx, { results, room, afterEventId, settings, wait
     ...(messages.length > 0 && !isWell(health) && afterTry(health)),
   };
   if (Object.keys(changes).length > 0) await changeHealth(tx, health, changes);
-  return { messages, lastEventId: next.at(-1)?.eventId, restMs: msUntilAllowed(backlog, smsPerSecond) };
+  const isPutOff = ids.length > 0 && messages.length === 0 && (await isStillWaiting(tx, ids));
+  const restMs = isPutOff ? ASK_AGAIN_MS : msUntilAllowed(backlog, smsPerSecond);
+  return { messages, lastEventId: next.at(-1)?.eventId, restMs };
 }

@@ -37,7 +37,11 @@ export async function startInProcess(env, { isScripted = true } = {}) {
   const [logged, mismatches] = [[], []];
   const log = createLog({ write: (line) => logged.push(line) });
   const openGateway = isScripted ? gateway.open : undefined;
-  const { app, db, outbox, timer, stop } = await startKaribu({ settings: readSettings(env), log, openGateway });
+  const { app, db, outbox, timer, stopDigesting, stop } = await startKaribu({
+    settings: readSettings(env),
+    log,
+    openGateway,
+  });
   outbox.waits.firstPause = 0;
   holdToSchemas(app, mismatches);
   const transport = throughInject(app);
@@ -47,6 +51,7 @@ export async function startInProcess(env, { isScripted = true } = {}) {
     db,
     outbox,
     timer,
+    stopDigesting,
     gateway: { ...gateway, ...outagesOf(gateway, { db, outbox }) },
     waits: outbox.waits,
     logged,

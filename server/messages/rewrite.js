@@ -1,3 +1,0 @@
-import { rewriteWaiting as rewrite } from './leaving.js';
-
-export const rewriteWaiting = (tx, eventId, settings) => rewrite(tx, { eventId }, settings);
