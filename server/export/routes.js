@@ -3,7 +3,7 @@ import { WORKBOOK_TYPE, workbookName } from '../../rules/workbook.js';
 import { hosted } from '../access.js';
 import { listContributions } from '../contributions/contributions.js';
 import { listDoorLog } from '../door/log.js';
-import { readGuests } from '../guests/guests.js';
+import { readGuests } from '../guests/view.js';
 import { speakerFor } from '../language.js';
 import { askProgram, inTurn } from '../own-process.js';
 

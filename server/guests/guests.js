@@ -42,5 +42,3 @@ export async function deleteGuest(tx, guest) {
   ]);
   await tx.run('delete from guests where id = $1', [guest.id]);
 }
-
-export { readGuests } from './view.js';
