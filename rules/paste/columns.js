@@ -67,7 +67,7 @@ function findNames(columns) {
 function isSizeByWords({ kind, cells }) {
   // Table D is no double.
   const isWord = (cell) => cell.length <= 40 && sizeOfWord(cell) && (kind !== 'other' || cell.length > 1);
-  return kind === 'cardType' ? cells.some(isWord) : cells.every(isWord);
+  return kind === 'cardType' ? cells.some((cell) => hasLetter(cell) && isSizeCell(cell)) : cells.every(isWord);
 }
 
 /** Gives a party's role to the `columns` that plainly have one. Those that might are `isUnsure`. */

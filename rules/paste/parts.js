@@ -19,7 +19,7 @@ function sizeInTitle(text) {
 function wordsOfTitle({ text, aside, isDialled, hasSizeCell, fields, columns }, next) {
   if (aside === 'headings') return columns.flatMap((column) => unreadIn(column.heading, column));
   const isInTurn = listNumberOf(text) && listNumberOf(next?.text ?? '') !== 1;
-  const isGuest = !aside && fields?.parties.length > 0 && (isInTurn || isPerson(text) || hasSizeCell);
+  const isGuest = !aside && (hasSizeCell || (fields?.parties.length > 0 && (isInTurn || isPerson(text))));
   if (isDialled || isGuest || fields?.phone) return [];
   return partyWordsIn(tidy(text)).filter(({ written }) => aside !== 'total' || !/\d/.test(written));
 }

@@ -6,8 +6,8 @@ const CARD_WORDS = ['single|sgl|mmoja', 'double|dbl|couple|wawili', 'triple|wata
 const LONE_WORDS = ['s|one|moja', 'd|two|mbili', 'three|tatu', 'four|nne', 'tano', 'sita', 'saba', 'nane', 'tisa'];
 // These are never read, only asked about: Singo is a surname too.
 const NEAR_WORDS = [
-  'sing(?:le|o|[eo]?l[ei]?)s?|sigle|sngl',
-  'd(?:ou|au|[oua])bb?(?:le|[eou]?l[eiou]?|o)s?|couples|(?:na|and|with|&|\\+) ?(?:mke|mume|mwenza|wife|husband|spouse)(?:we)?',
+  'sing(?:le|o|[eo]?l[ei]?)s?|sigle|sngl?|sg',
+  'd(?:ou|au|[oua])bb?(?:le|[eou]?l[eiou]?|o)s?|db|couples',
   'tripp?les?',
 ];
 const sizeIn = (...tables) => {
@@ -18,7 +18,7 @@ const [sizeOfKnown, sizeOfNear] = [sizeIn(CARD_WORDS, LONE_WORDS), sizeIn(NEAR_W
 const [CARD_WORD, LONE_WORD, NEAR_WORD] = [CARD_WORDS, LONE_WORDS, NEAR_WORDS].map((table) => table.join('|'));
 
 const PEOPLE = '(?:people|persons?|pax|guests?|seats?|watu|mtu)';
-const COUNTED = `[x×] ?\\d+|(?:watu|mtu|party of|admits?) (?:\\d+|${LONE_WORD})|\\d+ ?${PEOPLE}`;
+const COUNTED = `[x×] ?\\d+|(?:watu|mtu|party of|admits?) (?:\\d+|${LONE_WORD})|(?:\\d+ ?|(?:one|two|three|four) )${PEOPLE}`;
 const WORDED = `(?:(?:watu|mtu|kadi(?: ya)?) )?(?:${CARD_WORD})(?: card)?`;
 // +1 and +7 are country codes too, before any other digit than 0.
 const PLUS = '\\+ ?[2-689](?!\\d)|\\+ ?[17](?!\\d|[ ().\\p{Pd}]*[1-9])|plus (?:one|[1-9](?!\\d))';
@@ -31,7 +31,9 @@ const MARKS = [
   // A card's word ends the name, or stands beside the phone.
   `(^|[\\s\\d*_=/\\p{Pd}])(${WORDED})[.*_]*(?=$|[^\\p{L}]*$|[\\s\\p{Pd}]*[+(\\d\\0])`,
 ].map((mark) => new RegExp(mark, 'giu'));
-const UNCOUNTED = 'watu (?:kumi|ishirini|wengi)|kadi (?:mbili|tatu|nne)';
+export const COMPANY =
+  '(?:na|and|with|&|\\+) ?(?:(?:mke|mume)(?:we)?|mwenza|wenzake|watoto|famil(?:y|ia)|wife|husband)';
+const UNCOUNTED = `${COMPANY}|watu (?:kumi|ishirini|wengi)|kadi (?:mbili|tatu|nne)`;
 const ANY_WORD = new RegExp(
   `(?:^|[^\\p{L}])(${COUNTED}|${PLUS}|${UNCOUNTED}|${CARD_WORD}|${NEAR_WORD})(?!\\p{L})|^[^\\p{L}\\d]*([sd])[^\\p{L}\\d]*$`,
   'giu',

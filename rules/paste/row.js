@@ -80,7 +80,7 @@ function readCells(filled, columns, readPhone) {
     unread: rest.flatMap((cell) => unreadIn(cell.text, cell)),
     doubt: card && ask('cards', { cards: cards.text, card: quoted(noteOf(card)) }, []),
   };
-  return { fields, hasSizeCell: sizeCells.length > 0 };
+  return { fields };
 }
 
 // Where a table has other columns, a number out of its place may be a table or an age, so it is never guessed at.
@@ -111,5 +111,5 @@ export function readTableRow({ text, cells }, { separator, columns, isPlainList 
   const read = readCells(filled, columns, readPhone);
   const [, , word] = (isChatLine && NUMBER_AFTER_NAME.exec(read.fields?.name)) || [];
   if (word) read.fields.unread.push({ written: word, size: Number(word) });
-  return read;
+  return { ...read, hasSizeCell: filled.some(isPartyColumn) };
 }

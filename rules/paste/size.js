@@ -1,12 +1,12 @@
 // A party size is never guessed: a word for a card or a party that the reading has not used is a question for the host.
 import { LIMITS } from '../limits.js';
 import { phrase } from '../phrase.js';
-import { isSize, partyOf, partyWordsIn, sizeOfWord } from './party.js';
+import { COMPANY, isSize, partyOf, partyWordsIn, sizeOfWord } from './party.js';
 import { quoted, unpadded } from './text.js';
 
-// Single Mtambalike, Juma Mmoja and John Singo are names, and a card may be made out to Juma na mkewe.
+// Single Mtambalike, Juma Mmoja and John Singo are names.
 const SURNAME = /^(?:S[a-z]+|Mmoja)$/;
-const PARTNER = /mke|mume|mwenza|wife|husband|spouse/i;
+const IS_COMPANY = new RegExp(COMPANY, 'i');
 
 function without(name, word) {
   const at = name.lastIndexOf(word);
@@ -52,9 +52,11 @@ export function sizeGuest({ name, notes, parties, plusOnes = [], unread, doubt, 
   const own = agreed.doubt || plusOnes.length === 0 ? agreed : agreedSize([partyOf(String(total))]);
   const inName = [...partyWordsIn(name), ...(letter ? [partyOf(letter)] : [])];
   const words = [...inName.filter(({ written }) => !(own.size && SURNAME.test(written))), ...unread];
+  // Juma na mkewe may have a card of any size but 1.
+  const agrees = ({ written, size }) => own.size && (size === own.size || (own.size > 1 && IS_COMPANY.test(written)));
   const questions = [
     own.doubt,
-    ...words.filter(({ size }) => !own.size || size !== own.size).map(askAboutWord),
+    ...words.filter((word) => !agrees(word)).map(askAboutWord),
     doubt,
     !own.size && part?.question,
   ].filter(Boolean);
@@ -62,9 +64,7 @@ export function sizeGuest({ name, notes, parties, plusOnes = [], unread, doubt, 
   const question = questions.find(({ key }) => answerTo(key) !== null);
   const partySize = question ? answerTo(question.key) : (answerTo() ?? own.size ?? part?.size);
   if (question && !partySize) return { name, notes, question };
-  const used = inName.find(
-    ({ written, size }) => size === partySize && !SURNAME.test(written) && !PARTNER.test(written),
-  );
+  const used = inName.find(({ written, size }) => size === partySize && !SURNAME.test(written));
   const unused = questions.filter(({ note, sizes }) => note && !sizes.includes(partySize));
   return {
     name: (used && unpadded(without(name, used.written))) || name,

@@ -158,6 +158,15 @@ test('a word is answered once wherever it stands, and then leaves the name unles
   );
 });
 
+test('company is a question unless the card has room for it', () => {
+  const lines = ['Mussa na familia @', 'Mussa na familia @ x4', 'Eli & wife @ Single', 'Rose two people @'];
+  assert.deepEqual(sizesOf(lines), ['?', 4, '?', 2]);
+});
+
+test('the card of a row with a faulty phone is its own', () => {
+  assert.deepEqual(sizesOf(['Jina→Simu→Kadi', 'Asha→@→', 'Peter→0→Double Card', 'Rose→@→Single Card']), [undefined, 1]);
+});
+
 test('a letter after a name is an initial, unless many names have one', () => {
   assert.deepEqual(sizesOf(['Asha D @', 'Juma Said @']), [undefined, undefined]);
   const lines = ['Dora Mushi D @', 'Juma S @', 'Rose D @'];
