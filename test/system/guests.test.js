@@ -4,8 +4,9 @@ import { madeUpGuests } from '../../server/demo/guests.js';
 import { assertAccessible, dayScreen, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
 import { openApp } from '../support/open-app.js';
 import { startQuickServer } from '../support/quick-server.js';
+import { loseAnswer } from '../support/sending.js';
 import { eventually } from '../support/waiting.js';
-import { createWedding } from '../support/wedding.js';
+import { addGuests, createWedding } from '../support/wedding.js';
 
 const ASHA = { name: 'Asha Binti Said Mushi', phone: '+255712000001', partySize: 2 };
 const NGANGA = { name: 'Ng’ang’a', phone: '+255754000002' };
@@ -13,6 +14,22 @@ const JOSE = { name: 'José Wanjirũ', phone: '+00012345' };
 
 const search = (page, text) => page.getByRole('searchbox', { name: 'Search guests' }).fill(text);
 const seeFilter = (page, name) => page.getByRole('radio', { name, exact: true }).waitFor();
+
+/** Makes `choices` in the filter sheet, in place of any earlier ones, and expects them to leave `count` guests. */
+async function narrowTo(page, choices, count) {
+  await tap(page, 'Filters');
+  const sheet = page.getByRole('dialog', { name: 'Filters' });
+  await tap(sheet, 'Clear all');
+  for (const choice of choices) await tap(sheet, choice, 'radio');
+  await tap(sheet, count === 1 ? 'Show 1 guest' : `Show ${count} guests`);
+}
+
+async function selectAllFor(page, count, action) {
+  await tap(page, 'Select');
+  await tap(page, `All ${count} shown`, 'checkbox');
+  await tap(page, 'More');
+  await tap(page, action);
+}
 
 async function typeGuest(page, name, phone) {
   await fill(page, 'Name', name);
@@ -166,7 +183,7 @@ describe('the guest list', needsBrowser, () => {
   });
 
   test('hidden ticks are named before a send, a send ends the selection, and the filters follow', async (t) => {
-    const { page, guests, stored } = await openList(t, [ASHA, NGANGA, JOSE]);
+    const { page, guests } = await openList(t, [ASHA, NGANGA, JOSE]);
     async function invite(count) {
       await tap(page, `Send to ${count}`);
       await tap(page, 'Send now');
@@ -183,7 +200,7 @@ describe('the guest list', needsBrowser, () => {
     await tap(page, 'Invite');
     await see(page, `hides ${NGANGA.name}, ${JOSE.name}.`);
     await assertAccessible(page);
-    await tap(page, 'Invite only the 1 shown');
+    await tap(page, 'Only the 1 shown');
     await seeButton(page, 'Send to 1 guest');
     await tap(page, 'Back');
     await see(page, '1 selected');
@@ -198,56 +215,157 @@ describe('the guest list', needsBrowser, () => {
     await invite('1 guest');
 
     await tap(page, 'Clear search');
-    for (const filter of ['Delivered, 1', 'Not sent, 1', 'Card not opened, 1', 'Failed, 1', 'May have arrived, 0'])
-      await seeFilter(page, filter);
+    for (const tab of ['Not sent, 1', 'No answer, 1']) await seeFilter(page, tab);
+    const statuses = { Delivered: 1, Failed: 1, 'May have arrived': 0, 'Card not opened': 1, 'Not arrived': 3 };
+    for (const [status, count] of Object.entries(statuses)) await narrowTo(page, [status], count);
     await tap(page, 'Not reached, 1', 'radio');
     await seeNo(page, ASHA.name);
     await page.getByRole('button', { name: /^José.*Not reached/ }).waitFor();
     await assertAccessible(page);
 
-    await tap(page, 'Card not opened, 1', 'radio');
-    await tap(page, /^Asha.*Card not opened/);
-    await page.route(`**/guests/${guests[0].id}`, (route) => route.abort(), { times: 1 });
-    await tap(page, 'Cannot come', 'switch');
-    await see(page, 'Karibu could not be reached.');
-    await page.getByRole('switch', { checked: false }).click();
-    await eventually(async () => assert.ok((await stored())[0].notComingAt));
-    await assertAccessible(page);
-    await tap(page, 'Back');
-    await tap(page, 'Cannot come, 1', 'radio');
-    await page.getByRole('button', { name: /^Asha.*Cannot come/ }).waitFor();
-
+    await tap(page, 'Remove filter Not arrived');
     await host.ok.post(`/guests/${guests[0].id}/checkin`, { count: 1 });
     await tap(page, 'Checked in, 1', 'radio');
     await see(page, '1 of 2 in');
-    for (const filter of ['Not arrived, 2', 'Cannot come, 0']) await seeFilter(page, filter);
+    await seeFilter(page, 'No answer, 0');
   });
 
-  test('a selection is copied to another day once, though an answer is lost on the way', async (t) => {
-    const { page, event, guests } = await openList(t, [{ ...ASHA, notes: 'Bride' }, ...madeUpGuests(451).slice(1)]);
+  test('one side of the family is chosen exactly, and its cards are printed', async (t) => {
+    const people = [
+      ['Neema Swai', 2, 'Side: Bride\nSalio: 50,000'],
+      ['Bibi Zainab', 2, 'Side: Bridegroom\nAhadi: 50,000\nSalio: 0'],
+      ['Anna Swai', 1, 'SIDE: bride\nSalio: 0'],
+      ['The Bride’s choir', 12, 'Side: Bridegroom\nMeza: 1\nMeza: 2\nMeza: 3'],
+    ].map(([name, partySize, notes], at) => ({ name, partySize, notes, phone: at ? `+25571400000${at}` : null }));
+    const { page } = await openList(t, people);
+
+    await narrowTo(page, ['Salio: 50,000'], 1);
+    await narrowTo(page, ['No phone'], 1);
+    await narrowTo(page, ['Side: Bride', 'Single'], 1);
+    await seeButton(page, /^Anna Swai/);
+    await tap(page, 'Filters');
+    await page.getByRole('searchbox', { name: 'Search the notes' }).fill('meza 3');
+    await seeFilter(page, 'Meza: 3');
+    await assertAccessible(page);
+    await tap(page, 'Close');
+
+    await tap(page, 'Remove filter Single');
+    await see(page, '2 cards · 3 people');
+    await selectAllFor(page, 2, 'Print 2 cards');
+    const printed = await page.locator('iframe').getAttribute('srcdoc');
+    assert.match(printed, /Anna Swai[^]*Neema Swai/);
+    assert.doesNotMatch(printed, /Zainab|choir/);
+  });
+
+  test('a guest is saved with no phone only by choice, which is offered when the number is taken', async (t) => {
+    const { page, stored } = await openList(t, [ASHA]);
+    await tap(page, 'Add guest');
+    await fill(page, 'Name', 'Mzee Kimaro');
+    await tap(page, 'Save and add another');
+    await see(page, 'Enter a phone number.');
+    await tap(page, 'No phone', 'checkbox');
+    await tap(page, 'Save and add another');
+    await see(page, 'Mzee Kimaro is on the list');
+
+    await typeGuest(page, 'Mama Asha', '0712 000 001');
+    await tap(page, 'Save guest');
+    await tap(page, new RegExp(`^No phone .* shares the phone of ${ASHA.name}`), 'checkbox');
+    await assertAccessible(page);
+    await tap(page, 'Save guest');
+    await seeButton(page, /^Mama Asha No phone/);
+    const [, kimaro] = await stored();
+    assert.deepEqual(
+      (await stored()).map(({ phone }) => phone),
+      [ASHA.phone, null, null],
+    );
+
+    await tap(page, /^Mzee Kimaro/);
+    await tap(page, 'Edit guest');
+    await tap(page, /^No phone/, 'checkbox');
+    await fill(page, 'Phone number', '0712 000 007');
+    await tap(page, 'Save guest');
+    await see(page, '+255 712 000 007');
+    assert.equal((await stored())[1].qrToken, kimaro.qrToken);
+
+    await tap(page, 'Edit guest');
+    await tap(page, 'No phone', 'checkbox');
+    await tap(page, 'Save guest');
+    await tap(page.getByRole('dialog', { name: 'Removing the number makes a new card' }), 'Remove number');
+    await tap(page, 'Print card');
+    const [, { phone, doorCode }] = await stored();
+    assert.equal(phone, null);
+    assert.notEqual(doorCode, kimaro.doorCode);
+    assert.match(await page.locator('iframe').getAttribute('srcdoc'), /Mzee Kimaro/);
+  });
+
+  test('a host records an answer given by word, and stops texts for a guest who asks', async (t) => {
+    const { page, guests, stored } = await openList(t, [ASHA, NGANGA]);
+    const seeAnswer = (name) => page.getByRole('radio', { name, exact: true, checked: true }).waitFor();
+    await tap(page, /^Asha/);
+    await page.route(`**/guests/${guests[0].id}`, (route) => route.abort(), { times: 1 });
+    await tap(page, 'Cannot come', 'radio');
+    await see(page, 'Karibu could not be reached.');
+    await seeAnswer('No answer');
+    for (const answer of ['Cannot come', 'No answer', 'Coming', 'No answer', 'Coming', '1']) {
+      await tap(page, answer, 'radio');
+      await seeAnswer(answer);
+    }
+    await tap(page, 'Stop texts', 'switch');
+    await eventually(async () => assert.ok((await stored())[0].optedOutAt));
+    await assertAccessible(page);
+    await tap(page, 'Back');
+    await narrowTo(page, ['Coming', 'Texts stopped'], 1);
+    await tap(page, /^Asha.*1 coming/);
+    await tap(page, 'Stop texts', 'switch');
+    await eventually(async () => assert.equal((await stored())[0].optedOutAt, null));
+
+    await fetch(`${server.url}${new URL(guests[0].cardUrl).pathname}/stop`, { method: 'POST' });
+    await see(page, 'only they can start them again');
+    assert.equal(await page.getByRole('switch').isDisabled(), true);
+  });
+
+  test('a copy takes guests with no phone, names who has a taken number, and outlives a lost answer', async (t) => {
+    const elder = { name: 'Mzee Kimaro', phone: null };
+    const { page, event, guests } = await openList(t, [{ ...ASHA, notes: 'Bride' }, NGANGA, JOSE, elder]);
     const sendOff = await host.ok.post(`/events/${event.id}/days`, { type: 'send_off' });
-    await host.ok.post(`/days/${sendOff.id}/guests`, { name: 'Already there', phone: guests[1].phone });
+    await addGuests(host, sendOff, [JOSE, { ...NGANGA, name: 'Mama Wanjiku' }]);
     await page.reload();
-    let imports = 0;
-    await page.route('**/import', async (route) => {
-      const response = await route.fetch();
-      imports += 1;
-      await (imports === 2 ? route.abort() : route.fulfill({ response }));
-    });
-    await tap(page, 'Select');
-    await tap(page, 'All 451 shown', 'checkbox');
-    await tap(page, 'Copy to another day');
+    await page.route('**/import', loseAnswer, { times: 1 });
+    await selectAllFor(page, 4, 'Copy to another day');
     await tap(page, 'Copy to Send-off');
     await see(page, 'Karibu could not be reached.');
-    await assertAccessible(page);
     await tap(page, 'Copy to Send-off');
-    await see(page, '450 guests copied to Send-off. 1 on that list already.');
+    await see(page, '2 guests copied to Send-off. 1 on that list already. 1 left out.');
+    await see(page, `${NGANGA.name}: on that day, Mama Wanjiku has this number.`);
+    await assertAccessible(page);
+    await tap(page, 'Copy this guest with no phone');
     await seeButton(page, 'Select');
 
-    const copies = await host.ok.get(`/days/${sendOff.id}/guests`);
-    const { name, partySize, notes, qrToken } = copies[1];
-    assert.deepEqual([copies.length, name, partySize, notes], [451, ASHA.name, 2, 'Bride']);
-    assert.notEqual(qrToken, guests[0].qrToken);
+    const copies = (await host.ok.get(`/days/${sendOff.id}/guests`)).slice(2);
+    assert.deepEqual(
+      copies.map(({ name, phone, partySize, notes }) => [name, phone, partySize, notes]),
+      [
+        [ASHA.name, ASHA.phone, 2, 'Bride'],
+        [elder.name, null, 1, ''],
+        [NGANGA.name, null, 1, ''],
+      ],
+    );
+    assert.notEqual(copies[0].qrToken, guests[0].qrToken);
+  });
+
+  test('a copy whose sheet is closed while it works is whole, and says so', async (t) => {
+    const { page, event } = await openList(t, madeUpGuests(451));
+    const sendOff = await host.ok.post(`/events/${event.id}/days`, { type: 'send_off' });
+    await page.reload();
+    await page.route('**/import', async (route) => {
+      await tap(page, 'Close');
+      await route.continue();
+    });
+    await selectAllFor(page, 451, 'Copy to another day');
+    await see(page, '451 guests, with their notes');
+    await tap(page, 'Copy to Send-off');
+    await see(page, '451 guests copied to Send-off.');
+    assert.equal((await host.ok.get(`/days/${sendOff.id}/guests`)).length, 451);
   });
 
   test('with the server out of reach, a restart shows the saved list and its age, and cannot send', async (t) => {

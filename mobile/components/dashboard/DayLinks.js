@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
-import { Pressable, Text, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
 import { formatMoney } from '@karibu/rules/amount.js';
+import { peopleInside } from '@karibu/rules/head-count.js';
+import { ExportRow } from '@/components/export/ExportRow';
+import { ShareSummaryRow } from '@/components/export/ShareSummaryRow';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Pressable } from '@/components/ui/Pressable';
 import { dayPath, eventPath } from '@/lib/shell/routes';
-import { formatCount, peopleOf } from '@/lib/words';
+import { formatCount } from '@/lib/words';
 import { Count } from './Count';
 
 const Shortcut = ({ label, icon, href }) => (
@@ -31,44 +36,55 @@ const CountRow = ({ icon, ...figure }) => (
 );
 
 /** Where hosts go most, in reach without scrolling. */
-export const DayShortcuts = ({ day }) => (
-  <View className="-mx-1 flex-row">
-    <Shortcut label="Guests" icon="people" href={dayPath(day, 'guests')} />
-    <Shortcut label="Invitations" icon="paper-plane" href={dayPath(day, 'invitations')} />
-    <Shortcut label="Reminders" icon="alarm" href={dayPath(day, 'reminders')} />
-    <Shortcut label="Scanner" icon="qr-code" href={dayPath(day, 'door')} />
-  </View>
-);
+export const DayShortcuts = ({ day }) => {
+  const { t } = useTranslation();
+  return (
+    <View className="-mx-2.5 flex-row">
+      <Shortcut label={t('dashboard.links.guests')} icon="people" href={dayPath(day, 'guests')} />
+      <Shortcut label={t('dashboard.links.invitations')} icon="paper-plane" href={dayPath(day, 'invitations')} />
+      <Shortcut label={t('dashboard.links.reminders')} icon="alarm" href={dayPath(day, 'reminders')} />
+      <Shortcut label={t('dashboard.links.scanner')} icon="qr-code" href={dayPath(day, 'door')} />
+    </View>
+  );
+};
 
-const ContributionsRow = ({ day, contributions: { total, pledged, currency } }) => (
-  <CountRow
-    label="Contributions total"
-    icon="gift-outline"
-    value={formatMoney(total, currency)}
-    detail={Number(pledged) > 0 && `${formatMoney(pledged, currency)} of it is pledged`}
-    href={dayPath(day, 'contributions')}
-  />
-);
+const ContributionsRow = ({ day, contributions: { total, pledged, currency } }) => {
+  const { t } = useTranslation();
+  return (
+    <CountRow
+      label={t('dashboard.counts.contributions')}
+      icon="gift-outline"
+      value={formatMoney(total, currency)}
+      detail={Number(pledged) > 0 && t('dashboard.counts.owed', { amount: formatMoney(pledged, currency) })}
+      href={dayPath(day, 'contributions')}
+    />
+  );
+};
 
 /** The rest of the workspace. Check-ins are counted here unless the header `showsArrivals`. */
-export const DayLinks = ({ day, summary, showsArrivals }) => (
-  <RowGroup>
-    {summary && !showsArrivals && (
-      <CountRow
-        label="Checked in"
-        icon="enter-outline"
-        value={formatCount(summary.checkedIn)}
-        detail={peopleOf(summary.peopleIn)}
-        href={dayPath(day, 'guests?filter=checked_in')}
-      />
-    )}
-    {summary ? (
-      <ContributionsRow day={day} contributions={summary.contributions} />
-    ) : (
-      <LinkRow title="Contributions" icon="gift-outline" href={dayPath(day, 'contributions')} />
-    )}
-    <LinkRow title="Door log" icon="list-outline" href={dayPath(day, 'door-log')} />
-    <LinkRow title="Team" icon="shield-checkmark-outline" href={eventPath(day.eventId, 'team')} />
-    <LinkRow title="Edit event" icon="create-outline" href={eventPath(day.eventId, 'edit')} />
-  </RowGroup>
-);
+export const DayLinks = ({ event, day, summary, showsArrivals }) => {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      {summary && !showsArrivals && (
+        <CountRow
+          label={t('dashboard.counts.checkedIn')}
+          icon="enter-outline"
+          value={formatCount(summary.checkedIn)}
+          detail={t('common.count.people', { count: peopleInside(summary) })}
+          href={dayPath(day, 'guests?filter=checked_in')}
+        />
+      )}
+      {summary ? (
+        <ContributionsRow day={day} contributions={summary.contributions} />
+      ) : (
+        <LinkRow title={t('dashboard.links.contributions')} icon="gift-outline" href={dayPath(day, 'contributions')} />
+      )}
+      <LinkRow title={t('dashboard.links.doorLog')} icon="list-outline" href={dayPath(day, 'door-log')} />
+      {summary && <ShareSummaryRow event={event} day={day} summary={summary} />}
+      <ExportRow event={event} day={day} />
+      <LinkRow title={t('dashboard.links.team')} icon="shield-checkmark-outline" href={eventPath(event.id, 'team')} />
+      <LinkRow title={t('dashboard.links.editEvent')} icon="create-outline" href={eventPath(event.id, 'edit')} />
+    </RowGroup>
+  );
+};

@@ -1,73 +1,79 @@
-import { isDayOver } from '@karibu/rules/templates.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { peopleInside } from '@karibu/rules/head-count.js';
+import { TellGuestsSheet } from '@/components/days/TellGuestsSheet';
 import { GatesCard } from '@/components/door-hosts/GatesCard';
 import { CardImageRetry } from '@/components/events/CardImageRetry';
 import { UnfinishedSendCard } from '@/components/messages/UnfinishedSendCard';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { PendingInvitations } from '@/components/team/PendingInvitations';
+import { TeamNotices } from '@/components/team/TeamNotices';
 import { QueryState } from '@/components/ui/QueryState';
-import { useSends } from '@/hooks/messages/useSends';
+import { useNextStep } from '@/hooks/dashboard/useNextStep';
 import { usePlanned } from '@/hooks/reminders/usePlan';
 import { useNow } from '@/hooks/ui/useNow';
 import { daysUntil } from '@/lib/days/day-progress';
-import { nextStep, stepAfterTheDay } from '@/lib/days/next-step';
+import { missedWarnings } from '@/lib/reminders/missed';
 import { timelineOf } from '@/lib/reminders/timeline';
-import { countOf, peopleOf } from '@/lib/words';
+import { AnswerCounts } from './AnswerCounts';
 import { Arrivals } from './Arrivals';
-import { DayFact, DayHeader } from './DayHeader';
+import { DayHeader } from './DayHeader';
 import { DayLinks, DayShortcuts } from './DayLinks';
 import { InvitationCounts } from './InvitationCounts';
 import { NextStep, NextStepSkeleton } from './NextStep';
 import { MissedOnOtherDay, MissedReminders, NextReminder } from './ReminderNews';
+import { NotReachedGuests, OutdatedGuests } from './WhoLacksWhat';
 
-const Expected = ({ summary: { peopleExpected, notComing } }) => (
-  <DayFact icon="people-outline">
-    {peopleOf(peopleExpected)} expected{notComing > 0 && ` · ${countOf(notComing, 'guest')} cannot come`}
-  </DayFact>
-);
-
-const StepAfterTheDay = ({ now, ...standing }) => {
-  const { data: sends = [], isLoading } = useSends(standing.day.id);
-  if (isLoading) return <NextStepSkeleton />;
-  return <NextStep {...stepAfterTheDay({ ...standing, sends, isOver: isDayOver(standing.day, now) })} />;
-};
-
-/** One day's page of the dashboard, from the `query` of its summary. What needs an answer comes under the shortcuts. */
+/** One day's page of the dashboard, from the `query` of its summary. Guests who lack a change come before any next step. */
 export const DayOverview = ({ event, day, otherDays, query }) => {
+  const { t } = useTranslation();
   const now = useNow();
+  // Kept here, since the notice that opens it goes as soon as its guests are told.
+  const [isTelling, setTelling] = useState(false);
   const plan = usePlanned(day.id);
-  const { missed, planned } = timelineOf(plan.data ?? []);
-  // A summary that the last release saved on this device lacks these two.
-  const summary = query.data && { peopleExpected: query.data.people, toInvite: query.data.notSent, ...query.data };
+  const { planned } = timelineOf(plan.data ?? []);
+  const missed = missedWarnings(plan.data ?? [], day, event.timeZone, now);
+  const summary = query.data;
   const daysLeft = daysUntil(day, event.timeZone, now);
-  const [isToday, isPast] = [daysLeft === 0, daysLeft < 0];
-  const hasGuests = summary?.invited > 0;
-  const showsArrivals = hasGuests && (isToday || (isPast && summary.checkedIn > 0));
-  const isLoading = query.isLoading || plan.isLoading;
-  const step = summary && !isPast && !isLoading && nextStep({ event, day, summary, daysLeft, planned });
-  const expected = hasGuests && !isToday && !isPast && <Expected summary={summary} />;
+  const [isToday, isOver] = [daysLeft === 0, daysLeft < 0];
+  const { step, isLoading } = useNextStep({ event, day, summary, daysLeft, planned, now }, t);
+  const isWaiting = query.isLoading || plan.isLoading || isLoading;
+  const hasOutdated = summary?.outdated > 0;
+  const shownStep = hasOutdated || isWaiting ? null : step;
+  const showsArrivals = summary?.invited > 0 && (isToday || (isOver && peopleInside(summary) > 0));
   return (
     <>
-      <DayHeader event={event} day={day} daysLeft={daysLeft} missedCount={missed.length} facts={expected}>
-        {showsArrivals && <Arrivals day={day} summary={summary} isPast={isPast} />}
-        {isLoading && <NextStepSkeleton />}
-        {step && <NextStep {...step} />}
-        {summary && isPast && !isLoading && <StepAfterTheDay event={event} day={day} summary={summary} now={now} />}
+      <DayHeader event={event} day={day} daysLeft={daysLeft} missedCount={missed.length}>
+        {showsArrivals && <Arrivals day={day} summary={summary} />}
+        {hasOutdated && <OutdatedGuests {...{ event, day, summary, planned }} onTell={() => setTelling(true)} />}
+        {isWaiting && !hasOutdated && <NextStepSkeleton />}
+        {shownStep && <NextStep {...shownStep} />}
       </DayHeader>
       <DayShortcuts day={day} />
+      {summary?.notReached > 0 && !hasOutdated && <NotReachedGuests day={day} summary={summary} />}
       <MissedReminders event={event} day={day} missed={missed} />
       {otherDays.map((other) => (
-        <MissedOnOtherDay key={other.id} day={other} />
+        <MissedOnOtherDay key={other.id} event={event} day={other} now={now} />
       ))}
       <CardImageRetry event={event} />
       <UnfinishedSendCard event={event} day={day} />
       <PendingInvitations />
-      {planned.length > 0 && !isLoading && !step?.isDone && <NextReminder event={event} day={day} send={planned[0]} />}
+      <TeamNotices eventId={event.id} />
+      {planned.length > 0 && shownStep && !shownStep.isDone && (
+        <NextReminder event={event} day={day} send={planned[0]} />
+      )}
       {isToday && <GatesCard day={day} />}
       <QueryState query={query} skeleton={<CardsSkeleton cards={1} />}>
-        {() => <InvitationCounts day={day} summary={summary} />}
+        {() => (
+          <>
+            <InvitationCounts day={day} summary={summary} />
+            {!isOver && <AnswerCounts day={day} summary={summary} offersToAsk={!isToday && step?.name !== 'ask'} />}
+          </>
+        )}
       </QueryState>
-      {!isToday && !isPast && <GatesCard day={day} />}
-      <DayLinks day={day} summary={summary} showsArrivals={showsArrivals} />
+      {!isToday && !isOver && <GatesCard day={day} />}
+      <DayLinks event={event} day={day} summary={summary} showsArrivals={showsArrivals} />
+      {isTelling && <TellGuestsSheet day={day} onClose={() => setTelling(false)} />}
     </>
   );
 };

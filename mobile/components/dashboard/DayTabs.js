@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, NavigationIndependentTree } from '@react-navigation/native';
 import { useIsFocused } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { BarTab } from '@/components/ui/BarTab';
 import { DAY_ICONS } from '@/constants/day-icons';
@@ -13,6 +14,7 @@ const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'tra
 
 // The navigator's own bar cannot scroll, and an event may have twenty days.
 const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
+  const { t } = useTranslation();
   const [strip, onLayoutOf] = useStripScroll(chosenId);
   useEffect(() => navigation.navigate(chosenId), [navigation, chosenId]);
 
@@ -22,7 +24,7 @@ const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
       style={{ paddingBottom: insets.bottom }}
     >
       <ScrollView ref={strip} horizontal contentContainerClassName="grow">
-        <View role="tablist" aria-label="Days" className="grow flex-row">
+        <View role="tablist" aria-label={t('dashboard.days')} className="grow flex-row">
           {days.map(({ id, type, label }) => (
             <BarTab
               key={id}
@@ -36,7 +38,12 @@ const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
           ))}
         </View>
       </ScrollView>
-      <BarTab icon="add-circle" label="Add day" className="my-1 border-l border-hairline px-3" onPress={onAdd} />
+      <BarTab
+        icon="add-circle"
+        label={t('dashboard.addDay')}
+        className="my-1 border-l border-hairline px-3"
+        onPress={onAdd}
+      />
     </View>
   );
 };

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,7 +10,7 @@ import { dayPath } from '@/lib/shell/routes';
 
 const AddButton = ({ day, className }) => (
   <Button
-    label="Add guest"
+    label={useTranslation().t('guests.add.one')}
     icon="person-add"
     className={className}
     onPress={() => router.push(dayPath(day, 'guests/new'))}
@@ -17,25 +18,34 @@ const AddButton = ({ day, className }) => (
 );
 
 const ImportButtons = ({ day, onLeave }) => {
+  const { t } = useTranslation();
   const open = (path) => {
     onLeave?.();
     router.push(dayPath(day, 'guests', path));
   };
   return (
     <>
-      <Button label="Paste a list" icon="clipboard-outline" variant="secondary" onPress={() => open('paste')} />
-      <Button label="Choose from contacts" icon="book-outline" variant="secondary" onPress={() => open('contacts')} />
+      <Button
+        label={t('guests.add.paste')}
+        icon="clipboard-outline"
+        variant="secondary"
+        onPress={() => open('paste')}
+      />
+      <Button
+        label={t('guests.add.contacts')}
+        icon="book-outline"
+        variant="secondary"
+        onPress={() => open('contacts')}
+      />
     </>
   );
 };
 
 export const NoGuests = ({ day }) => {
-  const how =
-    useWorkspace().days.length > 1
-      ? 'Add guests here, or select them on another day’s list and tap Copy.'
-      : 'Add guests one by one, or many at once.';
+  const { t } = useTranslation();
+  const how = useWorkspace().days.length > 1 ? t('guests.none.orCopy') : t('guests.none.message');
   return (
-    <EmptyState icon="people" title="No guests yet" message={`Each day keeps its own list. ${how}`}>
+    <EmptyState icon="people" title={t('guests.none.title')} message={how}>
       <AddButton day={day} />
       <ImportButtons day={day} />
     </EmptyState>
@@ -43,13 +53,19 @@ export const NoGuests = ({ day }) => {
 };
 
 export const AddGuestsBar = ({ day }) => {
+  const { t } = useTranslation();
   const [importing, setImporting] = useState(false);
   const close = () => setImporting(false);
   return (
     <View className="flex-row gap-2.5">
-      <Button label="Import" icon="download-outline" variant="secondary" onPress={() => setImporting(true)} />
+      <Button
+        label={t('guests.add.import')}
+        icon="download-outline"
+        variant="secondary"
+        onPress={() => setImporting(true)}
+      />
       <AddButton day={day} className="flex-1" />
-      <Sheet open={importing} title="Import guests" onClose={close}>
+      <Sheet open={importing} title={t('guests.add.importTitle')} onClose={close}>
         <ImportButtons day={day} onLeave={close} />
       </Sheet>
     </View>

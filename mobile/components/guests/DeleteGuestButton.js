@@ -1,29 +1,28 @@
+import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/Toast';
 import { useDeleteGuest } from '@/hooks/guests/useGuests';
-import { peopleOf } from '@/lib/words';
 
 export const DeleteGuestButton = ({ guest, onDeleted }) => {
+  const { t } = useTranslation();
   const deleteGuest = useDeleteGuest();
   const confirm = async () => {
     await deleteGuest.mutateAsync(guest);
-    toast(`${guest.name} was deleted`);
+    toast(t('guests.delete.done', { name: guest.name }));
     onDeleted();
   };
   return (
     <ConfirmButton
-      label="Delete guest"
+      label={t('guests.delete.label')}
       icon="trash-outline"
       destructive
-      title={`Delete ${guest.name}?`}
-      message="Their card stops working and their messages are deleted. Their contributions stay. This cannot be undone."
+      title={t('guests.delete.title', { name: guest.name })}
+      message={t('guests.delete.message')}
       onConfirm={confirm}
     >
       {Boolean(guest.checkedInAt) && (
-        <Notice tone="warn">
-          This guest is inside. The count loses {peopleOf(guest.checkedInCount)}, and the door log loses their lines.
-        </Notice>
+        <Notice tone="warn">{t('guests.delete.inside', { count: guest.checkedInCount })}</Notice>
       )}
     </ConfirmButton>
   );

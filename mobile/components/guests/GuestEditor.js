@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPhone, readPhone } from '@karibu/rules/phone.js';
 import { guestSchema } from '@karibu/rules/schemas.js';
@@ -14,47 +15,52 @@ import { useSaveForm } from '@/hooks/forms/useSaveForm';
 import { GuestFields } from './GuestFields';
 
 export const GuestEditor = ({ event, guest, onClose }) => {
+  const { t } = useTranslation();
   const phoneOptions = { country: event.country, practice: usePractice() };
   const saveGuest = useSaveGuest(guest.dayId);
-  const [newPhone, setNewPhone] = useState(null);
+  const [question, setQuestion] = useState(null);
   const form = useSaveForm({
     schema: guestSchema(phoneOptions),
     stored: {
       name: guest.name,
-      phone: formatPhone(guest.phone),
+      phone: guest.phone && formatPhone(guest.phone),
       partySize: String(guest.partySize),
       notes: guest.notes,
     },
     save: (changes) => saveGuest.mutateAsync({ id: guest.id, ...changes }),
     onSaved: () => {
-      toast('Guest saved');
+      toast(t('guests.form.saved'));
       onClose();
     },
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
 
+  // A first number keeps the card. Changing or removing one ends it, since it is on that phone.
   const saveOrAsk = () => {
-    const { phone } = readPhone(form.getValues('phone'), phoneOptions);
-    if (dirtyFields.phone && phone && phone !== guest.phone) setNewPhone(phone);
-    else form.submit();
+    const typed = form.getValues('phone');
+    const phone = typed === null ? null : readPhone(typed, phoneOptions).phone;
+    if (guest.phone === null || phone === guest.phone || (typed !== null && !phone)) form.submit();
+    else setQuestion({ key: phone ? 'newNumber' : 'noNumber', phone: phone && formatPhone(phone) });
   };
 
   return (
-    <Card icon="person" title="Edit guest">
-      <GuestFields form={form} onSubmit={saveOrAsk} />
+    <Card icon="person" title={t('guests.form.edit')}>
+      <GuestFields form={form} holder={saveGuest.error?.body?.holder} onSubmit={saveOrAsk} />
       <FormError control={form.control} />
       <View className="flex-row gap-2.5">
-        <Button label="Cancel" variant="secondary" disabled={form.busy} onPress={onClose} />
-        <Button label="Save guest" className="flex-1" busy={form.busy} onPress={saveOrAsk} />
+        <Button label={t('common.cancel')} variant="secondary" disabled={form.busy} onPress={onClose} />
+        <Button label={t('guests.form.save')} className="flex-1" busy={form.busy} onPress={saveOrAsk} />
       </View>
-      <ConfirmSheet
-        open={Boolean(newPhone)}
-        title="A new number makes a new card"
-        message={`The link, QR code and door code of ${guest.name} will stop working. Send an invitation to ${formatPhone(newPhone ?? '')} afterwards.`}
-        confirmLabel="Change number"
-        onConfirm={form.submit}
-        onClose={() => setNewPhone(null)}
-      />
+      {question && (
+        <ConfirmSheet
+          open
+          title={t(`guests.form.${question.key}.title`)}
+          message={t(`guests.form.${question.key}.message`, { name: guest.name, phone: question.phone })}
+          confirmLabel={t(`guests.form.${question.key}.confirm`)}
+          onConfirm={form.submit}
+          onClose={() => setQuestion(null)}
+        />
+      )}
       <UnsavedChanges when={isDirty} />
     </Card>
   );

@@ -1,28 +1,31 @@
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '@karibu/rules/limits.js';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextBox, TextField } from '@/components/ui/TextField';
+import { PhoneField } from './PhoneField';
 
 const STEP_BUTTON = 'border border-line bg-surface';
 
 const PartySizeField = ({ control }) => {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'partySize' });
   const size = Number(field.value) || 0;
   const step = (by) => field.onChange(String(Math.min(LIMITS.partySize, Math.max(1, Math.round(size) + by))));
   return (
-    <Field label="Party size" hint="How many people this card lets in." error={fieldState.error?.message}>
+    <Field label={t('guests.form.partySize')} hint={t('guests.form.partySizeHint')} error={fieldState.error?.message}>
       <View className="flex-row items-center gap-2.5">
         <IconButton
           icon="remove"
-          label="One fewer"
+          label={t('guests.form.fewer')}
           className={STEP_BUTTON}
           disabled={size <= 1}
           onPress={() => step(-1)}
         />
         <TextBox
-          aria-label="Party size"
+          aria-label={t('guests.form.partySize')}
           className="w-20"
           inputClassName="text-center"
           inputMode="numeric"
@@ -32,7 +35,7 @@ const PartySizeField = ({ control }) => {
         />
         <IconButton
           icon="add"
-          label="One more"
+          label={t('guests.form.more')}
           className={STEP_BUTTON}
           disabled={size >= LIMITS.partySize}
           onPress={() => step(1)}
@@ -42,29 +45,31 @@ const PartySizeField = ({ control }) => {
   );
 };
 
-export const GuestFields = ({ form: { control, setFocus }, autoFocus, onSubmit }) => (
-  <>
-    <TextField
-      control={control}
-      name="name"
-      label="Name"
-      autoCapitalize="words"
-      autoComplete="off"
-      autoCorrect={false}
-      autoFocus={autoFocus}
-      enterKeyHint="next"
-      onSubmitEditing={() => setFocus('phone')}
-    />
-    <TextField
-      control={control}
-      name="phone"
-      label="Phone number"
-      hint="For a number from abroad, start with + and its country code."
-      inputMode="tel"
-      autoComplete="off"
-      onSubmitEditing={onSubmit}
-    />
-    <PartySizeField control={control} />
-    <TextField control={control} name="notes" label="Notes" hint="Only owners and editors see these." multiline />
-  </>
-);
+/** `holder` is the guest who has the number that was last refused. */
+export const GuestFields = ({ form: { control, setFocus }, holder, autoFocus, onSubmit }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label={t('guests.form.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <PhoneField control={control} holder={holder} onSubmit={onSubmit} />
+      <PartySizeField control={control} />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('guests.form.notes')}
+        hint={t('guests.form.notesHint')}
+        multiline
+      />
+    </>
+  );
+};

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -7,40 +8,74 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { sendPath } from '@/lib/shell/routes';
-import { countOf, formatCount } from '@/lib/words';
 import { CopyToDay } from './CopyToDay';
+import { PrintCardsButton } from './PrintCardsButton';
 
 const MOST_NAMED = 3;
-const VERBS = { reminder: 'Remind', invite: 'Invite', copy: 'Copy' };
 
-const HiddenTicks = ({ verb, ticked, visible, hidden, onChoose }) => {
+/** Asks whether the ticks that are out of view are meant too. */
+const HiddenTicksSheet = ({ ticked, visible, hidden, onChoose, onClose }) => {
+  const { t } = useTranslation();
   const more = hidden.length - MOST_NAMED;
-  const names = hidden.slice(0, MOST_NAMED).map(({ name }) => name);
+  const names = hidden
+    .slice(0, MOST_NAMED)
+    .map(({ name }) => name)
+    .join(', ');
   return (
-    <>
+    <Sheet open title={t('guests.select.hidden.title', { count: hidden.length })} onClose={onClose}>
       <Text className="text-base text-label">
-        The search or the filter hides {names.join(', ')}
-        {more > 0 && ` and ${formatCount(more)} more`}.
+        {more > 0
+          ? t('guests.select.hidden.namesAndMore', { names, count: more })
+          : t('guests.select.hidden.names', { names })}
       </Text>
       <View className="gap-2.5">
         {visible.length > 0 && (
-          <Button label={`${verb} only the ${formatCount(visible.length)} shown`} onPress={() => onChoose(visible)} />
+          <Button label={t('guests.select.hidden.only', { count: visible.length })} onPress={() => onChoose(visible)} />
         )}
         <Button
-          label={`${verb} all ${formatCount(ticked.length)} selected`}
+          label={t('guests.select.hidden.all', { count: ticked.length })}
           variant="secondary"
           onPress={() => onChoose(ticked)}
         />
       </View>
-    </>
+    </Sheet>
+  );
+};
+
+/** What can be done with `guests` besides texting them. */
+const MoreSheet = ({ guests, onCopied, onClose }) => {
+  const { t } = useTranslation();
+  const { day, days } = useWorkspace();
+  const [isCopying, setCopying] = useState(false);
+  const otherDays = days.filter(({ id }) => id !== day.id);
+  const title = isCopying ? t('guests.copy.title') : t('guests.select.count', { count: guests.length });
+  return (
+    <Sheet open title={title} onClose={onClose}>
+      {isCopying ? (
+        <CopyToDay guests={guests} days={otherDays} onCopied={onCopied} />
+      ) : (
+        <View className="gap-2.5">
+          <PrintCardsButton dayId={day.id} guests={guests} />
+          {otherDays.length > 0 && (
+            <Button
+              label={t('guests.copy.title')}
+              icon="copy-outline"
+              variant="secondary"
+              onPress={() => setCopying(true)}
+            />
+          )}
+        </View>
+      )}
+    </Sheet>
   );
 };
 
 /** Ticks all of the guests `shown`, and acts on the `selection`, which may hold others of the day's `guests` too. */
 export const SelectionBar = ({ guests, shown, selection }) => {
-  const { day, days } = useWorkspace();
+  const { t } = useTranslation();
+  const { day } = useWorkspace();
   const online = useOnline();
-  const [step, setStep] = useState(null);
+  const [step, setStep] = useState({});
   const { ids, mark, keepOnly, stop } = selection;
   const ticks = useMemo(() => {
     const [ticked, visible] = [guests, shown].map((list) => list.filter(({ id }) => ids.has(id)));
@@ -48,14 +83,16 @@ export const SelectionBar = ({ guests, shown, selection }) => {
     return { ticked, visible, hidden: ticked.filter((guest) => !isVisible.has(guest)) };
   }, [guests, shown, ids]);
   const { ticked, visible, hidden } = ticks;
+  const close = () => setStep({});
 
   function act(action, chosen) {
     keepOnly(chosen);
-    setStep(action === 'copy' ? { toCopy: chosen } : null);
-    if (action !== 'copy') router.push(sendPath(day, action, { audience: 'selected' }));
+    setStep(action === 'more' ? { chosen } : {});
+    if (action !== 'more') router.push(sendPath(day, action, { audience: 'selected' }));
   }
   const buttonFor = (action) => ({
-    label: VERBS[action],
+    label: t(`guests.select.actions.${action}`),
+    small: true,
     className: 'grow',
     disabled: ticked.length === 0 || !online,
     onPress: () => (hidden.length > 0 ? setStep({ action }) : act(action, ticked)),
@@ -66,39 +103,30 @@ export const SelectionBar = ({ guests, shown, selection }) => {
       <View className="-my-1 flex-row items-center gap-3">
         <Checkbox
           className="flex-1"
-          label={`All ${formatCount(shown.length)} shown`}
+          label={t('guests.select.allShown', { count: shown.length })}
           disabled={shown.length === 0}
           checked={shown.length > 0 && visible.length === shown.length}
           onChange={(checked) => mark(shown, checked)}
         />
         <View aria-live="polite" className="items-end">
-          <Text className="text-base font-semibold text-heading">{formatCount(ticked.length)} selected</Text>
+          <Text className="text-base font-semibold text-heading">
+            {t('guests.select.count', { count: ticked.length })}
+          </Text>
           {hidden.length > 0 && (
-            <Text className="text-xs font-semibold text-warn">{formatCount(hidden.length)} not shown</Text>
+            <Text className="text-xs font-semibold text-warn">
+              {t('guests.select.notShown', { count: hidden.length })}
+            </Text>
           )}
         </View>
       </View>
-      {!online && <Text className="text-sm text-label">Sending needs a connection.</Text>}
+      {!online && <Text className="text-sm text-label">{t('guests.select.offline')}</Text>}
       <View className="flex-row gap-2.5">
-        {days.length > 1 && <Button {...buttonFor('copy')} aria-label="Copy to another day" variant="secondary" />}
+        <Button {...buttonFor('more')} variant="secondary" />
         <Button {...buttonFor('reminder')} variant="secondary" />
         <Button {...buttonFor('invite')} />
       </View>
-      <Sheet
-        open={Boolean(step)}
-        title={
-          step?.toCopy
-            ? 'Copy to another day'
-            : `${countOf(hidden.length, 'selected guest is', 'selected guests are')} not shown`
-        }
-        onClose={() => setStep(null)}
-      >
-        {step?.toCopy ? (
-          <CopyToDay guests={step.toCopy} days={days.filter(({ id }) => id !== day.id)} onCopied={stop} />
-        ) : (
-          <HiddenTicks {...ticks} verb={VERBS[step?.action]} onChoose={(chosen) => act(step.action, chosen)} />
-        )}
-      </Sheet>
+      {step.action && <HiddenTicksSheet {...ticks} onChoose={(chosen) => act(step.action, chosen)} onClose={close} />}
+      {step.chosen && <MoreSheet guests={step.chosen} onCopied={stop} onClose={close} />}
     </>
   );
 };

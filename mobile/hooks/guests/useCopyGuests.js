@@ -1,28 +1,32 @@
-import { useRef } from 'react';
-import { ALREADY_LISTED } from '@karibu/rules/schemas.js';
-import { useImportGuests } from '@/hooks/imports/useImportGuests';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useSave } from '@/hooks/remote/useSave';
+import { inParts, outcomeOf, rowOf } from '@/lib/guests/copying';
+import { refreshDay } from '@/lib/remote/query-client';
 
-// With the longest notes, this many still fit in one request.
-const GUESTS_AT_A_TIME = 400;
+const IMPORT_TIMEOUT_MS = 60_000;
 
-/** `copy(onCopied)` imports `guests` into a day, then gives `{added, repeats, refused}`. After a failure it goes on. */
-export function useCopyGuests(dayId, guests) {
-  const { mutate, isPending, error } = useImportGuests(dayId);
-  const answers = useRef([]);
+/**
+ * A mutation that puts `guests` on a day's list → `outcomeOf`, which is also there as `soFar`. After a failure it goes
+ * on where it stopped. It runs to its end, and calls the `useMutation` `options`, even when its sheet has been closed.
+ */
+export function useCopyGuests(dayId, guests, options) {
+  const parts = useMemo(() => inParts(guests), [guests]);
+  const [answers, setAnswers] = useState([]);
+  const importPart = useSave({
+    send: (part, api) =>
+      api.post(`/days/${dayId}/guests/import`, { guests: part.map(rowOf) }, { timeout: IMPORT_TIMEOUT_MS }),
+    // An import whose answer was lost may still have been saved.
+    onSettled: () => refreshDay(dayId),
+  });
 
-  function copy(onCopied) {
-    const part = guests.slice(answers.current.length * GUESTS_AT_A_TIME).slice(0, GUESTS_AT_A_TIME);
-    if (part.length > 0) {
-      const rows = part.map(({ name, phone, partySize, notes }) => ({ name, phone, partySize, notes }));
-      const onSuccess = (answer) => {
-        answers.current.push(answer);
-        copy(onCopied);
-      };
-      return mutate({ guests: rows }, { onSuccess });
+  async function mutationFn() {
+    let answered = answers;
+    for (const part of parts.slice(answers.length)) {
+      answered = [...answered, await importPart.mutateAsync(part)];
+      setAnswers(answered);
     }
-    const rejected = answers.current.flatMap((answer) => answer.rejected);
-    const refused = rejected.filter(({ message }) => message !== ALREADY_LISTED);
-    onCopied({ added: guests.length - rejected.length, repeats: rejected.length - refused.length, refused });
+    return outcomeOf(parts, answered);
   }
-  return { copy, busy: isPending, error };
+  return { ...useMutation({ mutationFn, ...options }), soFar: outcomeOf(parts, answers) };
 }

@@ -1,14 +1,12 @@
+import { hasStarted, isDayOver } from '@karibu/rules/day-hours.js';
 import { DAY_MS, formatLocal, localDate } from '@karibu/rules/local-time.js';
 import { shortDate, spokenTime } from '@karibu/rules/spoken-time.js';
 
-// A party that starts in the evening is still on after midnight.
-const LASTS_MS = 12 * 3_600_000;
-
-/** Calendar days at the venue until `day`: 0 while it is on, negative after, null without a date. */
-export function daysUntil({ startsAt }, timeZone, now) {
+/** Calendar days at the venue until `day`: 0 while it is on, also past midnight, negative once it is over, null without a date. */
+export function daysUntil(day, timeZone, now) {
+  const { startsAt } = day;
   if (!startsAt) return null;
-  const sinceStart = now - Date.parse(startsAt);
-  if (sinceStart >= 0 && sinceStart < LASTS_MS) return 0;
+  if (hasStarted(day, now) && !isDayOver(day, timeZone, now)) return 0;
   return (Date.parse(localDate(startsAt, timeZone)) - Date.parse(localDate(now, timeZone))) / DAY_MS;
 }
 

@@ -11,7 +11,8 @@ test.each([
   ['2027-06-11T23:59:00+03:00', 'Tomorrow'],
   ['2027-06-12T00:00:00+03:00', 'Today'],
   ['2027-06-13T01:30:00+03:00', 'Today'],
-  ['2027-06-13T09:00:00+03:00', 'Yesterday'],
+  ['2027-06-13T05:59:00+03:00', 'Today'],
+  ['2027-06-13T06:00:00+03:00', 'Yesterday'],
 ])('at %s an evening wedding on 12 June is "%s"', (now, words) => {
   expect(countdown(daysUntil(WEDDING, ZONE, Date.parse(now)), TRANSLATORS.en.t)).toBe(words);
 });

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { DayOverview } from '@/components/dashboard/DayOverview';
 import { DayTabs } from '@/components/dashboard/DayTabs';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,12 +11,15 @@ import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { currentDay, inDateOrder } from '@/lib/days/day-progress';
 import { eventPath } from '@/lib/shell/routes';
 
-const TopActions = () => (
-  <>
-    <IconButton icon="swap-horizontal" label="Switch event" onPress={() => router.push('/events')} />
-    <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
-  </>
-);
+const TopActions = () => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton icon="swap-horizontal" label={t('dashboard.switchEvent')} onPress={() => router.push('/events')} />
+      <IconButton icon="settings-outline" label={t('dashboard.settings')} onPress={() => router.push('/settings')} />
+    </>
+  );
+};
 
 const DashboardScreen = () => {
   const { event, days } = useWorkspace();

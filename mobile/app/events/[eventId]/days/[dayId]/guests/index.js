@@ -1,45 +1,50 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddGuestsBar, NoGuests } from '@/components/guests/AddGuests';
+import { ChosenFilters, FilterButton, GuestTabs } from '@/components/guests/GuestFilters';
 import { GuestList } from '@/components/guests/GuestList';
 import { SelectionBar } from '@/components/guests/SelectionBar';
 import { Button } from '@/components/ui/Button';
-import { FilterStrip } from '@/components/ui/FilterStrip';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useDoorReady } from '@/hooks/door-hosts/useDoorReady';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useFoundGuests } from '@/hooks/guests/useFoundGuests';
 import { useGuests } from '@/hooks/guests/useGuests';
 import { useSelecting } from '@/hooks/guests/useGuestSelection';
-import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { guestFilter } from '@/lib/guests/guest-filters';
+import { viewOf } from '@/lib/guests/guest-filters';
 
 const NOT_LOADED = [];
 
 const GuestListScreen = () => {
+  const { t } = useTranslation();
   const { day } = useWorkspace();
   const guests = useGuests(day.id);
   useDoorReady(day.id, guests.data);
-  const filter = guestFilter(useLocalSearchParams().filter);
+  const { tab, narrowing: linked } = viewOf(useLocalSearchParams().filter);
+  // Not in the address, since a line of the notes would then stay in the browser's history.
+  const [narrowing, setNarrowing] = useState(linked);
   const [text, setText] = useState('');
   const [isByName, setByName] = useState(false);
   const all = guests.data ?? NOT_LOADED;
-  const { filters, ...found } = useFoundGuests(all, { text, filter, isByName });
+  const { tabs, ...found } = useFoundGuests(all, { text, narrowing, isByName });
+  const shown = tabs[tab];
   const selection = useSelecting(day.id);
 
-  const hasGuests = guests.data?.length > 0;
+  const hasGuests = all.length > 0;
   const { action, bar } = selection.ids
     ? {
-        action: { label: 'Done', onPress: selection.stop },
-        bar: <SelectionBar guests={all} shown={found.shown} selection={selection} />,
+        action: { label: t('common.done'), onPress: selection.stop },
+        bar: <SelectionBar guests={all} shown={shown} selection={selection} />,
       }
-    : { action: { label: 'Select', onPress: selection.start }, bar: <AddGuestsBar day={day} /> };
+    : { action: { label: t('guests.select.start'), onPress: selection.start }, bar: <AddGuestsBar day={day} /> };
 
   return (
     <Screen
-      title="Guests"
+      title={t('guests.title')}
       subtitle={day.label}
       query={guests}
       scroll={!hasGuests}
@@ -49,16 +54,20 @@ const GuestListScreen = () => {
       <QueryState query={guests} empty={<NoGuests day={day} />}>
         {() => (
           <>
-            <View className="bg-surface px-gutter pb-1 pt-2.5">
-              <SearchBox label="Search guests" placeholder="Name, phone or notes" value={text} onChangeText={setText} />
+            <View className="flex-row items-center gap-2 bg-surface px-gutter pb-1 pt-2.5">
+              <View className="flex-1">
+                <SearchBox
+                  label={t('guests.search.label')}
+                  placeholder={t('guests.search.placeholder')}
+                  value={text}
+                  onChangeText={setText}
+                />
+              </View>
+              <FilterButton guests={all} count={shown.length} narrowing={narrowing} onChange={setNarrowing} />
             </View>
-            <FilterStrip
-              label="Status"
-              options={filters}
-              value={filter.value}
-              onChange={(name) => router.setParams({ filter: name })}
-            />
-            <GuestList {...found} filter={filter} isByName={isByName} onSort={setByName} selection={selection} />
+            <ChosenFilters narrowing={narrowing} onChange={setNarrowing} />
+            <GuestTabs tabs={tabs} value={tab} onChange={(filter) => router.setParams({ filter })} />
+            <GuestList {...found} {...{ shown, tab, narrowing, isByName, selection }} onSort={setByName} />
           </>
         )}
       </QueryState>

@@ -1,7 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { GuestContributions } from '@/components/contributions/GuestContributions';
 import { GuestDoorCard } from '@/components/door-hosts/GuestDoorCard';
 import { DeleteGuestButton } from '@/components/guests/DeleteGuestButton';
 import { GuestDetails } from '@/components/guests/GuestDetails';
+import { WhatGuestLacks } from '@/components/guests/WhatGuestLacks';
 import { GuestMessaging } from '@/components/messages/GuestMessaging';
 import { MessageHistory } from '@/components/messages/MessageHistory';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
@@ -14,6 +17,7 @@ import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { dayPath, goBack } from '@/lib/shell/routes';
 
 const GuestScreen = () => {
+  const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const { guestId } = useLocalSearchParams();
   const guests = useGuests(day.id);
@@ -24,20 +28,22 @@ const GuestScreen = () => {
   const missing = guests.isFetching ? (
     <CardsSkeleton />
   ) : (
-    <EmptyState icon="person" title="Not on this list" message="This guest may have been deleted.">
-      <Button label="Go back" onPress={() => goBack(list)} />
+    <EmptyState icon="person" title={t('guests.missing.title')} message={t('guests.missing.message')}>
+      <Button label={t('guests.missing.back')} onPress={() => goBack(list)} />
     </EmptyState>
   );
 
   return (
-    <Screen title="Guest" subtitle={day.label} back={list} query={guests}>
+    <Screen title={t('guests.one')} subtitle={day.label} back={list} query={guests}>
       <QueryState query={guests} skeleton={<CardsSkeleton />}>
         {() =>
           guest ? (
             <>
+              <WhatGuestLacks day={day} guest={guest} />
               <GuestDetails event={event} guest={guest} />
               <GuestMessaging event={event} day={day} guest={guest} />
               <GuestDoorCard event={event} guest={guest} />
+              <GuestContributions event={event} guest={guest} />
               <MessageHistory event={event} guest={guest} />
               <DeleteGuestButton guest={guest} onDeleted={() => goBack(list)} />
             </>

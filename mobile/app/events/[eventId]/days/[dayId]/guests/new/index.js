@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { guestSchema } from '@karibu/rules/schemas.js';
 import { GuestFields } from '@/components/guests/GuestFields';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +14,7 @@ import { dayPath, goBack } from '@/lib/shell/routes';
 const BLANK = { name: '', phone: '', partySize: '1', notes: '' };
 
 const NewGuestScreen = () => {
+  const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const list = dayPath(day, 'guests');
   const saveGuest = useSaveGuest(day.id);
@@ -22,7 +24,7 @@ const NewGuestScreen = () => {
     defaultValues: BLANK,
     save: (values) => saveGuest.mutateAsync(values),
     onSaved: ({ name }) => {
-      toast(`${name} is on the list`);
+      toast(t('guests.form.added', { name }));
       if (!staying.current) return goBack(list);
       form.reset(BLANK, { keepFieldsRef: true });
       form.setFocus('name');
@@ -36,14 +38,14 @@ const NewGuestScreen = () => {
   return (
     <FormScreen
       form={form}
-      title="New guest"
+      title={t('guests.form.new')}
       subtitle={day.label}
       back={list}
-      saveLabel="Save guest"
+      saveLabel={t('guests.form.save')}
       onSave={() => save(false)}
       extraAction={
         <Button
-          label="Save and add another"
+          label={t('guests.form.saveAndAdd')}
           variant="secondary"
           className="flex-1"
           small
@@ -52,7 +54,7 @@ const NewGuestScreen = () => {
         />
       }
     >
-      <GuestFields form={form} autoFocus onSubmit={() => save(false)} />
+      <GuestFields form={form} holder={saveGuest.error?.body?.holder} autoFocus onSubmit={() => save(false)} />
     </FormScreen>
   );
 };

@@ -1,0 +1,55 @@
+import { TRANSLATORS } from '@/lib/language/translators';
+import { notReachedWords, outdatedNews } from './who-lacks-what';
+
+const { t } = TRANSLATORS.en;
+const event = { timeZone: 'Africa/Dar_es_Salaam' };
+const WEDDING = { startsAt: '2027-06-12T13:00:00Z', venue: 'Diamond Jubilee Hall' };
+const MORNING = { filter: 'outdated', dueAt: '2027-06-11T05:00:00Z' };
+
+const newsFor = ({ lacking = { venue: 551 }, free = 551, atLimit = 0, notReached = 551, ...rest }) =>
+  outdatedNews(
+    {
+      event,
+      day: WEDDING,
+      planned: [],
+      summary: { outdated: 551, notReached, lacking: { date: 0, time: 0, venue: 0, partySize: 0, ...lacking } },
+      audiences: { reminder: { outdated: free }, atLimit: { outdated: atLimit } },
+      ...rest,
+    },
+    t,
+  );
+
+test.each([
+  [{}, 'the new venue', []],
+  [{ lacking: { date: 551, time: 551 } }, 'the new date and time', []],
+  [{ lacking: { venue: 551, partySize: 39 } }, 'the latest changes', ['Venue: 551.', 'Party size: 39.']],
+  [{ lacking: { date: 551, time: 551 }, day: { ...WEDDING, startsAt: null } }, 'the latest changes', []],
+  [{ notReached: 553 }, 'the new venue', ['2 other guests are not reached.']],
+])('the line names only what all of them lack: %j', (state, what, notes) => {
+  expect(newsFor(state)).toEqual({ title: `551 guests may not have ${what}`, notes, canTell: true });
+});
+
+test('a change planned for the morning is promised only for those who can be texted', () => {
+  expect(newsFor({ free: 0, atLimit: 550, planned: [MORNING] })).toMatchObject({
+    notes: ['550 will be told on Fri 11 Jun, 08:00.', '1 cannot be texted: call them, or share their card.'],
+    canTell: false,
+  });
+});
+
+test.each([
+  [true, 'all are at the limit and nothing is planned', { free: 0, atLimit: 551 }],
+  [true, 'some need not wait for the morning', { free: 1, atLimit: 550, planned: [MORNING] }],
+  [true, 'only a usual reminder is planned', { free: 0, atLimit: 551, planned: [{ ...MORNING, filter: 'all' }] }],
+  [false, 'none can be texted', { free: 0 }],
+])('telling them is offered: %s, when %s', (canTell, _, state) => {
+  expect(newsFor(state).canTell).toBe(canTell);
+});
+
+test.each([
+  [{ missedReminder: 0, noPhone: 8 }, '8 guests with no phone need their cards'],
+  [{ missedReminder: 0, noPhone: 2 }, '8 guests may not have their card'],
+  [{ missedReminder: 8, noPhone: 0 }, '8 guests may have missed a message'],
+  [{ missedReminder: 3, noPhone: 0 }, '8 guests may lack their card or a message'],
+])('with nobody outdated, %j reads "%s"', (counts, words) => {
+  expect(notReachedWords({ notReached: 8, ...counts }, t)).toBe(words);
+});
