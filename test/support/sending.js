@@ -51,6 +51,15 @@ export async function choose(page, label, option) {
   await tap(page.getByRole('dialog'), option, 'radio');
 }
 
+/** On Not reached, opens a guest's row, and taps one of the actions behind it. */
+export async function actOn(page, { name }, action) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${name} `) })
+    .first()
+    .click();
+  await tap(page.getByRole('dialog'), action);
+}
+
 /** How many guests each send of the day went to, oldest first. */
 export const sendSizes = async (host, day) =>
   (await host.ok.get(`/days/${day.id}/sends`)).map(({ total }) => total).reverse();

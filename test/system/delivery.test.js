@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { assertAccessible, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, confirm, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
 import { startGatewayStandIn } from '../support/gateway-stand-in.js';
-import { sendSizes, confirmation, openDayScreen, sendWith } from '../support/sending.js';
+import { choose, sendSizes, confirmation, openDayScreen, sendWith } from '../support/sending.js';
+import { eventually } from '../support/waiting.js';
 import { freePort } from '../support/machine.js';
 import { startServer } from '../support/server.js';
 import { createWedding, order, settledBatch } from '../support/wedding.js';
@@ -46,7 +47,7 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
     const page = await open(t, day, 'invitations');
     await see(page, '3 not sent');
     await tap(page, 'Send invitations');
-    await seeButton(page, 'To: Not yet sent, 3');
+    await seeButton(page, 'To: Not yet sent, 3 guests');
     await sendWith(page, 'Send to 3 guests', 'Send 3 invitations?');
     for (const { name } of guests) await seeButton(page, `${name} Sent, no report yet`);
 
@@ -56,7 +57,7 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
       await see(page, `${index + 1} of 3 delivered`);
     }
     await tap(page, 'Back');
-    await see(page, '3 of 3 guests reached');
+    await see(page, '3 of 3 guests have their card');
     await seeNo(page, 'Practice mode');
   });
 
@@ -65,7 +66,7 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
     const [refused, inDoubt] = guests;
     const batch = await sendAnswered(day, 'invite', guests, [REFUSES, BREAKS]);
     const page = await open(t, day, 'send?kind=invite&audience=failed');
-    await see(page, 'The last one may already have arrived. You can resend it from Not reached.');
+    await see(page, 'use Resend on Not reached');
     await seeButton(page, 'Send to 1 guest');
 
     await page.goto(`/app/events/${day.eventId}/days/${day.id}/progress?send=${batch.sendId}`);
@@ -77,16 +78,45 @@ describe('delivery over a gateway, as the host sees it', needsBrowser, () => {
       [refused.phone],
     );
 
-    await page.goto(`/app/events/${day.eventId}`);
-    await tap(page, /^1 guest not reached/);
-    await seeButton(page, `Call: ${inDoubt.name}`);
+    await tap(page, 'Not reached');
+    await see(page, 'May have arrived (1)');
     await assertAccessible(page);
     await tap(page, `Resend: ${inDoubt.name}`);
-    const sheet = await confirmation(page, 'Resend the invitation?');
-    await see(sheet, 'The last one may already have arrived for this guest.');
+    const sheet = await confirmation(page, 'Resend 1 invitation?');
+    await see(sheet, '1 guest may have it already.');
     await assertAccessible(page);
     await tap(sheet, 'Send now');
     await see(page, 'Nothing to put right');
     assert.deepEqual(await sendSizes(host, day), [3]);
+  });
+
+  test('a long send says how long is left, and one that is stopped is corrected for all who got nothing', async (t) => {
+    const { day, guests } = await createWedding(host, { guests: 150 });
+    const refused = guests.slice(0, 2).map(({ phone }) => phone);
+    gateway.calls.length = 0;
+    gateway.onCall = (call) => (refused.includes(call.to) ? call.answer(REFUSES) : call.accept());
+    const page = await open(t, day, 'send?kind=invite');
+    await choose(page, 'Message', 'Own words');
+    await fill(page, 'Your message', 'Welcome to our weeding');
+    await sendWith(page, 'Send to 150 guests', 'Send 150 invitations?');
+    await see(page, /^About \d+ seconds left/);
+    await tap(page, 'Stop');
+    await confirm(page, 'Stop');
+    await see(page, /^Stopped before it went to \d+ guests/);
+    await seeNo(page, /^Resend failed/);
+
+    const gotTypo = gateway.calls.map(({ to }) => to).filter((phone) => !refused.includes(phone));
+    const rest = guests.map(({ phone }) => phone).filter((phone) => !gotTypo.includes(phone));
+    gateway.onCall = (call) => call.accept();
+    gateway.calls.length = 0;
+    await tap(page, `Correct and send to ${rest.length} guests`);
+    assert.equal(await page.getByRole('textbox').inputValue(), 'Welcome to our weeding');
+    await fill(page, 'Your message', 'Welcome to our wedding');
+    await sendWith(page, `Send to ${rest.length} guests`, `Send ${rest.length} invitations?`);
+    await eventually(() => assert.deepEqual(gateway.calls.map(({ to }) => to).sort(), rest.sort()), {
+      withinMs: 60_000,
+    });
+    assert.ok(gateway.calls.every(({ text }) => text.startsWith('Welcome to our wedding')));
+    assert.deepEqual(await host.ok.get(`/days/${day.id}/failures`), []);
   });
 });

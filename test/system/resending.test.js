@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { RESULTS } from '../../server/sms/results.js';
 import { assertAccessible, confirm, fill, needsBrowser, see, seeButton, seeNo, tap } from '../support/browser.js';
-import { confirmation, loseAnswer, scriptedScreens, sendWith } from '../support/sending.js';
+import { actOn, confirmation, loseAnswer, scriptedScreens, sendWith } from '../support/sending.js';
 import { ownWords } from '../support/sends.js';
 import { eventually } from '../support/waiting.js';
 import { addMember } from '../support/wedding.js';
@@ -28,7 +28,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
   test('each send is resent by itself in its own words, and a later reminder closes neither', async (t) => {
     const wedding = await invited(t, 3);
     const { guests, remind } = wedding;
-    wedding.failFor(guests);
+    wedding.failFor(guests, RESULTS.undelivered);
     await remind('all', UPDATE);
     await remind([guests[0]], ownWords('About your pledge'));
     wedding.mendNetwork();
@@ -37,14 +37,14 @@ describe('History, Progress and Not reached', needsBrowser, () => {
 
     const page = await wedding.open('not-reached', TALL);
     await see(page, 'About your pledge');
-    await see(page, /^Change of plan: /);
+    await see(page, /^Change of plan$/);
     await assertAccessible(page);
-    await sendWith(page, 'Resend all: Failed, Change of plan', 'Resend 3 reminders?');
+    await sendWith(page, 'Resend all: Failed, Change of plan', 'Resend to 3 guests?');
     await untilTexts(wedding, ['0 Change of plan', '1 Change of plan', '2 Change of plan']);
-    await seeNo(page, /^Change of plan: /);
+    await seeNo(page, /^Change of plan$/);
 
     wedding.mendNetwork();
-    await sendWith(page, `Resend: ${guests[0].name}`, 'Resend the reminder?');
+    await sendWith(page, `Resend: ${guests[0].name}`, 'Resend to 1 guest?');
     await untilTexts(wedding, ['0 About your pledge']);
     await see(page, 'Nothing to put right');
   });
@@ -76,8 +76,8 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await tap(page, /^Own words to 1 guest Bus at 14:00/);
     await see(page, 'Bus at 14:00');
     await tap(page, 'Resend failed (1)');
-    const sheet = await confirmation(page, 'Resend 1 reminder?');
-    await see(sheet, 'There is a newer message for this guest.');
+    const sheet = await confirmation(page, 'Resend to 1 guest?');
+    await see(sheet, 'There is a newer message for 1 guest.');
     await tap(sheet, 'Send now');
     await see(page, '1 of 1 delivered');
     await tap(page, 'Back');
@@ -93,7 +93,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     wedding.mendNetwork();
     const page = await wedding.open(`progress?send=${rain.id}`);
     await tap(page, 'Resend failed (3)');
-    const sheet = await confirmation(page, 'Resend 3 reminders?');
+    const sheet = await confirmation(page, 'Resend to 3 guests?');
     await wedding.resend(rain, [wedding.guests[0]]);
     await tap(page.getByRole('dialog').or(sheet), 'Send now');
     await see(page, '3 of 3 delivered');
@@ -106,7 +106,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await wedding.invite();
     wedding.mendNetwork();
     const page = await wedding.open('invitations', TALL);
-    await seeButton(page, '4 guests not reached 4 may have arrived');
+    await seeButton(page, '4 guests not reached');
     await tap(page, /^Invitation to 5 guests .* 1 delivered 4 may have arrived$/);
     await page.getByRole('radio', { name: 'May have arrived, 4' }).waitFor();
     await see(page, '4 guests not reached.');
@@ -116,7 +116,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await see(page, 'May have arrived (4)');
     await tap(page, 'Resend all: May have arrived, Invitation');
     const sheet = await confirmation(page, 'Resend 4 invitations?');
-    await see(sheet, 'The last one may already have arrived for 4 guests.');
+    await see(sheet, '4 guests may have it already.');
     await tap(sheet, 'Send now');
     await see(page, 'Nothing to put right');
   });
@@ -133,33 +133,34 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     const page = await wedding.open('not-reached', { ...TALL, permissions: ['clipboard-read', 'clipboard-write'] });
     await see(page, 'Failed (3)');
     await see(page, 'No report after an hour (1)');
-    assert.equal(await page.getByRole('button', { name: `Call: ${opener.name}` }).count(), 0);
+    await seeNo(page, opener.name);
 
     await tap(page, `Fix number: ${fixed.name}`);
     await fill(page, 'Phone number', '0754 000 111');
     await tap(page, 'Save number');
-    await tap(await confirmation(page, 'Resend the invitation?'), 'Cancel');
-    await see(page, 'the new card has not been sent');
+    await tap(await confirmation(page, 'Resend 1 invitation?'), 'Cancel');
+    await see(page, 'Their new card has not been sent');
 
-    await tap(page, `Share card: ${shared.name}`);
-    await see(page, 'Invitation copied.');
+    await actOn(page, shared, 'Share');
+    await see(page, 'Copied. Paste it into a chat.');
     await confirm(page, 'Mark as reached');
     await see(page, 'Failed (2)');
-    await tap(page, `Mark as reached: ${marked.name}`);
+    await actOn(page, marked, 'Mark as reached');
+    await see(page, 'Mark as reached?');
     await confirm(page, 'Mark as reached');
     await see(page, 'Failed (1)');
-    await sendWith(page, `Remind: ${silent.name}`, 'Send the reminder?');
-    await sendWith(page, `Resend: ${fixed.name}`, 'Resend the invitation?');
+    await sendWith(page, `Remind: ${silent.name}`, 'Send 1 reminder?');
+    await sendWith(page, `Resend: ${fixed.name}`, 'Resend 1 invitation?');
     await see(page, 'Nothing to put right');
 
     await tap(page, 'See invitations');
-    await see(page, 'Failed, but reached another way: 3');
+    await see(page, '4 of 5 guests have their card');
     await tap(page, /^Invitation to 5 guests .* 1 delivered 3 dealt with 1 sent, no report yet$/);
-    await tap(page, new RegExp(`^${marked.name} .* Since marked as reached. Dealt with`));
+    await tap(page, new RegExp(`^${marked.name} .* marked as reached. Dealt with`));
     await seeButton(page, 'Call');
     await seeButton(page, 'Send reminder', { disabled: false });
     await tap(page, 'Undo mark as reached');
-    await seeButton(page, 'Resend invitation');
+    await seeButton(page, 'Resend: Invitation');
     await seeButton(page, 'Send reminder', { disabled: true });
   });
 
@@ -181,6 +182,68 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     assert.deepEqual(texts(), []);
   });
 
+  test('a resend goes to those who were counted, however many more fail before the tap', async (t) => {
+    const wedding = await start(t, { guests: 4 });
+    const [first, ...late] = wedding.guests;
+    let release;
+    wedding.failFor([first]);
+    wedding.failFor(late, new Promise((resolve) => (release = resolve)));
+    const { id } = await wedding.queue('invite', 'not_sent');
+    const page = await wedding.open(`progress?send=${id}`);
+    await tap(page, 'Resend failed (1)');
+    await confirmation(page, 'Resend 1 invitation?');
+    release(RESULTS.undelivered);
+    await see(page, 'Resend failed (4)');
+    wedding.mendNetwork();
+    await tap(await confirmation(page, 'Resend 1 invitation?'), 'Send now');
+    await see(page, '1 of 4 delivered');
+    await seeButton(page, 'Resend failed (3)');
+    assert.equal(wedding.texts().length, 1);
+  });
+
+  test('a send that ends while Stop is being asked says that all had left', async (t) => {
+    const { karibu, open, queue } = await start(t, { guests: 3 });
+    await karibu.gateway.goDown();
+    const page = await open(`progress?send=${(await queue('invite', 'not_sent')).id}`);
+    await tap(page, 'Stop');
+    await see(page, '3 guests are still waiting');
+    await karibu.gateway.comeBack();
+    await see(page.getByRole('dialog'), 'All of it had already left');
+    await seeButton(page.getByRole('dialog'), 'Stop', { disabled: true });
+    await confirm(page, 'Done');
+    await see(page, '3 of 3 delivered');
+  });
+
+  test('a stopped resend is only resent, and a stopped reminder is corrected', async (t) => {
+    const wedding = await invited(t, 2);
+    const { karibu, host, guests } = wedding;
+    wedding.failFor(guests, RESULTS.undelivered);
+    const rain = await wedding.remind('all', ownWords('Rain'));
+    await karibu.gateway.goDown();
+    t.after(() => karibu.gateway.comeBack());
+    wedding.mendNetwork();
+    const page = await wedding.open(`progress?send=${rain.id}`);
+    await sendWith(page, 'Resend failed (2)', 'Resend to 2 guests?');
+    await tap(page, 'Stop');
+    await confirm(page, 'Stop');
+    await seeButton(page, 'Resend failed (2)');
+    await karibu.gateway.comeBack();
+    await sendWith(page, 'Resend failed (2)', 'Resend to 2 guests?');
+    await see(page, 'Everyone it went to has it.');
+
+    await karibu.gateway.goDown();
+    const bus = await wedding.queue('reminder', 'all', ownWords('Bus at 41:00'));
+    await host.ok.delete(`/sends/${bus.id}`);
+    await karibu.gateway.comeBack();
+    wedding.mendNetwork();
+    await page.goto(page.url().replace(rain.id, bus.id));
+    await tap(page, 'Correct and send to 2 guests');
+    await seeButton(page, 'To: Those who got nothing, 2 guests');
+    await fill(page, 'Your message', 'Bus at 14h');
+    await sendWith(page, 'Send to 2 guests', 'Send it to 2 guests?');
+    await untilTexts(wedding, ['0 Bus at 14h', '1 Bus at 14h']);
+  });
+
   test('700 guests and three sends are three rows, and a guest has each by its kind', async (t) => {
     const wedding = await invited(t, 700);
     const { karibu, host, event, day, guests } = wedding;
@@ -188,8 +251,8 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await editor.ok.post(`/days/${day.id}/sends`, { kind: 'reminder', filter: 'not_opened', ...UPDATE });
     await wedding.remind('all', ownWords('Wear white 👰‍♀️❤️'));
     const page = await wedding.open('invitations', TALL);
-    await seeButton(page, /^Invitation to 700 guests Dear .* Everyone not yet invited · Neema Host · /);
-    await seeButton(page, /^Change of plan to 700 guests Change of plan: .* Card not opened · Zawadi · /);
+    await seeButton(page, /^Invitation to 700 guests Everyone not yet invited · Neema Host · /);
+    await seeButton(page, /^Change of plan to 700 guests Card not opened · Zawadi · /);
     assert.equal(await page.getByRole('button', { name: / to \d+ guests / }).count(), 3);
     await tap(page, /^Own words to 700 guests Wear white 👰‍♀️❤️ Everyone invited · Neema Host · /);
     await tap(page, `${guests[0].name} Delivered`);

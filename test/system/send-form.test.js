@@ -32,12 +32,12 @@ describe('the Send form', needsBrowser, () => {
     return wedding;
   }
 
-  test('warns before the last reminder and of one that it crowds out, and at the limit offers to plan a change of plan for the morning', async (t) => {
+  test('warns before the last reminder and of one that it crowds out, and at the limit offers the morning, once', async (t) => {
     const { open, get, queue, event, now } = await reminded(t, 2);
     await queue('reminder', 'all', { when: { at: new Date(Date.parse(now) + 9 * 3_600_000).toISOString() } });
     const page = await open('reminders');
     await tap(page, 'Send a reminder');
-    await see(page, '2 of 3 reminders today');
+    await see(page, "3 guests have had 2 of today's 3 reminders.");
     await see(page, "This is the last of today's 3 reminders for 3 guests.");
     await see(page, 'The reminder planned for 18:00 would then miss 3 guests.');
     await assertSmsInView(page, /^Reminder: /);
@@ -49,30 +49,96 @@ describe('the Send form', needsBrowser, () => {
 
     await tap(page, 'Back');
     await tap(page, 'Send a reminder');
-    await tap(page, 'Change of plan', 'radio');
-    const audience = page.getByRole('button', { name: "To: Everyone invited, 3, all at today's limit" });
-    assert.ok((await topOf(page.getByText("3, all at today's limit of 3 reminders."))) < (await topOf(audience)));
-    await seeButton(page, 'Send', { disabled: true });
+    await see(page, "3 guests have had all 3 of today's reminders.");
     await assertAccessible(page);
-    await tap(page, 'Plan it for 08:00 tomorrow');
-    await see(page, '3 guests as things stand');
-    await tap(page, 'Plan reminder');
+    await tap(page, 'Send in the morning');
+    await see(page.getByRole('dialog'), /^Reminder: /);
+    await confirm(page, 'Send in the morning');
     await seeTitle(page, 'Reminders');
     const [, planned] = await get('planned');
-    assert.deepEqual([planned.templateId, planned.dueAt], ['update', nextMorning(now, event.timeZone).at]);
+    assert.deepEqual([planned.guestIds.length, planned.dueAt], [3, nextMorning(now, event.timeZone).at]);
 
     await tap(page, 'Send a reminder');
-    await tap(page, 'Change of plan', 'radio');
-    await tap(page, 'Plan it for 08:00 tomorrow');
-    await see(page, 'The same is already planned for that time');
+    await tap(page, 'Send in the morning');
+    await see(page, '3 guests get it tomorrow at 08:00, as already planned.');
+    await seeButton(page.getByRole('dialog'), 'Send in the morning', { disabled: true });
+  });
+
+  test('with one of four at the limit, one confirmation sends three now and one in the morning', async (t) => {
+    const wedding = await start(t, { guests: 4 });
+    const [atLimit] = wedding.guests;
+    await wedding.invite();
+    for (let sent = 0; sent < 3; sent += 1) await wedding.remind([atLimit]);
+    wedding.mendNetwork();
+    const page = await wedding.open('send?kind=reminder');
+    await tap(page, 'Send to 3 guests');
+    await tap(await confirmation(page, 'Send 3 reminders?'), /^Send to 1 guest tomorrow at 08:00/, 'checkbox');
+    await assertAccessible(page);
+    await tap(await confirmation(page, 'Send 4 reminders?'), 'Send now');
+    await see(page, '3 of 3 delivered');
+    await see(page, /^1 more guest gets it on .*, 08:00\.$/);
+    await seeNo(page, /skipped|got nothing/);
+    assert.deepEqual(
+      (await wedding.get('planned')).map(({ guestIds }) => guestIds),
+      [[atLimit.id]],
+    );
+  });
+
+  test("night is by the venue's clocks, and a reminder is offered the morning", async (t) => {
+    const { open, karibu } = await reminded(t, 0);
+    const night = 'It would go at night at the venue';
+    await karibu.travelBy('13 hours');
+    const page = await open('send?kind=reminder', { timezoneId: 'America/New_York' });
+    await see(page, night);
+    await seeButton(page, 'Plan it for 08:00');
+    await tap(page, 'Send to 3 guests');
+    await see(await confirmation(page, 'Send 3 reminders?'), night);
+  });
+
+  test('03:00 in a Kiswahili event shows its Swahili hour, and warns of the night', async (t) => {
+    const { open, get } = await start(t, { guests: 1, event: { language: 'sw' } });
+    const page = await open('send?kind=reminder');
+    await choose(page, 'When', 'Before or on the day');
+    await tap(page, 'Time: 18:00 (saa 12:00 jioni)');
+    await tap(page, '03 saa 9', 'radio');
+    await assertAccessible(page);
+    await tap(page.getByRole('dialog', { name: 'Time' }), 'Done');
+    await confirm(page, 'Done');
+    await seeButton(page, /^When: The day before, .* 03:00 \(saa 9:00 usiku\)$/);
+    await tap(page, 'Plan it for 08:00 (saa 2:00 asubuhi)');
+    await seeNo(page, 'at night');
+    await tap(page, 'Plan it');
+    await seeTitle(page, 'Reminders');
+    assert.deepEqual((await get('planned'))[0].when, { daysBefore: 1, time: '08:00' });
+  });
+
+  test('each text starts on the guests that it is for', async (t) => {
+    const { open, host, day, guests, texts, mendNetwork } = await reminded(t, 0);
+    await host.ok.patch(`/guests/${guests[0].id}`, { notComing: true });
+    await host.ok.patch(`/guests/${guests[1].id}`, { coming: true });
+    await host.ok.post(`/days/${day.id}/contributions`, { guestId: guests[1].id, kind: 'pledge', amount: '35000' });
+    mendNetwork();
+    const page = await open('send?kind=reminder');
+    await choose(page, 'Message', 'Own words');
+    await seeButton(page, 'To: All but those who cannot come, 2 guests');
+    await choose(page, 'Message', 'Are you coming?');
+    await seeButton(page, 'To: No answer yet, 1 guest');
+    await sendWith(page, 'Send to 1 guest', 'Ask 1 guest?');
+    await see(page, '1 of 1 delivered');
+
+    await page.goto(page.url().replace(/progress.*/, 'send?kind=reminder&audience=owing'));
+    await see(page, 'The balance is TZS 35,000.');
+    await sendWith(page, 'Send to 1 guest', 'Send it to 1 guest?');
+    await see(page, '1 of 1 delivered');
+    assert.match(texts()[1], new RegExp(`^Dear ${guests[1].name}, .* TZS 35,000`));
   });
 
   test("refuses a past time, plans own words before anyone is invited, and a change leaves a teammate's alone", async (t) => {
     const { open, get, host, event, day } = await start(t, { guests: 3 });
     const page = await open(`send?kind=reminder&when=${encodeURIComponent('{"daysBefore":60,"time":"10:00"}')}`);
     await see(page, 'That time has already passed at the venue.');
-    await seeButton(page, 'Plan reminder', { disabled: true });
-    await tap(page, 'Own words', 'radio');
+    await seeButton(page, 'Plan it', { disabled: true });
+    await choose(page, 'Message', 'Own words');
     await fill(page, 'Your message', 'The bus leaves from the church at noon, {name}.');
     await tap(page, /^When: /);
     await tap(page, /^Day: /);
@@ -81,7 +147,7 @@ describe('the Send form', needsBrowser, () => {
     await confirm(page, 'Done');
     await see(page, /^3 guests once invited · Charged as \d+ SMS/);
     await assertSmsInView(page, /^The bus leaves/);
-    await tap(page, 'Plan reminder');
+    await tap(page, 'Plan it');
     await seeTitle(page, 'Reminders');
     const [{ id, ...planned }] = await get('planned');
     assert.equal(planned.dueAt, dueAt({ daysBefore: 3, time: '10:00' }, { ...event, ...day }));
@@ -103,17 +169,17 @@ describe('the Send form', needsBrowser, () => {
     await host.ok.post(`/guests/${guests[0].id}/checkin`);
     await host.ok.patch(`/days/${day.id}`, { startsAt: new Date(Date.parse(now) - 48 * 3_600_000).toISOString() });
     mendNetwork();
-    const page = await open('send?kind=reminder&template=thanks&audience=arrived');
-    await seeButton(page, 'To: Those who came, 1');
-    await tap(page, 'Reminder', 'radio');
+    const page = await open('reminders');
+    await tap(page, 'Thank your guests');
+    await seeButton(page, 'To: Those who came, 1 guest');
+    await choose(page, 'Message', 'Reminder');
     await see(page, 'This day is over.');
     await seeButton(page, 'Send', { disabled: true });
-    await tap(page, 'Own words', 'radio');
-    const thanks = `Dear ${guests[0].name}, thank you for celebrating with us. Neema and Baraka`;
-    await see(page, thanks);
+    await choose(page, 'Message', 'Thanks');
+    await see(page, /^Dear .*thank you/);
     await seeNo(page, '/c/');
-    await sendWith(page, 'Send to 1 guest', 'Send 1 reminder?');
+    await sendWith(page, 'Send to 1 guest', 'Thank 1 guest?');
     await see(page, '1 of 1 delivered');
-    assert.deepEqual(texts(), [thanks]);
+    assert.match(texts().join('|'), /^Dear [^|/]*thank you[^|/]*$/);
   });
 });

@@ -39,7 +39,7 @@ describe('nobody is texted twice', needsBrowser, () => {
     await tap(sheet, 'Send now');
     await see(sheet, 'Nobody will get it twice.');
     await page.unroute(SENDS);
-    await see(page, "all at today's limit");
+    await see(page, 'Nobody here can get another reminder today.');
     await tap(sheet, 'Try again');
     await see(page, '3 of 3 delivered');
     assert.deepEqual(await sendSizes(host, day), [3, 3, 3, 3]);
@@ -51,11 +51,11 @@ describe('nobody is texted twice', needsBrowser, () => {
     await tap(sheet, 'Send now');
     await tap(sheet, 'Finish later');
     await page.unroute(SENDS);
-    await see(page, 'Finish or discard this before you send anything new.');
+    await see(page, 'Finish or discard it before you send anything new.');
     await seeNo(page, 'Send to 3 guests');
 
     await tap(page, 'Discard');
-    await see(page, '3 guests may be left without this reminder.');
+    await see(page, '3 guests may be left without it.');
     await confirm(page, 'Discard');
     await sendWith(page, 'Send to 3 guests', 'Send 3 reminders?');
     assert.deepEqual(await sendSizes(host, day), [3, 3]);
@@ -67,12 +67,12 @@ describe('nobody is texted twice', needsBrowser, () => {
     mendNetwork();
     const page = await open('reminders');
     await tap(page, 'Send a reminder');
-    await choose(page, 'To', 'Not yet arrived, 3');
-    await tap(page, 'Own words', 'radio');
+    await choose(page, 'To', 'Not yet arrived, 3 guests');
+    await choose(page, 'Message', 'Own words');
     await fill(page, 'Your message', 'We are waiting for you');
     await page.route(SENDS, (route) => route.abort());
     await tap(page, 'Send to 3 guests');
-    await tap(await confirmation(page, 'Send 3 reminders?'), 'Send now');
+    await tap(await confirmation(page, 'Send it to 3 guests?'), 'Send now');
     await tap(page, 'Finish later');
     await page.unroute(SENDS);
     await host.ok.post(`/guests/${guests[0].id}/checkin`);
@@ -85,7 +85,7 @@ describe('nobody is texted twice', needsBrowser, () => {
     await assertAccessible(page);
     await tap(sheet, 'Send now');
     await see(page, '2 of 2 delivered');
-    await see(page, 'No longer in this audience.');
+    await see(page, 'They no longer belong to this audience.');
     assert.equal(texts().length, 2);
     await tap(page, 'Back');
     await seeTitle(page, 'Reminders');

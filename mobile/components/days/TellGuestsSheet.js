@@ -1,26 +1,108 @@
-import { router } from 'expo-router';
-import { Text, View } from 'react-native';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dayName } from '@karibu/rules/spoken-time.js';
+import { SendSheet } from '@/components/messages/SendSheet';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { usePlanned } from '@/hooks/reminders/usePlan';
-import { sendPath } from '@/lib/shell/routes';
+import { Notice } from '@/components/ui/Notice';
+import { BETWEEN_SHEETS_MS } from '@/components/ui/Sheet';
+import { toast } from '@/components/ui/Toast';
+import { readSummary, useSummary } from '@/hooks/days/useDays';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { useMarkTold } from '@/hooks/guests/useGuests';
+import { useOnline } from '@/hooks/remote/useOnline';
+import { lackedWords } from '@/lib/guests/lacking';
+import { explain } from '@/lib/language/explain';
+import { readyMade } from '@/lib/messages/wording';
+import { dayPath, sendPath } from '@/lib/shell/routes';
+import { languageOf } from '@/lib/words';
 
-const listed = (names) => names.join(', ').replace(/, (\w+)$/, ' and $1');
-
-/** Follows a save that changed `details` (see `detailsToTell`) of a day whose invitations have gone. */
-export const TellGuestsSheet = ({ day, details, onClose }) => {
-  const hasPlan = usePlanned(day.id).data?.some(({ state }) => state === 'planned');
-  const write = () => router.replace(sendPath(day, 'reminder', { template: 'update' }));
+const OtherWays = ({ day, guestIds, preview, onClose, onLeave }) => {
+  const { t } = useTranslation();
+  const told = useMarkTold(day.id);
+  const button = { small: true, variant: 'quiet', className: 'grow', disabled: !useOnline() };
+  const clear = () =>
+    told.mutateAsync({ guestIds }).then(
+      (answer) => {
+        toast(t('days.tell.cleared', { count: answer.told }));
+        onClose();
+      },
+      () => {},
+    );
+  const leaveFor = (path) => () => {
+    if (onLeave) return onLeave(path);
+    onClose();
+    router.push(path);
+  };
+  const hasOthers = preview.skipped.some(({ reason }) => reason !== 'reminder_limit' || !preview.morningAt);
   return (
-    <Sheet open title="Tell your guests?" onClose={onClose}>
-      <Text className="text-base text-label">
-        The day is saved, and every card shows the new {listed(details)}. The SMS that guests already have does not.
-        {hasPlan && ' Planned reminders will carry the change.'}
-      </Text>
-      <View className="gap-2.5">
-        <Button label="Write a change of plan" icon="send" onPress={write} />
-        <Button label="Not now" variant="secondary" onPress={onClose} />
+    <>
+      {told.error && <Notice tone="bad">{explain(told.error, t)}</Notice>}
+      <View className="-my-2 flex-row flex-wrap">
+        <Button {...button} label={t('days.tell.noNeed')} busy={told.isPending} onPress={clear} />
+        {!guestIds && (
+          <Button
+            {...button}
+            label={t('days.tell.edit')}
+            onPress={leaveFor(sendPath(day, 'reminder', { template: 'update' }))}
+          />
+        )}
+        {!guestIds && hasOthers && (
+          <Button {...button} label={t('days.tell.callOthers')} onPress={leaveFor(dayPath(day, 'not-reached'))} />
+        )}
       </View>
-    </Sheet>
+    </>
+  );
+};
+
+/**
+ * The confirmation of a change of plan, open while mounted: for all of a day's outdated guests, or only for a `guest`,
+ * or for `guestIds`, which come with the `name` where they are one. `onLeave(path)` is how it opens another screen.
+ */
+export const TellGuestsSheet = ({ day, guest, guestIds = guest && [guest.id], name = guest?.name, ...exits }) => {
+  const { t } = useTranslation();
+  const { event, days } = useWorkspace();
+  const { outdated, lacking = {} } = useSummary(day.id).data ?? {};
+  const what = lackedWords(
+    Object.keys(lacking).filter((detail) => lacking[detail] > 0),
+    t,
+    day,
+  );
+  return (
+    <SendSheet
+      day={day}
+      order={{ ...readyMade('update', event, guestIds), filter: 'outdated' }}
+      title={t(name ? 'days.tell.questionForOne' : 'days.tell.question')}
+      name={name ?? (days.length > 1 ? dayName(day, languageOf(t)) : undefined)}
+      message={!guestIds && outdated > 0 && t('days.tell.message', { count: outdated, what })}
+      cancelLabel={t('days.tell.notNow')}
+      onClose={exits.onClose}
+    >
+      {(preview) => <OtherWays {...{ day, guestIds, preview }} {...exits} />}
+    </SendSheet>
+  );
+};
+
+/** After a save: offers to tell the guests of each of `days` that now has outdated ones, and then calls `onDone()`. */
+export const TellIfOutdated = ({ days, onDone }) => {
+  const [asking, setAsking] = useState(null);
+  const navigation = useNavigation();
+
+  // The dashboard offers the same, so a day whose summary does not load is passed over.
+  async function askFrom(index) {
+    setAsking(null);
+    if (index === days.length) return navigation.isFocused() && onDone();
+    const pause = new Promise((resolve) => setTimeout(resolve, BETWEEN_SHEETS_MS));
+    const [summary] = await Promise.all([readSummary(days[index].id).catch(() => null), pause]);
+    return summary?.outdated > 0 ? setAsking(index) : askFrom(index + 1);
+  }
+  const begin = useEffectEvent(() => askFrom(0));
+  useEffect(() => void begin(), []);
+
+  return (
+    asking !== null && (
+      <TellGuestsSheet day={days[asking]} onLeave={router.replace} onClose={() => askFrom(asking + 1)} />
+    )
   );
 };

@@ -1,29 +1,28 @@
-import { FILTERS } from '@karibu/rules/audiences.js';
+import { useTranslation } from 'react-i18next';
+import { audiencesOf } from '@karibu/rules/audiences.js';
 import { useAudiences } from '@/hooks/messages/useMessages';
 import { audienceWords } from '@/lib/messages/send-words';
-import { formatCount } from '@/lib/words';
 import { ChoiceLine } from './ChoiceLine';
 
-function sizeWords(free, atLimit, { when }) {
-  const size = formatCount(free + atLimit);
-  if (when || !atLimit) return size;
-  return free > 0 ? `${size} (${formatCount(atLimit)} at today's limit)` : `${size}, all at today's limit`;
-}
-
-/** Who gets a draft, with the size of each audience once that has loaded. */
-export const AudienceLine = ({ day, draft, change }) => {
-  const { kind, guestIds } = draft;
+/** Who gets a draft, with the size of each audience once that has loaded. `corrected` is the send that it replaces. */
+export const AudienceLine = ({ day, corrected, draft, change }) => {
+  const { t } = useTranslation();
+  const { kind, guestIds, replaces } = draft;
   const counts = useAudiences(day.id, kind === 'reminder' ? draft.templateId : 'reminder').data;
-  const options = Object.keys(FILTERS[kind]).map((filter) => ({
+  const sizeOf = (filter) => counts && counts[kind][filter] + (kind === 'reminder' ? counts.atLimit[filter] : 0);
+  const options = [
+    ...(guestIds ? [['selected', guestIds.length]] : []),
+    ...(replaces && !guestIds ? [['left_out', corrected?.leftOut]] : []),
+    ...audiencesOf(kind).map((filter) => [filter, sizeOf(filter)]),
+  ].map(([filter, count]) => ({
     value: filter,
-    label: audienceWords({ filter }),
-    detail: counts && sizeWords(counts[kind][filter], kind === 'reminder' ? counts.atLimit[filter] : 0, draft),
+    label: audienceWords({ filter }, t),
+    detail: count >= 0 && t('common.count.guests', { count }),
   }));
-  if (guestIds) options.unshift({ value: 'selected', label: audienceWords({}), detail: formatCount(guestIds.length) });
   return (
     <ChoiceLine
-      label="To"
-      title="Who gets it"
+      label={t('send.to')}
+      title={t('send.whoGetsIt')}
       options={options}
       value={draft.audience}
       onChange={(audience) => change({ audience })}

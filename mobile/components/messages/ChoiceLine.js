@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Option } from '@/components/ui/Picker';
+import { Pressable } from '@/components/ui/Pressable';
 import { Sheet } from '@/components/ui/Sheet';
 
 const nameOf = ({ label, detail }) => [label, detail].filter(Boolean).join(', ');
@@ -12,6 +14,7 @@ const nameOf = ({ label, detail }) => [label, detail].filter(Boolean).join(', ')
  * With `children`, which refine the choice, its sheet stays until Done.
  */
 export const ChoiceLine = ({ label, title = label, options, value, shown, onChange, children }) => {
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = shown ?? options.find((option) => option.value === value);
   const choose = (next) => {
@@ -28,8 +31,8 @@ export const ChoiceLine = ({ label, title = label, options, value, shown, onChan
       >
         <Text className="min-w-[72px] text-sm font-semibold text-label">{label}</Text>
         <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text className="text-base font-medium text-ink">{chosen.label}</Text>
-          {Boolean(chosen.detail) && <Text className="text-sm text-label">{chosen.detail}</Text>}
+          <Text className="shrink text-base font-medium text-ink">{chosen.label}</Text>
+          {Boolean(chosen.detail) && <Text className="shrink text-sm text-label">{chosen.detail}</Text>}
         </View>
         <Icon name="chevron-down" size={18} color="muted" />
       </Pressable>
@@ -40,7 +43,7 @@ export const ChoiceLine = ({ label, title = label, options, value, shown, onChan
           ))}
         </View>
         {children}
-        {children && <Button label="Done" onPress={() => setOpen(false)} />}
+        {children && <Button label={t('common.done')} onPress={() => setOpen(false)} />}
       </Sheet>
     </>
   );

@@ -1,45 +1,45 @@
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { formatCount } from '@/lib/words';
 import { STANDINGS } from './DeliveryPill';
 
-const phraseOf = (count, label) => `${formatCount(count)} ${label.toLowerCase()}`;
-
-const partsOf = (counts) =>
+const partsOf = (counts, t) =>
   Object.entries(STANDINGS)
-    .filter(([status]) => counts[status] > 0)
-    .map(([status, { label, fill }]) => ({ status, fill, phrase: phraseOf(counts[status], label) }));
+    .filter(([standing]) => counts[standing] > 0)
+    .map(([standing, { fill }]) => ({ standing, fill, count: counts[standing] }))
+    .map((part) => ({ ...part, words: t(`messages.counted.${part.standing}`, { count: part.count }) }));
 
 /** How far messages have come. `counts` is from `countsOfSend` or `countsOfSummary`. */
-export const DeliveryBar = ({ counts }) => (
-  <View
-    role="progressbar"
-    aria-label="Delivery"
-    aria-valuemin={0}
-    aria-valuemax={partsOf(counts).reduce((total, { status }) => total + counts[status], 0)}
-    aria-valuenow={counts.delivered}
-    aria-valuetext={partsOf(counts)
-      .map(({ phrase }) => phrase)
-      .join(', ')}
-    className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full"
-  >
-    {partsOf(counts).map(({ status, fill }) => (
-      <View key={status} className={`min-w-1.5 ${fill}`} style={{ flex: counts[status] }} />
-    ))}
-  </View>
-);
+export const DeliveryBar = ({ counts }) => {
+  const { t } = useTranslation();
+  const parts = partsOf(counts, t);
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('messages.delivery')}
+      aria-valuemin={0}
+      aria-valuemax={parts.reduce((total, { count }) => total + count, 0)}
+      aria-valuenow={counts.delivered}
+      aria-valuetext={parts.map(({ words }) => words).join(', ')}
+      className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full"
+    >
+      {parts.map(({ standing, fill, count }) => (
+        <View key={standing} className={`min-w-1.5 ${fill}`} style={{ flex: count }} />
+      ))}
+    </View>
+  );
+};
 
 /** The same counts in words. */
-export const DeliveryLegend = ({ counts }) => (
-  <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
-    {partsOf(counts).map(({ status, fill, phrase }) => (
-      <View key={status} className="flex-row items-center gap-1.5">
-        <View className={`h-2.5 w-2.5 rounded-full ${fill}`} />
-        <Text className="text-sm text-label">{phrase}</Text>
-      </View>
-    ))}
-  </View>
-);
-
-/** A summary's failures describe the SMS, so this says why Not reached has fewer. */
-export const ReachedAnyway = ({ summary: { failedButReached: count } }) =>
-  count > 0 && <Text className="text-sm text-label">Failed, but reached another way: {formatCount(count)}</Text>;
+export const DeliveryLegend = ({ counts }) => {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
+      {partsOf(counts, t).map(({ standing, fill, words }) => (
+        <View key={standing} className="max-w-full flex-row items-center gap-1.5">
+          <View className={`h-2.5 w-2.5 rounded-full ${fill}`} />
+          <Text className="shrink text-sm text-label">{words}</Text>
+        </View>
+      ))}
+    </View>
+  );
+};

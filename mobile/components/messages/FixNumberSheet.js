@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { phone } from '@karibu/rules/fields.js';
 import { Button } from '@/components/ui/Button';
@@ -12,11 +13,12 @@ import { useSaveForm } from '@/hooks/forms/useSaveForm';
 
 /** Corrects the number of a not-reached `row`, and calls `onFixed(guest)`. */
 export const FixNumberSheet = ({ row, onFixed, onClose }) => {
+  const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const saveGuest = useSaveGuest(day.id);
   const newNumber = phone({ country: event.country, practice: usePractice() }).refine(
     (number) => number !== row.phone,
-    'This is the same number. To try it again, use Resend.',
+    'notReached.fix.same',
   );
   const { control, busy, submit } = useSaveForm({
     schema: z.object({ phone: newNumber }),
@@ -25,20 +27,18 @@ export const FixNumberSheet = ({ row, onFixed, onClose }) => {
     onSaved: onFixed,
   });
   return (
-    <Sheet open title="Fix number" subtitle={row.name} onClose={onClose}>
+    <Sheet open title={t('notReached.actions.fix')} subtitle={row.name} onClose={onClose}>
       <TextField
         control={control}
         name="phone"
-        label="Phone number"
+        label={t('notReached.fix.phone')}
         inputMode="tel"
         autoComplete="off"
         onSubmitEditing={submit}
       />
-      <Notice tone="warn">
-        A new number makes a new card. The old link and door code stop working, so this guest needs a new invitation.
-      </Notice>
+      <Notice tone="warn">{t('notReached.fix.newCard')} </Notice>
       <FormError control={control} />
-      <Button label="Save number" busy={busy} onPress={submit} />
+      <Button label={t('notReached.fix.save')} busy={busy} onPress={submit} />
     </Sheet>
   );
 };

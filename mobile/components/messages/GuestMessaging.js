@@ -1,97 +1,150 @@
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Linking, Text, View } from 'react-native';
-import { reasonToSkip } from '@karibu/rules/audiences.js';
+import { LIMITS } from '@karibu/rules/limits.js';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useGuestMessages } from '@/hooks/messages/useMessages';
-import { isWorthMarking, useReachByHand } from '@/hooks/messages/useReachByHand';
+import { useGuestText, useGuestTroubles } from '@/hooks/messages/useMessages';
+import { useSendPreview } from '@/hooks/messages/useSendPreview';
+import { useTroubleActions } from '@/hooks/messages/useTroubleActions';
 import { useOnline } from '@/hooks/remote/useOnline';
+import { explain } from '@/lib/language/explain';
 import { hostView } from '@/lib/messages/card-link';
-import { momentAt } from '@/lib/messages/delivery';
-import { NEEDS_CONNECTION, sendName, SKIP_WORDS } from '@/lib/messages/send-words';
-import { readyMade } from '@/lib/messages/wording';
+import { reasonFor } from '@/lib/messages/not-reached';
+import { sendTitle, skipWords } from '@/lib/messages/send-words';
+import { readyMade, wordingOf } from '@/lib/messages/wording';
+import { dueWords } from '@/lib/reminders/when';
 import { DeliveryPill } from './DeliveryPill';
-import { MarkReachedSheet } from './MarkReachedSheet';
 import { ReachedLine } from './ReachedLine';
 import { Places } from './ReminderLimit';
-import { SendSheet, toastQueued } from './SendSheet';
+import { SendSheet } from './SendSheet';
 
 const SmallButton = (props) => <Button small variant="secondary" className="grow" {...props} />;
 
-/** Each open failure with its Resend. */
-const Failures = ({ messages, online, onSend }) =>
-  messages.map(({ sendId, kind, templateId, error }) => (
-    <View key={sendId} className="gap-2">
-      <Text className="text-sm text-bad">{error}</Text>
+/** Each of `rows` with the remedy that the server offers. */
+const Troubles = ({ day, rows, online, actions }) => {
+  const { t } = useTranslation();
+  return rows.map((row) => {
+    const what = row.send ? sendTitle(row.send, t) : t('messages.names.invite');
+    const label = row.remedy && t(`notReached.actions.${row.remedy}`);
+    return (
+      <View key={row.id} className="gap-2">
+        {row.kind === 'reminder' && <Text className="text-sm font-semibold text-ink">{what}</Text>}
+        <Text className={`text-sm ${row.trouble === 'failed' ? 'text-bad' : 'text-warn'}`}>
+          {reasonFor(row, day, t)}
+        </Text>
+        {label && (
+          <Button
+            label={label}
+            aria-label={`${label}: ${what}`}
+            icon="refresh"
+            disabled={!online}
+            onPress={() => actions.remedy([row])}
+          />
+        )}
+      </View>
+    );
+  });
+};
+
+const Invitation = ({ event, guest, send, ...common }) => {
+  const { t } = useTranslation();
+  const { day, rows, online, actions } = common;
+  const order = readyMade('invite', event, [guest.id]);
+  const canInvite = useSendPreview(day.id, order).data?.guestIds.length > 0 && !rows.some(({ remedy }) => remedy);
+  const text = useGuestText(day.id, guest.id, wordingOf(order)).data ?? guest.cardUrl;
+  const isReached = Boolean(guest.reached) && !guest.notReached;
+  const byHand = { ...guest, guestId: guest.id, isReached };
+  return (
+    <Card icon="mail" title={t('messages.names.invite')}>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        {guest.phone && <DeliveryPill status={guest.inviteStatus} errorCode={guest.inviteErrorCode} />}
+        <Text className="shrink text-sm text-label">
+          {guest.cardOpenedAt
+            ? t('messages.guest.opened', { when: dueWords(guest.cardOpenedAt, event, t) })
+            : t('messages.audiences.not_opened')}
+        </Text>
+      </View>
+      <Troubles {...common} />
+      {canInvite && (
+        <Button
+          label={t('messages.guest.invite')}
+          icon="send"
+          variant={guest.reached ? 'secondary' : 'primary'}
+          disabled={!online}
+          onPress={() => send(order)}
+        />
+      )}
+      <ReachedLine {...{ event, guest, online }} />
+      <View className="flex-row flex-wrap gap-2">
+        {guest.phone && (
+          <SmallButton icon="call-outline" label={t('notReached.actions.call')} onPress={() => actions.call(byHand)} />
+        )}
+        <SmallButton
+          icon="share-social-outline"
+          label={t('messages.guest.shareCard')}
+          onPress={() => actions.share(byHand, text)}
+        />
+        <SmallButton
+          icon="open-outline"
+          label={t('messages.guest.openCard')}
+          onPress={() => Linking.openURL(hostView(guest.cardUrl))}
+        />
+        {!isReached && (
+          <SmallButton
+            icon="checkmark-circle-outline"
+            label={t('notReached.actions.mark')}
+            disabled={!online}
+            onPress={() => actions.mark([byHand])}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+function whyNot({ data, error }, t) {
+  if (error) return explain(error, t);
+  const [skip] = data?.skipped ?? [];
+  return skip ? skipWords(skip.reason, t) : data?.refusal && explain(data.refusal, t);
+}
+
+const Reminders = ({ event, guest, send, ...common }) => {
+  const { t } = useTranslation();
+  const order = readyMade('reminder', event, [guest.id]);
+  const query = useSendPreview(common.day.id, order);
+  const obstacle = common.online ? whyNot(query, t) : t('messages.offline');
+  return (
+    <Card icon="notifications" title={t('reminders.title')}>
+      <Places used={guest.remindersToday}>
+        {t('messages.limit.guestHad', { count: guest.remindersToday, most: LIMITS.remindersPerDay })}
+      </Places>
+      <Troubles {...common} />
+      {obstacle && <Notice>{obstacle}</Notice>}
       <Button
-        label={`Resend ${sendName({ kind, templateId }).toLowerCase()}`}
-        icon="refresh"
-        disabled={!online}
-        onPress={() => onSend({ resend: { id: sendId, kind } })}
+        label={t('messages.guest.remind')}
+        icon="notifications-outline"
+        variant="secondary"
+        disabled={Boolean(obstacle)}
+        onPress={() => send(order)}
       />
-    </View>
-  ));
+    </Card>
+  );
+};
 
 /** A guest's invitation and reminders, as cards for a column with gaps. */
 export const GuestMessaging = ({ event, day, guest }) => {
-  const [request, setRequest] = useState(null);
-  const byHand = useReachByHand({ event, day });
-  const online = useOnline();
-  const messages = useGuestMessages(guest).data;
-  const openOf = (kind) => messages?.filter((message) => message.open && message.kind === kind) ?? [];
-  const guestIds = [guest.id];
-  const onSend = (what) => setRequest({ ...what, guestIds, name: guest.name });
-  const [invitation, reminder] = [readyMade('invite', event, guestIds), readyMade('reminder', event, guestIds)];
-  const noReminder = online ? SKIP_WORDS[reasonToSkip(guest, reminder)] : NEEDS_CONNECTION;
+  const troubles = useGuestTroubles(guest).data ?? [];
+  const actions = useTroubleActions(day, troubles);
+  const send = (order) => actions.show(<SendSheet day={day} order={order} name={guest.name} onClose={actions.close} />);
+  const common = { event, day, guest, actions, send, online: useOnline() };
+  // The page has a notice of its own for what the guest has not been told.
+  const rowsOf = (kind) => troubles.filter((row) => row.kind === kind && row.trouble !== 'outdated');
   return (
     <>
-      <Card icon="mail" title="Invitation">
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-          <DeliveryPill status={guest.inviteStatus} errorCode={guest.inviteErrorCode} />
-          <Text className="text-sm text-label">
-            {guest.cardOpenedAt ? `Card opened ${momentAt(guest.cardOpenedAt, event)}` : 'Card not opened'}
-          </Text>
-        </View>
-        <Failures messages={openOf('invite')} {...{ online, onSend }} />
-        {messages && openOf('invite').length === 0 && !reasonToSkip(guest, invitation) && (
-          <Button
-            label="Send invitation"
-            icon="send"
-            variant={guest.reached ? 'secondary' : 'primary'}
-            disabled={!online}
-            onPress={() => onSend({ order: invitation })}
-          />
-        )}
-        <ReachedLine {...{ event, guest, online }} />
-        <View className="flex-row flex-wrap gap-2">
-          <SmallButton icon="call-outline" label="Call" onPress={() => byHand.call(guest)} />
-          <SmallButton icon="share-social-outline" label="Share card" onPress={() => byHand.share(guest)} />
-          <SmallButton icon="open-outline" label="Open card" onPress={() => Linking.openURL(hostView(guest.cardUrl))} />
-          {isWorthMarking(guest) && (
-            <SmallButton
-              icon="checkmark-circle-outline"
-              label="Mark as reached"
-              disabled={!online}
-              onPress={() => byHand.mark(guest)}
-            />
-          )}
-        </View>
-      </Card>
-      <Card icon="notifications" title="Reminders">
-        <Places used={guest.remindersToday} />
-        {noReminder && <Notice>{noReminder}</Notice>}
-        <Failures messages={openOf('reminder')} {...{ online, onSend }} />
-        <Button
-          label="Send reminder"
-          icon="notifications-outline"
-          variant="secondary"
-          disabled={Boolean(noReminder)}
-          onPress={() => onSend({ order: reminder })}
-        />
-      </Card>
-      <SendSheet {...{ event, day, request }} onSent={toastQueued} onClose={() => setRequest(null)} />
-      <MarkReachedSheet {...byHand.offer} />
+      <Invitation {...common} rows={rowsOf('invite')} />
+      {guest.phone && <Reminders {...common} rows={rowsOf('reminder')} />}
+      {actions.sheet}
     </>
   );
 };

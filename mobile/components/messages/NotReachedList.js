@@ -1,42 +1,65 @@
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { useOnline } from '@/hooks/remote/useOnline';
-import { linesOf, REMEDY_NAMES, TROUBLE_NAMES } from '@/lib/messages/not-reached';
+import { usePlanned } from '@/hooks/reminders/usePlan';
+import { linesOf, mostAlike, remedyOf } from '@/lib/messages/not-reached';
 import { sendName } from '@/lib/messages/send-words';
+import { dueWords } from '@/lib/reminders/when';
 import { formatCount } from '@/lib/words';
 import { NotReachedGuest } from './NotReachedGuest';
-import { SentText } from './SendRow';
+import { SendByline } from './SendRow';
 
-const SendHeading = ({ event, send }) => (
-  <View className="gap-1 border-y border-hairline bg-surface p-gutter">
-    <Text role="heading" aria-level={2} className="text-lg font-semibold text-ink">
-      {sendName(send)}
-    </Text>
-    <SentText event={event} send={send} />
-  </View>
-);
-
-const TroubleHeading = ({ send, rows, online, onRemedy }) => {
-  const [{ trouble }] = rows;
-  const first = rows.find(({ remedy }) => remedy);
-  const alike = rows.filter(({ remedy }) => remedy === first?.remedy).map(({ guestId }) => guestId);
-  const label = `${REMEDY_NAMES[first?.remedy]} all`;
-  // Naming guests accepts that they may get it twice, so certain failures are left for the server to find.
-  const guestIds = trouble === 'failed' && first?.remedy === 'resend' ? undefined : alike;
+// A ready-made text is not shown, since its sample holds one guest's link and door code.
+const SendHeading = ({ event, send }) => {
+  const { t } = useTranslation();
   return (
-    <View className="min-h-11 flex-row items-center gap-2 px-gutter py-2">
-      <Text role="heading" aria-level={send ? 3 : 2} className="flex-1 text-base font-semibold text-heading">
-        {TROUBLE_NAMES[trouble]} ({formatCount(rows.length)})
+    <View className="gap-0.5 px-gutter pt-4">
+      <Text role="heading" aria-level={2} className="text-lg font-semibold text-ink">
+        {sendName(send, t)}
       </Text>
-      {alike.length > 1 && (
+      {Boolean(send.text) && <Text className="text-sm text-ink">{send.text}</Text>}
+      <SendByline event={event} send={send} />
+    </View>
+  );
+};
+
+const PlannedChange = ({ event, day }) => {
+  const { t } = useTranslation();
+  const next = usePlanned(day.id).data?.find(({ state, filter }) => state === 'planned' && filter === 'outdated');
+  return (
+    next && (
+      <Text className="text-sm text-label">
+        {t('notReached.changePlanned', { when: dueWords(next.dueAt, event, t) })}
+      </Text>
+    )
+  );
+};
+
+const TroubleHeading = ({ event, day, rows, online, actions, ticks }) => {
+  const { t } = useTranslation();
+  const [{ trouble, send }] = rows;
+  const alike = mostAlike(rows);
+  const name = t(`notReached.troubles.${trouble}`);
+  const label = alike.length > 1 && t(`notReached.forAll.${remedyOf(alike[0])}`);
+  return (
+    <View className={`flex-row items-center gap-2 border-b border-hairline px-gutter py-2 ${send ? '' : 'pt-5'}`}>
+      <View className="flex-1">
+        <Text role="heading" aria-level={send ? 3 : 2} className="text-base font-semibold text-heading">
+          {name} ({formatCount(rows.length)})
+        </Text>
+        {trouble === 'outdated' && <PlannedChange event={event} day={day} />}
+      </View>
+      {label && !ticks.ids && (
         <Button
           small
-          variant={trouble === 'failed' ? 'primary' : 'secondary'}
+          className="max-w-[50%]"
+          variant={['failed', 'outdated'].includes(trouble) ? 'primary' : 'secondary'}
           label={label}
-          aria-label={`${label}: ${[TROUBLE_NAMES[trouble], send && sendName(send)].filter(Boolean).join(', ')}`}
+          aria-label={`${label}: ${[name, send && sendName(send, t)].filter(Boolean).join(', ')}`}
           disabled={!online}
-          onPress={() => onRemedy(first, guestIds)}
+          onPress={() => actions.remedy(alike)}
         />
       )}
     </View>
@@ -45,8 +68,9 @@ const TroubleHeading = ({ send, rows, online, onRemedy }) => {
 
 const LINES = { send: SendHeading, trouble: TroubleHeading, guest: NotReachedGuest };
 
-/** Every open failure under its own send, with what can put it right. */
-export const NotReachedList = ({ failures, ...props }) => {
+/** Each of `troubles` under its own send, with what can put it right. */
+export const NotReachedList = ({ troubles, ...props }) => {
+  const { t } = useTranslation();
   const online = useOnline();
   const renderLine = ({ item }) => {
     const Line = LINES[item.type];
@@ -55,8 +79,9 @@ export const NotReachedList = ({ failures, ...props }) => {
   return (
     <List
       ItemSeparatorComponent={null}
-      data={linesOf(failures)}
+      data={linesOf(troubles)}
       getItemType={({ type }) => type}
+      empty={t('common.nothingMatches')}
       renderItem={renderLine}
     />
   );

@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { PLACEHOLDERS } from '@karibu/rules/templates.js';
 import { Chip } from '@/components/ui/Chips';
 import { TextBox } from '@/components/ui/TextField';
 import { insertPlaceholder } from '@/lib/messages/wording';
 
-const NAMES = { '{link}': 'card link', '{code}': 'door code' };
-const nameOf = (placeholder) => NAMES[placeholder] ?? placeholder.slice(1, -1);
-
 /** The host's own text, with the placeholders to tap in at the caret. */
-export const OwnWordsBox = ({ text, error, onChange }) => {
+export const OwnWordsBox = ({ isThanks, text, error, onChange }) => {
+  const { t } = useTranslation();
+  const nameOf = (placeholder) => t(`send.placeholders.${placeholder.slice(1, -1)}`);
   const input = useRef(null);
   const selected = useRef({ start: text.length, end: text.length });
   // The caret is steered only just after a tap: keyboards that compose words misbehave under a controlled one.
@@ -38,8 +38,8 @@ export const OwnWordsBox = ({ text, error, onChange }) => {
         ref={input}
         multiline
         rows={3}
-        label="Your message"
-        placeholder="Tap a detail below to put it in. The card link and door code are added for you."
+        label={t(isThanks ? 'send.ownThanks' : 'send.ownWords')}
+        placeholder={t(isThanks ? 'send.ownThanksHint' : 'send.ownWordsHint')}
         value={text}
         error={error}
         selection={steered}
@@ -51,7 +51,7 @@ export const OwnWordsBox = ({ text, error, onChange }) => {
           <Chip
             key={placeholder}
             label={nameOf(placeholder)}
-            aria-label={`Insert ${nameOf(placeholder)}`}
+            aria-label={t('send.insert', { detail: nameOf(placeholder) })}
             onPress={() => insert(placeholder)}
           />
         ))}

@@ -1,41 +1,56 @@
+import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { waitingForMorning } from '@/hooks/messages/useMorning';
 import { usePlanSend } from '@/hooks/messages/useSends';
 import { useOnline } from '@/hooks/remote/useOnline';
-import { costLine, NEEDS_CONNECTION } from '@/lib/messages/send-words';
-import { countOf, formatCount } from '@/lib/words';
+import { explain } from '@/lib/language/explain';
+import { costLine } from '@/lib/messages/send-words';
 
-function totals(preview, when) {
-  const { guestIds, skipped, onceInvited } = preview;
-  if (!when) return costLine(preview) + (skipped.length > 0 ? ` · ${formatCount(skipped.length)} skipped` : '');
-  if (guestIds.length > 0) return `${countOf(guestIds.length, 'guest')} as things stand · ${costLine(preview)}`;
-  if (!onceInvited?.guests) return 'Nobody as things stand. Who gets it is decided when it goes.';
-  return `${countOf(onceInvited.guests, 'guest')} once invited · ${costLine(onceInvited)}`;
+const isOnlyForMorning = (preview) => preview?.guestIds.length === 0 && waitingForMorning(preview).length > 0;
+
+function totals(preview, when, t) {
+  const { guestIds, onceInvited } = preview;
+  if (!when) return isOnlyForMorning(preview) ? t('send.allAtLimit') : costLine(preview, t);
+  if (guestIds.length > 0) return `${t('send.asThingsStand', { count: guestIds.length })} · ${costLine(preview, t)}`;
+  if (!onceInvited?.guests) return t('send.nobodyYet');
+  return `${t('send.onceInvited', { count: onceInvited.guests })} · ${costLine(onceInvited, t)}`;
+}
+
+function sendLabel(preview, t) {
+  if (isOnlyForMorning(preview)) return t('messages.morning.confirm');
+  const count = preview?.guestIds.length;
+  return count ? t('send.sendTo', { count }) : t('send.send');
 }
 
 /** The Send form's button, under its cost or else the reason that it is disabled. Takes what `useSendDraft` gives. */
 export const SendFooter = ({ day, planned, order, changes, preview, query, obstacle, onSend, onPlanned }) => {
-  const plan = usePlanSend(day.id, planned?.id);
-  const hasGone =
-    planned && planned.state !== 'planned' && 'This reminder is no longer planned, so it cannot be changed.';
-  const blockedBy = useOnline() ? hasGone || obstacle || (!order.when && preview.refusal?.message) : NEEDS_CONNECTION;
-  const count = preview?.guestIds.length;
+  const { t } = useTranslation();
+  const planning = usePlanSend(day.id, planned?.id);
+  const refusal = !order.when && !isOnlyForMorning(preview) && preview?.refusal;
+  const blockedBy =
+    (!useOnline() && t('messages.offline')) ||
+    (planned && planned.state !== 'planned' && t('send.noLongerPlanned')) ||
+    obstacle ||
+    (refusal && explain(refusal, t));
   const button = order.when
     ? {
-        label: planned ? 'Save changes' : 'Plan reminder',
+        label: t(planned ? 'send.saveChanges' : 'send.planIt'),
         icon: 'alarm-outline',
-        busy: plan.isPending,
-        onPress: () => plan.mutate(planned ? changes : order, { onSuccess: onPlanned }),
+        busy: planning.isPending,
+        onPress: () => planning.mutate(planned ? changes : order, { onSuccess: onPlanned }),
       }
-    : { label: count ? `Send to ${countOf(count, 'guest')}` : 'Send', icon: 'send', onPress: onSend };
+    : { label: sendLabel(preview, t), icon: 'send', onPress: onSend };
   return (
     <>
-      {order.when && plan.error && <Notice tone="bad">{plan.error.message}</Notice>}
+      {order.when && planning.error && <Notice tone="bad">{explain(planning.error, t)}</Notice>}
       <Text aria-live="polite" className={`text-center text-sm ${blockedBy ? 'text-label' : 'font-semibold text-ink'}`}>
-        {blockedBy || totals(preview, order.when)}
+        {blockedBy || totals(preview, order.when, t)}
       </Text>
-      {query.error && <Button small variant="secondary" label="Try again" onPress={query.refetch} />}
+      {query.error && !(query.error.status < 500) && (
+        <Button small variant="secondary" label={t('common.tryAgain')} onPress={query.refetch} />
+      )}
       <Button {...button} disabled={Boolean(blockedBy)} />
     </>
   );

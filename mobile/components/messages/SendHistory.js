@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
 import { Button } from '@/components/ui/Button';
@@ -12,15 +13,16 @@ const PAGE = 20;
 
 /** Every send of the day that was queued, newest first. */
 export const SendHistory = ({ event, day }) => {
+  const { t } = useTranslation();
   const [shown, setShown] = useState(PAGE);
   const query = useSends(day.id);
   const sends = query.data?.filter(({ queuedAt }) => queuedAt);
   return (
-    <Section title="History">
+    <Section title={t('invitations.history')}>
       <QueryState
         query={{ ...query, data: sends }}
         skeleton={<ListSkeleton rows={2} />}
-        empty={<Text className="text-base text-label">Nothing has been sent yet. Every send will be kept here.</Text>}
+        empty={<Text className="text-base text-label">{t('invitations.noHistory')}</Text>}
       >
         {() => (
           <RowGroup>
@@ -28,7 +30,7 @@ export const SendHistory = ({ event, day }) => {
               <SendRow key={send.id} event={event} day={day} send={send} />
             ))}
             {sends.length > shown && (
-              <Button variant="quiet" label="Show older" onPress={() => setShown(shown + PAGE)} />
+              <Button variant="quiet" label={t('messages.showOlder')} onPress={() => setShown(shown + PAGE)} />
             )}
           </RowGroup>
         )}

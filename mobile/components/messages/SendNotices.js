@@ -1,53 +1,58 @@
 // What a host should know before an SMS goes.
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { missingDetails } from '@karibu/rules/templates.js';
 import { SilentGatesWarning } from '@/components/door-hosts/SilentGatesWarning';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/hooks/ui/useNow';
-import { momentAt } from '@/lib/messages/delivery';
-import { nightNotice } from '@/lib/messages/night';
 import { dayPath } from '@/lib/shell/routes';
 import { ago } from '@/lib/words';
 
 const RECENT_MS = 60 * 60_000;
 
-/** Why this may be a bad moment to send to the audience `filter`. */
-export const MomentWarnings = ({ event, day, filter }) => {
-  const night = nightNotice(useNow(), event.timeZone);
+/** A warning over the one button that answers it. */
+export const Warning = ({ icon, button, children }) => (
+  <View className="rounded-xl bg-warn-soft">
+    <Notice tone="warn" icon={icon}>
+      {children}
+    </Notice>
+    {button && <Button small variant="secondary" className="mx-3 mb-3" {...button} />}
+  </View>
+);
+
+export const NightWarning = ({ button }) => {
+  const { t } = useTranslation();
   return (
-    <>
-      {filter === 'not_arrived' && <SilentGatesWarning day={day} />}
-      {night && (
-        <Notice tone="warn" icon="moon">
-          {night}
-        </Notice>
-      )}
-    </>
+    <Warning icon="moon" button={button}>
+      {t('messages.atNight')}
+    </Warning>
   );
 };
 
-export const LastReminded = ({ event, at }) => {
+/** Why this may be a bad moment to send to the audience `filter`. */
+export const MomentWarnings = ({ day, filter, atNight }) => (
+  <>
+    {filter === 'not_arrived' && <SilentGatesWarning day={day} />}
+    {atNight && <NightWarning />}
+  </>
+);
+
+export const LastReminded = ({ at }) => {
+  const { t } = useTranslation();
   const now = useNow();
   return (
     <Notice tone={now - Date.parse(at) < RECENT_MS ? 'warn' : 'neutral'} icon="time-outline">
-      Last reminded {ago(at, now)} ({momentAt(at, event)}).
+      {t('messages.lastReminded', { ago: ago(at, now, t) })}
     </Notice>
   );
 };
 
 export const MissingDetails = ({ day }) => {
-  const missing = missingDetails(day);
-  if (missing.length === 0) return null;
-  const add = () => router.push(dayPath(day, 'edit'));
-  return (
-    <Notice
-      tone="warn"
-      action={
-        <Button small variant="secondary" label="Add" aria-label={`Add the ${missing.join(' and ')}`} onPress={add} />
-      }
-    >
-      This day has no {missing.join(' or ')} yet, so the SMS leaves {missing.length > 1 ? 'them' : 'it'} out.
-    </Notice>
-  );
+  const { t } = useTranslation();
+  const missing = missingDetails(day).join('_');
+  if (!missing) return null;
+  const add = { label: t(`send.add.${missing}`), onPress: () => router.push(dayPath(day, 'edit')) };
+  return <Warning button={add}>{t(`send.missing.${missing}`)}</Warning>;
 };

@@ -1,41 +1,38 @@
 import { router } from 'expo-router';
-import { Text, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
-import { countsOfSend, momentAt } from '@/lib/messages/delivery';
+import { countsOfSend } from '@/lib/messages/delivery';
 import { audienceWords, sendName } from '@/lib/messages/send-words';
+import { dueWords } from '@/lib/reminders/when';
 import { progressPath } from '@/lib/shell/routes';
-import { countOf } from '@/lib/words';
 import { DeliveryLegend } from './DeliveryBar';
-import { SmsBubble } from './SmsBubble';
 
 /** To whom, by whom and when a send went. */
-const SendByline = ({ event, send }) => (
-  <Text className="text-sm text-label">
-    {[audienceWords(send), send.byName, momentAt(send.queuedAt, event)].filter(Boolean).join(' · ')}
-  </Text>
-);
-
-/** What a send said. A ready-made text is known only as one guest's copy, with their link and door code. */
-export const SentText = ({ event, send }) => (
-  <View className="gap-1.5">
-    <SendByline event={event} send={send} />
-    {Boolean(send.text ?? send.sample) && <SmsBubble>{send.text ?? send.sample}</SmsBubble>}
-    {!send.text && send.total > 1 && (
-      <Text className="text-xs text-label">This is one copy. Each guest has their own.</Text>
-    )}
-  </View>
-);
+export const SendByline = ({ event, send }) => {
+  const { t } = useTranslation();
+  return (
+    <Text className="text-sm text-label">
+      {[audienceWords(send, t), send.byName, dueWords(send.queuedAt, event, t)].filter(Boolean).join(' · ')}
+    </Text>
+  );
+};
 
 /** A send that was queued. It opens its progress. */
-export const SendRow = ({ event, day, send }) => (
-  <ListRow
-    title={`${sendName(send)} to ${countOf(send.total, 'guest')}`}
-    onPress={() => router.push(progressPath(day, send.id))}
-  >
-    <Text numberOfLines={1} className="text-sm text-ink">
-      {send.firstWords}
-    </Text>
-    <SendByline event={event} send={send} />
-    <DeliveryLegend counts={countsOfSend(send)} />
-  </ListRow>
-);
+export const SendRow = ({ event, day, send }) => {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={t('messages.sentTo', { name: sendName(send, t), count: send.total })}
+      onPress={() => router.push(progressPath(day, send.id))}
+    >
+      {Boolean(send.text) && (
+        <Text numberOfLines={2} className="text-sm text-ink">
+          {send.firstWords}
+        </Text>
+      )}
+      <SendByline event={event} send={send} />
+      <DeliveryLegend counts={countsOfSend(send)} />
+    </ListRow>
+  );
+};

@@ -1,103 +1,106 @@
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import { Text, View } from 'react-native';
-import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
-import { toast } from '@/components/ui/Toast';
-import { useSendConfirmation } from '@/hooks/messages/useSendConfirmation';
-import { useOnline } from '@/hooks/remote/useOnline';
-import { costLine, KIND_NAMES, NEEDS_CONNECTION } from '@/lib/messages/send-words';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
+import { useMorning, waitingForMorning } from '@/hooks/messages/useMorning';
+import { useFixedPreview } from '@/hooks/messages/useSendPreview';
+import { useStoredSend } from '@/hooks/messages/useStoredSend';
+import { costLine, topicOf } from '@/lib/messages/send-words';
+import { clockWords } from '@/lib/reminders/when';
+import { randomId } from '@/lib/remote/random-id';
 import { dayPath } from '@/lib/shell/routes';
-import { countOf } from '@/lib/words';
-import { LimitWarnings } from './ReminderLimit';
-import { LastReminded, MomentWarnings } from './SendNotices';
+import { Cautions, Confirmation, PreviewError, TextAndCost } from './Confirmation';
 import { SkippedGuests } from './SkippedGuests';
 import { SmsBubble } from './SmsBubble';
 
-/** An `onSent` for screens that show the message's status themselves. */
-export const toastQueued = ({ queued }) =>
-  toast(queued > 1 ? `${countOf(queued, 'message')} are on their way.` : 'The SMS is on its way.');
+/** "Send 3 invitations?", "Thank 3 guests?"; and until the guests are counted, what is to be sent. */
+export const questionOf = (order, count, t) =>
+  count > 0 ? t(`messages.questions.${topicOf(order)}`, { count }) : t(`messages.names.${topicOf(order)}`);
 
-function question({ order, planned, resend, name }, count) {
-  const [verb, kind] = [resend ? 'Resend' : 'Send', KIND_NAMES[(order ?? planned ?? resend).kind]];
-  if (name) return `${verb} the ${kind}?`;
-  return count ? `${verb} ${countOf(count, kind)}?` : `${verb} ${kind}s`;
-}
-
-const Details = ({ event, day, request, preview }) => {
-  const { guestIds, inDoubt, newer, lastRemindedAt } = preview;
-  const { kind, filter } = request.order ?? request.planned ?? request.resend;
-  const some = (count) => (guestIds.length === 1 ? 'this guest' : countOf(count, 'guest'));
+const Morning = ({ morning: { at, alreadyPlanned, query, isChosen, choose }, showsText, disabled }) => {
+  const { t } = useTranslation();
+  const time = clockWords(at, useWorkspace().event, t);
+  const { sample, guestIds } = query.data ?? {};
   return (
     <>
-      <View className="gap-2">
-        <SmsBubble>{preview.sample.body}</SmsBubble>
-        <Text className="text-base font-semibold text-ink">
-          {countOf(guestIds.length, 'guest')} · {costLine(preview)}
-        </Text>
-      </View>
-      {newer > 0 && (
-        <Notice tone="warn">There is a newer message for {some(newer)}. This older one would arrive after it.</Notice>
+      {sample && showsText && <SmsBubble>{sample.body}</SmsBubble>}
+      {sample && (
+        <Checkbox
+          label={t('messages.morning.label', { count: guestIds.length, time })}
+          detail={`${t('messages.morning.why', { count: guestIds.length })} ${costLine(query.data, t)}`}
+          checked={isChosen}
+          disabled={disabled}
+          onChange={choose}
+        />
       )}
-      {inDoubt > 0 && (
-        <Notice tone="warn">
-          The last one may already have arrived for {some(inDoubt)}. If it did, they get it twice and you pay for both.
-        </Notice>
+      <PreviewError query={query} />
+      {alreadyPlanned > 0 && !disabled && (
+        <Notice icon="alarm-outline">{t('messages.morning.planned', { count: alreadyPlanned, time })}</Notice>
       )}
-      <LimitWarnings event={event} preview={preview} />
-      {kind === 'reminder' && !request.resend && lastRemindedAt && <LastReminded event={event} at={lastRemindedAt} />}
-      <MomentWarnings event={event} day={day} filter={filter} />
-      <SkippedGuests day={day} skipped={preview.skipped} />
     </>
   );
 };
 
-const Confirmation = ({ event, day, request, onSent, onClose }) => {
-  const online = useOnline();
-  const { preview, refusal, failure, blocked, confirm } = useSendConfirmation(day.id, request);
-  const interrupted = failure?.refused === false;
-  const openUnfinished = () => {
+const EarlierSendBlocks = ({ day, onClose }) => {
+  const { t } = useTranslation();
+  const open = () => {
     onClose();
     router.navigate(dayPath(day, 'invitations'));
   };
   return (
-    <ConfirmSheet
-      open
-      title={question(request, preview?.guestIds.length)}
-      subtitle={request.name}
-      confirmLabel={interrupted ? 'Try again' : 'Send now'}
-      cancelLabel={interrupted && request.order ? 'Finish later' : 'Cancel'}
-      disabled={!preview || preview.refusal || blocked || !online}
-      onConfirm={() => confirm().then(onSent)}
-      onClose={onClose}
-    >
-      {request.note && <Notice tone="good">{request.note}</Notice>}
-      {preview?.sample && <Details {...{ event, day, request, preview }} />}
-      {!preview && !refusal && online && <ListSkeleton rows={2} />}
-      {blocked && (
-        <Notice tone="warn" action={<Button small variant="secondary" label="Open" onPress={openUnfinished} />}>
-          An earlier send is not finished. Finish or discard it first.
-        </Notice>
-      )}
-      {refusal && refusal !== failure?.message && <Notice tone="warn">{refusal}</Notice>}
-      {interrupted && <Notice tone="good">Trying again is safe. Nobody will get it twice.</Notice>}
-      {!online && !interrupted && <Notice icon="cloud-offline-outline">{NEEDS_CONNECTION}</Notice>}
-    </ConfirmSheet>
+    <Notice tone="warn" action={<Button small variant="secondary" label={t('messages.open')} onPress={open} />}>
+      {t('messages.unfinished.blocks')}
+    </Notice>
   );
 };
 
 /**
- * The one confirmation that every send passes. It is open while there is a `request`: `{order}` for a new send,
- * `{planned}` to send that one now, or `{resend, guestIds?}`; with a `note`, and the guest's `name` when it is for one.
- * `onSent` gets the server's answer, also when the sheet was closed meanwhile, but not once its screen is gone.
+ * The confirmation of a new `order`, open while mounted. It names the guests that the preview counted, so the server
+ * can only leave some out. `name` is the guest's when it is for one, and `children(preview)` stands above the buttons.
  */
-export const SendSheet = ({ onSent, ...props }) => {
-  const mounted = useRef(false);
-  useEffect(() => {
-    mounted.current = true;
-    return () => void (mounted.current = false);
-  }, []);
-  return props.request && <Confirmation {...props} onSent={(answer) => mounted.current && onSent(answer)} />;
+export const SendSheet = ({ day, order, name, children, ...sheet }) => {
+  const { t } = useTranslation();
+  const query = useFixedPreview(day.id, order);
+  const preview = query.data;
+  const morning = useMorning(day.id, order, preview);
+  const { unfinished, run } = useStoredSend(day.id);
+  const [key] = useState(randomId);
+
+  const isBlocked = Boolean(unfinished) && unfinished.key !== key;
+  const [now, later] = [preview?.guestIds.length, morning.guestIds.length];
+  const hasMorning = waitingForMorning(preview).length > 0;
+  const request = () => ({
+    key,
+    order: {
+      ...order,
+      guestIds: preview.guestIds,
+      skipped: preview.skipped,
+      ...(later > 0 && { inTheMorning: morning.guestIds }),
+    },
+    createdAt: new Date().toISOString(),
+  });
+  return (
+    <Confirmation
+      title={questionOf(order, now + later, t)}
+      subtitle={name}
+      confirmLabel={now === 0 && hasMorning ? t('messages.morning.confirm') : undefined}
+
+      {...{ query, request }}
+      sending={run}
+      refusal={(now > 0 || !hasMorning) && preview?.refusal}
+      disabled={isBlocked || morning.query.isLoading || now + later === 0}
+      {...sheet}
+      cancelLabel={unfinished?.key === key && run.isError ? t('messages.unfinished.later') : sheet.cancelLabel}
+    >
+      {now > 0 && <TextAndCost preview={preview} />}
+      {hasMorning && <Morning morning={morning} showsText={now === 0} disabled={!run.isIdle} />}
+      {now > 0 && <Cautions {...{ day, order, preview }} />}
+      {(now > 0 || hasMorning) && <SkippedGuests day={day} skipped={preview.skipped} hasMorning={hasMorning} />}
+      {isBlocked && <EarlierSendBlocks day={day} onClose={sheet.onClose} />}
+      {preview && children?.(preview)}
+    </Confirmation>
+  );
 };

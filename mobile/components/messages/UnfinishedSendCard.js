@@ -1,70 +1,79 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { isAtNight } from '@karibu/rules/day-hours.js';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { toast } from '@/components/ui/Toast';
+import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useGuestsById } from '@/hooks/guests/useGuests';
 import { useStoredSend } from '@/hooks/messages/useStoredSend';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { useNow } from '@/hooks/ui/useNow';
-import { audienceWords, KIND_NAMES } from '@/lib/messages/send-words';
+import { explain } from '@/lib/language/explain';
+import { audienceWords } from '@/lib/messages/send-words';
 import { isFinal } from '@/lib/messages/stored-send';
 import { ANY_GUEST, smsFor } from '@/lib/messages/wording';
 import { progressPath } from '@/lib/shell/routes';
-import { ago, countOf } from '@/lib/words';
+import { ago } from '@/lib/words';
 import { MomentWarnings } from './SendNotices';
 import { Names } from './SkippedGuests';
 import { SmsBubble } from './SmsBubble';
 
-const TextAndAudience = ({ event, day, order, now }) => {
+const recipientsOf = ({ guestIds, inTheMorning = [] }) => [...guestIds, ...inTheMorning];
+
+// A preview will not do here: if the send did arrive, it finds nobody left.
+const TextAndAudience = ({ day, order, now }) => {
+  const { t } = useTranslation();
+  const { event } = useWorkspace();
   const list = useGuestsById(day.id).data;
-  const guests = order.guestIds.flatMap((id) => list?.get(id) ?? []);
+  const guests = recipientsOf(order).flatMap((id) => list?.get(id) ?? []);
   return (
     <>
       <SmsBubble>{smsFor(guests[0] ?? ANY_GUEST, { wording: order, event, day, now }).body}</SmsBubble>
-      <Names heading={audienceWords(order)} names={guests.map(({ name }) => name)} />
-      <MomentWarnings event={event} day={day} filter={order.filter} />
+      <Names heading={audienceWords(order, t)} names={guests.map(({ name }) => name)} />
+      <MomentWarnings day={day} filter={order.filter} atNight={isAtNight(day, event.timeZone, now)} />
     </>
   );
 };
 
 /** Offers to finish a send that the server has not answered. By default it then opens its progress. */
-export const UnfinishedSendCard = ({ event, day, onSent }) => {
+export const UnfinishedSendCard = ({ day, onSent }) => {
+  const { t } = useTranslation();
   const { unfinished: send, run, running, discard } = useStoredSend(day.id);
   const [online, now] = [useOnline(), useNow()];
   if (!send) return null;
 
-  const { kind, guestIds } = send.order;
-  const details = <TextAndAudience event={event} day={day} order={send.order} now={now} />;
+  const count = recipientsOf(send.order).length;
+  const details = <TextAndAudience day={day} order={send.order} now={now} />;
   const show = ({ id }) => router.push(progressPath(day, id));
   // A refusal ends the send, and this card with it.
-  const tell = (error) => (isFinal(error) ? toast(error.message, 'warn') : Promise.reject(error));
+  const tell = (error) => (isFinal(error) ? toast(explain(error, t), 'warn') : Promise.reject(error));
   return (
-    <Card icon="pause" title="A send is not finished">
+    <Card icon="pause" title={t('messages.unfinished.title')}>
       <Text className="text-base text-ink">
-        {countOf(guestIds.length, KIND_NAMES[kind])} that you started {ago(send.createdAt, now)} may not have gone.
-        Finish or discard this before you send anything new.
+        {t('messages.unfinished.message', { count, ago: ago(send.createdAt, now, t) })}
       </Text>
       <ConfirmButton
-        label="Finish sending"
+        label={t('messages.unfinished.finish')}
         icon="send"
         variant="primary"
         disabled={!online || running}
-        title="Finish sending?"
-        message="Only what has not gone is sent: nobody gets it twice."
-        confirmLabel="Send now"
+        title={t('messages.unfinished.finishQuestion')}
+        message={t('messages.unfinished.finishMessage')}
+        confirmLabel={t('messages.sendNow')}
         onConfirm={() => run.mutateAsync(send).then(onSent ?? show, tell)}
       >
         {details}
       </ConfirmButton>
       <ConfirmButton
-        label="Discard"
+        label={t('messages.unfinished.discard')}
         variant="quiet"
         className="-my-1.5"
         disabled={running}
         destructive
-        title="Discard this send?"
-        message={`${countOf(guestIds.length, 'guest')} may be left without this ${KIND_NAMES[kind]}. If it did go, it is in the history, so look there before you send it again.`}
+        title={t('messages.unfinished.discardQuestion')}
+        message={t('messages.unfinished.discardMessage', { count })}
         onConfirm={discard}
       >
         {details}

@@ -1,42 +1,70 @@
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { dueAt } from '@karibu/rules/planned.js';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { audienceWords } from '@/lib/messages/send-words';
+import { dayStartOf } from '@/lib/reminders/timeline';
 import { dueWords, relationWords } from '@/lib/reminders/when';
 
-/** When each of `orders` would go. */
-export const PlanTimes = ({ orders, place }) => (
-  <View className="gap-2">
-    {orders.map(({ when }) => (
-      <View key={relationWords(when)} className="flex-row flex-wrap justify-between gap-x-3">
-        <Text className="text-sm font-semibold text-ink">{relationWords(when)}</Text>
-        <Text className="text-sm text-label">{dueWords(dueAt(when, place), place)}</Text>
-      </View>
-    ))}
-  </View>
-);
+const purposeWords = ({ templateId, filter, when }, t) => {
+  if (templateId !== 'reminder') return t(`reminders.purposes.${templateId}`);
+  if (filter === 'not_arrived') return t('reminders.purposes.latecomers');
+  return t(when.daysBefore === 0 ? 'reminders.purposes.today' : 'reminders.purposes.tomorrow');
+};
 
-export const UsualPlanOffer = ({ orders, place, onChoose }) =>
-  orders.length > 0 && (
-    <Card icon="sparkles" title="The usual plan">
-      <Text className="text-sm text-label">
-        Plan it once. It goes by itself to everyone invited by then, and follows the day if you move it.
-      </Text>
-      <PlanTimes orders={orders} place={place} />
-      <Button label="Use this plan" icon="alarm" onPress={() => onChoose(orders)} />
+/** When a ready-made `order` would go, and what for. */
+export const PlanStep = ({ event, day, order }) => {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text className="text-sm font-semibold text-ink">{relationWords(order.when, t)}</Text>
+        <Text className="shrink text-sm text-label">
+          {dueWords(dueAt(order.when, dayStartOf(day, event)), event, t)}
+        </Text>
+      </View>
+      <Text className="text-sm text-label">{purposeWords(order, t)}</Text>
+    </View>
+  );
+};
+
+export const UsualPlanOffer = ({ event, day, orders, onChoose }) => {
+  const { t } = useTranslation();
+  return (
+    <Card icon="sparkles" title={t('reminders.usual.title')}>
+      <Text className="text-sm text-label">{t('reminders.usual.message')}</Text>
+      {orders.map((order) => (
+        <PlanStep key={order.when.daysBefore} {...{ event, day, order }} />
+      ))}
+      <Button label={t('reminders.usual.use')} icon="alarm" onPress={() => onChoose(orders)} />
     </Card>
   );
+};
 
-export const LatecomersOffer = ({ orders: [order], onChoose }) =>
-  order && (
-    <RowGroup>
-      <ListRow
-        icon="add-circle-outline"
-        title={`${audienceWords(order)}, ${relationWords(order.when)}`}
-        subtitle="A nudge for those who are not checked in."
-        onPress={() => onChoose([order])}
-      />
-    </RowGroup>
+/** What can be added to a plan: the `usual` steps that it lacks, together, and each of the `extras`. */
+export const MoreOffers = ({ usual, extras, onChoose }) => {
+  const { t } = useTranslation();
+  const offers = [
+    usual.length > 0 && {
+      orders: usual,
+      title: t('reminders.usual.rest'),
+      subtitle: usual.map(({ when }) => relationWords(when, t)).join(' · '),
+    },
+    ...extras.map((order) => ({
+      orders: [order],
+      title: purposeWords(order, t),
+      subtitle: `${relationWords(order.when, t)} · ${audienceWords(order, t)}`,
+    })),
+  ].filter(Boolean);
+  return (
+    offers.length > 0 && (
+      <RowGroup>
+        {offers.map(({ orders, ...words }) => (
+          <ListRow key={words.title} icon="add-circle-outline" {...words} onPress={() => onChoose(orders)} />
+        ))}
+      </RowGroup>
+    )
   );
+};

@@ -1,28 +1,28 @@
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { audienceWords } from '@/lib/messages/send-words';
 import { dueWords, relationWords } from '@/lib/reminders/when';
-import { countOf, formatCount } from '@/lib/words';
 
-function reachWords({ guests, onceInvited }) {
-  const now = `Would reach ${countOf(guests, 'guest')} now`;
-  return onceInvited.guests > guests ? `${now}, ${formatCount(onceInvited.guests)} once invited` : now;
+function reachWords({ guests, onceInvited }, t) {
+  const key = onceInvited.guests > guests ? 'reminders.wouldReachOnceInvited' : 'reminders.wouldReach';
+  return t(key, { count: guests, onceInvited: onceInvited.guests });
 }
 
-/** A reminder that has not gone: when, to whom and in what words, and with its `forecast`, how many it would reach. */
+/** A reminder that has not gone: when, what for and to whom, and with its `forecast`, how many it would reach. */
 export const ReminderSummary = ({ event, send, forecast }) => {
-  const words = send.firstWords ?? forecast?.onceInvited.sample?.body;
+  const { t } = useTranslation();
   return (
     <View className="gap-0.5">
-      <Text className="text-base font-semibold text-ink">{send.dueAt ? dueWords(send.dueAt, event) : 'No date'}</Text>
-      <Text className="text-sm text-label">
-        {relationWords(send.when)} · {audienceWords(send)}
+      <Text className="text-base font-semibold text-ink">
+        {send.dueAt ? dueWords(send.dueAt, event, t) : t('reminders.noDate')}
       </Text>
-      {Boolean(words) && (
-        <Text numberOfLines={1} className="text-sm text-ink">
-          {words}
-        </Text>
-      )}
-      {forecast && !forecast.problem && <Text className="text-xs text-label">{reachWords(forecast)}</Text>}
+      <Text numberOfLines={2} className="text-sm text-ink">
+        {send.text ?? t(`reminders.purposes.${send.templateId}`)}
+      </Text>
+      <Text className="text-sm text-label">
+        {relationWords(send.when, t)} · {audienceWords(send, t)}
+      </Text>
+      {forecast && !forecast.problem && <Text className="text-xs text-label">{reachWords(forecast, t)}</Text>}
     </View>
   );
 };

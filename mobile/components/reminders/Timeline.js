@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 const MARKS = {
   planned: { icon: 'alarm', color: 'heading', look: 'border-petal bg-blush' },
   start: { color: 'surface', look: 'border-brand bg-brand' },
+  notSent: { icon: 'remove', color: 'label', look: 'border-line bg-neutral-soft' },
   sent: { icon: 'checkmark', color: 'label', look: 'border-line bg-neutral-soft' },
 };
 

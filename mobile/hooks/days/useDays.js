@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { api } from '@/lib/remote/api';
-import { dropFromList, keys, putInList } from '@/lib/remote/query-client';
+import { dropFromList, keys, putInList, refreshDay } from '@/lib/remote/query-client';
 import { useApiQuery, useLiveQuery } from '@/hooks/remote/useApiQuery';
 import { useSave } from '@/hooks/remote/useSave';
 
@@ -12,10 +12,16 @@ export const useSaveDay = (eventId) =>
   useSave({
     send: ({ id, ...fields }, api) =>
       id ? api.patch(`/days/${id}`, fields) : api.post(`/events/${eventId}/days`, fields),
-    onSuccess: (day) => putInList(keys.event(eventId, 'days'), day),
+    onSuccess(day) {
+      putInList(keys.event(eventId, 'days'), day);
+      refreshDay(day.id);
+    },
   });
 
 export const useSummary = (dayId) => useLiveQuery(keys.day(dayId, 'summary'), `/days/${dayId}/summary`);
+
+/** The summary as it is now, for what must not go by a saved one. */
+export const readSummary = (dayId) => api.get(`/days/${dayId}/summary`);
 
 export const useDeleteDay = (day) =>
   useMutation({

@@ -1,9 +1,14 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { inWords } from '@karibu/rules/phrase.js';
 import { dueAt, whenProblem } from '@karibu/rules/planned.js';
+import { measureSms } from '@karibu/rules/sms-text.js';
 import { useNow } from '@/hooks/ui/useNow';
-import { changesBetween, orderOf } from '@/lib/messages/draft';
+import { explain } from '@/lib/language/explain';
+import { changesBetween, completed, orderOf } from '@/lib/messages/draft';
 import { costliestOf, problemOf, smsFor } from '@/lib/messages/wording';
+import { dayStartOf } from '@/lib/reminders/timeline';
 import { useSendPreview } from './useSendPreview';
 
 const TYPING_PAUSE_MS = 400;
@@ -20,40 +25,50 @@ function useAfterPause(text) {
 const useCostliest = (guests, named) => useMemo(() => costliestOf(guests, named), [guests, named]);
 
 /**
- * The draft `start` as the host changes it. The text is written and checked here at every key, with no network, and
- * the server is asked who would get it only once it could be sent. `guests` is the day's list by id.
+ * The draft `start` as the host changes it. Its length is checked here at every key, with no network, and the server is
+ * asked who would get it, and in what words, once it could be sent. `guests` is the day's list by id.
  */
 export function useSendDraft({ event, day, guests, start, planned }) {
+  const { t } = useTranslation();
   const [edits, setEdits] = useState({});
-  const draft = { ...start, ...edits };
+  const draft = completed({ ...start, ...edits });
   const order = orderOf(draft);
   const now = useNow();
-  const place = { startsAt: day.startsAt, timeZone: event.timeZone };
-  const due = order.when && dueAt(order.when, place);
+  const due = order.when && dueAt(order.when, dayStartOf(day, event));
   const scene = { wording: order, event, day, now: due ?? now };
 
   const costliest = useCostliest(guests, order.guestIds);
-  const problem = problemOf(costliest, scene);
+  const problem = problemOf(costliest, scene, t);
+  const untimely = order.when && whenProblem(order.when, dayStartOf(day, event), now);
   const unready =
-    (order.when && whenProblem(order.when, place, now)?.message) ||
-    (order.text?.trim() === '' && 'Write your message first.') ||
-    (problem && 'Correct the message first.') ||
-    (order.guestIds?.length === 0 && 'Nobody is selected. Choose another audience.');
+    (untimely && inWords(untimely.message, t)) ||
+    (order.text?.trim() === '' && t('send.writeFirst')) ||
+    (problem && t('send.correctFirst')) ||
+    (order.guestIds?.length === 0 && t('send.nobodySelected'));
   const typing = useAfterPause(draft.text) !== draft.text;
   const options = { enabled: !unready && !typing, placeholderData: keepPreviousData };
-  const query = useSendPreview(day.id, { order, planned }, options);
-  const sampleGuest = (!problem && guests.get(query.data?.sample?.guestId)) || costliest;
+  const query = useSendPreview(day.id, { ...order, sendId: planned?.id }, options);
+  const preview = unready ? undefined : query.data;
+
+  const written = preview?.sample ?? preview?.onceInvited?.sample;
+  const guest = guests.get(written?.guestId) ?? costliest;
+  const isCurrent = written && !query.isPlaceholderData;
+  const sms = isCurrent ? { body: written.body, ...measureSms(written.body), fits: true } : smsFor(guest, scene);
 
   return {
     draft,
     change: (changes) => setEdits((current) => ({ ...current, ...changes })),
     order,
-    changes: changesBetween(orderOf(start), order),
+    changes: changesBetween(orderOf(completed(start)), order),
+    isTyped: edits.text !== undefined && edits.text.trim() !== completed(start).text,
     due,
-    sample: { name: sampleGuest.name, ...smsFor(sampleGuest, scene) },
+    sample: { name: guest.id && guest.name, ...sms },
     problem,
     query,
-    preview: unready ? undefined : query.data,
-    obstacle: unready || query.error?.message || ((!query.data || query.isPlaceholderData) && 'Counting…'),
+    preview,
+    obstacle:
+      unready ||
+      (query.error && explain(query.error, t)) ||
+      ((!preview || query.isPlaceholderData) && t('send.counting')),
   };
 }

@@ -1,21 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import { draftOf, orderOf } from '@/lib/messages/draft';
 import { keys } from '@/lib/remote/query-client';
 import { reread } from '@/lib/remote/reread';
 
-function questionOf(dayId, { order, planned, resend, guestIds }) {
-  if (resend) return [`/sends/${resend.id}/resend/preview`, { guestIds }];
-  const asked = order ?? orderOf({ ...draftOf(planned), when: null });
-  return [`/days/${dayId}/sends/preview`, { ...asked, sendId: planned?.id }];
-}
-
-/** What the server would do with a `SendSheet` request. With both, `order` is a change to `planned`. */
-export function useSendPreview(dayId, request, options) {
-  const [path, body] = questionOf(dayId, request);
-  return useQuery({
-    queryKey: keys.day(dayId, 'preview', path, body),
-    queryFn: (context) => reread(context, { method: 'post', url: path, data: body }),
+const usePreview = (queryKey, url, data, options) =>
+  useQuery({
+    queryKey: [...queryKey, url, data],
+    queryFn: (context) => reread(context, { method: 'post', url, data }),
     gcTime: 0,
     ...options,
   });
-}
+
+const ofOrders = (dayId) => `/days/${dayId}/sends/preview`;
+
+/** What the server would do with `order`, as things change. Its `sendId` is the stored send that it stands for. */
+export const useSendPreview = (dayId, order, options) =>
+  usePreview(keys.day(dayId, 'preview'), ofOrders(dayId), order, options);
+
+/** The same, or a resend's at `url`, for a confirmation. It is read once, so that it cannot grow under the host's thumb. */
+export const useFixedPreview = (dayId, asked, { url = ofOrders(dayId), ...options } = {}) =>
+  usePreview(keys.day(dayId, 'confirmation'), url, asked, { staleTime: 'static', ...options });

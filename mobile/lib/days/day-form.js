@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { missingHalf, splitStart } from '@karibu/rules/day-start.js';
 import { DAY_LABELS, DAY_TYPES } from '@karibu/rules/day-types.js';
+import { instantAt } from '@karibu/rules/local-time.js';
 import { daySchema } from '@karibu/rules/schemas.js';
 
 const chosenOrNull = z.string().transform((chosen) => chosen || null);
@@ -33,4 +34,12 @@ export function toDayForm({ type, label, startsAt, venue, cardMessage }, timeZon
     venue,
     cardMessage,
   };
+}
+
+/** The start that the form holds, if it has passed and is not the one that `day` has already. */
+export function newStartInThePast({ date, time }, day, timeZone, now) {
+  const stored = splitStart(day?.startsAt, timeZone);
+  if (!date || !time || (date === stored.date && time === stored.time)) return null;
+  const startsAt = instantAt(date, time, timeZone);
+  return Date.parse(startsAt) < now ? startsAt : null;
 }

@@ -1,8 +1,4 @@
 import { mayHaveArrived } from '@karibu/rules/delivery.js';
-import { formatLocal } from '@karibu/rules/local-time.js';
-
-/** "12 Jun, 16:30", by the clocks at the venue. */
-export const momentAt = (instant, { timeZone }) => formatLocal(instant, timeZone, 'd MMM, HH:mm');
 
 /** A day's summary as the parts of a bar, in which `failed` leaves out what may have arrived. */
 export const countsOfSummary = (summary) => ({ ...summary, failed: summary.failed - summary.unknown });

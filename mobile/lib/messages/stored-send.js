@@ -25,10 +25,9 @@ const post = ({ dayId, key, order }) => apiWith({ 'Idempotency-Key': key }).post
 /** Hands a send to the server → the Send. When this throws, the send stays stored, unless it was refused outright. */
 export async function runSend(send) {
   const stored = await readUnfinishedSend(send);
-  if (stored && stored.key !== send.key)
-    throw new Error('An earlier send is not finished. Finish or discard it first.');
+  if (stored && stored.key !== send.key) throw new Error('messages.unfinished.blocks');
   await AsyncStorage.setItem(storageKeyOf(send), JSON.stringify(send)).catch((cause) => {
-    throw new Error('This device could not save the send. Free some space and try again.', { cause });
+    throw new Error('messages.unfinished.notStored', { cause });
   });
   const sent = await post(send).catch(async (error) => {
     if (isFinal(error)) await discardSend(send);

@@ -26,7 +26,7 @@ test('a send is stored with its key before it goes, and forgotten once it is ans
 
 test('after a restart it goes again with the same key and body', async () => {
   const before = cutNetwork();
-  await expect(runSend(sendWithKey('k1'))).rejects.toThrow('could not be reached');
+  await expect(runSend(sendWithKey('k1'))).rejects.toMatchObject({ code: 'unreachable' });
   const after = answerWith(accept);
   await runSend(await readUnfinishedSend(OWNER));
   expect(askedOf(after)).toEqual(askedOf(before));
@@ -35,7 +35,7 @@ test('after a restart it goes again with the same key and body', async () => {
 test('an unfinished send holds back the next on its day, and is hidden from other users', async () => {
   const network = cutNetwork();
   await expect(runSend(sendWithKey('k1'))).rejects.toThrow();
-  await expect(runSend(sendWithKey('k2'))).rejects.toThrow('An earlier send is not finished');
+  await expect(runSend(sendWithKey('k2'))).rejects.toThrow('messages.unfinished.blocks');
   expect(network).toHaveBeenCalledTimes(1);
   expect(await readUnfinishedSend({ ...OWNER, userId: 'u2' })).toBeNull();
   expect(await readUnfinishedSend({ ...OWNER, dayId: 'd2' })).toBeNull();
@@ -44,7 +44,7 @@ test('an unfinished send holds back the next on its day, and is hidden from othe
 test('nothing goes when the phone cannot store the send', async () => {
   const network = answerWith(accept);
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-  await expect(runSend(sendWithKey('k1'))).rejects.toThrow('could not save the send');
+  await expect(runSend(sendWithKey('k1'))).rejects.toThrow('messages.unfinished.notStored');
   expect(network).not.toHaveBeenCalled();
 });
 

@@ -1,20 +1,34 @@
 // A wording is what a send says: `{templateId, text?, language}`.
 import { LIMITS } from '@karibu/rules/limits.js';
+import { inWords } from '@karibu/rules/phrase.js';
 import { costlyCharacters, measureSms, plainSms, smsRoom } from '@karibu/rules/sms-text.js';
 import { charactersOver, createRenderer, wordingProblem } from '@karibu/rules/templates.js';
-import { formatCount } from '@/lib/words';
 
 const CHARACTERS_NAMED = 3;
 
 /** Stands in a sample where there is no guest to write it for. */
-export const ANY_GUEST = { name: 'a guest', cardUrl: '{link}', doorCode: '{code}' };
+export const ANY_GUEST = { name: '{name}', cardUrl: '{link}', doorCode: '{code}' };
 
-/** An order in ready-made words. Each kind of message has a built-in template of its own name. */
-export const readyMade = (kind, { language }, guestIds) => ({ kind, guestIds, templateId: kind, language });
+/** An order in ready-made words. */
+export const readyMade = (templateId, { language }, guestIds) => ({
+  kind: templateId === 'invite' ? 'invite' : 'reminder',
+  guestIds,
+  templateId,
+  language,
+});
 
-/** The SMS that this guest would get at `now`, as the server would write it. */
-export const smsFor = ({ name, cardUrl, doorCode, partySize }, { wording, ...scene }) =>
-  createRenderer({ ...wording, ...scene })({ name, link: cardUrl, code: doorCode, partySize });
+export const wordingOf = ({ templateId, text, language }) => ({ templateId, text: text ?? undefined, language });
+
+/** This guest's SMS, written on the device for a host who is typing or offline. Only the server knows their balance. */
+export const smsFor = ({ name, cardUrl, doorCode, partySize, outdated }, { wording, ...scene }) =>
+  createRenderer({ ...wording, ...scene })({
+    name,
+    link: cardUrl,
+    code: doorCode,
+    partySize,
+    outdated,
+    balance: '{balance}',
+  });
 
 /** The guest whose name leaves the least room, of `guests` by id, or only of those `named`. */
 export function costliestOf(guests, named = [...guests.keys()]) {
@@ -28,25 +42,21 @@ export function costliestOf(guests, named = [...guests.keys()]) {
 }
 
 /** What a text outside the GSM alphabet costs, and which characters are to blame. */
-export function costlyCharactersNote(body) {
+export function costlyCharactersNote(body, t) {
   const costly = costlyCharacters(body.replace(/\p{Default_Ignorable_Code_Point}/gu, '')).slice(0, CHARACTERS_NAMED);
-  return `With ${costly.join(' ')} in it, one SMS holds ${smsRoom('ucs2', 1)} characters in place of ${smsRoom('gsm', 1)}.`;
+  return t('send.costly', { characters: costly.join(' '), room: smsRoom('ucs2', 1), usual: smsRoom('gsm', 1) });
 }
 
-export const shorteningAdvice = ({ templateId }, characters) =>
-  templateId === 'custom'
-    ? `Take out at least ${formatCount(characters)}, and every guest's will fit.`
-    : "Shorten the venue or the hosts' names, or use your own words.";
+export const shorteningAdvice = ({ text }, count, t) => t(text ? 'send.takeOut' : 'send.shortenDetails', { count });
 
 /** Why this wording can go to nobody, or undefined. `costliest` is the guest whom the advice must suit. */
-export function problemOf(costliest, scene) {
-  const { wording, day, now } = scene;
-  const problem = wordingProblem(wording, day, now);
+export function problemOf(costliest, scene, t) {
+  const problem = wordingProblem(scene.wording, scene);
+  if (problem) return inWords(problem.message, t);
   const shortest = smsFor({ ...costliest, name: '' }, scene);
-  if (problem || shortest.fits) return problem?.message;
-  const room = smsRoom(shortest.encoding, LIMITS.smsSegments);
-  const advice = shorteningAdvice(wording, charactersOver(smsFor(costliest, scene)));
-  return `Too long: a message holds at most ${room} characters, with the card link and door code. ${advice}`;
+  if (shortest.fits) return undefined;
+  const advice = shorteningAdvice(scene.wording, charactersOver(smsFor(costliest, scene)), t);
+  return `${t('send.tooLong', { room: smsRoom(shortest.encoding, LIMITS.smsSegments) })} ${advice}`;
 }
 
 /** Puts `placeholder` in place of the selected part of `text`, apart from the words around it → `{text, caret}`. */

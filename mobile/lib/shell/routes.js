@@ -18,7 +18,7 @@ export function startAt(href) {
 /** The dashboard, on this day's tab. */
 export const dashboardPath = (day) => `${eventPath(day.eventId)}?day=${day.id}`;
 
-/** The Send form. `kind` is `invite` or `reminder`, and `when` is a planned send's, or `later` for the host to choose. */
+/** The Send form. `kind` is `invite` or `reminder`, and `when` is a planned send's. */
 export function sendPath(day, kind, { template, audience, when } = {}) {
   const chosen = Object.entries({ kind, template, audience, when: when && JSON.stringify(when) });
   return dayPath(day, `send?${new URLSearchParams(chosen.filter(([, value]) => value))}`);
@@ -26,5 +26,8 @@ export function sendPath(day, kind, { template, audience, when } = {}) {
 
 /** The Send form, changing a planned send. */
 export const changeSendPath = (day, sendId) => dayPath(day, `send?change=${sendId}`);
+
+/** The Send form, saying a send again, corrected, to those who got nothing of it. */
+export const correctSendPath = (day, sendId) => dayPath(day, `send?correct=${sendId}`);
 
 export const progressPath = (day, sendId) => dayPath(day, `progress?send=${sendId}`);

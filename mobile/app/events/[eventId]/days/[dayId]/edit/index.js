@@ -1,28 +1,34 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { DayForm } from '@/components/days/DayForm';
 import { DeleteDayButton } from '@/components/days/DeleteDayButton';
-import { TellGuestsSheet } from '@/components/days/TellGuestsSheet';
-import { useSummary } from '@/hooks/days/useDays';
+import { TellIfOutdated } from '@/components/days/TellGuestsSheet';
+import { MovedPlanSheet } from '@/components/reminders/MovedPlanSheet';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { detailsToTell, hasInvitationsOut } from '@/lib/days/change-of-plan';
+import { useOneSheet } from '@/hooks/messages/useOneSheet';
+import { useSends } from '@/hooks/messages/useSends';
 import { dashboardPath, goBack } from '@/lib/shell/routes';
 
 const EditDayScreen = () => {
+  const { t } = useTranslation();
   const { day } = useWorkspace();
-  const { data: summary } = useSummary(day.id);
-  const [news, setNews] = useState(null);
+  // As the form found it: after a save whose answer was lost, `day` has the change already.
+  const [before] = useState(day);
+  const hasPlan = useSends(day.id).data?.some(({ when, state }) => when && state !== 'cancelled');
+  const { sheet, show } = useOneSheet();
   const leave = () => goBack(dashboardPath(day));
 
-  function askOrLeave(saved, fields) {
-    const details = detailsToTell(fields, saved, Date.now());
-    if (details.length > 0 && summary && hasInvitationsOut(summary)) setNews(details);
-    else leave();
+  function followUp(saved) {
+    const hasMoved = saved.startsAt !== before.startsAt;
+    if (!hasMoved && saved.venue === before.venue) return leave();
+    const showPlan = () => show(<MovedPlanSheet onClose={leave} />);
+    show(<TellIfOutdated days={[saved]} onDone={hasMoved && hasPlan ? showPlan : leave} />);
   }
 
   return (
-    <DayForm title="Edit day" saveLabel="Save day" onSaved={askOrLeave}>
+    <DayForm title={t('days.edit')} saveLabel={t('days.save')} onSaved={followUp}>
       <DeleteDayButton day={day} />
-      {news && <TellGuestsSheet day={day} details={news} onClose={leave} />}
+      {sheet}
     </DayForm>
   );
 };

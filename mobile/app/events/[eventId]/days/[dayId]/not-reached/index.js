@@ -1,55 +1,85 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { FixNumberSheet } from '@/components/messages/FixNumberSheet';
-import { MarkReachedSheet } from '@/components/messages/MarkReachedSheet';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createNearSearch } from '@karibu/rules/name-search.js';
 import { NotReachedList } from '@/components/messages/NotReachedList';
-import { SendSheet, toastQueued } from '@/components/messages/SendSheet';
+import { TickedTroubles } from '@/components/messages/TickedTroubles';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { BETWEEN_SHEETS_MS } from '@/components/ui/Sheet';
-import { useFailures } from '@/hooks/messages/useMessages';
-import { useReachByHand } from '@/hooks/messages/useReachByHand';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { useDayName } from '@/hooks/days/useDayName';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { requestFor } from '@/lib/messages/not-reached';
+import { useSelecting } from '@/hooks/guests/useGuestSelection';
+import { useTroubles } from '@/hooks/messages/useMessages';
+import { useTroubleActions } from '@/hooks/messages/useTroubleActions';
 import { dayPath } from '@/lib/shell/routes';
 
-const NotReachedScreen = () => {
-  const { event, day } = useWorkspace();
-  const query = useFailures(day.id);
-  const byHand = useReachByHand({ event, day });
-  const [fixing, setFixing] = useState(null);
-  const [request, setRequest] = useState(null);
+const NOT_LOADED = [];
 
-  const onRemedy = (row, guestIds, name, note) => setRequest({ ...requestFor(row, guestIds, event), name, note });
-  const offerInvitation = ({ id, name }) => {
-    const remedy = fixing.kind === 'invite' && fixing.remedy === 'resend' ? 'resend' : 'invite';
-    const note = 'The number is saved. The new card has not been sent yet.';
-    setFixing(null);
-    setTimeout(() => onRemedy({ ...fixing, remedy }, [id], name, note), BETWEEN_SHEETS_MS);
-  };
+// All who are shown can be marked or texted at once, so a name that is only near is not shown.
+function useFound(troubles, text) {
+  const search = useMemo(() => createNearSearch(troubles), [troubles]);
+  const query = useDeferredValue(text);
+  return useMemo(() => {
+    const { found, isNear } = search(query);
+    const matches = new Set(isNear ? [] : found);
+    return troubles.filter((row) => matches.has(row));
+  }, [troubles, search, query]);
+}
+
+const NotReachedScreen = () => {
+  const { t } = useTranslation();
+  const { event, day } = useWorkspace();
+  const query = useTroubles(day.id);
+  const troubles = query.data ?? NOT_LOADED;
+  const [text, setText] = useState('');
+  const shown = useFound(troubles, text);
+  // Apart from the guest list's ticks, which may be waiting under this screen.
+  const ticks = useSelecting(`${day.id}/not-reached`);
+  const actions = useTroubleActions(day, troubles);
+  const common = { event, day, ticks, actions };
+
+  const hasAny = troubles.length > 0;
+  const select = ticks.ids
+    ? { label: t('common.done'), onPress: ticks.stop }
+    : { label: t('notReached.select'), onPress: ticks.start };
   const empty = (
-    <EmptyState
-      icon="checkmark-done"
-      title="Nothing to put right"
-      message="A guest shows here when their SMS fails, or has no report after an hour."
-    >
+    <EmptyState icon="checkmark-done" title={t('notReached.empty.title')} message={t('notReached.empty.message')}>
       <Button
-        label="See invitations"
+        label={t('notReached.empty.invitations')}
         variant="secondary"
         onPress={() => router.dismissTo(dayPath(day, 'invitations'))}
       />
     </EmptyState>
   );
   return (
-    <Screen title="Not reached" subtitle={day.label} query={query} scroll={!query.data?.length}>
+    <Screen
+      title={t('notReached.title')}
+      subtitle={useDayName(day)}
+      query={query}
+      scroll={!hasAny}
+      actions={hasAny && <Button variant="quiet" {...select} />}
+      footer={hasAny && ticks.ids && <TickedTroubles {...common} troubles={troubles} shown={shown} />}
+    >
       <QueryState query={query} empty={empty}>
-        {(failures) => <NotReachedList {...{ event, failures, byHand, onRemedy }} onFix={setFixing} />}
+        {() => (
+          <>
+            <View className="border-b border-hairline bg-surface px-gutter py-2.5">
+              <SearchBox
+                label={t('common.search')}
+                placeholder={t('notReached.searchHint')}
+                value={text}
+                onChangeText={setText}
+              />
+            </View>
+            <NotReachedList {...common} troubles={shown} />
+          </>
+        )}
       </QueryState>
-      {fixing && <FixNumberSheet row={fixing} onFixed={offerInvitation} onClose={() => setFixing(null)} />}
-      <SendSheet event={event} day={day} request={request} onSent={toastQueued} onClose={() => setRequest(null)} />
-      <MarkReachedSheet {...byHand.offer} />
+      {actions.sheet}
     </Screen>
   );
 };

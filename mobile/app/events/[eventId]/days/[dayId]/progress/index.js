@@ -1,68 +1,75 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressList } from '@/components/messages/ProgressList';
-import { SendSheet, toastQueued } from '@/components/messages/SendSheet';
+import { ResendSheet } from '@/components/messages/ResendSheet';
+import { StopSheet } from '@/components/messages/StopSheet';
 import { Button } from '@/components/ui/Button';
-import { ConfirmButton } from '@/components/ui/ConfirmSheet';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { useDayName } from '@/hooks/days/useDayName';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { useSend, useStopSend } from '@/hooks/messages/useSends';
+import { useSend } from '@/hooks/messages/useSends';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { sendName } from '@/lib/messages/send-words';
-import { dayPath } from '@/lib/shell/routes';
-import { countOf, formatCount } from '@/lib/words';
+import { correctSendPath, dayPath } from '@/lib/shell/routes';
 
-const Actions = ({ day, send, onResend }) => {
-  const { stoppable, open } = send;
-  const stop = useStopSend(day.id);
-  const button = { small: true, className: 'grow', disabled: !useOnline() };
-  const seeFailures = () => router.push(dayPath(day, 'not-reached'));
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {stoppable > 0 && (
-        <ConfirmButton
-          {...button}
-          destructive
-          label="Stop"
-          title="Stop this send?"
-          message={`${countOf(stoppable, 'guest')} still waiting will not get it. What has left cannot be called back.`}
-          cancelLabel="Keep sending"
-          onConfirm={() => stop.mutateAsync(send)}
-        />
-      )}
-      {open.failed + open.unknown > 0 && (
-        <Button small className="grow" variant="secondary" label="Not reached" onPress={seeFailures} />
-      )}
-      {open.failed > 0 && (
-        <Button {...button} label={`Resend failed (${formatCount(open.failed)})`} onPress={onResend} />
-      )}
-    </View>
-  );
-};
+function buttonsFor({ id, stoppable, open, wasStopped, leftOut, morningSendId }, { day, ask }, t) {
+  const correct = () => router.push(correctSendPath(day, id));
+  const hasOthersLeftOut = !wasStopped && !morningSendId && leftOut > open.failed;
+  return [
+    stoppable > 0 && { label: t('progress.stop.label'), variant: 'danger', onPress: () => ask('stop') },
+    !wasStopped &&
+      open.failed + open.unknown > 0 && {
+        label: t('notReached.title'),
+        variant: 'secondary',
+        onPress: () => router.push(dayPath(day, 'not-reached')),
+      },
+    !wasStopped &&
+      open.failed > 0 && { label: t('progress.resendFailed', { count: open.failed }), onPress: () => ask('resend') },
+    hasOthersLeftOut && {
+      label: t('progress.sendToLeftOut', { count: leftOut }),
+      variant: 'secondary',
+      onPress: correct,
+    },
+    wasStopped &&
+      leftOut > 0 && { label: t('progress.correct', { count: leftOut }), icon: 'create-outline', onPress: correct },
+  ].filter(Boolean);
+}
 
 const ProgressScreen = () => {
+  const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const id = useLocalSearchParams().send;
   const query = useSend(day.id, id);
-  const [request, setRequest] = useState(null);
+  const [question, ask] = useState(null);
+  const [online, dayName] = [useOnline(), useDayName(day)];
   const send = query.data;
   if (!id) return <Redirect href={dayPath(day, 'invitations')} />;
   if (send && !send.queuedAt) return <Redirect href={dayPath(day, 'reminders')} />;
 
-  const hasActions = Boolean(send) && send.stoppable + send.open.failed + send.open.unknown > 0;
+  const buttons = send ? buttonsFor(send, { day, ask }, t) : [];
+  const footer = (
+    <View className="flex-row flex-wrap gap-2">
+      {buttons.map((button) => (
+        <Button key={button.label} small className="max-w-full grow" disabled={!online} {...button} />
+      ))}
+    </View>
+  );
+  const sheet = { day, send, onClose: () => ask(null) };
   return (
     <Screen
-      title="Progress"
-      subtitle={send ? `${sendName(send)} · ${day.label}` : day.label}
+      title={t('progress.title')}
+      subtitle={send ? `${sendName(send, t)} · ${dayName}` : dayName}
       back={dayPath(day, 'invitations')}
       query={query}
       scroll={false}
-      footer={hasActions && <Actions day={day} send={send} onResend={() => setRequest({ resend: send })} />}
+      footer={buttons.length > 0 && footer}
     >
       <QueryState query={query}>{() => <ProgressList event={event} day={day} send={send} />}</QueryState>
-      <SendSheet {...{ event, day, request }} onSent={toastQueued} onClose={() => setRequest(null)} />
+      {question === 'stop' && <StopSheet {...sheet} />}
+      {question === 'resend' && <ResendSheet {...sheet} />}
     </Screen>
   );
 };

@@ -1,26 +1,32 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { isDayOver } from '@karibu/rules/day-hours.js';
 import { ReminderPlan } from '@/components/reminders/ReminderPlan';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { useDayName } from '@/hooks/days/useDayName';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useSends } from '@/hooks/messages/useSends';
+import { useNow } from '@/hooks/ui/useNow';
 import { sendPath } from '@/lib/shell/routes';
 
 const RemindersScreen = () => {
+  const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const query = useSends(day.id);
-  const write = (options) => router.push(sendPath(day, 'reminder', options));
+  const label = t(isDayOver(day, event.timeZone, useNow()) ? 'send.titles.thanks' : 'send.titles.reminder');
   const footer = (
-    <View className="flex-row gap-2.5">
-      <Button label="Plan one" variant="secondary" className="grow" onPress={() => write({ when: 'later' })} />
-      <Button label="Send a reminder" variant="secondary" className="shrink grow" onPress={() => write()} />
-    </View>
+    <Button
+      label={label}
+      icon="create-outline"
+      variant="secondary"
+      onPress={() => router.push(sendPath(day, 'reminder'))}
+    />
   );
   return (
-    <Screen title="Reminders" subtitle={day.label} query={query} footer={footer}>
+    <Screen title={t('reminders.title')} subtitle={useDayName(day)} query={query} footer={footer}>
       <QueryState query={query} skeleton={<CardsSkeleton />}>
         {(sends) => <ReminderPlan event={event} day={day} sends={sends} />}
       </QueryState>

@@ -1,35 +1,35 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { NoGuests } from '@/components/guests/AddGuests';
-import { SendForm } from '@/components/messages/SendForm';
+import { SendForm, titleOf } from '@/components/messages/SendForm';
 import { CardsSkeleton } from '@/components/skeletons/CardsSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { useDayName } from '@/hooks/days/useDayName';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useGuestsById } from '@/hooks/guests/useGuests';
 import { useGuestSelection } from '@/hooks/guests/useGuestSelection';
 import { useSend } from '@/hooks/messages/useSends';
-import { draftAt, draftOf } from '@/lib/messages/draft';
+import { correctionOf, draftAt, draftOf } from '@/lib/messages/draft';
 
-function titleOf({ change, template }, { kind, when }) {
-  if (change) return 'Change reminder';
-  if (template === 'thanks') return 'Thank your guests';
-  return when ? 'Plan a reminder' : { invite: 'Send invitations', reminder: 'Send a reminder' }[kind];
-}
-
-const SendOrChange = ({ params }) => {
+/** A new message, or with `change` a change to that planned send, or with `correct` a correction of that stopped one. */
+const Writing = ({ params }) => {
+  const { t } = useTranslation();
   const { event, day } = useWorkspace();
-  const kind = params.kind === 'reminder' ? 'reminder' : 'invite';
-  const [guests, stored] = [useGuestsById(day.id), useSend(day.id, params.change)];
+  const storedId = params.change ?? params.correct;
+  const [guests, stored] = [useGuestsById(day.id), useSend(day.id, storedId)];
   const selection = useGuestSelection(day.id);
-  const [fresh] = useState(() => draftAt(params, { kind, selection, event, day, now: Date.now() }));
-  const start = params.change ? stored.data && draftOf(stored.data) : fresh;
-  const frame = { title: titleOf(params, fresh), subtitle: day.label };
-  if (start && guests.data && (guests.data.size > 0 || start.when)) {
-    return <SendForm {...{ frame, event, day, start }} guests={guests.data} planned={stored.data} />;
+  const [fresh] = useState(() => draftAt(params, { selection, event, day, now: Date.now() }));
+  const start = storedId ? stored.data && (params.change ? draftOf : correctionOf)(stored.data) : fresh;
+  const subtitle = useDayName(day);
+  // Reminders can be planned before there are guests.
+  if (start && guests.data && (guests.data.size > 0 || start.kind === 'reminder')) {
+    const from = params.change ? { planned: stored.data } : { corrected: stored.data };
+    return <SendForm {...{ subtitle, event, day, start }} {...from} guests={guests.data} />;
   }
   return (
-    <Screen {...frame}>
+    <Screen title={titleOf({ planned: params.change, corrected: params.correct }, fresh, t)} subtitle={subtitle}>
       <QueryState query={start ? guests : stored} skeleton={<CardsSkeleton cards={2} />}>
         {() => <NoGuests day={day} />}
       </QueryState>
@@ -39,7 +39,7 @@ const SendOrChange = ({ params }) => {
 
 const SendScreen = () => {
   const params = useLocalSearchParams();
-  return <SendOrChange key={JSON.stringify(params)} params={params} />;
+  return <Writing key={JSON.stringify(params)} params={params} />;
 };
 
 export default SendScreen;
