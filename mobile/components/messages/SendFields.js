@@ -6,7 +6,7 @@ import { PlannedTwice } from '@/components/reminders/PlannedTwice';
 import { RowGroup } from '@/components/ui/ListRow';
 import { LANGUAGES } from '@/constants/languages';
 import { useNow } from '@/hooks/ui/useNow';
-import { morningAfter } from '@/lib/messages/draft';
+import { morningAfter, withTemplate } from '@/lib/messages/draft';
 import { dayStartOf } from '@/lib/reminders/timeline';
 import { clockWords } from '@/lib/reminders/when';
 import { AudienceLine } from './AudienceLine';
@@ -48,7 +48,7 @@ export const SendFields = ({ event, day, planned, corrected, send }) => {
           label={t('send.message')}
           options={TEMPLATE_IDS[draft.kind].map((value) => ({ value, label: t(`messages.names.${value}`) }))}
           value={draft.templateId}
-          onChange={(templateId) => change({ templateId })}
+          onChange={(templateId) => change(withTemplate(draft, templateId))}
         />
         <AudienceLine {...{ day, corrected }} {...send} />
         {isReminder && <WhenLine {...{ event, day, planned }} {...send} />}

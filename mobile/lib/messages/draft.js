@@ -67,6 +67,12 @@ export function completed(draft) {
   };
 }
 
+/** The change that gives a completed draft another text. Own words in place of one with a purpose keep its audience. */
+export const withTemplate = (draft, templateId) =>
+  templateId === 'custom' && draft.templateId !== 'reminder'
+    ? { templateId, audience: draft.audience }
+    : { templateId };
+
 /** A completed draft as the server takes it. */
 export const orderOf = ({ kind, templateId, text, language, audience, guestIds, narrowedBy, when, replaces }) => ({
   kind,
