@@ -25,6 +25,9 @@ const REPLACED_BY = {
   bus: ['bus'],
   pledge: ['pledge'],
 };
+const dateIn = (text) => Number(/(\d) Jun/.exec(text)[1]);
+// The day starts at 16:00, and so is over at 06:00 the next morning.
+const overAt = (dateInJune) => Date.UTC(2027, 5, dateInJune + 1, 3);
 const venueDate = new Intl.DateTimeFormat('en', { timeZone: 'Africa/Dar_es_Salaam' });
 
 let karibu;
@@ -43,9 +46,10 @@ function groupsOf(messages, keyOf) {
 function assertNobodyIsTextedTooOften({ given, said, queued }) {
   assert.equal(new Set(given.map((sms) => sms.id)).size, given.length, 'a message went out twice');
   const mayHaveArrived = ({ id }) => !said.get(id)?.some((result) => CERTAIN_FAILURES.includes(result));
-  const arrived = given.filter(mayHaveArrived).map(({ id }) => queued.get(id));
+  const arrived = given.filter(mayHaveArrived).map(({ id, leftAt }) => ({ ...queued.get(id), leftAt }));
+  const dateOf = ({ kind, createdAt, leftAt }) => venueDate.format(kind === 'invite' ? createdAt : leftAt);
 
-  for (const [key, texts] of groupsOf(arrived, (m) => `${m.kind} to ${m.phone} on ${venueDate.format(m.createdAt)}`)) {
+  for (const [key, texts] of groupsOf(arrived, (m) => `${m.kind} to ${m.phone} on ${dateOf(m)}`)) {
     const limit = texts[0].kind === 'invite' ? LIMITS.invitesPerDay : LIMITS.remindersPerDay;
     assert.ok(texts.length <= limit, `${key} passed the limit`);
   }
@@ -58,40 +62,47 @@ function assertNobodyIsTextedTooOften({ given, said, queued }) {
   }
 }
 
+/** A ready-made reminder may have been written as a change of plan, and then counts as one. */
+const wordingOf = (send, text) =>
+  send.wording === 'reminder' && text.startsWith(OPENINGS.update) ? 'update' : send.wording;
+
 function assertWordsWereMeant({ given, queued, sends, cards }) {
-  for (const { id, to, text, trueDates } of given) {
+  for (const { id, to, text, trueDates, hasMoved } of given) {
     const { sendId, guestId, phone } = queued.get(id);
-    const { wording, guestIds } = sends.get(sendId);
+    const { guestIds, wording: asked } = sends.get(sendId);
+    const wording = hasMoved ? wordingOf(sends.get(sendId), text) : asked;
     assert.ok(text.startsWith(OPENINGS[wording]), `"${text}" is not the send's ${wording}`);
     assert.ok(to === phone && (!guestIds || guestIds.includes(guestId)), `"${text}" went to a guest who was not named`);
-    assert.ok(
-      trueDates.includes(Number(/(\d) Jun/.exec(text)[1])),
-      `"${text}" left when the day was ${trueDates} June`,
-    );
+    assert.ok(trueDates.includes(dateIn(text)), `"${text}" left when the day was ${trueDates} June`);
     const [link] = /http\S+/.exec(text) ?? [];
     if (link) assert.equal(cards.get(link), guestId, "a guest was sent someone else's card");
   }
 }
 
-function assertOutcomeIsTrue({ id, outcome }, { given, said }) {
+function assertOutcomeIsTrue({ id, outcome, error }, { given, said }) {
   const wasGiven = given.some((sms) => sms.id === id);
   const told = (said.get(id) ?? []).map((result) => RESULTS[result].outcome);
-  const possible = wasGiven ? ['unknown', ...told] : ['unknown', 'unreachable', 'cancelled'];
+  const waitedForLink = error === 'not_passed_on' && [...said.values()].flat().includes('held');
+  const possible = wasGiven
+    ? ['unknown', ...told]
+    : ['unknown', 'unreachable', waitedForLink ? 'rejected' : 'cancelled'];
   assert.ok(possible.includes(outcome) && outcome !== 'held', `${outcome} is not one of ${possible}`);
 }
 
 /** The reasons, by the world's own account, for which this guest no longer needs the words of `send`. */
-function reasonsToClose(send, guest, { messages, sends, isReached }) {
+function reasonsToClose(send, guest, { messages, sends, dates, now, isReached }) {
   const theirs = messages.filter(({ guestId }) => guestId === guest.id);
   const tries = theirs.filter(({ sendId, error }) => sendId === send.id && error !== 'stopped');
   if (tries.length === 0) return send.isStopped ? ['stopped'] : [];
   const failure = tries.findLast(({ outcome }) => outcome === 'unknown') ?? tries.at(-1);
   const later = theirs.slice(theirs.indexOf(failure)).filter((m) => m.sendId !== send.id && m.outcome !== 'cancelled');
+  const wordingIn = ({ sendId, body }) => wordingOf(sends.get(sendId), body);
   const holds = {
     marked: guest.markedAt > failure.createdAt,
     checked_in: guest.arrivedAt > (send.filter === 'not_arrived' ? 0 : failure.createdAt),
     reached: send.kind === 'invite' && isReached,
-    replaced: later.some(({ sendId }) => REPLACED_BY[send.wording].includes(sends.get(sendId).wording)),
+    replaced: later.some((message) => REPLACED_BY[wordingIn(failure)].includes(wordingIn(message))),
+    day_over: now >= overAt(dates[0]) && failure.createdAt < overAt(Math.max(dates[0], dateIn(failure.body))),
   };
   return Object.keys(holds).filter((reason) => holds[reason]);
 }
@@ -104,7 +115,7 @@ async function assertEveryFailureIsOpenOrExplained(world) {
     const failed = (await host.ok.get(`/sends/${send.id}`)).guests.filter(({ status }) => status === 'failed');
     for (const { guestId, closedBy, ...row } of failed) {
       const [guest, { reached }] = [guests, listed].map((list) => list.find(({ id }) => id === guestId));
-      const [reason = null] = reasonsToClose(send, guest, { messages, sends, isReached: Boolean(reached) });
+      const [reason = null] = reasonsToClose(send, guest, { ...world, messages, isReached: Boolean(reached) });
       assert.deepEqual([row.open, closedBy], [!reason, reason], `a failure of ${send.wording}`);
       if (row.open) open.push(`${send.id} ${guestId}`);
       seen.add(closedBy ?? 'open');
@@ -169,7 +180,7 @@ const INVITE_EVERYONE = [
 // What the usual seed must come to, or the runs would prove little.
 const STATES_WORTH_SEEING =
   `reminder_limit may_have_arrived already_resent already_reached unknown unreachable cancelled
-  delivered open stopped marked checked_in replaced fired too_late day_moved`.split(/\s+/);
+  delivered open stopped marked checked_in replaced day_over fired too_late day_moved`.split(/\s+/);
 
 test('whatever hosts, gateway, clock and crashes do, guests get the right words, once, or their hosts are told', async () => {
   const seen = new Set();

@@ -72,6 +72,7 @@ function hostSteps(world, hosts) {
       world.cards.set(guests[index].cardUrl, guests[index].id);
     },
     async moveDay(host, dateInJune) {
+      world.hasMoved ||= dateInJune !== world.dates.at(-1);
       world.dates.push(dateInJune);
       await hosts[host].ok.patch(`/days/${day.id}`, { startsAt: `2027-06-0${dateInJune}T13:00:00Z` });
     },
@@ -111,7 +112,7 @@ function machineSteps(world, karibu) {
     },
     async restart() {
       await world.outbox?.kill();
-      const take = (sms) => given.push(Object.assign(sms, { trueDates: [...world.dates] }));
+      const take = (sms) => given.push(Object.assign(sms, { trueDates: [...world.dates], hasMoved: world.hasMoved }));
       world.outbox = startMortalOutbox(karibu.db, take, karibu.app.settings);
     },
     databaseFault: (when) => world.outbox.failNext(when),
@@ -163,6 +164,7 @@ export async function startWorld(karibu) {
     cards: new Map(guests.map(({ cardUrl, id }) => [cardUrl, id])),
     // The day's date in June; while a move is under way, the old one too.
     dates: [4],
+    hasMoved: false,
     seen: new Set(),
     messages: () => karibu.db.rows('select * from messages where day_id = $1 order by position', [day.id]),
     async enterQueued({ isNamed = false } = {}) {
@@ -175,6 +177,8 @@ export async function startWorld(karibu) {
       await steps[name](...args);
       await world.outbox.rest();
       world.dates = world.dates.slice(-1);
+      world.now = await karibu.db.value('select clock()');
+      for (const sms of world.given) sms.leftAt ??= world.now;
       assert.ok(world.outbox.unanswered.length <= 8, 'more than 8 at the gateway');
     },
     /** Lets everything that is planned or queued come to its end. */
