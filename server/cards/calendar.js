@@ -1,4 +1,5 @@
 import ical from 'ical-generator';
+import { Refusal } from '../refusal.js';
 import { invitationOf } from './invitation.js';
 import { WORDS } from './words.js';
 
@@ -8,9 +9,11 @@ const ALARM_SECONDS_BEFORE = 3 * 3_600;
 
 /** The card's day as an iCalendar file. Added again after a change, it replaces the entry that the guest has. */
 export function calendarFile(card, { language, link }) {
+  const day = JSON.parse(card.dayJson);
+  if (!day.startsAt) throw new Refusal(404, 'not_found', 'server.cards.noCalendar');
   const words = WORDS[language];
-  const { title, dayName, venue, message, contact } = invitationOf(card, language);
-  const start = new Date(card.startsAt);
+  const { title, dayName, venue, message, contact } = invitationOf(day, language);
+  const start = new Date(day.startsAt);
   const paragraphs = [
     [card.name, words.admits(card.partySize), `${words.doorCode}: ${card.doorCode}`].join('\n'),
     words.yourCard(link),

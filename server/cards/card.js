@@ -1,6 +1,6 @@
 // A guest has no account: the key in their link is what opens these queries, past row-level security.
 import { cancelUnwanted } from '../messages/leaving.js';
-import { INVITATION_COLUMNS } from './invitation.js';
+import { DAY_AS_JSON } from './invitation.js';
 
 // A guest is most likely to have come from an SMS that may have arrived, so those count first.
 const LANGUAGE_LAST_SENT = `(
@@ -18,8 +18,8 @@ export const findCard = (db, key) =>
   db.row(
     `select g.id, g.event_id, g.day_id, g.card_key, g.name, g.phone, g.party_size, g.qr_token, g.door_code,
        g.coming_count, g.not_coming_at is not null as is_not_coming, g.checked_in_at is not null as has_arrived,
-       ${STOPPED_BY} as stopped_by, ${INVITATION_COLUMNS}, d.revision, g.revision as guest_revision,
-       e.country, clock() as now, coalesce(${LANGUAGE_LAST_SENT}, e.language) as language,
+       ${STOPPED_BY} as stopped_by, ${DAY_AS_JSON} as day_json, d.revision, g.revision as guest_revision,
+       clock() as now, coalesce(${LANGUAGE_LAST_SENT}, e.language) as language,
        (select key from card_images where event_id = e.id) as image_key
      from guests g join days d on d.id = g.day_id join events e on e.id = g.event_id
      where g.card_key = $1 and e.deleted_at is null`,

@@ -14,18 +14,17 @@ function workOut(day, language) {
     invitation,
     venueParts: linkedParts(invitation.venue, day.country),
     messageParts: linkedParts(invitation.message, day.country),
+    isWedding: day.type === 'wedding',
     overAt: overAt(day, day.timeZone),
   };
 }
 
-/** The part of a card's page that its day decides → `{invitation, venueParts, messageParts, overAt}`. */
-export function dayPartOf(card, language) {
-  const { type, label, startsAt, venue, cardMessage, title, hostNames, timeZone, contactPhone, country } = card;
-  const day = { type, label, startsAt, venue, cardMessage, title, hostNames, timeZone, contactPhone, country };
-  const key = language + JSON.stringify(day);
+/** The part of a card's page that its day decides. */
+export function dayPartOf({ dayJson }, language) {
+  const key = language + dayJson;
   if (!remembered.has(key)) {
     if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-    remembered.set(key, workOut(day, language));
+    remembered.set(key, workOut(JSON.parse(dayJson), language));
   }
   return remembered.get(key);
 }

@@ -45,7 +45,7 @@ function answerOf({ comingCount, isNotComing }) {
 export function cardPage(card, { publicUrl, basePath, cardPath, chosenLanguage, isPreview }) {
   const language = chosenLanguage ?? card.language;
   const other = Object.keys(WORDS).find((code) => code !== language);
-  const { invitation, venueParts, messageParts, overAt } = dayPartOf(card, language);
+  const { invitation, venueParts, messageParts, isWedding, overAt } = dayPartOf(card, language);
   const isOver = new Date(card.now) >= overAt;
   const query = `${languageQuery(chosenLanguage)}${chosenLanguage ? '&' : '?'}shown=${stampOf(card)}`;
   return views.render('@card', {
@@ -71,10 +71,11 @@ export function cardPage(card, { publicUrl, basePath, cardPath, chosenLanguage, 
     typeSize: typeSizeFor(invitation, card),
     venueParts,
     messageParts,
+    isWedding,
     qrImage: qrImage(qrPayload(card)),
     answer: answerOf(card),
     asksAnswer: !isPreview && !card.hasArrived && !isOver,
-    offersCalendar: Boolean(card.startsAt) && !isOver,
+    offersCalendar: Boolean(invitation.date) && !isOver,
   });
 }
 

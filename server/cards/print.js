@@ -1,6 +1,6 @@
 import { qrPayload } from '../../rules/qr-payload.js';
 import { Refusal } from '../refusal.js';
-import { INVITATION_COLUMNS, invitationOf } from './invitation.js';
+import { DAY_AS_JSON, invitationOf } from './invitation.js';
 import { inFewLines, typeSizeFor } from './print-fit.js';
 import { qrImage } from './qr-image.js';
 import { views } from './views.js';
@@ -11,8 +11,8 @@ const CARDS_IN_A_ROW = 2;
 /** The day, and these guests of it in the order given, each once. One who is not on its list is a 404. */
 export async function readCardsToPrint(tx, dayId, guestIds) {
   const wanted = [...new Set(guestIds)];
-  const day = await tx.row(
-    `select ${INVITATION_COLUMNS}, e.language from days d join events e on e.id = d.event_id where d.id = $1`,
+  const { dayJson, language } = await tx.row(
+    `select ${DAY_AS_JSON} as day_json, e.language from days d join events e on e.id = d.event_id where d.id = $1`,
     [dayId],
   );
   const guests = await tx.rows(
@@ -21,12 +21,11 @@ export async function readCardsToPrint(tx, dayId, guestIds) {
     [dayId, wanted],
   );
   if (guests.length < wanted.length) throw new Refusal(404, 'not_found', 'server.cards.print.notListed');
-  return { day, guests };
+  return { day: JSON.parse(dayJson), language, guests };
 }
 
 /** A page of HTML that needs nothing else, with four cards to each A4 sheet. */
-export function printedCards({ day, guests }) {
-  const { language } = day;
+export function printedCards({ day, language, guests }) {
   const words = WORDS[language];
   const { message, ...rest } = invitationOf(day, language);
   const invitation = { ...rest, message: inFewLines(message) };

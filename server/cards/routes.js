@@ -129,7 +129,6 @@ async function cardRoutes(app) {
     { schema: { summary: "Download a card's day as a calendar event", params, querystring } },
     async (request, reply) => {
       const card = await cardOf(request);
-      if (!card.startsAt) throw new Refusal(404, 'not_found', 'server.cards.noCalendar');
       const view = { language: request.query.lang ?? card.language, link: cardLinkOf(card, settings) };
       return sendFile(reply, 'text/calendar; charset=utf-8', 'karibu.ics', calendarFile(card, view));
     },
