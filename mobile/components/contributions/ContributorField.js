@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createSearch } from '@karibu/rules/name-search.js';
@@ -14,8 +14,9 @@ const MOST_SUGGESTIONS = 3;
 /** Who gave: any name, or one of `guests`, who are suggested as the name is typed. */
 export const ContributorField = ({ form: { control, setValue }, guests }) => {
   const { t } = useTranslation();
-  const { field: guestId, fieldState } = useController({ control, name: 'guestId' });
+  const { field: guestId } = useController({ control, name: 'guestId' });
   const name = useWatch({ control, name: 'contributorName' });
+  const { errors } = useFormState({ control });
   const search = useMemo(() => createSearch(guests ?? []), [guests]);
 
   function link(guest) {
@@ -25,7 +26,7 @@ export const ContributorField = ({ form: { control, setValue }, guests }) => {
 
   if (guestId.value) {
     return (
-      <Field label={t('contributions.form.from')} error={fieldState.error?.message}>
+      <Field label={t('contributions.form.from')} error={(errors.guestId ?? errors.contributorName)?.message}>
         <RowGroup>
           <ListRow
             icon="person-circle"
