@@ -1,18 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  assertAccessible,
-  confirm,
-  dayScreen,
-  fill,
-  needsBrowser,
-  see,
-  seeButton,
-  seeNo,
-  tap,
-} from '../support/browser.js';
+import { assertAccessible, confirm, dayScreen, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
 import { sharedServer } from '../support/host.js';
 import { loseNextAnswer } from '../support/lost-answer.js';
+import { sendAndSettle } from '../support/wedding.js';
 
 const host = sharedServer();
 const seeTotal = (page, total) => see(page.getByRole('group', { name: 'Total' }), new RegExp(`^TZS ${total}$`));
@@ -98,7 +89,8 @@ async function withPledge(t) {
 }
 
 test('a pledge takes its payments from its row, and keeps them when it is deleted', needsBrowser, async (t) => {
-  const { open, day } = await withPledge(t);
+  const { open, owner, day } = await withPledge(t);
+  await sendAndSettle(owner, day, 'invite', 'not_sent');
   const page = await open(dayScreen(day, 'contributions'));
   await tap(page, 'Add payment: Asha Mushi');
   await fill(page, 'Amount', '60,000');
@@ -106,8 +98,10 @@ test('a pledge takes its payments from its row, and keeps them when it is delete
   await see(page, 'Still owed TZS 40,000');
   await see(page, /^Received\s*TZS 60,000$/);
   await seeTotal(page, '100,000');
-  await seeButton(page, 'Remind those who owe');
   await assertAccessible(page);
+  await tap(page, 'Remind those who owe');
+  await see(page, /Asha Mushi.*TZS 40,000/);
+  await tap(page, 'Back');
 
   await tap(page, 'Add payment: Asha Mushi');
   await save(page);
