@@ -44,6 +44,7 @@ test('with the camera refused, names still find every guest', needsBrowser, asyn
   }
   await assertAccessible(page);
   await checkIn(page, guests[2], () => rows.click());
+  assert.equal(await page.getByRole('searchbox').inputValue(), '');
 
   await page.getByRole('searchbox').fill('Mr Juma');
   await see(page, 'No exact match. The nearest names:');
@@ -81,7 +82,7 @@ test('the keypad stays up from guest to guest, and takes a hardware keyboard too
   assert.ok(card.y + card.height <= place.y, 'the card covers no key');
   await assertAccessible(page);
   await press('7');
-  await see(page, 'Check in or close first');
+  await see(page, 'Next code: 7•••••');
   await tap(page, 'Check in');
   await see(resultCard(page), /^Checked in/);
 
@@ -152,5 +153,32 @@ test('a host admits people without a card, from a red result and from Name, offl
   await seeResult(page, 'green', 'Checked in, will sync', 'Bibi Zuhura');
   await page.context().setOffline(false);
   await seeNo(page, '1 check-in waiting');
+  await see(page, '3 of 7 people');
   await eventually(async () => assert.equal((await owner.ok.get(`/days/${day.id}/summary`)).walkIns, 3));
+});
+
+test('a host checks in the guest of a replaced card, and admits their spouse in one tap', needsBrowser, async (t) => {
+  const { day, guests, owner } = await prepareWedding(venue.server);
+  await owner.ok.post(`/guests/${guests[0].id}/card`);
+  const page = await openAs(t, venue, owner, { path: dayScreen(day, 'door'), viewport: SMALL_PHONE });
+  await see(page, /^Ready offline/);
+  await typeCode(page, guests[0]);
+  await seeResult(page, 'red', 'This card was replaced', guests[0].name);
+  await tap(page, 'Check this guest in');
+  await seeResult(page, 'pale green', /^Checked in$/);
+  await tap(page, 'Admit 1 extra');
+  await seeResult(page, 'pale green', /^Checked in$/, `With ${guests[0].name}`);
+  const { checkedIn, walkIns, extraPeople } = await owner.ok.get(`/days/${day.id}/summary`);
+  assert.deepEqual([checkedIn, walkIns, extraPeople], [1, 1, 0]);
+});
+
+test('a guest with no phone is found by code and by name as any other', needsBrowser, async (t) => {
+  const elders = ['Mzee Kimaro', 'Bibi Zuhura'].map((name) => ({ name, phone: null }));
+  const { guests, scanner } = await prepareWedding(venue.server, elders);
+  const page = await openAs(t, venue, scanner);
+  await checkIn(page, guests[0], typeCode);
+  await tap(page, 'Name', 'tab');
+  await page.getByRole('searchbox').fill('zuhura');
+  await checkIn(page, guests[1], () => tap(page, /^Bibi Zuhura/));
+  await see(page, '2 of 2 guests in');
 });

@@ -97,12 +97,60 @@ test("codes are read whatever the browser's own decoder and permissions do", nee
   await checkIn(page, guests[2]);
 });
 
-test('from an empty cache to a green result and "Ready offline" is at most 800 KB', needsBrowser, async (t) => {
+/** In the page: a phone with a front camera and three rear ones, of which the second will not start. */
+function manyCameras() {
+  if (location.href === 'about:blank') return;
+  const { getUserMedia } = navigator.mediaDevices;
+  const labels = {
+    selfie: 'camera2 1, facing front',
+    wide: 'camera2 2, facing back',
+    depth: '',
+    main: 'camera2 0, facing back',
+  };
+  navigator.mediaDevices.enumerateDevices = async () =>
+    Object.entries(labels).map(([deviceId, label]) => ({ kind: 'videoinput', deviceId, label }));
+  navigator.mediaDevices.getUserMedia = async ({ video }) => {
+    const deviceId = video.deviceId?.exact ?? 'wide';
+    if (deviceId === 'depth') throw new DOMException('No picture', 'NotReadableError');
+    const stream = await getUserMedia();
+    stream.getVideoTracks()[0].getSettings = () => ({ deviceId });
+    return stream;
+  };
+}
+
+test(
+  'a button steps through the rear cameras, past one that fails, and the choice is kept',
+  needsBrowser,
+  async (t) => {
+    const { guests, scanner } = await prepareWedding(venue.server);
+    const page = await openGate(t, venue, scanner, { scripts: [manyCameras] });
+    const running = () =>
+      page.evaluate(() =>
+        window.camera.tracks
+          .filter(({ readyState }) => readyState === 'live')
+          .map((track) => track.getSettings().deviceId),
+      );
+    const seeCamera = (id) => eventually(async () => assert.deepEqual(await running(), [id]));
+    for (const [number, id] of [
+      [2, 'wide'],
+      [3, 'main'],
+    ]) {
+      await tap(page, 'Change camera');
+      await see(page, `Camera ${number} of 3`);
+      await seeCamera(id);
+    }
+    await page.reload();
+    await seeCamera('main');
+    await checkIn(page, guests[0]);
+  },
+);
+
+test('from an empty cache to a green result and "Ready offline" is at most 700 KB', needsBrowser, async (t) => {
   const { phone, camera } = await prepareFirstScan(venue);
   const link = await metered(venue.server);
   t.after(link.stop);
   const page = await openApp(t, link, { camera, serviceWorkers: 'allow' });
   await scanFirstCard(page, phone);
   await see(page, 'Ready offline, 600 guests');
-  assert.ok(link.bytes() <= 800_000, `${link.bytes()} bytes`);
+  assert.ok(link.bytes() <= 700_000, `${link.bytes()} bytes`);
 });

@@ -11,8 +11,9 @@ import {
   seeNo,
   tap,
 } from '../support/browser.js';
-import { checkIn, openAs, prepareWedding, savedForOffline, seeResult, typeCode } from '../support/gate.js';
+import { checkIn, openAs, prepareWedding, savedForOffline, seeResult, setHidden, typeCode } from '../support/gate.js';
 import { startInProcess } from '../support/in-process.js';
+import { eventually } from '../support/waiting.js';
 import { sendAndSettle } from '../support/wedding.js';
 
 // In this process, so that a test can put back the time at which a gate was heard.
@@ -60,7 +61,7 @@ test(
     await typeCode(gate, guests[1]);
     await seeResult(gate, 'red', 'This card was replaced');
     await tap(page, 'Back');
-    await row(page, /This card had been replaced.*Refused/)
+    await row(page, /This card had been replaced.*Turned away/)
       .first()
       .waitFor();
   },
@@ -110,21 +111,23 @@ test('the door log has totals, reasons and a search, and takes a walk-in back', 
   await admit(scanner, guests[2], { count: 3, scannedAt: new Date(Date.now() - 600_000).toISOString() });
   await owner.ok.post(`/days/${day.id}/walk-ins`, { opId: 'band', name: 'The band', count: 5 });
   const page = await openAs(t, venue, owner, { path: dayScreen(day, 'door-log') });
-  for (const total of ['1 of 3', '4 of 7', '9 inside in all']) await see(page, total);
+  await see(page, '11 of 7 people inside');
+  await see(page, '1 of 3 cards · 5 people with no card · 2 people on a used or old card');
   await assertAccessible(page);
 
-  await tap(page, 'Refused, 1', 'radio');
+  await tap(page, 'Turned away, 1', 'radio');
   await row(page, /Asha.*that check-in had been undone/).waitFor();
-  await tap(page, 'Duplicates, 1', 'radio');
-  await row(page, /Wanjirũ.*3 people.*Only 1 counted.*Synced at.*Duplicate/).waitFor();
+  await tap(page, 'Let in twice, 2', 'radio');
+  await row(page, /Wanjirũ.*3 people.*room for 1 · 2 counted apart.*Synced at.*Let in twice/).waitFor();
 
   await page.getByRole('searchbox').fill('wanjiru');
-  await tap(page, 'All, 2', 'radio');
+  await tap(page, 'All, 6', 'radio');
   await seeNo(page, 'The band');
   await page.getByRole('searchbox').fill('band');
   await row(page, /The band.*5 people.*No card/).click();
   await confirm(page, 'Undo admission');
   await see(page, /^Undone$/);
+  await tap(page, 'No card, 0', 'radio');
   assert.equal(await row(page, /The band/).count(), 0);
   assert.equal((await owner.ok.get(`/days/${day.id}/summary`)).walkIns, 0);
 });
@@ -136,8 +139,8 @@ test('hosts see a silent gate, and are warned before they remind, move, remove o
   await owner.ok.post(`/events/${event.id}/members`, { phone: '0712300001', role: 'scanner', dayIds: [day.id] });
   for (const gate of [silent, heard]) await gate.ok.get(`/days/${day.id}/scan-roster`);
   const lastHeard = (gate, interval) =>
-    venue.server.db.run('update gates set last_seen_at = clock() + $2::interval where user_id = $1', [
-      gate.user.id,
+    venue.server.db.run('update gates set last_seen_at = clock() + $2::interval where member_id = $1', [
+      gate.member.id,
       interval,
     ]);
   await lastHeard(silent, '-61 seconds');
@@ -175,9 +178,58 @@ test('hosts see a silent gate, and are warned before they remind, move, remove o
   await tap(page, 'Remove from team');
   await see(page.getByRole('dialog'), warning);
 
+  await page.goto(`/app/events/${event.id}`);
+  await tap(page, 'Dismiss the alarm about Pendo');
+  await see(page, /^PendoLast heard at .*Not at the door$/);
+
   await page.goto(`/app/events/${event.id}/edit`);
   await tap(page, 'Delete event');
   await see(page.getByRole('dialog'), /waiting on 2 phones\. They are counted only if you restore the event/);
+});
+
+test('the gate, the dashboard and the log show one head count, and the log leads', needsBrowser, async (t) => {
+  const { event, day, guests, owner, scanner, addScanner } = await prepareWedding(venue.server);
+  await owner.ok.patch(`/days/${day.id}`, { startsAt: new Date().toISOString() });
+  for (const name of ['Pendo', 'Baraka', 'Eli'])
+    await (await addScanner({ name })).ok.get(`/days/${day.id}/scan-roster`);
+  await venue.server.db.run("update gates set last_seen_at = clock() - interval '2 minutes'");
+  const gate = await openAs(t, venue, scanner);
+  await see(gate, '0 of 7 people');
+  await owner.ok.patch(`/guests/${guests[0].id}`, { notComing: true });
+  for (let twice = 0; twice < 2; twice += 1) await admit(owner, guests[1]);
+  await owner.ok.post(`/days/${day.id}/walk-ins`, { opId: 'driver', name: 'Driver', count: 1 });
+  await see(gate, '5 of 6 people');
+
+  const page = await openAs(t, venue, owner, { path: `/events/${event.id}`, viewport: { width: 320, height: 568 } });
+  await see(page, '5 of 6 people');
+  await page.goto(`/app${dayScreen(day, 'door-log')}`);
+  await see(page, '5 of 6 people');
+  await see(page, 'Silent: Pendo, Baraka and Eli');
+  const [line, foot] = await Promise.all(
+    [page.getByText('Driver'), row(page, 'Print list')].map((each) => each.boundingBox()),
+  );
+  assert.ok(line.y + line.height < foot.y, 'the newest line is in view');
+  await tap(page, /Silent: /);
+  await tap(page.getByRole('dialog'), 'Dismiss the alarm about Eli');
+  await see(page, 'Silent: Pendo and Baraka');
+});
+
+test('a phone that leaves the door, in any way, raises no alarm', needsBrowser, async (t) => {
+  const { day, owner, scanner } = await prepareWedding(venue.server);
+  await owner.ok.patch(`/days/${day.id}`, { startsAt: new Date().toISOString() });
+  const page = await openAs(t, venue, scanner);
+  const seeState = (state) =>
+    eventually(async () => assert.equal((await owner.ok.get(`/days/${day.id}/gates`))[0].state, state));
+  for (const [leave, comeBack] of [
+    [() => tap(page, 'Menu'), () => tap(page, 'Back')],
+    [() => setHidden(page, true), () => setHidden(page, false)],
+    [() => page.goto('about:blank'), () => null],
+  ]) {
+    await seeState('at_door');
+    await leave();
+    await seeState('away');
+    await comeBack();
+  }
 });
 
 test('a host who has the guest list open and goes offline finds the door ready', needsBrowser, async (t) => {
@@ -198,7 +250,11 @@ test('a host who has the guest list open and goes offline finds the door ready',
 
 test('the printed list is alphabetical, holds no phone, and keeps names as text', needsBrowser, async (t) => {
   const names = ['Zawadi', '<img src=x> & "Sons"', 'émile', 'Asha', 'Frank'];
-  const rows = names.map((name, index) => ({ name, phone: `+25571200000${index}`, partySize: index + 1 }));
+  const rows = names.map((name, index) => ({
+    name,
+    phone: index ? `+25571200000${index}` : null,
+    partySize: index + 1,
+  }));
   const { event, day, guests, owner } = await prepareWedding(venue.server, rows);
   const page = await openAs(t, venue, owner, { path: `/events/${event.id}/days/${day.id}/door-log` });
   await page.addInitScript(() => (window.print = () => (window.top.printed = document)));

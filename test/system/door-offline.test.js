@@ -1,7 +1,7 @@
 // Scanner home when the network, the phone or the sign-in lets it down.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, fill, needsBrowser, see, seeNo, tap } from '../support/browser.js';
+import { assertAccessible, dayScreen, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
 import { holdUp } from '../support/camera.js';
 import {
   checkIn,
@@ -121,8 +121,8 @@ test(
     assert.equal((await owner.ok.get(`/days/${day.id}/door-log`)).at(-2).reason, 'card_replaced');
     await page.reload();
     await tap(page, /3 check-ins to look at/);
-    await see(page.getByRole('dialog'), 'was not recorded. They are no longer on the list');
-    await see(page.getByRole('dialog'), 'This card has been replaced');
+    await see(page.getByRole('dialog'), /^They are no longer on the list. Your check-in at .* was not recorded.$/);
+    await see(page.getByRole('dialog'), 'This card has been replaced by a new one. 2 are counted apart');
     await assertAccessible(page);
     await tap(page, `Dismiss the notice about ${deleted.name}`);
     await page.reload();
@@ -178,6 +178,8 @@ test('a check-in that the server saved as the app was killed is replayed with no
   await first.route(CHECK_IN, (route) => void route.fetch().catch(() => {}));
   await checkIn(first, guests[0], typeCode);
   await seeArrived(stored, [1, 0, 0]);
+  await first.waitForResponse(/scan-roster/);
+  await see(first, '1 of 7 people');
 
   const replayed = first.context().waitForEvent('response', (response) => response.url().endsWith('/checkin'));
   const page = await restart(first);
@@ -307,7 +309,7 @@ test(
 );
 
 test(
-  'two gates that both admit one party, and share another, agree on 3 guests and 7 people',
+  'two gates that both admit one party, and share another, agree on 3 guests and 9 people',
   needsBrowser,
   async (t) => {
     const { day, guests, owner, scanner, addScanner } = await prepareWedding(venue.server);
@@ -327,11 +329,58 @@ test(
     await seeNo(north, 'waiting');
     await setOffline(south, false);
 
-    await tap(south, /2 check-ins to look at/);
-    await see(south.getByRole('dialog'), /^Already checked in at \d\d:\d\d on another device/);
-    for (const page of [north, south]) await Promise.all([see(page, '3 of 3 guests in'), see(page, '7 of 7 people')]);
-    const { checkedIn, peopleIn } = await owner.ok.get(`/days/${day.id}/summary`);
+    // The party that was shared rightly raises no notice, so the only one stands unfolded.
+    await see(south, /^Already checked in at \d\d:\d\d on another device.* 2 are counted apart/);
+    for (const page of [north, south]) await Promise.all([see(page, '3 of 3 guests in'), see(page, '9 of 7 people')]);
+    const { checkedIn, peopleIn, extraPeople } = await owner.ok.get(`/days/${day.id}/summary`);
     const [more, duplicate] = await owner.ok.get(`/days/${day.id}/door-log`);
-    assert.deepEqual([checkedIn, peopleIn, more.action, duplicate.action], [3, 7, 'more', 'duplicate']);
+    assert.deepEqual([checkedIn, peopleIn, extraPeople, more.action, duplicate.action], [3, 7, 2, 'more', 'duplicate']);
   },
 );
+
+test('people that this gate has yet to send are added to those of another gate', needsBrowser, async (t) => {
+  const { guests, owner, scanner } = await prepareWedding(venue.server);
+  const page = await openReady(t, scanner);
+  await page.route(CHECK_IN, (route) => route.abort());
+  await typeCode(page, guests[2]);
+  for (let step = 0; step < 2; step += 1) await tap(page, 'One fewer');
+  await tap(page, 'Check in 2 of 4');
+  await owner.ok.post(`/guests/${guests[2].id}/checkin`, { count: 2 });
+  await see(page, '4 of 7 people');
+  await seeResult(page, 'green', 'will sync');
+  await typeCode(page, guests[2]);
+  await seeResult(page, 'amber', `Let in by ${owner.user.displayName}`, 'Do not let them in yet');
+});
+
+test('a change of role or of day leads to the door that is theirs', needsBrowser, async (t) => {
+  const { event, day, kitchen, owner, addScanner } = await prepareWedding(venue.server);
+  const editor = await addScanner({ role: 'editor', dayIds: undefined });
+  const giveDay = ({ id }) =>
+    owner.ok.patch(`/events/${event.id}/members/${editor.member.id}`, { role: 'scanner', dayIds: [id] });
+  const page = await openReady(t, editor, { path: dayScreen(kitchen, 'door') });
+  await setOffline(page, true);
+  await tap(page, 'Name', 'tab');
+  await page.getByRole('searchbox').fill('The band');
+  await tap(page, 'Admit without a card');
+  await tap(page.getByRole('dialog'), 'Admit 1 person');
+  await giveDay(kitchen);
+  await setOffline(page, false);
+  await see(page, 'A host must add The band: 1 person');
+  await seeNo(page, 'waiting');
+
+  await giveDay(day);
+  await see(page, 'Ready offline, 3 guests');
+  await seeTitle(page, 'Wedding');
+  await giveDay(kitchen);
+  await see(page, 'You are now at the door of Kitchen party.');
+  await see(page, 'Ready offline, 1 guest');
+});
+
+test('an editor on the dashboard who is made a scanner gets that door', needsBrowser, async (t) => {
+  const { event, kitchen, owner, addScanner } = await prepareWedding(venue.server);
+  const editor = await addScanner({ role: 'editor', dayIds: undefined });
+  const page = await openAs(t, venue, editor, { path: `/events/${event.id}` });
+  await see(page, 'Kitchen party');
+  await owner.ok.patch(`/events/${event.id}/members/${editor.member.id}`, { role: 'scanner', dayIds: [kitchen.id] });
+  await see(page, 'Ready offline, 1 guest');
+});

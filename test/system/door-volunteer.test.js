@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, dayScreen, fill, needsBrowser, see, seeNo, seeTitle, tap } from '../support/browser.js';
-import { checkIn, openAs, prepareWedding, shareVenue, typeCode } from '../support/gate.js';
+import { checkIn, openAs, prepareWedding, setHidden, shareVenue, typeCode } from '../support/gate.js';
 
 const venue = shareVenue();
 
@@ -17,7 +17,7 @@ function listen() {
 }
 
 test(
-  "sign-in is in the phone's language, the door in the event's, and a choice outlasts both",
+  'a Kiswahili phone has a Kiswahili door at an English event, and a choice outlasts that',
   needsBrowser,
   async (t) => {
     const { event, day, guests, owner } = await prepareWedding(venue.server);
@@ -34,9 +34,6 @@ test(
     await fill(page, 'Namba ya siri ya tarakimu 6', '123456');
     await fill(page, 'Jina lako', 'Pendo');
     await tap(page, 'Endelea');
-    await see(page, 'Ready offline, 3 guests');
-
-    await owner.ok.patch(`/events/${event.id}`, { language: 'sw' });
     await seeTitle(page, 'Harusi');
     await see(page, 'Tayari bila mtandao, wageni 3');
     await tap(page, 'Namba', 'tab');
@@ -56,6 +53,53 @@ test(
     await page.reload();
     await checkIn(page, guests[1], typeCode);
     assert.equal(await page.evaluate(() => window.sounds), 0);
+  },
+);
+
+test("on any other phone the door speaks the event's language", needsBrowser, async (t) => {
+  const { event, owner, scanner } = await prepareWedding(venue.server);
+  const page = await openAs(t, venue, scanner);
+  await see(page, 'Ready offline, 3 guests');
+  await owner.ok.patch(`/events/${event.id}`, { language: 'sw' });
+  await see(page, 'Tayari bila mtandao, wageni 3');
+});
+
+/** In the page: Safari's audio session, its storage, and its wake lock, which it gives only after a tap. */
+function likeSafari() {
+  window.asked = { locks: [], persist: 0 };
+  let isTapped = false;
+  window.addEventListener('click', () => (isTapped = true), true);
+  async function request() {
+    if (!isTapped) throw new DOMException('No tap', 'NotAllowedError');
+    isTapped = false;
+    const lock = { released: false, release: async () => (lock.released = true) };
+    window.asked.locks.push(lock);
+    return lock;
+  }
+  Object.defineProperties(navigator, {
+    audioSession: { value: { type: 'auto' } },
+    wakeLock: { value: { request } },
+    storage: { value: { persist: async () => (window.asked.persist += 1) } },
+  });
+}
+
+test(
+  'the door asks for what Safari withholds: sound when muted, storage, and a screen that stays on',
+  needsBrowser,
+  async (t) => {
+    const { scanner } = await prepareWedding(venue.server);
+    const page = await openAs(t, venue, scanner, { scripts: [likeSafari] });
+    const seeLocks = (count) =>
+      page.waitForFunction((held) => window.asked.locks.filter(({ released }) => !released).length === held, count);
+    await see(page, /^Ready offline/);
+    assert.deepEqual(await page.evaluate(() => [navigator.audioSession.type, window.asked.persist]), ['playback', 1]);
+    for (const way of ['Name', 'Door code']) {
+      await seeLocks(0);
+      await tap(page, way, 'tab');
+      await seeLocks(1);
+      await setHidden(page, true);
+      await setHidden(page, false);
+    }
   },
 );
 

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:https';
 import { it } from 'node:test';
+import { connect } from 'node:tls';
 import { newPhone } from '../support/client.js';
 import { startInProcess } from '../support/in-process.js';
 import { freePort } from '../support/machine.js';
@@ -36,6 +37,11 @@ for (const [name, needsProxy, startProxy] of PROXIES) {
     }
 
     await eventually(async () => assert.equal(await statusOf(card), 200));
+    // OkHttp would take HTTP/2, and then keep a connection that has died.
+    const android = connect({ ...connection, port: proxy.port, ALPNProtocols: ['h2', 'http/1.1'] });
+    await once(android, 'secureConnect');
+    assert.equal(android.alpnProtocol, 'http/1.1');
+    android.destroy();
     assert.equal(await statusOf('/health', { headers: { 'x-forwarded-for': '127.0.0.9' } }), 200);
     assert.equal(callers.at(-1), '127.0.0.2');
     const photo = new Response(upload(Buffer.concat([await picture().jpeg().toBuffer(), randomBytes(14e6)])));

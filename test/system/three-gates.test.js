@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { memoryStorage } from '../../mobile/testing/door/memory-storage.js';
+import { peopleInside } from '../../rules/head-count.js';
 import { qrPayload } from '../../rules/qr-payload.js';
 import { scanVerdict } from '../../rules/scan-verdict.js';
 import { createGateDevice, NETWORKS } from '../support/gate-device.js';
@@ -120,12 +121,16 @@ const headsAfter = (log) =>
 const shortfalls = (lines) =>
   lines.flatMap(({ name, count, counted }) => (counted < count ? [`${name} ${counted} of ${count}`] : [])).sort();
 
-async function assertAgrees({ door }, dayId, stored, { checkedIn, peopleIn }) {
+async function assertAgrees({ door }, dayId, stored, summary) {
   await door.open(dayId);
   const day = door.view(dayId);
   const atDoor = ({ qrToken, checkedInAt, checkedInCount }) => [qrToken, checkedInAt, checkedInCount];
   for (const guest of stored) assert.deepEqual(atDoor(day.byId(guest.id)), atDoor(guest));
-  assert.deepEqual([day.counts.guestsIn, day.counts.peopleIn, door.backlog().waiting], [checkedIn, peopleIn, 0]);
+  const { guestsIn, peopleIn, inside, expected } = day.counts;
+  assert.deepEqual(
+    [guestsIn, peopleIn, inside, expected, door.backlog().waiting],
+    [summary.checkedIn, summary.peopleIn, peopleInside(summary), summary.peopleExpected, 0],
+  );
 }
 
 test('three gates on and off line, under hosts who undo, replace cards and move them, end up agreeing', async () => {
@@ -155,6 +160,10 @@ test('three gates on and off line, under hosts who undo, replace cards and move 
       assert.ok(checkedInCount <= partySize);
       assert.equal(checkedInCount, headsAfter(log.filter(({ guestId }) => guestId === id)));
     }
+    const cameIn = (id) =>
+      log.filter(({ guestId }) => guestId === id).map((line) => ({ ...line, counted: line.count }));
+    const everyone = stored.reduce((sum, { id }) => sum + headsAfter(cameIn(id)), summary.walkIns);
+    assert.equal(peopleInside(summary), everyone, 'everyone who went in is counted once');
     assert.equal(summary.walkIns, headsAfter(log.filter(({ walkInId }) => walkInId)));
 
     for (const gate of gates) {
@@ -168,22 +177,25 @@ test('three gates on and off line, under hosts who undo, replace cards and move 
   assert.deepEqual([...seen].sort(), ['card_replaced', 'checked_in', 'duplicate', 'held', 'more', 'walk_in']);
 });
 
-test('check-ins that release 0.1.0 left unsent on a phone arrive', async () => {
-  const { day, guests } = await createWedding(owner, { guests: PARTIES });
-  const stored = readFileSync(new URL('../../mobile/testing/door/storage-0.1.0.json', import.meta.url), 'utf8')
-    .replaceAll('wedding1', day.id)
-    .replace(/guest(\d)/g, (_, number) => guests[number - 1].id)
-    .replace(/token(\d)_+/g, (_, number) => guests[number - 1].qrToken);
-  const disk = memoryStorage();
-  for (const [key, text] of Object.entries(JSON.parse(stored))) await disk.setItem(key, text);
+for (const [version, file, walkIns] of [
+  [1, 'storage-0.1.0.json', 0],
+  [2, 'storage-records-2.json', 4],
+]) {
+  test(`check-ins left unsent on a phone, in records of version ${version}, arrive`, async () => {
+    const { day, guests } = await createWedding(owner, { guests: PARTIES });
+    const stored = readFileSync(new URL(`../../mobile/testing/door/${file}`, import.meta.url), 'utf8')
+      .replaceAll('wedding1', day.id)
+      .replace(/guest(\d)/g, (_, number) => guests[number - 1].id)
+      .replace(/token(\d)_+/g, (_, number) => guests[number - 1].qrToken);
+    const disk = memoryStorage();
+    for (const [key, text] of Object.entries(JSON.parse(stored))) await disk.setItem(key, text);
 
-  const gate = createGateDevice(owner, { disk });
-  await gate.door.drain();
-  await gate.door.refresh(day.id);
-  const arrived = await owner.ok.get(`/days/${day.id}/guests`);
-  assert.deepEqual(
-    arrived.map(({ checkedInCount }) => checkedInCount),
-    [2, 3, 0],
-  );
-  await assertAgrees(gate, day.id, arrived, { checkedIn: 2, peopleIn: 5 });
-});
+    const gate = createGateDevice(owner, { disk });
+    await gate.door.drain();
+    await gate.door.refresh(day.id);
+    const arrived = await owner.ok.get(`/days/${day.id}/guests`);
+    const summary = await owner.ok.get(`/days/${day.id}/summary`);
+    assert.deepEqual([arrived.map(({ checkedInCount }) => checkedInCount), summary.walkIns], [[2, 3, 0], walkIns]);
+    await assertAgrees(gate, day.id, arrived, summary);
+  });
+}

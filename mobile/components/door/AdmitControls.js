@@ -11,7 +11,7 @@ function labelFor(count, { outside, kind }, t) {
 }
 
 /** How many are coming in now, which starts at everyone still `outside`, and the button that lets them. */
-export const AdmitControls = ({ outside, kind, isCompact, disabled, look, onAdmit }) => {
+export const AdmitControls = ({ outside, kind, isCompact, look, onAdmit }) => {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(Infinity);
   const count = Math.min(chosen, outside);
@@ -19,7 +19,6 @@ export const AdmitControls = ({ outside, kind, isCompact, disabled, look, onAdmi
   const button = (
     <Pressable
       role="button"
-      disabled={disabled}
       onPress={() => onAdmit(count)}
       className={`items-center justify-center rounded-xl bg-surface px-2 active:opacity-70 ${isCompact ? 'min-h-12' : 'min-h-16'} ${isInRow ? 'flex-1' : ''}`}
     >
@@ -28,7 +27,7 @@ export const AdmitControls = ({ outside, kind, isCompact, disabled, look, onAdmi
       </Text>
     </Pressable>
   );
-  const steps = { count, most: outside, look, onChange: (next) => disabled || setChosen(next) };
+  const steps = { count, most: outside, look, onChange: setChosen };
   if (isInRow) return <HeadCount {...steps}>{button}</HeadCount>;
   return (
     <>

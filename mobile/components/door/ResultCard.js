@@ -78,49 +78,50 @@ export const ResultCard = ({ card, timeZone, role, isCompact, onAdmit, onOffer, 
       icon={OFFER_ICONS[offer]}
       variant="secondary"
       small={isCompact || isDone}
-      disabled={isNew || card.stage === 'posting'}
+      disabled={card.stage === 'posting'}
       onPress={() => onOffer(offer)}
     />
   ));
 
   return (
-    <View role="group" aria-label={t('door.card.result')} className={`shrink rounded-2xl ${size.box} ${look.ground}`}>
-      {/* At the top, away from where Check in was a moment ago. */}
-      {isDone && offers.length > 0 && <View className="flex-row pr-11 pt-1">{offers}</View>}
-      <View className={`items-center ${isDone ? '' : 'min-h-11 flex-row gap-2.5 pr-11'}`}>
-        <Icon name={icon} size={isDone && offers.length === 0 ? size.tick : size.icon} color={look.color} />
-        <Text role="heading" aria-level={2} className={`shrink font-bold ${size.title} ${text}`}>
-          {title}
-        </Text>
-      </View>
-      {guest && (
-        <View>
-          <Text
-            numberOfLines={size.nameLines}
-            className={`font-bold ${isDone || guest.name.length > LONG_NAME ? size.longName : size.name} ${text}`}
-          >
-            {guest.name}
+    <View role="group" aria-label={t('door.card.result')} className={`shrink rounded-2xl ${look.ground}`}>
+      <View pointerEvents={isNew ? 'none' : 'auto'} className={`shrink ${size.box}`}>
+        {/* At the top, away from where Check in was a moment ago. */}
+        {isDone && offers.length > 0 && <View className="flex-row pr-11 pt-1">{offers}</View>}
+        <View className={`items-center ${isDone ? '' : 'min-h-11 flex-row gap-2.5 pr-11'}`}>
+          <Icon name={icon} size={isDone && offers.length === 0 ? size.tick : size.icon} color={look.color} />
+          <Text role="heading" aria-level={2} className={`shrink font-bold ${size.title} ${text}`}>
+            {title}
           </Text>
-          <Text className={`font-medium ${size.line} ${text}`}>{partyLine(guest, t)}</Text>
         </View>
-      )}
-      {/* Where room is short, this gives way, and never the guest or the button. */}
-      {Boolean(by || detail) && (
-        <ScrollView tabIndex={0} className="shrink grow-0">
-          {Boolean(by) && <Text className={`font-medium ${size.line} ${text}`}>{by}</Text>}
-          {Boolean(detail) && <Text className={`${size.line} ${text}`}>{detail}</Text>}
-        </ScrollView>
-      )}
-      {outside > 0 && <AdmitControls {...{ outside, kind, isCompact, look, onAdmit }} disabled={isNew} />}
-      {!isDone && offers}
-      <IconButton
-        icon="close"
-        color={look.color}
-        label={t('door.card.close')}
-        disabled={isNew}
-        onPress={onClose}
-        className={`absolute ${isCompact ? 'right-1 top-1' : 'right-2.5 top-gutter'}`}
-      />
+        {guest && (
+          <View>
+            <Text
+              numberOfLines={size.nameLines}
+              className={`font-bold ${isDone || guest.name.length > LONG_NAME ? size.longName : size.name} ${text}`}
+            >
+              {guest.name}
+            </Text>
+            <Text className={`font-medium ${size.line} ${text}`}>{partyLine(guest, t)}</Text>
+          </View>
+        )}
+        {/* Where room is short, this gives way, and never the guest or the button. */}
+        {Boolean(by || detail) && (
+          <ScrollView tabIndex={0} className="shrink grow-0">
+            {Boolean(by) && <Text className={`font-medium ${size.line} ${text}`}>{by}</Text>}
+            {Boolean(detail) && <Text className={`${size.line} ${text}`}>{detail}</Text>}
+          </ScrollView>
+        )}
+        {outside > 0 && <AdmitControls {...{ outside, kind, isCompact, look, onAdmit }} />}
+        {!isDone && offers}
+        <IconButton
+          icon="close"
+          color={look.color}
+          label={t('door.card.close')}
+          onPress={onClose}
+          className={`absolute ${isCompact ? 'right-1 top-1' : 'right-2.5 top-gutter'}`}
+        />
+      </View>
     </View>
   );
 };

@@ -40,7 +40,7 @@ export function useCodeEntry({ desk, card, role, isOpen }) {
     digits,
     box: { ref: input, digits, isMistyped, isCovered: Boolean(card), onChange: change },
     keys: {
-      disabled: isVerdictNew,
+      isResting: isVerdictNew,
       onDigit: (digit) => change(digits + digit),
       onDelete: () => change(digits.slice(0, -1)),
       onClear: () => change(''),
