@@ -61,7 +61,7 @@ function resultOf({ text, aside, fields, error, part }, next, sizes) {
   if (aside && !fields?.phone) return { error: PASSED_OVER[aside], notAGuest: true };
   if (!fields) return { error };
   if (!fields.phone && next?.error === 'rules.paste.noName' && !next.table) return { error: 'rules.paste.phoneBelow' };
-  const { name, notes, partySize, question } = sizeGuest(fields, part, (key) => sizes.get(text) ?? sizes.get(key));
+  const { name, notes, partySize, question } = sizeGuest(fields, part, { set: sizes.get(text), answers: sizes });
   const given = { name, phone: fields.phone, ...(partySize && { partySize }) };
   if (notes.length > 0) given.notes = notes.join('\n');
   const { data: guest, error: refusal } = typedGuestSchema.safeParse(given);

@@ -79,8 +79,9 @@ export const partyWordsIn = (text) =>
 /** The parties that a cell of party sizes gives. */
 export function partiesInCell(cell) {
   const written = cell.replace(/(\S) ?[✓✔✅☑]\ufe0f?$/u, '$1');
-  const { parties, pieces } = takePartyMarks(written);
-  return parties.length > 0 && !pieces.some(Boolean) ? parties : [partyOf(written)];
+  const whole = partyOf(written);
+  const { parties, pieces } = whole.size ? { parties: [] } : takePartyMarks(written);
+  return parties.length > 0 && !pieces.some(Boolean) ? parties : [whole];
 }
 
 /** Whether a cell would pass for a party size. */

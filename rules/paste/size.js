@@ -22,8 +22,9 @@ export function ask(code, values, sizes, note) {
   return { key: message, message, sizes: sizes.filter(isSize), note };
 }
 
-const askAboutWord = ({ written, size, heading }) =>
-  ask(heading ? 'wordUnder' : 'word', { word: quoted(written), heading }, [size]);
+// What a word means for a guest with no size says nothing of one whose row gives another, so `own` is in the key.
+const askAboutWord = ({ written, size, heading }, own) =>
+  ask(heading ? 'wordUnder' : 'word', { word: quoted(written), heading, own }, [size, own]);
 
 /** The one size that `parties` give → `{size}`, or `{doubt}`. */
 function agreedSize(parties) {
@@ -44,9 +45,9 @@ function agreedSize(parties) {
 /**
  * Sizes a guest from the `parties` and `plusOnes` that were read, the `unread` words of their row, the reading's own
  * `doubt`, and their `part` of the list → `{name, notes, partySize, question}`. With a question, or nothing said, there
- * is no size. `answerTo(key)` is the host's size, or null for "that is no party size".
+ * is no size. The host may have `set` this guest's size, and has `answers` by key: a size, or null for "that is none".
  */
-export function sizeGuest({ name, notes, parties, plusOnes = [], unread, doubt, letter }, part, answerTo) {
+export function sizeGuest({ name, notes, parties, plusOnes = [], unread, doubt, letter }, part, { set, answers }) {
   const agreed = agreedSize(parties);
   const total = plusOnes.reduce((sum, count) => sum + count, agreed.size ?? 1);
   const own = agreed.doubt || plusOnes.length === 0 ? agreed : agreedSize([partyOf(String(total))]);
@@ -56,13 +57,13 @@ export function sizeGuest({ name, notes, parties, plusOnes = [], unread, doubt, 
   const agrees = ({ written, size }) => own.size && (size === own.size || (own.size > 1 && IS_COMPANY.test(written)));
   const questions = [
     own.doubt,
-    ...words.filter((word) => !agrees(word)).map(askAboutWord),
+    ...words.filter((word) => !agrees(word)).map((word) => askAboutWord(word, own.size)),
     doubt,
     !own.size && part?.question,
   ].filter(Boolean);
 
-  const question = questions.find(({ key }) => answerTo(key) !== null);
-  const partySize = question ? answerTo(question.key) : (answerTo() ?? own.size ?? part?.size);
+  const question = questions.find(({ key }) => answers.get(key) !== null);
+  const partySize = set ?? (question ? answers.get(question.key) : (own.size ?? part?.size));
   if (question && !partySize) return { name, notes, question };
   const used = inName.find(({ written, size }) => size === partySize && !SURNAME.test(written));
   const unused = questions.filter(({ note, sizes }) => note && !sizes.includes(partySize));

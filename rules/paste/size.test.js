@@ -158,6 +158,11 @@ test('a word is answered once wherever it stands, and then leaves the name unles
   );
 });
 
+test("a word's answer does not override a row that gives another size", () => {
+  const lines = ['Asha dabo @', 'Juma dabo @ x4'];
+  assert.deepEqual(sizesOf(lines, answering(lines, 2)), [2, '?']);
+});
+
 test('company is a question unless the card has room for it', () => {
   const lines = ['Mussa na familia @', 'Mussa na familia @ x4', 'Eli & wife @ Single', 'Rose two people @'];
   assert.deepEqual(sizesOf(lines), ['?', 4, '?', 2]);

@@ -89,6 +89,7 @@ test('a changed sheet updates the sizes that differ, and leads on to telling tho
   await see(page, '2 differ: update them?');
   await see(page, 'Double, was Single');
   await tap(page, 'Update 2 cards');
+  await confirm(page, 'No need to tell them');
   await page.waitForURL('**/guests');
   await see(page, '2 cards updated');
   assert.deepEqual(

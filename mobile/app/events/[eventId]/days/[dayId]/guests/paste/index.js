@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TellIfOutdated } from '@/components/days/TellGuestsSheet';
 import { ColumnQuestion } from '@/components/imports/ColumnQuestion';
 import { PasteColumns } from '@/components/imports/PasteColumns';
 import { PasteFooter, savedInWords } from '@/components/imports/PasteFooter';
@@ -19,7 +21,9 @@ const PasteScreen = () => {
   const guestList = dayPath(day, 'guests');
   const paste = usePastedList(event, day.id);
   const { text, answers, tables, columnQuestion, sizeQuestion, saved, chooseRoles } = paste;
-  useLeaveOnceSaved(guestList, saved?.isComplete && savedInWords(saved, t));
+  const [toldOf, setToldOf] = useState(null);
+  const isTelling = saved?.updated > 0 && toldOf !== saved;
+  useLeaveOnceSaved(guestList, saved?.isComplete && !isTelling && savedInWords(saved, t));
 
   const hasAnswered = [...answers.sizes.values()].some((size) => size !== undefined);
   const footer = <PasteFooter paste={paste} onDone={() => goBack(guestList)} />;
@@ -47,6 +51,7 @@ const PasteScreen = () => {
         ))}
         {hasAnswered && <Button label={t('paste.forget')} variant="quiet" small onPress={paste.forgetAnswers} />}
       </PastePreview>
+      {isTelling && <TellIfOutdated days={[day]} onDone={() => setToldOf(saved)} />}
       <UnsavedChanges when={paste.isDirty} />
     </Screen>
   );
