@@ -20,12 +20,14 @@ export const ContributionRow = ({ entry, event }) => {
         onPress={() => router.push(dayPath(day, 'contributions', id))}
       >
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text className="shrink text-sm text-label">
-            {kindInWords(kind, t)} · {shortDateInWords(createdAt, event.timeZone, t)}
-          </Text>
-          {amount && <Text className="ml-auto text-base font-semibold text-ink">{formatMoney(amount, currency)}</Text>}
+          <Text className="shrink text-sm text-label">{kindInWords(kind, t)}</Text>
+          {amount && <Text className="text-base font-semibold text-ink">{formatMoney(amount, currency)}</Text>}
         </View>
-        {pledgeId && <Text className="text-sm text-label">{t('contributions.pledge.payment')}</Text>}
+        <Text className="text-sm text-label">
+          {[shortDateInWords(createdAt, event.timeZone, t), pledgeId && t('contributions.pledge.payment')]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
         {Boolean(note) && (
           <Text numberOfLines={2} className="text-sm text-label">
             {note}
