@@ -38,25 +38,15 @@ function stillMattering(settled, unsettled) {
 
 /**
  * → `{messages, through}`. The newest message, and all from the first that is queued, are expected to change, so
- * nothing is dropped on the strength of them. `through` is the position of the last one before those.
+ * nothing is dropped on the strength of them. `through` is the position of the last one before those: the digest holds
+ * until one up to there changes.
  */
-export function digestOf(messages, through = 0) {
+export function digestOf(messages) {
   const firstQueued = messages.findIndex(({ result }) => result === 'queued');
   const cut = firstQueued < 0 ? messages.length - 1 : firstQueued;
   const [settled, unsettled] = [messages.slice(0, cut), messages.slice(cut)];
   return {
     messages: [...stillMattering(settled, unsettled), ...unsettled],
-    through: Math.max(through, settled.at(-1)?.position ?? 0),
+    through: settled.at(-1)?.position ?? 0,
   };
-}
-
-/** The digest's messages with those that have `changed` since, or undefined if only the whole history will do. */
-export function updated({ messages, through }, changed) {
-  const byPosition = new Map(messages.map((message) => [message.position, message]));
-  for (const message of changed) {
-    // A resend is judged together with the earlier messages of its send, which may have been dropped.
-    if (message.position <= through || (message.isResend && !byPosition.has(message.position))) return undefined;
-    byPosition.set(message.position, message);
-  }
-  return [...byPosition.values()].sort((a, b) => a.position - b.position);
 }

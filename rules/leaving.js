@@ -7,7 +7,7 @@ import { standingOf } from './standing.js';
 /** Where a guest stands for one of their waiting messages: as if it, and those behind it, had not been queued. */
 export const standingBefore = (message, guest, scene) =>
   standingOf(
-    guest,
+    guest.stored,
     guest.messages.filter(({ position, result }) => position < message.position || result !== 'queued'),
     scene,
   );

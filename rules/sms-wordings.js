@@ -1,3 +1,4 @@
+/* eslint-disable karibu/no-sentences -- An SMS is weighed letter by letter, so its versions stand side by side. */
 // The sentences of an SMS. A wording is a list of drafts, of which the first that fits is sent. A draft is a list of
 // versions, the fullest first and the barest last, and the fullest that costs no more than the barest is sent.
 // The link comes last, with nothing after it that a phone could take for part of the address.

@@ -15,7 +15,6 @@ export const isInvitation = (message) => message.send.kind === 'invite' && !isSt
 export const isReminder = (message) => message.send.kind === 'reminder' && !isStopped(message);
 export const isDeliveredReminder = (message) => message.result === 'delivered' && isReminder(message);
 export const mayHaveReminded = (message) => isReminder(message) && message.result !== 'failed';
-const iso = (at) => new Date(at).toISOString();
 
 /** The best that is known among those of `messages` that fit, and the latest among equals. */
 export function bestOf(messages, fits = () => true) {
@@ -108,7 +107,7 @@ function troublesOf(guest, scene) {
 
 function reachOf(guest, invitation) {
   if (guest.markedCardVersion === guest.cardVersion) return { by: 'hand', at: guest.markedAt };
-  if (invitation?.result === 'delivered') return { by: 'sms', at: iso(invitation.at) };
+  if (invitation?.result === 'delivered') return { by: 'sms', at: invitation.at };
   if (guest.cardOpenedAt) return { by: 'opened', at: guest.cardOpenedAt };
   return guest.checkedInAt ? { by: 'door', at: guest.checkedInAt } : null;
 }
@@ -128,7 +127,8 @@ export function standingOf(guest, messages, scene) {
   const invitation = bestOf(messages, (message) => isInvitation(message) && message.cardVersion === guest.cardVersion);
   const reminder = messages.findLast((message) => isReminder(message) && message.phone === guest.phone);
   const reached = reachOf(guest, invitation);
-  const standing = Object.assign({}, guest, {
+  const standing = {
+    stored: guest,
     messages,
     invitation,
     lastInvitation: messages.findLast(isInvitation),
@@ -137,12 +137,19 @@ export function standingOf(guest, messages, scene) {
     lastReminder: reminder ? deliveryOf(reminder) : null,
     reached,
     hasNewCard: guest.cardVersion > 1 && !invitation && !reached,
-  });
+    outdated: null,
+    troubles: null,
+    notReached: null,
+    isLastReminderOpen: false,
+    // Last, since adding fields after a spread is twenty times slower in Node 20.
+    ...guest,
+  };
   standing.outdated = isInvited(standing) ? outdatedDetails(guest, messages, scene) : [];
 
   const troubles = troublesOf(standing, scene);
   standing.troubles = troubles;
-  standing.notReached = TROUBLES.find((kind) => troubles.some(({ trouble }) => trouble === kind)) ?? null;
+  standing.notReached =
+    troubles.length > 0 ? TROUBLES.find((kind) => troubles.some(({ trouble }) => trouble === kind)) : null;
   standing.isLastReminderOpen =
     standing.lastReminder?.status === 'failed' &&
     troubles.some(({ message }) => message?.send === reminder.send && isFailure(message));

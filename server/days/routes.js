@@ -2,14 +2,15 @@ import { z } from 'zod';
 import { startFields } from '../../rules/day-start.js';
 import { DAY_TYPES } from '../../rules/day-types.js';
 import { daySchema } from '../../rules/schemas.js';
-import { hosted, hostedForChange } from '../access.js';
+import { hostedForChange } from '../access.js';
 import { described, sendNothing, time, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { rewriteWaiting } from '../messages/leaving.js';
 import { followDays } from '../planned/planning.js';
+import { readingAtLength } from '../requests.js';
 import { addDay, changeDay, deleteDay, listDays, readDay } from './days.js';
 import { withStart } from './start.js';
-import { summariseDay, Summary } from './summary.js';
+import { fetchSummary, Summary } from './summary.js';
 
 const ScannerDay = z.object({
   id: z.string(),
@@ -55,7 +56,9 @@ export async function dayRoutes(app) {
     return sendNothing(reply);
   });
 
-  app.get('/days/:id/summary', described("Count a day's guests and contributions", { answer: Summary }), (request) =>
-    request.asUser(async (tx) => summariseDay(tx, await hosted(tx, 'day', request.params.id), app.settings)),
+  app.get(
+    '/days/:id/summary',
+    described("Count a day's guests and contributions", { answer: Summary }),
+    readingAtLength('day', (tx, day) => fetchSummary(tx, day, app.settings)),
   );
 }

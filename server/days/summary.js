@@ -5,7 +5,7 @@ import { countHeads, HEAD_COUNTS } from '../door/heads.js';
 import { countsOf } from '../http/route.js';
 import { countBilled } from '../messages/sends.js';
 import { countGuests, GUEST_COUNTS } from '../standing/counts.js';
-import { readStandings } from '../standing/standings.js';
+import { fetchStandings } from '../standing/standings.js';
 
 export const Summary = countsOf(`${GUEST_COUNTS} ${HEAD_COUNTS}`).extend({
   lacking: countsOf(DETAILS.join(' ')).describe('How many outdated guests lack each detail.'),
@@ -13,9 +13,13 @@ export const Summary = countsOf(`${GUEST_COUNTS} ${HEAD_COUNTS}`).extend({
   contributions: Totals,
 });
 
-export const summariseDay = async (tx, day, settings) => ({
-  ...countGuests((await readStandings(tx, day.id, settings)).guests),
-  ...(await countHeads(tx, day.id)),
-  smsUsed: await countBilled(tx, day.id),
-  contributions: await totalsOf(tx, day),
-});
+/** Reads a day → a function that gives its summary, with no database. */
+export async function fetchSummary(tx, day, settings) {
+  const { judge } = await fetchStandings(tx, day.id, settings, { columns: 'rules' });
+  const counted = {
+    ...(await countHeads(tx, day.id)),
+    smsUsed: await countBilled(tx, day.id),
+    contributions: await totalsOf(tx, day),
+  };
+  return async () => ({ ...countGuests(await judge()), ...counted });
+}

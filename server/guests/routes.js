@@ -3,6 +3,7 @@ import { headCount } from '../../rules/fields.js';
 import { phrase } from '../../rules/phrase.js';
 import { guestSchema, typedGuestSchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange, phoneOptionsOf } from '../access.js';
+import { joinAsJsonArray } from '../db/queries.js';
 import { described, sendJson, sendNothing, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { speakerFor } from '../language.js';
@@ -14,7 +15,7 @@ import { replaceCard } from './cards.js';
 import { requireFreePhone } from './free-phone.js';
 import { changeGuest, deleteGuest, insertGuests, LIST_IS_FULL, roomOnList } from './guests.js';
 import { importBody, Imported, readImport, saveImport } from './import.js';
-import { Guest, listGuests, readGuest } from './view.js';
+import { fetchGuests, Guest, readGuest } from './view.js';
 
 const trueOrFalse = (field) => z.boolean(phrase('server.guests.trueOrFalse', { field }));
 
@@ -60,10 +61,10 @@ export async function guestRoutes(app) {
   }
 
   app.get('/days/:id/guests', described("List a day's guests", { answer: z.array(Guest) }), async (request, reply) => {
-    const list = await request.asUser(async (tx) =>
-      listGuests(tx, await hosted(tx, 'day', request.params.id), settings, speakerFor(request)),
+    const guests = await request.asUser(async (tx) =>
+      fetchGuests(tx, await hosted(tx, 'day', request.params.id), settings, speakerFor(request)),
     );
-    return sendJson(reply, list);
+    return sendJson(reply, joinAsJsonArray(await guests((guest) => [JSON.stringify(guest)])));
   });
 
   app.post(

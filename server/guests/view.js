@@ -1,14 +1,14 @@
 // Guests as the API gives them to hosts.
 import { z } from 'zod';
 import { cardLinkOf } from '../card-link.js';
-import { joinAsJsonArray } from '../db/queries.js';
 import { RosterGuest } from '../door/shapes.js';
 import { time } from '../http/route.js';
+import { mapInTurns } from '../in-turns.js';
 import { english } from '../language.js';
 import { failureInWords } from '../messages/delivery.js';
 import { Details, ErrorCode, InviteStatus, Outcome, Trouble } from '../messages/shapes.js';
 import { notFound } from '../refusal.js';
-import { readStandings } from '../standing/standings.js';
+import { fetchStandings } from '../standing/standings.js';
 
 export const Guest = RosterGuest.extend({
   dayId: z.string(),
@@ -54,7 +54,7 @@ function present(guest, { day }, settings, t) {
     inviteStatus: guest.inviteStatus,
     inviteError: failureInWords(invitation?.failure, t),
     inviteErrorCode: guest.inviteErrorCode,
-    reached: guest.reached,
+    reached: guest.reached && { by: guest.reached.by, at: iso(guest.reached.at) },
     notReached: guest.notReached,
     outdated: guest.outdated,
     lastMessageAt: iso(Math.max(invitation?.at ?? 0, lastReminder?.at ?? 0)),
@@ -79,15 +79,14 @@ function present(guest, { day }, settings, t) {
   };
 }
 
-/** A day's guests in the order added: all, or those in `guestIds`. */
-export async function readGuests(tx, day, settings, t = english, guestIds = undefined) {
-  const { scene, guests } = await readStandings(tx, day.id, settings, { guestIds, inFull: true });
-  return guests.map((guest) => present(guest, scene, settings, t));
+/** Reads a day's guests in the order added → a function that gives them, each through `shape`, with no database. */
+export async function fetchGuests(tx, day, settings, t = english, guestIds = undefined) {
+  const { scene, judge } = await fetchStandings(tx, day.id, settings, { guestIds, columns: 'all' });
+  return async (shape = (guest) => guest) =>
+    mapInTurns(await judge(), (guest) => shape(present(guest, scene, settings, t)));
 }
 
-/** The same as the bytes of JSON. */
-export const listGuests = async (...asked) =>
-  joinAsJsonArray((await readGuests(...asked)).map((guest) => [JSON.stringify(guest)]));
+export const readGuests = async (...asked) => (await fetchGuests(...asked))();
 
 export async function readGuest(tx, { id, dayId }, settings, t) {
   const [guest] = await readGuests(tx, { id: dayId }, settings, t, [id]);

@@ -26,7 +26,7 @@ async function forEachDay(tx, rows, settings, work) {
     const byId = new Map(guests.map((guest) => [guest.id, guest]));
     const waiting = own.map((row) => {
       const guest = byId.get(row.guestId);
-      return { ...row, guest, message: guest.messages.find(({ position }) => position === row.position) };
+      return Object.assign(row, { guest, message: guest.messages.find(({ position }) => position === row.position) });
     });
     await work(scene, waiting);
   }

@@ -2,9 +2,12 @@
 import { TROUBLES } from '../../rules/delivery.js';
 import { remedyFor } from '../../rules/remedies.js';
 import { cardLinkOf } from '../card-link.js';
+import { joinAsJsonArray } from '../db/queries.js';
+import { mapInTurns } from '../in-turns.js';
+import { fetchStandings } from '../standing/standings.js';
 import { countLeftOut } from './corrections.js';
 import { deliveryOf } from './delivery.js';
-import { listSends } from './sends.js';
+import { fetchSends } from './sends.js';
 
 const NOT_SENT = { status: 'not_sent', error: null, errorCode: null, failure: null };
 
@@ -52,21 +55,38 @@ export function listNotReached({ scene, guests }, settings, t) {
   return silencesLast(rows);
 }
 
-/** Every trouble under its send, the newest first, and last those that no send is the cause of. */
-export async function listFailures(tx, standings, settings, t) {
-  const { scene, guests } = standings;
-  const groups = new Map();
-  for (const guest of guests) {
-    for (const open of guest.troubles) {
-      const sendId = open.message?.send.id;
-      if (!groups.has(sendId)) groups.set(sendId, []);
-      groups.get(sendId).push(rowOf(open, guest, { scene, settings, t }));
+/** Reads a day's troubles, or one guest's → a function that gives them as the bytes of JSON, with no database. */
+export async function fetchFailures(tx, dayId, settings, t, guestId) {
+  const { scene, judge } = await fetchStandings(tx, dayId, settings, {
+    guestIds: guestId && [guestId],
+    columns: 'all',
+  });
+  const sends = await fetchSends(tx, dayId, settings, { skippedOf: "s.state = 'cancelled'" });
+
+  return async () => {
+    const guests = await judge();
+    const groups = new Map();
+    for (const guest of guests) {
+      for (const open of guest.troubles) {
+        const sendId = open.message?.send.id;
+        if (!groups.has(sendId)) groups.set(sendId, []);
+        groups.get(sendId).push({ trouble: open.trouble, open, guest });
+      }
     }
-  }
-  const sends = await listSends(tx, scene.day.id, settings, { ids: [...groups.keys()].filter(Boolean), standings });
-  const withLeftOut = ({ skipped, ...send }) =>
-    send.wasStopped ? { ...send, leftOut: countLeftOut(scene.sends.get(send.id), skipped, guests) } : send;
-  return [...sends.map(withLeftOut), null]
-    .filter((send) => groups.has(send?.id))
-    .map((send) => ({ send, guests: silencesLast(groups.get(send?.id)) }));
+    const withLeftOut = ({ skipped, ...send }) =>
+      send.wasStopped ? { ...send, leftOut: countLeftOut(scene.sends.get(send.id), skipped, guests) } : send;
+    const asJson = ({ open, guest }) => [JSON.stringify(rowOf(open, guest, { scene, settings, t }))];
+
+    // Under its send, the newest first, and last those troubles that no send is the cause of.
+    const parts = [];
+    for (const send of [...sends.present(guests), null].filter((each) => groups.has(each?.id))) {
+      const rows = joinAsJsonArray(await mapInTurns(silencesLast(groups.get(send?.id)), asJson));
+      parts.push(
+        `${parts.length > 0 ? ',' : ''}{"send":${JSON.stringify(send && withLeftOut(send))},"guests":`,
+        rows,
+        '}',
+      );
+    }
+    return Buffer.concat(['[', ...parts, ']'].map((part) => Buffer.from(part)));
+  };
 }

@@ -2,7 +2,7 @@
 import { isLoss } from '../../rules/audiences.js';
 import { resultOf } from '../../rules/delivery.js';
 import { bestIn, bestOf, closingOf, isFailure, isStopped } from '../../rules/standing.js';
-import { readStandings } from '../standing/standings.js';
+import { fetchStandings } from '../standing/standings.js';
 import { countLeftOut } from './corrections.js';
 import { deliveryOf } from './delivery.js';
 import { commonestReason } from './refusals.js';
@@ -70,21 +70,31 @@ function present({ totals, missedSkipped, isGatewayDown, ...send }, open, { prac
   };
 }
 
-const mayHaveOpenFailures = ({ totals }) => totals.failed - totals.stopped + totals.unknown > 0;
-
 /**
- * A day's sends without their guests, newest first: all, or those in `ids`. `brief` leaves out `skipped` too.
- * `standings` spares reading the day's guests again.
+ * Reads a day's sends, newest first: all, or those in `ids`. → `{present(guests), mayHaveOpenFailures}`, where
+ * `present` gives them without their guests, and counts the open failures among those that it is given.
+ * Only those of which the SQL `skippedOf` holds say whom they skipped.
  */
-export async function listSends(tx, dayId, settings, { brief = false, ids, standings } = {}) {
+export async function fetchSends(tx, dayId, settings, { ids, skippedOf = 'false' } = {}) {
   const rows = await tx.rows(
-    `${brief ? sends() : sends('s.skipped')} where s.day_id = $1 and ($2::text[] is null or s.id = any ($2))
-     order by coalesce(s.queued_at, s.created_at) desc`,
+    `${sends(`case when ${skippedOf} then s.skipped end as skipped`)}
+     where s.day_id = $1 and ($2::text[] is null or s.id = any ($2)) order by coalesce(s.queued_at, s.created_at) desc`,
     [dayId, ids],
   );
-  const { guests } = standings ?? (rows.some(mayHaveOpenFailures) ? await readStandings(tx, dayId, settings) : {});
-  const open = countOpen(guests ?? []);
-  return rows.map((row) => present(row, open, settings));
+  return {
+    mayHaveOpenFailures: rows.some(({ totals }) => totals.failed - totals.stopped + totals.unknown > 0),
+    present(guests) {
+      const open = countOpen(guests);
+      return rows.map((row) => present({ ...row, skipped: row.skipped ?? undefined }, open, settings));
+    },
+  };
+}
+
+/** → a function that gives a day's sends, with no database. `brief` leaves out whom they skipped. */
+export async function fetchHistory(tx, dayId, settings, { brief }) {
+  const history = await fetchSends(tx, dayId, settings, { skippedOf: String(!brief) });
+  const standings = history.mayHaveOpenFailures && (await fetchStandings(tx, dayId, settings, { columns: 'rules' }));
+  return async () => history.present(standings ? await standings.judge() : []);
 }
 
 /** Each recipient once, in the list's order, with the `message` by which they stand. */
@@ -97,22 +107,23 @@ function recipientsOf(rows) {
   return Array.from(byGuest.values(), ({ guestId, name, messages }) => ({ guestId, name, message: bestOf(messages) }));
 }
 
-/** A send with its guests. `isFollowed` adds what only Progress shows: who is `outdated`, and how many are `leftOut`. */
-export async function readSend(tx, id, settings, t, { isFollowed = false } = {}) {
+/**
+ * Reads a send → a function that gives it with its guests, with no database. `isFollowed` adds what only Progress
+ * shows: who is `outdated`, and how many are `leftOut`.
+ */
+export async function fetchSend(tx, id, settings, t, { isFollowed = false } = {}) {
   const { recipients: rows, ...row } = await tx.row(
     `${sends('s.skipped', SKIPPED_NAMES, RECIPIENTS, MORNING)} where s.id = $1`,
     [id],
   );
   const recipients = recipientsOf(rows);
   const wholeFor = recipients.filter(({ message }) => isFailure(message)).map(({ guestId }) => guestId);
-  const { scene, guests = [] } =
-    isFollowed || wholeFor.length > 0
-      ? await readStandings(tx, row.dayId, settings, { wholeFor, guestIds: isFollowed ? undefined : wholeFor })
-      : {};
-  const [send, standings] = [scene?.sends.get(id), new Map(guests.map((guest) => [guest.id, guest]))];
+  const asked = { wholeFor, guestIds: isFollowed ? undefined : wholeFor, columns: 'rules' };
+  const { scene, judge } =
+    isFollowed || wholeFor.length > 0 ? await fetchStandings(tx, row.dayId, settings, asked) : {};
+  const send = scene?.sends.get(id);
 
-  function lineOf({ guestId, name, message }) {
-    const guest = standings.get(guestId);
+  function lineOf({ guestId, name, message }, guest) {
     const hasFailed = isFailure(message) && guest !== undefined;
     const closedBy = hasFailed ? closingOf(bestIn(send, guest.messages), guest, scene) : null;
     return {
@@ -124,16 +135,23 @@ export async function readSend(tx, id, settings, t, { isFollowed = false } = {})
       outdated: isFollowed ? (guest?.outdated ?? []) : undefined,
     };
   }
-  const lines = recipients.map(lineOf);
-  return {
-    ...present(row, countOpen(guests), settings),
-    guests: lines,
-    ...(isFollowed && {
-      outdated: lines.filter(({ outdated }) => outdated.length > 0).length,
-      leftOut: countLeftOut(send, row.skipped, guests),
-    }),
+
+  return async () => {
+    const guests = (await judge?.()) ?? [];
+    const byId = new Map(guests.map((guest) => [guest.id, guest]));
+    const lines = recipients.map((recipient) => lineOf(recipient, byId.get(recipient.guestId)));
+    return {
+      ...present(row, countOpen(guests), settings),
+      guests: lines,
+      ...(isFollowed && {
+        outdated: lines.filter(({ outdated }) => outdated.length > 0).length,
+        leftOut: countLeftOut(send, row.skipped, guests),
+      }),
+    };
   };
 }
+
+export const readSend = async (...asked) => (await fetchSend(...asked))();
 
 /** The answer to a request that queued `queued` messages of a send. */
 export const readQueuedSend = async (tx, { sendId, ...queued }, settings, t) => ({

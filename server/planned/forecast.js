@@ -14,7 +14,8 @@ import { completeTurns, crowdedOut, dateOf, readTurns, walkThrough } from './tur
 const TOO_LONG = { code: 'too_long', message: skipPhrase('too_long') };
 
 // Hosts plan weeks ahead, before they have invited anyone.
-const asIfInvited = (guests) => guests.map((guest) => (isInvited(guest) ? guest : { ...guest, inviteStatus: 'sent' }));
+const asIfInvited = (guests) =>
+  guests.map((guest) => (isInvited(guest) ? guest : Object.assign({}, guest, { inviteStatus: 'sent' })));
 
 const turnOf = (order, scene) => ({ order, dueAt: order.when ? new Date(dueAtOrRefuse(order, scene)) : scene.now });
 

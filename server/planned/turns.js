@@ -37,11 +37,11 @@ export function* walkThrough(turns, everyone, scene) {
     const places = placesByDate.get(date) ?? new Map();
     placesByDate.set(date, places);
 
-    const asThen = (guest) => ({
-      ...guest,
-      remindersToday: places.get(guest.id) ?? 0,
-      outdated: told.has(guest.id) ? [] : guest.outdated,
-    });
+    const asThen = (guest) =>
+      Object.assign({}, guest, {
+        remindersToday: places.get(guest.id) ?? 0,
+        outdated: told.has(guest.id) ? [] : guest.outdated,
+      });
     const guests = chosenBy(turn.order, everyone).map(asThen);
     const canGo = !dayProblem(turn.order, sceneAt(scene, turn.dueAt));
     const reached = canGo ? guests.filter((guest) => !reasonToSkip(guest, turn.order)) : [];

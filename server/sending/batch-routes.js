@@ -13,7 +13,7 @@ import { queueSend } from '../messages/send.js';
 import { Batch, Delivery, NotReached, Preview, Queued } from '../messages/shapes.js';
 import { invalid, Refusal } from '../refusal.js';
 import { readStandings } from '../standing/standings.js';
-import { queueing, reading } from './requests.js';
+import { queueing, reading } from '../requests.js';
 
 // A send's messages are counted once, and not once for each of its batches.
 const batches = (...more) => `
@@ -101,7 +101,7 @@ export async function batchRoutes(app) {
     '/days/:id/not-reached',
     described('List the guests who are not reached, each once', { answer: z.array(NotReached) }),
     reading('day', async (tx, day, _request, t) =>
-      listNotReached(await readStandings(tx, day.id, settings, { inFull: true }), settings, t),
+      listNotReached(await readStandings(tx, day.id, settings, { columns: 'all' }), settings, t),
     ),
   );
 }

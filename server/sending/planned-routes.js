@@ -3,20 +3,23 @@ import { described, withIdempotencyKey } from '../http/route.js';
 import { speakerFor } from '../language.js';
 import { readOrder, someGuestsSchema } from '../messages/order.js';
 import { costOf } from '../messages/preview.js';
-import { listSends, readQueuedSend, readSend } from '../messages/sends.js';
+import { fetchSends, readQueuedSend, readSend } from '../messages/sends.js';
 import { BriefSend, QueuedSend, Send } from '../messages/shapes.js';
 import { forecast, readOutlook, readStoredOutlooks } from '../planned/forecast.js';
 import { changePlanned, preparePlan, requireState } from '../planned/planning.js';
 import { changesSchema, PlanPreview, planSchema, StoredForecast } from '../planned/shapes.js';
 import { fire } from '../planned/timer.js';
 import { readScene } from '../standing/scene.js';
-import { changing, queueing, reading } from './requests.js';
+import { changing, queueing, reading } from '../requests.js';
 
 const WAITING = "select array(select id from sends where day_id = $1 and state in ('planned', 'missed'))";
 
 async function listWaiting(tx, day, settings) {
-  const sends = await listSends(tx, day.id, settings, { brief: true, ids: await tx.value(WAITING, [day.id]) });
-  return sends.reverse().sort((a, b) => a.dueAt - b.dueAt);
+  const sends = await fetchSends(tx, day.id, settings, { ids: await tx.value(WAITING, [day.id]) });
+  return sends
+    .present([])
+    .reverse()
+    .sort((a, b) => a.dueAt - b.dueAt);
 }
 
 export async function plannedRoutes(app) {

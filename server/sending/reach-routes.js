@@ -4,21 +4,24 @@ import { FILTERS, skipPhrase } from '../../rules/audiences.js';
 import { id } from '../../rules/fields.js';
 import { TEMPLATE_IDS, usesPlaceholder } from '../../rules/templates.js';
 import { stopByHost } from '../guests/answers.js';
-import { described } from '../http/route.js';
+import { described, sendJson } from '../http/route.js';
 import { listMessages } from '../messages/history.js';
 import { rewriteWaiting } from '../messages/leaving.js';
-import { listFailures } from '../messages/not-reached.js';
+import { fetchFailures } from '../messages/not-reached.js';
 import { guestIdsSchema, readWording, someGuestsSchema, wordingSchema } from '../messages/order.js';
 import { Audiences, BriefSend, Message, NotReached } from '../messages/shapes.js';
 import { requireSayable, writerFor } from '../messages/writer.js';
 import { notFound, Refusal } from '../refusal.js';
 import { countAudiences } from '../standing/counts.js';
-import { readStandings } from '../standing/standings.js';
+import { fetchStandings, readStandings } from '../standing/standings.js';
 import { markReached, markTold } from '../standing/tellings.js';
-import { changing, reading } from './requests.js';
+import { changing, reading, readingAtLength } from '../requests.js';
 
 export async function reachRoutes(app) {
   const { settings } = app;
+  const readFailures = readingAtLength('day', (tx, day, { query }, t) =>
+    fetchFailures(tx, day.id, settings, t, query.guestId),
+  );
 
   app.get(
     '/days/:id/audiences',
@@ -26,9 +29,10 @@ export async function reachRoutes(app) {
       querystring: z.object({ templateId: z.enum(TEMPLATE_IDS.reminder).default('reminder') }),
       answer: Audiences,
     }),
-    reading('day', async (tx, day, { query }) =>
-      countAudiences((await readStandings(tx, day.id, settings)).guests, query.templateId),
-    ),
+    readingAtLength('day', async (tx, day, { query }) => {
+      const { judge } = await fetchStandings(tx, day.id, settings, { columns: 'rules' });
+      return async () => countAudiences(await judge(), query.templateId);
+    }),
   );
 
   app.get(
@@ -37,10 +41,7 @@ export async function reachRoutes(app) {
       querystring: z.object({ guestId: id.optional() }),
       answer: z.array(z.object({ send: BriefSend.nullable(), guests: z.array(NotReached) })),
     }),
-    reading('day', async (tx, day, { query }, t) => {
-      const guestIds = query.guestId && [query.guestId];
-      return listFailures(tx, await readStandings(tx, day.id, settings, { guestIds, inFull: true }), settings, t);
-    }),
+    async (request, reply) => sendJson(reply, await readFailures(request)),
   );
 
   app.post(

@@ -4,7 +4,7 @@ import { readMailing } from '../messages/mailing.js';
 import { confirmedOrderSchema, readOrder, resendSchema } from '../messages/order.js';
 import { previewResend, resend } from '../messages/resend.js';
 import { queueSend } from '../messages/send.js';
-import { listSends, readQueuedSend, readSend } from '../messages/sends.js';
+import { fetchHistory, fetchSend, readQueuedSend } from '../messages/sends.js';
 import { ListedSend, Preview, Queued, QueuedSend, Send } from '../messages/shapes.js';
 import { stopSend } from '../messages/stop.js';
 import { previewAmongPlanned } from '../planned/forecast.js';
@@ -12,12 +12,14 @@ import { sendNowAndInTheMorning } from '../planned/morning.js';
 import { preparePlan } from '../planned/planning.js';
 import { previewSchema, SendPreview } from '../planned/shapes.js';
 import { readScene } from '../standing/scene.js';
-import { changing, queueing, reading } from './requests.js';
+import { changing, queueing, reading, readingAtLength } from '../requests.js';
 
 export async function sendRoutes(app) {
   const { settings } = app;
 
-  const follow = reading('send', (tx, send, _request, t) => readSend(tx, send.id, settings, t, { isFollowed: true }));
+  const follow = readingAtLength('send', (tx, send, _request, t) =>
+    fetchSend(tx, send.id, settings, t, { isFollowed: true }),
+  );
   const stop = changing('send', async (tx, send, { query }) => {
     if ([undefined, send.state].includes(query.only)) await stopSend(tx, send);
   });
@@ -61,7 +63,9 @@ export async function sendRoutes(app) {
       querystring: z.object({ brief: z.enum(['true', 'false']).optional() }),
       answer: z.array(ListedSend),
     }),
-    reading('day', (tx, day, { query }) => listSends(tx, day.id, settings, { brief: query.brief === 'true' })),
+    readingAtLength('day', (tx, day, { query }) =>
+      fetchHistory(tx, day.id, settings, { brief: query.brief === 'true' }),
+    ),
   );
 
   app.get('/sends/:id', described('Follow a send', { answer: Send }), follow);

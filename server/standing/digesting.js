@@ -1,9 +1,9 @@
 // Keeps guests' digests and sends' totals up with their messages. Reads are right without it, only slower.
 import { setImmediate } from 'node:timers/promises';
-import { digestOf, updated } from '../../rules/digest.js';
+import { digestOf } from '../../rules/digest.js';
 import { unlessDiskFull } from '../db/queries.js';
 import { repeat } from '../repeat.js';
-import { messagesOf, readHistories, readMessages } from './histories.js';
+import { changesAmong, digestOfGuest, messagesOf, withChange } from './histories.js';
 import { readScene } from './scene.js';
 
 const EVERY_MS = 2_000;
@@ -19,15 +19,15 @@ const TAKE_OLDEST = `
     ) counted where before < $1
   )) returning event_id, day_id, send_id, message_ids`;
 
-const DIGESTS = `
-  select d.* from unnest($1::text[]) given (id)
-  cross join lateral (select guest_id, messages, through::float from digests where guest_id = given.id limit 1) d`;
+const CHANGES = `
+  select json_agg(json_build_array(guest_id, is_whole, rows, ${digestOfGuest('changes.guest_id')}))
+  from (${changesAmong('$1::text[]')}) changes`;
 
 const STORE_DIGESTS = `
   insert into digests (guest_id, event_id, through, messages)
   select given.* from json_to_recordset($1) as given (id text, "eventId" text, through bigint, messages json)
   cross join lateral (select from guests where id = given.id for key share) still_listed
-  on conflict (guest_id) do update set through = excluded.through, messages = excluded.messages`;
+  on conflict (guest_id) do update set through = greatest(digests.through, excluded.through), messages = excluded.messages`;
 
 // Totals are kept only of a send that has come to rest.
 const STORE_TOTALS = `
@@ -38,31 +38,14 @@ const STORE_TOTALS = `
   for key share`;
 
 async function storeDigests(tx, { dayId, eventId }, messageIds) {
-  const changes = await readMessages(tx, messageIds);
-  if (changes.size === 0) return;
-  const stored = new Map((await tx.rows(DIGESTS, [[...changes.keys()]])).map((row) => [row.guestId, row]));
-  let { sends } = await readScene(tx, dayId);
-
-  const digests = new Map();
-  for (const [id, changed] of changes) {
-    const { messages: rows = [], through = 0 } = stored.get(id) ?? {};
-    const messages = updated({ messages: messagesOf(rows, sends), through }, messagesOf(changed, sends));
-    if (messages) digests.set(id, digestOf(messages, through));
-  }
-  const stale = [...changes.keys()].filter((id) => !digests.has(id));
-  if (stale.length > 0) {
-    const histories = await readHistories(tx, stale);
-    ({ sends } = await readScene(tx, dayId));
-    for (const [id, rows] of histories) digests.set(id, digestOf(messagesOf(rows, sends)));
-  }
-
-  const rows = [...digests].map(([id, { through, messages }]) => ({
-    id,
-    eventId,
-    through,
-    messages: messages.map(({ row }) => row),
-  }));
-  await tx.run(STORE_DIGESTS, [JSON.stringify(rows)]);
+  const changes = await tx.value(CHANGES, [messageIds]);
+  if (!changes) return;
+  const { sends } = await readScene(tx, dayId);
+  const digests = changes.map(([id, isWhole, rows, digest]) => {
+    const { through, messages } = digestOf(messagesOf(withChange(digest ?? [], { isWhole, rows }), sends));
+    return { id, eventId, through, messages: messages.map(({ row }) => row) };
+  });
+  await tx.run(STORE_DIGESTS, [JSON.stringify(digests)]);
 }
 
 // The notes are taken before their messages are read, so a change that comes later has a note of its own.

@@ -3,46 +3,57 @@ import { resultOf } from '../../rules/delivery.js';
 
 const ROW = `json_build_array(
   m.position, m.send_id, floor(extract(epoch from m.created_at) * 1000), m.outcome, m.error, m.card_version, m.phone,
-  m.revision, m.guest_revision, m.party_size, m.news, m.is_resend
+  m.revision, m.guest_revision, m.party_size, m.news
 )`;
 
-export const messageOf = (row, sends) => ({
-  row,
-  position: row[0],
-  send: sends.get(row[1]),
-  at: row[2],
-  outcome: row[3],
-  failure: row[4],
-  result: resultOf(row[3], row[4]),
-  cardVersion: row[5],
-  phone: row[6],
-  revision: row[7],
-  guestRevision: row[8],
-  partySize: row[9],
-  news: row[10],
-  isResend: row[11],
-});
+/** The rows as messages. Going live deletes the sends of practice, and with them whatever was kept of theirs. */
+export function messagesOf(rows, sends) {
+  const messages = [];
+  for (const row of rows) {
+    const send = sends.get(row[1]);
+    if (!send) continue;
+    messages.push({
+      row,
+      position: row[0],
+      send,
+      at: row[2],
+      outcome: row[3],
+      failure: row[4],
+      result: resultOf(row[3], row[4]),
+      cardVersion: row[5],
+      phone: row[6],
+      revision: row[7],
+      guestRevision: row[8],
+      partySize: row[9],
+      news: row[10],
+    });
+  }
+  return messages;
+}
 
 /** SQL for the rows of all the messages of the guest whose id is the SQL `guestId`. */
 export const historyOf = (guestId) =>
   `(select coalesce(json_agg(${ROW} order by m.position), '[]') from messages m where m.guest_id = ${guestId})`;
 
-/** A map from each of `guestIds` to the rows of all their messages. */
-export const readHistories = async (tx, guestIds) =>
-  new Map(await tx.tuples(`select given.id, ${historyOf('given.id')} from unnest($1::text[]) given (id)`, [guestIds]));
+/** SQL for the rows of that guest's digest, or null. */
+export const digestOfGuest = (guestId) => `(select messages from digests where guest_id = ${guestId})`;
 
-// Looked up one by one, since the statistics may not know of a new send yet.
-const byGuest = (ids) => `
-  select m.guest_id, json_agg(${ROW}) from (select distinct unnest(${ids}) as id) noted
-  cross join lateral (select * from messages where id = noted.id limit 1) m group by m.guest_id`;
+/**
+ * SQL for what brings digests up to date with the messages whose ids are the SQL `ids`: for each of their guests, the
+ * `rows` of those, or with `is_whole` of all that guest's messages. A digest cannot take in a change to a message that
+ * others were dropped for, or a resend, which is judged with messages that may have been dropped.
+ */
+export const changesAmong = (ids) => `
+  select guest_id, is_whole, case when is_whole then ${historyOf('changed.guest_id')} else rows end as rows from (
+    select m.guest_id, json_agg(${ROW}) as rows, bool_or(m.is_resend)
+      or min(m.position) <= coalesce((select through from digests where guest_id = m.guest_id), 0) as is_whole
+    from (select distinct unnest(${ids}) as id) noted
+    -- Looked up one by one, since the statistics may not know of a new send yet.
+    cross join lateral (select * from messages where id = noted.id limit 1) m group by m.guest_id
+  ) changed`;
 
-/** A map from guests to the rows of those of `messageIds` that are theirs. */
-export const readMessages = async (tx, messageIds) => new Map(await tx.tuples(byGuest('$1::text[]'), [messageIds]));
-
-const UNDIGESTED = byGuest('array(select unnest(message_ids) from undigested where day_id = $1)');
-
-/** The same for a day's messages that have changed since their guests' digests were made. */
-export const readUndigested = async (tx, dayId) => new Map(await tx.tuples(UNDIGESTED, [dayId]));
-
-/** The rows as messages. Going live deletes the sends of practice, and with them whatever was kept of theirs. */
-export const messagesOf = (rows, sends) => rows.map((row) => messageOf(row, sends)).filter(({ send }) => send);
+/** The rows of a digest, after a `change` from `changesAmong`. */
+export function withChange(digest, { isWhole, rows }) {
+  if (isWhole) return rows;
+  return [...new Map([...digest, ...rows].map((row) => [row[0], row])).values()].sort((a, b) => a[0] - b[0]);
+}

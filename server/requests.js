@@ -1,8 +1,8 @@
-import { inWords } from '../../rules/phrase.js';
-import { hosted, hostedForChange } from '../access.js';
-import { answerOnce } from '../idempotency.js';
-import { speakerFor } from '../language.js';
-import { Refusal } from '../refusal.js';
+import { inWords } from '../rules/phrase.js';
+import { hosted, hostedForChange } from './access.js';
+import { answerOnce } from './idempotency.js';
+import { speakerFor } from './language.js';
+import { Refusal } from './refusal.js';
 
 // A key is kept as long as its event, and a repeat needs the reason, not thousands of ids.
 const MOST_SKIPPED_KEPT = 50;
@@ -11,7 +11,13 @@ const MOST_SKIPPED_KEPT = 50;
 export const reading = (what, read) => (request) =>
   request.asUser(async (tx) => read(tx, await hosted(tx, what, request.params.id), request, speakerFor(request)));
 
-/** The same, under the event's lock. */
+/**
+ * The same for a long answer. `read` gives a function that works the answer out, which runs after the transaction,
+ * since the embedded engine's one connection is also the door's.
+ */
+export const readingAtLength = (what, read) => async (request) => (await reading(what, read)(request))();
+
+/** Like `reading`, under the event's lock. */
 export const changing = (what, change) => (request) =>
   request.asUser(async (tx) =>
     change(tx, await hostedForChange(tx, what, request.params.id), request, speakerFor(request)),
