@@ -13,6 +13,9 @@ import { addMember, createWedding, sendAndSettle, WEDDING_YEAR } from '../suppor
 const host = sharedServer();
 const daysFromNow = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
 
+const june = (date, time) => `${WEDDING_YEAR}-06-${date}T${time}:00+03:00`;
+const IN_JUNE = { guests: 2, now: june('01', '09:00'), day: { startsAt: june('12', '16:00') } };
+
 async function assertShortcutsInReach(page) {
   const tabs = await page.getByRole('tablist', { name: 'Days' }).boundingBox();
   for (const name of ['Guests', 'Invitations', 'Reminders', 'Scanner']) {
@@ -166,37 +169,36 @@ describe('the dashboard', needsBrowser, () => {
   });
 
   test('offers thanks the morning after, until some have really gone', async (t) => {
-    const wedding = await startAtDashboard(t, { guests: 2, day: { startsAt: `${WEDDING_YEAR}-06-12T16:00:00+03:00` } });
+    const wedding = await startAtDashboard(t, IN_JUNE);
     const { host, karibu, guests, invite, remind, failFor, mendNetwork, openAt } = wedding;
     await invite();
     await host.ok.post(`/guests/${guests[0].id}/checkin`, {});
-    await karibu.travelTo(`${WEDDING_YEAR}-06-13T08:00:00+03:00`);
+    await karibu.travelTo(june('13', '08:00'));
     await remind('arrived', ownWords('A handbag was left at the hall.'));
     failFor(guests);
     await remind('arrived', { templateId: 'thanks' });
     mendNetwork();
 
-    const page = await openAt(`${WEDDING_YEAR}-06-13T09:00:00+03:00`);
+    const page = await openAt(june('13', '09:00'));
     await seeButton(page, 'Thank those who came');
     await remind('arrived', { templateId: 'thanks' });
     await see(page, 'its thanks have been sent');
   });
 
   test('warns of a missed reminder until the day is over, unless nobody needed it', async (t) => {
-    const startsAt = `${WEDDING_YEAR}-06-12T16:00:00+03:00`;
-    const { karibu, invite, queue, get, openAt } = await startAtDashboard(t, { guests: 2, day: { startsAt } });
+    const { karibu, invite, queue, get, openAt } = await startAtDashboard(t, IN_JUNE);
     await invite();
     await queue('reminder', 'all', { when: { daysBefore: 7, time: '10:00' } });
     await queue('reminder', 'owing', { when: { daysBefore: 1, time: '18:00' } });
-    await karibu.travelTo(`${WEDDING_YEAR}-06-11T18:01:00+03:00`);
+    await karibu.travelTo(june('11', '18:01'));
     await karibu.timer.look();
     assert.deepEqual(
       (await get('planned')).map(({ state }) => state),
       ['missed', 'missed'],
     );
-    await see(await openAt(`${WEDDING_YEAR}-06-11T19:00:00+03:00`), '1 missed reminder');
+    await see(await openAt(june('11', '19:00')), '1 missed reminder');
 
-    const page = await openAt(`${WEDDING_YEAR}-06-13T06:01:00+03:00`);
+    const page = await openAt(june('13', '06:01'));
     await seeButton(page, 'Thank your guests');
     await seeNo(page, /missed/);
   });
