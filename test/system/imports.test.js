@@ -6,6 +6,7 @@ import {
   assertAccessible,
   confirm,
   dayScreen,
+  doubleTap,
   fill,
   needsBrowser,
   see,
@@ -77,6 +78,15 @@ test('a part is asked about once, and guests with no phone are added one by one 
     ['Mzee Kimaro', null, 2],
     ['Bibi Zuhura', null, 1],
   ]);
+});
+
+test('a double tap answers one question, and leaves the next one up', needsBrowser, async (t) => {
+  const { open, day } = await host(t);
+  const page = await open(dayScreen(day, 'guests/paste'));
+  await fill(page, 'Guest list', 'Asha dabo 0712000001\nJuma singo 0712000002');
+  await doubleTap(page.getByRole('button', { name: 'Double', exact: true }), 250);
+  await see(page, 'Your answer is for Juma singo.');
+  await see(page, '1 card · 2 people · 1 to fix');
 });
 
 test('a changed sheet updates the sizes that differ, and leads on to telling those guests', needsBrowser, async (t) => {
