@@ -53,7 +53,7 @@ test('the picture and the next date lead, and on the day the arrivals do', needs
   await owner.ok.patch(`/days/${day.id}`, { startsAt: daysFromNow(0) });
   await owner.ok.post(`/guests/${guests.find(({ partySize }) => partySize === 2).id}/checkin`, {});
   await page.reload();
-  await seeButton(page, /2 of 5 people inside.*1 of 4 cards in/);
+  await seeButton(page, /2 of 5 people inside.*1 of 4 cards/);
   await seeButton(page, 'Invited: 4, 6 people');
   await seeButton(page, 'Open the scanner');
   await see(page, 'Zawadi scanner');

@@ -20,7 +20,7 @@ export const Count = ({ label, value, detail, href, className, children }) => (
 
 /** One of a row of counts, with a `dot` in the colour of its part of a bar. */
 export const CountColumn = ({ count, dot, ...figure }) => (
-  <Count {...figure} value={formatCount(count)} className="min-h-11 grow basis-[28%] flex-col-reverse justify-end">
+  <Count {...figure} value={formatCount(count)} className="min-h-11 min-w-14 grow flex-col-reverse justify-end">
     <View className="flex-row items-center gap-1.5">
       {dot && <View className={`h-2.5 w-2.5 rounded-full ${dot}`} />}
       <Text className="text-xs font-semibold text-label">{figure.label}</Text>
@@ -38,6 +38,6 @@ export const CountGroup = ({ title, unit, children }) => (
       </Text>
       <Text className="text-sm text-label">{unit}</Text>
     </View>
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">{children}</View>
+    <View className="flex-row flex-wrap gap-2">{children}</View>
   </View>
 );

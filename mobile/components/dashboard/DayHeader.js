@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { DAY_ICONS } from '@/constants/day-icons';
+import { useDayName } from '@/hooks/days/useDayName';
 import { countdown, startWords } from '@/lib/days/day-progress';
 import { dayPath } from '@/lib/shell/routes';
 import { languageOf } from '@/lib/words';
@@ -23,6 +24,7 @@ const DayFact = ({ icon, children }) => (
 /** The picture, from edge to edge, under a card that says when and where the day is and goes on with `children`. */
 export const DayHeader = ({ event, day, daysLeft, missedCount, children }) => {
   const { t } = useTranslation();
+  const name = useDayName(day);
   return (
     <View className="-mx-gutter -mt-gutter">
       <Cover
@@ -41,7 +43,7 @@ export const DayHeader = ({ event, day, daysLeft, missedCount, children }) => {
         <View className="flex-row">
           <View className="flex-1 gap-1">
             <Text role="heading" aria-level={2} numberOfLines={2} className="text-xl font-semibold text-heading">
-              {day.label}
+              {name}
             </Text>
             <DayFact icon="calendar-outline">
               {day.startsAt ? startWords(day, event.timeZone, languageOf(t)) : t('dashboard.noDate')}

@@ -50,7 +50,7 @@ export const DayOverview = ({ event, day, otherDays, query }) => {
         {shownStep && <NextStep {...shownStep} />}
       </DayHeader>
       <DayShortcuts day={day} />
-      {summary?.notReached > 0 && !hasOutdated && <NotReachedGuests day={day} summary={summary} />}
+      {summary?.notReached > summary?.outdated && <NotReachedGuests day={day} summary={summary} />}
       <MissedReminders event={event} day={day} missed={missed} />
       {otherDays.map((other) => (
         <MissedOnOtherDay key={other.id} event={event} day={other} now={now} />

@@ -4,10 +4,12 @@ import { useIsFocused } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { BarTab } from '@/components/ui/BarTab';
 import { DAY_ICONS } from '@/constants/day-icons';
 import { OuterFocusContext } from '@/hooks/remote/useApiQuery';
 import { useStripScroll } from '@/hooks/ui/useStripScroll';
+import { languageOf } from '@/lib/words';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };
@@ -25,15 +27,15 @@ const DayBar = ({ navigation, insets, days, chosenId, onChoose, onAdd }) => {
     >
       <ScrollView ref={strip} horizontal contentContainerClassName="grow">
         <View role="tablist" aria-label={t('dashboard.days')} className="grow flex-row">
-          {days.map(({ id, type, label }) => (
+          {days.map((day) => (
             <BarTab
-              key={id}
-              chosen={id === chosenId}
-              icon={DAY_ICONS[type]}
-              label={label}
+              key={day.id}
+              chosen={day.id === chosenId}
+              icon={DAY_ICONS[day.type]}
+              label={dayName(day, languageOf(t))}
               className="min-w-[72px] grow"
-              onPress={() => onChoose(id)}
-              onLayout={onLayoutOf(id)}
+              onPress={() => onChoose(day.id)}
+              onLayout={onLayoutOf(day.id)}
             />
           ))}
         </View>

@@ -6,10 +6,11 @@ import { SendNowSheet } from '@/components/reminders/SendNowSheet';
 import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useDayName } from '@/hooks/days/useDayName';
 import { usePlanned } from '@/hooks/reminders/usePlan';
 import { missedWarnings } from '@/lib/reminders/missed';
+import { dueWords } from '@/lib/reminders/when';
 import { dayPath } from '@/lib/shell/routes';
-import { dateAndTimeInWords } from '@/lib/words';
 
 const openReminders = (day) => router.push(dayPath(day, 'reminders'));
 
@@ -26,11 +27,12 @@ const MissedNotice = ({ day, count, children }) => {
 /** The missed reminders of a day whose tab is not open, and which a host may have no reason to open. */
 export const MissedOnOtherDay = ({ event, day, now }) => {
   const { t } = useTranslation();
+  const name = useDayName(day);
   const count = missedWarnings(usePlanned(day.id).data ?? [], day, event.timeZone, now).length;
   if (count === 0) return null;
   return (
     <MissedNotice day={day} count={count}>
-      {t('dashboard.missed.onOtherDay', { count, day: day.label })}
+      {t('dashboard.missed.onOtherDay', { count, day: name })}
     </MissedNotice>
   );
 };
@@ -60,7 +62,7 @@ export const NextReminder = ({ event, day, send }) => {
       <ListRow
         icon="alarm-outline"
         title={t('dashboard.nextReminder')}
-        subtitle={dateAndTimeInWords(send.dueAt, event.timeZone, t)}
+        subtitle={dueWords(send.dueAt, event, t)}
         onPress={() => openReminders(day)}
       />
     </RowGroup>

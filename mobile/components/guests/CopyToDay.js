@@ -1,21 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/Toast';
 import { useCopyGuests } from '@/hooks/guests/useCopyGuests';
 import { explain } from '@/lib/language/explain';
+import { languageOf } from '@/lib/words';
 
 const MOST_NAMED = 20;
 
+const nameOf = (day, t) => dayName(day, languageOf(t));
 const leftOutOf = ({ taken, refused }) => [...taken, ...refused];
 
 function summaryOf(outcome, day, t) {
   const [{ added, repeats }, leftOut] = [outcome, leftOutOf(outcome).length];
   return [
-    t('guests.copy.added', { count: added, day: day.label }),
+    t('guests.copy.added', { count: added, day: nameOf(day, t) }),
     repeats > 0 && t('guests.copy.repeats', { count: repeats }),
     leftOut > 0 && t('guests.copy.leftOut', { count: leftOut }),
   ]
@@ -68,7 +71,7 @@ const CopyButton = ({ guests, day, onCopied, onLeftOut, ...button }) => {
       toast(summaryOf(outcome, day, t), isWhole ? 'good' : 'warn');
       if (isShown.current) onCopied();
     },
-    onError: () => isShown.current || toast(t('guests.copy.unfinished', { day: day.label }), 'bad'),
+    onError: () => isShown.current || toast(t('guests.copy.unfinished', { day: nameOf(day, t) }), 'bad'),
   });
   return (
     <>
@@ -101,13 +104,13 @@ export const CopyToDay = ({ guests, days, onCopied }) => {
       <Text className="text-base text-label">{t('guests.copy.message', { count: guests.length })}</Text>
       <ChoiceChips
         label={t('guests.copy.day')}
-        options={days.map(({ id, label }) => ({ value: id, label }))}
+        options={days.map((other) => ({ value: other.id, label: nameOf(other, t) }))}
         value={day.id}
         onChange={setDayId}
       />
       <CopyButton
         key={day.id}
-        label={t('guests.copy.to', { day: day.label })}
+        label={t('guests.copy.to', { day: nameOf(day, t) })}
         onLeftOut={setOutcome}
         {...{ guests, day, onCopied }}
       />

@@ -37,7 +37,7 @@ export const GuestDetails = ({ event, guest }) => {
         />
       </View>
       {guest.notes !== '' && <Fact label={t('guests.form.notes')} value={guest.notes} />}
-      <PrintCardsButton small dayId={guest.dayId} guests={[guest]} />
+      {guest.phone === null && <PrintCardsButton small dayId={guest.dayId} guests={[guest]} />}
       {!guest.checkedInAt && <AnswerChoice guest={guest} />}
       {guest.phone !== null && <StopTextsSwitch guest={guest} />}
     </Card>

@@ -1,7 +1,7 @@
 // What the host does next.
 import { DAY_MS } from '@karibu/rules/local-time.js';
+import { dueWords } from '@/lib/reminders/when';
 import { dayPath, progressPath, sendPath } from '@/lib/shell/routes';
-import { dateAndTimeInWords } from '@/lib/words';
 
 // How long guests are left to answer before the host is urged to pay for asking them.
 const QUIET_AFTER_MS = { invite: DAY_MS, ask: 3 * DAY_MS };
@@ -30,7 +30,7 @@ function stepOnceInvited(state, t) {
   }
   const reminders = dayPath(day, 'reminders');
   if (planned.length === 0) return step('plan', 'alarm', reminders, t('dashboard.why.noPlan'));
-  const when = dateAndTimeInWords(planned[0].dueAt, event.timeZone, t);
+  const when = dueWords(planned[0].dueAt, event, t);
   return doneStep('seePlan', 'alarm', reminders, t('dashboard.why.planned', { count: planned.length, when }));
 }
 
@@ -59,7 +59,7 @@ function stepOnceOver({ event, day, summary, sends }, t) {
   const thanks = sends.filter(({ templateId }) => templateId === 'thanks');
   const [gone, planned] = [thanks.find(hasGone), thanks.find(isPlanned)];
   if (planned) {
-    const when = dateAndTimeInWords(planned.dueAt, event.timeZone, t);
+    const when = dueWords(planned.dueAt, event, t);
     return doneStep('seePlan', 'alarm', dayPath(day, 'reminders'), t('dashboard.why.thanksPlanned', { when }));
   }
   // Thanking afresh would text twice those who got theirs before the stop.

@@ -1,39 +1,33 @@
-// The dashboard's one line about guests who are not reached, put into words from the server's counts.
+// What the dashboard says of guests who are not reached, put into words from the server's counts.
 import { lackedWords } from '@/lib/guests/lacking';
-import { dateAndTimeInWords } from '@/lib/words';
+import { dueWords } from '@/lib/reminders/when';
 
-const DETAILS = ['date', 'time', 'venue', 'partySize'];
-
-/** The line while nobody is outdated. */
-export function notReachedWords({ notReached: count, missedReminder, noPhone }, t) {
+/** The line for those who are not reached, but for the outdated, who have `outdatedNews`. */
+export function notReachedWords({ notReached, outdated, missedReminder, noPhone }, t) {
+  const count = notReached - outdated;
+  if (outdated > 0) return t('dashboard.lacks.others', { count });
   if (noPhone === count) return t('dashboard.lacks.cardByHand', { count });
   if (missedReminder === count) return t('dashboard.lacks.reminder', { count });
   return missedReminder === 0 ? t('dashboard.lacks.card', { count }) : t('dashboard.lacks.either', { count });
 }
 
 /**
- * The line while some are → `{title, notes, canTell}`. `planned` are the day's planned sends, soonest first, and
- * `audiences` is the server's count of whom a change of plan would reach, once that is known.
+ * → `{title, notes, canTell}`. `planned` are the day's planned sends, soonest first, and `audiences` is the server's
+ * count of whom a change of plan would reach, once that is known.
  */
-export function outdatedNews({ event, day, summary, planned, audiences }, t) {
-  const { outdated: count, lacking, notReached } = summary;
-  const details = DETAILS.filter((detail) => lacking[detail] > 0);
-  const lackTheSame = details.every((detail) => lacking[detail] === count);
-  const title = t('dashboard.lacks.change', { count, what: lackedWords(lackTheSame ? details : DETAILS, t, day) });
-  const parts = lackTheSame
-    ? []
-    : details.map((detail) => t(`dashboard.lacks.of.${detail}`, { count: lacking[detail] }));
-  if (!audiences) return { title, notes: parts, canTell: true };
+export function outdatedNews({ event, day, summary: { outdated: count, lacking }, planned, audiences }, t) {
+  const details = Object.keys(lacking).filter((detail) => lacking[detail] > 0);
+  const title = t('dashboard.lacks.change', { count, what: lackedWords(details, t, day) });
+  if (!audiences) return { title, notes: [], canTell: true };
 
   const [free, atLimit] = [audiences.reminder.outdated, audiences.atLimit.outdated];
-  const [textable, others] = [free + atLimit, notReached - count];
+  const textable = free + atLimit;
   const telling = textable > 0 && planned.find(({ filter }) => filter === 'outdated');
-  const when = telling && dateAndTimeInWords(telling.dueAt, event.timeZone, t);
+  const canTell = free > 0 || (atLimit > 0 && !telling);
   const notes = [
-    ...parts,
-    telling && t('dashboard.lacks.planned', { count: textable, when }),
-    count > textable && t('dashboard.lacks.byHand', { count: count - textable }),
-    others > 0 && t('dashboard.lacks.others', { count: others }),
+    telling && t('dashboard.lacks.planned', { count: textable, when: dueWords(telling.dueAt, event, t) }),
+    // Until then, the confirmation names them.
+    !canTell && count > textable && t('dashboard.lacks.byHand', { count: count - textable }),
   ];
-  return { title, notes: notes.filter(Boolean), canTell: free > 0 || (atLimit > 0 && !telling) };
+  return { title, notes: notes.filter(Boolean), canTell };
 }

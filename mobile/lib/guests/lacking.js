@@ -1,8 +1,9 @@
-const NAMED = ['date', 'time', 'venue', 'partySize', 'date_time'];
+const FIELD_OF = { date: 'startsAt', time: 'startsAt', venue: 'venue' };
 
-/** What an outdated guest lacks, for a sentence: `['venue']` → "the new venue". A date or venue that `day` lost is not new. */
+/** What outdated guests lack, for a sentence: `['date', 'venue']` → "the new date and venue". */
 export function lackedWords(details, t, day) {
-  const isGone = (detail) => day && detail !== 'partySize' && !(detail === 'venue' ? day.venue : day.startsAt);
-  const name = details.join('_');
-  return t(`guests.lacked.${NAMED.includes(name) && !details.some(isGone) ? name : 'several'}`);
+  const names = details.map((detail) => t(`guests.lacked.names.${detail}`));
+  // A date or a venue that was taken away has changed, but is not new.
+  const isGone = day && details.some((detail) => detail in FIELD_OF && !day[FIELD_OF[detail]]);
+  return isGone ? t('guests.lacked.changed', { names }) : t('guests.lacked.new', { names });
 }

@@ -11,6 +11,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useDoorReady } from '@/hooks/door-hosts/useDoorReady';
+import { useDayName } from '@/hooks/days/useDayName';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useFoundGuests } from '@/hooks/guests/useFoundGuests';
 import { useGuests } from '@/hooks/guests/useGuests';
@@ -22,6 +23,7 @@ const NOT_LOADED = [];
 const GuestListScreen = () => {
   const { t } = useTranslation();
   const { day } = useWorkspace();
+  const dayName = useDayName(day);
   const guests = useGuests(day.id);
   useDoorReady(day.id, guests.data);
   const { tab, narrowing: linked } = viewOf(useLocalSearchParams().filter);
@@ -45,7 +47,7 @@ const GuestListScreen = () => {
   return (
     <Screen
       title={t('guests.title')}
-      subtitle={day.label}
+      subtitle={dayName}
       query={guests}
       scroll={!hasGuests}
       actions={hasGuests && <Button variant="quiet" {...action} />}

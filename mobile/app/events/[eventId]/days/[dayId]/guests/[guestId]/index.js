@@ -4,6 +4,7 @@ import { GuestContributions } from '@/components/contributions/GuestContribution
 import { GuestDoorCard } from '@/components/door-hosts/GuestDoorCard';
 import { DeleteGuestButton } from '@/components/guests/DeleteGuestButton';
 import { GuestDetails } from '@/components/guests/GuestDetails';
+import { PrintCardsButton } from '@/components/guests/PrintCardsButton';
 import { WhatGuestLacks } from '@/components/guests/WhatGuestLacks';
 import { GuestMessaging } from '@/components/messages/GuestMessaging';
 import { MessageHistory } from '@/components/messages/MessageHistory';
@@ -13,12 +14,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useGuests } from '@/hooks/guests/useGuests';
+import { useDayName } from '@/hooks/days/useDayName';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { dayPath, goBack } from '@/lib/shell/routes';
 
 const GuestScreen = () => {
   const { t } = useTranslation();
   const { event, day } = useWorkspace();
+  const dayName = useDayName(day);
   const { guestId } = useLocalSearchParams();
   const guests = useGuests(day.id);
   const guest = guests.data?.find(({ id }) => id === guestId);
@@ -34,7 +37,7 @@ const GuestScreen = () => {
   );
 
   return (
-    <Screen title={t('guests.one')} subtitle={day.label} back={list} query={guests}>
+    <Screen title={t('guests.one')} subtitle={dayName} back={list} query={guests}>
       <QueryState query={guests} skeleton={<CardsSkeleton />}>
         {() =>
           guest ? (
@@ -45,6 +48,8 @@ const GuestScreen = () => {
               <GuestDoorCard event={event} guest={guest} />
               <GuestContributions event={event} guest={guest} />
               <MessageHistory event={event} guest={guest} />
+              {/* With no phone, printing is how a guest gets their card, so it stands in their details. */}
+              {guest.phone !== null && <PrintCardsButton dayId={day.id} guests={[guest]} />}
               <DeleteGuestButton guest={guest} onDeleted={() => goBack(list)} />
             </>
           ) : (

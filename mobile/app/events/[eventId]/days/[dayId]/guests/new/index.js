@@ -8,6 +8,7 @@ import { toast } from '@/components/ui/Toast';
 import { useSaveGuest } from '@/hooks/guests/useGuests';
 import { usePractice } from '@/hooks/remote/usePractice';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
+import { useDayName } from '@/hooks/days/useDayName';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { dayPath, goBack } from '@/lib/shell/routes';
 
@@ -16,6 +17,7 @@ const BLANK = { name: '', phone: '', partySize: '1', notes: '' };
 const NewGuestScreen = () => {
   const { t } = useTranslation();
   const { event, day } = useWorkspace();
+  const dayName = useDayName(day);
   const list = dayPath(day, 'guests');
   const saveGuest = useSaveGuest(day.id);
   const staying = useRef(false);
@@ -39,7 +41,7 @@ const NewGuestScreen = () => {
     <FormScreen
       form={form}
       title={t('guests.form.new')}
-      subtitle={day.label}
+      subtitle={dayName}
       back={list}
       saveLabel={t('guests.form.save')}
       onSave={() => save(false)}
