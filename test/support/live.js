@@ -51,12 +51,12 @@ export const queueSend = async (client, day, ...what) =>
   (await client.ok.post(`/days/${day.id}/sends`, order(...what))).id;
 
 /** Waits until no guest of a send has one of the `open` statuses → the Send. */
-export const untilSettled = (client, sendId, open = ['queued', 'sent']) =>
+export const untilSettled = (client, sendId, open = ['queued', 'sent'], options = {}) =>
   eventually(async () => {
     const send = await client.ok.get(`/sends/${sendId}`);
     for (const status of open) assert.equal(send.counts[status], 0, `messages still ${status}`);
     return send;
-  });
+  }, options);
 
 /** Sends (see `order`) and waits for every report → the Send. */
 export const sendToTheEnd = async (client, ...what) => untilSettled(client, await queueSend(client, ...what));

@@ -60,7 +60,8 @@ describe('when a part is down', { ...needsKannel, ...needsPostgres, concurrency:
     await untilDown(server);
 
     await kannel.start();
-    const sends = await Promise.all(sendIds.map((id) => untilSettled(host, id, ['queued'])));
+    const sends = [];
+    for (const id of sendIds) sends.push(await untilSettled(host, id, ['queued'], { everyMs: 500 }));
     const failed = sends.flatMap(({ guests }) => guests.filter(({ status }) => status === 'failed'));
     assert.deepEqual(failed.map(outcomeOf), []);
     for (const { guests } of weddings) await assertOneTextEach(kannel, guests);

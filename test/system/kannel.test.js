@@ -141,14 +141,15 @@ describe('through a real Kannel', needsKannel, () => {
   describe('the text that reaches the network', () => {
     for (const language of ['en', 'sw']) {
       test(`is the previewed one for every template in ${language}`, async () => {
-        const extra = (templateId) => ({ templateId, language, text: '{name}, {day} {date} {time} @ {venue}' });
-        let wedding;
-        for (const templateId of TEMPLATE_IDS.invite) {
-          wedding = await weddingOfOne('delivered');
-          await assertArrivesAsPreviewed(wedding, 'invite', extra(templateId));
-        }
-        for (const templateId of TEMPLATE_IDS.reminder) {
-          await assertArrivesAsPreviewed(wedding, 'reminder', extra(templateId));
+        for (const [kind, templateIds] of Object.entries(TEMPLATE_IDS)) {
+          for (const templateId of templateIds) {
+            const wedding = await weddingOfOne('delivered');
+            // Every template can go on a day that has just started, thanks too.
+            await host.ok.patch(`/days/${wedding.day.id}`, { startsAt: new Date(Date.now() - 60_000).toISOString() });
+            if (kind === 'reminder') await sendToTheEnd(host, wedding.day, 'invite', 'not_sent');
+            const text = templateId === 'custom' ? '{name}, {day} {date} {time} @ {venue}' : undefined;
+            await assertArrivesAsPreviewed(wedding, kind, { templateId, language, text });
+          }
         }
       });
     }

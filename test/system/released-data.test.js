@@ -20,7 +20,8 @@ import { eventually } from '../support/waiting.js';
 
 const OWNER = '+255688000001';
 const RENAMED = { send_requests: 'idempotency_keys', reminder_places: 'daily_places' };
-// What users typed or did. Other tables may be reshaped, as long as they keep their rows.
+// What users typed or did, but for the columns that a migration has put in another form.
+const RESHAPED = ['stopped_at'];
 const KEPT_AS_STORED = `users events days members guests card_images contributions opt_outs replaced_cards door_log
   walk_ins sends`.split(/\s+/);
 
@@ -60,7 +61,10 @@ async function assertKeepsEveryRow(tx, { lines }) {
   for (const { table, rows } of lines.map(({ value }) => value)) {
     const kept = stored[RENAMED[table] ?? table] ?? [];
     assert.ok(kept.length >= rows.length, `${table} has lost rows`);
-    const columns = table === 'messages' ? ['id', 'guest_id', 'body'] : Object.keys(rows[0]);
+    const columns =
+      table === 'messages'
+        ? ['id', 'guest_id', 'body']
+        : Object.keys(rows[0]).filter((name) => !RESHAPED.includes(name));
     const valuesOf = (some) => some.map((row) => JSON.stringify(columns.map((column) => row[column]))).sort();
     if ([...KEPT_AS_STORED, 'messages'].includes(table)) assert.deepEqual(valuesOf(kept), valuesOf(rows), table);
   }
