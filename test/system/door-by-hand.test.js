@@ -121,7 +121,9 @@ test("on a small phone, a notice leaves room for the code's box and the guest's 
   for (const find of [typeCode, (_, guest) => tap(page, 'Scan', 'tab').then(() => scan(page, guest))]) {
     await find(page, guests[2]);
     await seeResult(page, 'solid green', 'On the list');
-    for (const text of [guests[2].name, 'Party of 4']) assert.ok(await isUncovered(page.getByText(text)), text);
+    for (const text of [guests[2].name, 'Party of 4']) {
+      await eventually(async () => assert.ok(await isUncovered(page.getByText(text)), text));
+    }
   }
   await holdUp(page, null);
   await tap(page, 'Check in');

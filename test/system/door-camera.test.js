@@ -87,10 +87,10 @@ test("codes are read whatever the browser's own decoder and permissions do", nee
   await tap(page, 'Allow camera');
   await see(page, 'The camera did not start');
 
-  await page.clock.install();
   await page.evaluate(() => (window.nextCamera = 'blank'));
   await tap(page, 'Try again');
   await page.waitForFunction(() => document.querySelector('video')?.srcObject);
+  await page.clock.install();
   await page.clock.runFor(7_000);
   await see(page, 'The camera did not start');
   await tap(page, 'Try again');

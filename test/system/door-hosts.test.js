@@ -222,7 +222,7 @@ test('a phone that leaves the door, in any way, raises no alarm', needsBrowser, 
     eventually(async () => assert.equal((await owner.ok.get(`/days/${day.id}/gates`))[0].state, state));
   for (const [leave, comeBack] of [
     [() => tap(page, 'Menu'), () => tap(page, 'Back')],
-    [() => setHidden(page, true), () => setHidden(page, false)],
+    [() => setHidden(page, true), () => page.reload()],
     [() => page.goto('about:blank'), () => null],
   ]) {
     await seeState('at_door');
