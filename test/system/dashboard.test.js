@@ -45,7 +45,7 @@ test('the picture and the next date lead, and on the day the arrivals do', needs
   await see(page, '4 cards · 6 people');
   await seeButton(page, 'Cannot come: 1, in people');
   const tabs = await page.getByRole('tab').evaluateAll((all) => all.map((tab) => tab.ariaLabel.slice(0, 7)));
-  assert.deepEqual(tabs, ['Kitchen', 'Harusi ', 'Other']);
+  assert.deepEqual(tabs, ['Kitchen', 'Harusi ', 'Celebra']);
   await assertShortcutsInReach(page);
   await assertAccessible(page);
 

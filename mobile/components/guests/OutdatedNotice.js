@@ -16,7 +16,7 @@ export const OutdatedNotice = ({ dayId, guestIds, title, notes = [], action }) =
   const markTold = useMarkTold(dayId);
   const dismiss = () =>
     markTold.mutateAsync({ guestIds }).then(
-      ({ told }) => toast(t('guests.outdated.told', { count: told })),
+      ({ told }) => told > 0 && toast(t('guests.outdated.told', { count: told })),
       () => {},
     );
   return (
