@@ -203,6 +203,12 @@ onBothEngines('the outbox and its gateway', (karibu) => {
     assert.equal(karibu.gateway.sent.length, 3);
   });
 
+  it('makes the next try in the turn that stores the last, and does not wait for a sweep', async () => {
+    karibu.waits.firstPause = 0;
+    // At one for each sweep, these would outlast the test's patience.
+    await untilOutcomes(host, await invite(await doubtful(40)), outcomes({ unknown: 40 }));
+  });
+
   it('tries a gateway in doubt after 10 s, then at doubling intervals up to 5 minutes', async (t) => {
     karibu.waits.outage = 3_600_000;
     t.after(() => (karibu.waits.outage = WAITS.outage));

@@ -74,11 +74,13 @@ export async function noteSigns(tx, signs, waits) {
   return changeHealth(tx, health, isLinkBack && { backlog: await tx.value(SEGMENTS_HELD), backlogAt: health.realNow });
 }
 
-/** Whether one message may try a gateway that is not well. `health` is from `noteSigns`. */
-export async function mayTry(tx, health) {
+/** Whether one message may try a gateway that is not well, now that the calls for the messages `ended` are over. */
+export async function mayTry(tx, health, ended) {
   const hasNewSend = Number(health.newest) > Number(health.triedThrough);
   if (health.isCutOff || (isPaused(health) && health.nextTryAt > health.now && !hasNewSend)) return false;
-  return tx.value("select not exists (select from messages where outcome = 'claimed')");
+  return tx.value("select count(*) = 0 from messages where outcome = 'claimed' and id <> all ($1)", [
+    ended.map(({ id }) => id),
+  ]);
 }
 
 /** What a try changes. */

@@ -1,6 +1,7 @@
 // Ends the messages that nothing else will.
 import { WAIT_HOURS } from '../../rules/limits.js';
 import { cancelExpired } from '../messages/leaving.js';
+import { readHealth } from './gateway-health.js';
 import { RESULTS } from './results.js';
 import { WAITS } from './waits.js';
 
@@ -49,7 +50,6 @@ const giveUpOnGateway = (db, waits) =>
 
 export async function sweep(db, waits) {
   await giveUpOnUnheard(db);
-  await giveUpOnLink(db);
-  await cancelExpired(db);
+  await ((await readHealth(db)).isLinkDown ? giveUpOnLink(db) : cancelExpired(db));
   await giveUpOnGateway(db, waits);
 }

@@ -9,9 +9,9 @@ const ASK_AGAIN_MS = 100;
 
 const neverLeft = (result) => signOf(result) === 'cutOff';
 
-async function roomAtGateway(tx, health) {
+async function roomAtGateway(tx, health, results) {
   if (isWell(health)) return Infinity;
-  if (!(await mayTry(tx, health))) return 0;
+  if (!(await mayTry(tx, health, results))) return 0;
   // Otherwise the try could cancel a reminder as too old, which would hide that the link is to blame.
   await giveUpOnLink(tx);
   return 1;
@@ -40,7 +40,7 @@ export async function takeTurn(tx, { results, room, afterEventId, settings, wait
   const before = backlogAfter(health.backlog, health.realNow - health.backlogAt, smsPerSecond);
   const next = await recordAndLockNext(tx, {
     results: results.filter((result) => !neverLeft(result)),
-    room: Math.min(room, messagesAllowed(before, smsPerSecond), await roomAtGateway(tx, health)),
+    room: Math.min(room, messagesAllowed(before, smsPerSecond), await roomAtGateway(tx, health, results)),
     afterEventId,
     practice,
   });
