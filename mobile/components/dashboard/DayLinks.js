@@ -61,12 +61,12 @@ const ContributionsRow = ({ day, contributions: { total, pledged, currency } }) 
   );
 };
 
-/** The rest of the workspace. Check-ins are counted here unless the header `showsArrivals`. */
-export const DayLinks = ({ event, day, summary, showsArrivals }) => {
+/** The rest of the workspace. */
+export const DayLinks = ({ event, day, summary }) => {
   const { t } = useTranslation();
   return (
     <RowGroup>
-      {summary && !showsArrivals && (
+      {summary && (
         <CountRow
           label={t('dashboard.counts.checkedIn')}
           icon="enter-outline"

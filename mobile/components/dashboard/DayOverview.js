@@ -72,7 +72,7 @@ export const DayOverview = ({ event, day, otherDays, query }) => {
         )}
       </QueryState>
       {!isToday && !isOver && <GatesCard day={day} />}
-      <DayLinks event={event} day={day} summary={summary} showsArrivals={showsArrivals} />
+      <DayLinks event={event} day={day} summary={summary} />
       {isTelling && <TellGuestsSheet day={day} onClose={() => setTelling(false)} />}
     </>
   );
