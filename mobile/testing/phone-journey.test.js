@@ -34,6 +34,11 @@ const COUNTS = {
   failed: 0,
   checkedIn: 0,
   peopleIn: 0,
+  walkIns: 0,
+  extraPeople: 0,
+  peopleComing: 0,
+  peopleNotComing: 0,
+  peopleNoAnswer: 0,
 };
 const GUEST = {
   id: 'g1',
@@ -43,6 +48,7 @@ const GUEST = {
   phone: '+255712000002',
   partySize: 2,
   inviteStatus: 'not_sent',
+  outdated: [],
 };
 
 const ANSWERS = {
@@ -63,6 +69,7 @@ const ANSWERS = {
   },
   '/days/d1/not-reached': [],
   '/days/d1/planned': [],
+  '/days/d1/sends?brief=true': [],
   '/days/d1/guests': [GUEST],
   '/days/d1/scan-roster?standby=true': rosterAnswer([]).body,
 };

@@ -18,7 +18,7 @@ const SCREENS = {
   '/events/new': 'Event title',
   '/events/door-menu': 'All my events',
   '/settings': 'Default event',
-  [EVENT]: '1 guest not reached',
+  [EVENT]: '1 guest may not have their card',
   [`${EVENT}/edit`]: 'Delete event',
   [`${EVENT}/new-day`]: 'Card message',
   [`${EVENT}/door`]: 'The camera is not allowed',

@@ -59,7 +59,7 @@ async function inviteAndResend(page) {
   await sendWith(page, 'Resend failed (1)', 'Resend 1 invitation?');
   await see(page, '1 guest not reached.');
   await tap(page, 'Back');
-  await seeButton(page, /^1 guest not reached/);
+  await seeButton(page, '1 guest may not have their card');
 }
 
 async function remindUntilRefused(page) {
