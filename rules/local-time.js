@@ -45,12 +45,6 @@ export function instantAt(date, time, timeZone) {
   return new Date(exact ?? candidates[0]).toISOString();
 }
 
-/** The ISO instant at which the next calendar day starts in `timeZone`. */
-export function nextMidnight(instant, timeZone) {
-  const tomorrow = new UTCDate(wallClock(instant, timeZone).getTime() + DAY_MS);
-  return instantAt(format(tomorrow, 'yyyy-MM-dd'), '00:00', timeZone);
-}
-
 /** Whether this is the name of a place's time zone, such as `Africa/Nairobi`. */
 export function isTimeZone(name) {
   try {

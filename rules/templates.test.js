@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { english } from '../server/language.js';
 import { DAY_LABELS } from './day-types.js';
+import { inWords } from './phrase.js';
 import { measureSms } from './sms-text.js';
 import {
   charactersOver,
@@ -16,16 +18,32 @@ const EVENT = { hostNames: 'Asha & Juma', timeZone: 'Africa/Dar_es_Salaam' };
 const DAY = { type: 'wedding', label: 'Wedding', startsAt: '2027-06-12T13:30:00Z', venue: 'Mlimani Hall' };
 const [LINK, CODE] = ['https://karibu.example.tz/c/k3x9p2m7q4ab', '048213'];
 
-const render = ({ templateId = 'custom', text, language = 'en', event, day, name = 'Neema', partySize = 2, now }) =>
+const render = ({
+  templateId = 'custom',
+  text,
+  language = 'en',
+  event,
+  day,
+  name = 'Neema',
+  partySize = 2,
+  now,
+  ...guest
+}) =>
   createRenderer({ templateId, text, language, event: { ...EVENT, ...event }, day: { ...DAY, ...day }, now })({
     name,
     partySize,
     link: LINK,
     code: CODE,
+    ...guest,
   });
 
+function problemOf(wording, day, now) {
+  const problem = wordingProblem(wording, { day: { ...DAY, ...day }, event: EVENT, now });
+  return problem && { ...problem, message: inWords(problem.message, english) };
+}
+
 const IN_ENGLISH = `Wedding of Asha & Juma, Sat 12 Jun at 16:30, Mlimani Hall. Door code ${CODE} ${LINK}`;
-const IN_SWAHILI = `Harusi ya Asha & Juma, Jumamosi 12 Jun, saa 10:30 jioni, Mlimani Hall. Namba ${CODE} ${LINK}`;
+const IN_SWAHILI = `Harusi ya Asha & Juma, Jumamosi 12 Jun, saa 10:30 jioni, Mlimani Hall. Namba ya mlangoni ${CODE} ${LINK}`;
 
 for (const [templateId, language, body] of [
   ['invite', 'en', `Dear Neema, you are invited to the ${IN_ENGLISH.replace('Door', 'Admits 2. Door')}`],
@@ -46,8 +64,10 @@ test('the reminder is one segment on every date, at the longest time, for every 
       for (let date = 1; date <= 365; date += 1) {
         const startsAt = new Date(Date.UTC(2027, 0, date, 3, 30)).toISOString();
         const day = { type, label, startsAt, venue: 'V'.repeat(20) };
-        const { body, segments } = render({ templateId: 'reminder', language, event, day, name: 'N'.repeat(100) });
-        assert.equal(segments, 1, body);
+        for (const templateId of ['reminder', 'ask']) {
+          const { body, segments } = render({ templateId, language, event, day, name: 'N'.repeat(100), now: startsAt });
+          assert.equal(segments, 1, body);
+        }
       }
     }
   }
@@ -85,7 +105,7 @@ test("a built-in template drops the guest's name before it gives up", () => {
 
 test('custom text gets the code and the link only where it lacks them', () => {
   assert.equal(render({ text: 'Karibu! ' }).body, `Karibu!\nDoor code ${CODE} ${LINK}`);
-  assert.equal(render({ text: 'Karibu!', language: 'sw' }).body, `Karibu!\nNamba ${CODE} ${LINK}`);
+  assert.equal(render({ text: 'Karibu!', language: 'sw' }).body, `Karibu!\nNamba ya mlangoni ${CODE} ${LINK}`);
   assert.equal(render({ text: 'Say {code}' }).body, `Say ${CODE}\n${LINK}`);
   assert.equal(render({ text: 'See {link}' }).body, `See ${LINK}\nDoor code ${CODE}`);
   assert.equal(render({ text: '{link}{code}' }).body, `${LINK} ${CODE}`);
@@ -131,25 +151,70 @@ test('an unclosed or doubled brace is refused, with the cause', () => {
     ['Hi name}', 'name}'],
     ['Hi {}', '{}'],
   ]) {
-    const { code, message } = wordingProblem({ templateId: 'custom', text }, DAY);
+    const { code, message } = problemOf({ templateId: 'custom', text });
     assert.deepEqual([code, message.split(' is not')[0]], ['unknown_placeholder', cause]);
   }
 });
 
 test('own words cannot name what the day lacks', () => {
-  const problem = (text, day) => wordingProblem({ templateId: 'custom', text }, { ...DAY, ...day });
+  const problem = (text, day) => problemOf({ templateId: 'custom', text }, day);
   assert.match(problem('At {time}', { startsAt: null }).message, /no date yet, so \{time\}/);
   assert.equal(problem('At {venue}', { venue: '' }).code, 'missing_detail');
   assert.equal(problem('At {venue}', { startsAt: null }), undefined);
 });
 
-test('24 hours after the start, only own words go, and nothing is added to them', () => {
-  const [justBefore, now] = ['2027-06-13T13:29:59Z', '2027-06-13T13:30:00Z'];
-  assert.equal(wordingProblem({ templateId: 'reminder' }, DAY, justBefore), undefined);
-  assert.equal(wordingProblem({ templateId: 'reminder' }, DAY, now).code, 'day_over');
-  assert.equal(wordingProblem({ templateId: 'custom', text: 'Asante' }, DAY, now), undefined);
+test('once the day is over, only own words and thanks go, and nothing is added to them', () => {
+  const [justBefore, now] = ['2027-06-13T02:59:59Z', '2027-06-13T03:00:00Z'];
+  assert.equal(problemOf({ templateId: 'reminder' }, DAY, justBefore), undefined);
+  assert.equal(problemOf({ templateId: 'reminder' }, DAY, now).code, 'day_over');
+  assert.equal(problemOf({ templateId: 'custom', text: 'Asante' }, DAY, now), undefined);
+  assert.equal(problemOf({ templateId: 'thanks' }, DAY, now), undefined);
   assert.equal(render({ text: 'Asante {name}', now }).body, 'Asante Neema');
   assert.match(render({ text: 'Asante', now: justBefore }).body, /Door code/);
+});
+
+test('a reminder says today or tomorrow, by the date at the venue', () => {
+  const on = (now, language) => render({ templateId: 'reminder', now, language }).body;
+  assert.match(on('2027-06-11T21:00:00Z'), /Juma, today, Sat 12 Jun at 16:30/);
+  assert.match(on('2027-06-11T20:59:00Z'), /Juma, tomorrow, Sat 12 Jun/);
+  assert.match(on('2027-06-11T09:00:00Z', 'sw'), /Juma, kesho, Jumamosi/);
+  assert.equal(on('2027-06-10T20:59:00Z'), `Reminder: ${IN_ENGLISH}`);
+});
+
+test('the question is answered at the link', () => {
+  assert.equal(
+    render({ templateId: 'ask' }).body,
+    `Are you coming? ${IN_ENGLISH.replace(' http', '. Answer at http')}`,
+  );
+  assert.match(render({ templateId: 'ask', language: 'sw' }).body, /^Je, utakuja\? .* Jibu hapa https/);
+});
+
+test('to a guest who lacks a detail, a reminder is a change of plan, which names a new party size or a lost date', () => {
+  const lacking = (outdated, day) => render({ templateId: 'ask', outdated, day }).body;
+  assert.equal(lacking(['venue']), `Change of plan: ${IN_ENGLISH}`);
+  assert.match(lacking(['partySize']), /^Change of plan: .* Admits 2\. Door code/);
+  assert.match(lacking(['date'], { startsAt: null }), /Juma, date to be announced, Mlimani/);
+});
+
+test('the number to ring is in an invitation where it fits, and in a change of plan where it costs nothing', () => {
+  const event = { contactPhone: '+255754000001' };
+  const has = (templateId, venue) => render({ templateId, event, day: { venue } }).body.includes(event.contactPhone);
+  assert.deepEqual([has('invite', 'Hall'), has('invite', 'V'.repeat(140))], [true, false]);
+  assert.deepEqual([has('update', ''), has('update', 'V'.repeat(30)), has('reminder', '')], [true, false, false]);
+});
+
+test('thanks wait for the start, and never get a link or a door code', () => {
+  assert.equal(problemOf({ templateId: 'thanks' }, DAY, '2027-06-12T13:29:00Z').code, 'not_started');
+  const thanks = (text) => render({ templateId: 'thanks', text, now: DAY.startsAt }).body;
+  assert.equal(thanks('Asante {name}'), 'Asante Neema');
+  assert.match(thanks(), /^Dear Neema, thank you for being part of the Wedding of Asha & Juma\.[^\d]*$/);
+});
+
+test('own words can say how many a card admits, and what is owed', () => {
+  assert.match(
+    render({ text: '{admits}. Salio {balance}', balance: 'TZS 35,000' }).body,
+    /^Admits 2\. Salio TZS 35,000\n/,
+  );
 });
 
 test('the invitation says how many the card admits, unless only that keeps it from fitting', () => {
@@ -169,7 +234,7 @@ test('taking out the characters that are over makes a text fit, and one fewer do
 test('every SMS carries the link and the code, and is measured on its own text', () => {
   const words = fc.string({ unit: 'grapheme', maxLength: 60 });
   const sends = fc.record({
-    templateId: fc.constantFrom('invite', 'reminder', 'update', 'custom'),
+    templateId: fc.constantFrom('invite', 'reminder', 'ask', 'update', 'custom'),
     language: fc.constantFrom('en', 'sw'),
     text: fc.array(fc.oneof(words, fc.constantFrom(...PLACEHOLDERS, '{', '}'))).map((pieces) => pieces.join('')),
     name: words,

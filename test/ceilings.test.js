@@ -4,7 +4,7 @@ import { RESULTS } from '../server/sms/results.js';
 import { LIVE, onBothEngines } from './support/in-process.js';
 import { assertRefused } from './support/refusals.js';
 import { atAWedding, ownWords } from './support/sends.js';
-import { addGuests, addMember } from './support/wedding.js';
+import { addGuests, addMember, order } from './support/wedding.js';
 
 const SHORT = ownWords('Karibu');
 
@@ -66,6 +66,31 @@ onBothEngines(
       const heir = await addMember(karibu, w.host, { event: w.event, role: 'editor' });
       await w.host.ok.patch(`/events/${w.event.id}/members/${heir.member.id}`, { role: 'owner' });
       assert.equal(await spent(w), 4);
+    });
+
+    it('keep what was undelivered, since it is billed, though its guest gets their place back', async () => {
+      const w = await atAWedding(karibu, { guests: 20 });
+      w.failFor(w.guests, RESULTS.undelivered);
+      await w.invite(w.guests.slice(0, 6), SHORT);
+      assert.deepEqual([await spent(w), (await w.guest(0)).invitesToday, (await w.get('summary')).smsUsed], [6, 0, 6]);
+    });
+
+    it('cancel the queued texts that a longer venue takes past the budget, and leave those open', async () => {
+      const w = await atAWedding(karibu, { guests: 10 });
+      await karibu.gateway.goDown();
+      const invitation = await w.queue('invite', 'not_sent', ownWords('{venue}'));
+      await w.host.ok.patch(`/days/${w.day.id}`, { venue: 'V'.repeat(150) });
+      await karibu.gateway.comeBack();
+      const { counts, open } = await w.settled(invitation);
+      assert.deepEqual([counts.delivered, open.failed, (await w.get('summary')).smsUsed], [5, 5, 10]);
+    });
+
+    it('keep only the reason of a refusal that skipped many, and repeat that', async () => {
+      const w = await atAWedding(karibu, { guests: 200 });
+      const ask = () => w.host.post(`/days/${w.day.id}/sends`, order('reminder', 'all'), { 'idempotency-key': 'many' });
+      const [first, again] = [await ask(), await ask()];
+      assert.deepEqual([first.body.skipped.length, again.status, again.body.message], [200, 422, first.body.message]);
+      assert.ok((await karibu.db.value("select length(answer::text) from idempotency_keys where key = 'many'")) < 200);
     });
 
     it("let only one of a creator's events have what is left, when they send at once", async () => {

@@ -90,19 +90,21 @@ function assertOutcomeIsTrue({ id, outcome, error }, { given, said }) {
 }
 
 /** The reasons, by the world's own account, for which this guest no longer needs the words of `send`. */
-function reasonsToClose(send, guest, { messages, sends, dates, now, isReached }) {
+function reasonsToClose(send, guest, { messages, sends, dates, movedTo, firstRevision, now, isReached }) {
   const theirs = messages.filter(({ guestId }) => guestId === guest.id);
   const tries = theirs.filter(({ sendId, error }) => sendId === send.id && error !== 'stopped');
   if (tries.length === 0) return send.isStopped ? ['stopped'] : [];
   const failure = tries.findLast(({ outcome }) => outcome === 'unknown') ?? tries.at(-1);
   const later = theirs.slice(theirs.indexOf(failure)).filter((m) => m.sendId !== send.id && m.outcome !== 'cancelled');
   const wordingIn = ({ sendId, body }) => wordingOf(sends.get(sendId), body);
+  // One that is cancelled keeps its old text, but was last judged by the day as it stood then.
+  const dateWhenLastWritten = movedTo[failure.revision - firstRevision];
   const holds = {
     marked: guest.markedAt > failure.createdAt,
     checked_in: guest.arrivedAt > (send.filter === 'not_arrived' ? 0 : failure.createdAt),
     reached: send.kind === 'invite' && isReached,
     replaced: later.some((message) => REPLACED_BY[wordingIn(failure)].includes(wordingIn(message))),
-    day_over: now >= overAt(dates[0]) && failure.createdAt < overAt(Math.max(dates[0], dateIn(failure.body))),
+    day_over: now >= overAt(dates[0]) && failure.createdAt < overAt(Math.max(dates[0], dateWhenLastWritten)),
   };
   return Object.keys(holds).filter((reason) => holds[reason]);
 }

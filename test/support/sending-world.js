@@ -72,7 +72,7 @@ function hostSteps(world, hosts) {
       world.cards.set(guests[index].cardUrl, guests[index].id);
     },
     async moveDay(host, dateInJune) {
-      world.hasMoved ||= dateInJune !== world.dates.at(-1);
+      if (dateInJune !== world.dates.at(-1)) world.movedTo.push(dateInJune);
       world.dates.push(dateInJune);
       await hosts[host].ok.patch(`/days/${day.id}`, { startsAt: `2027-06-0${dateInJune}T13:00:00Z` });
     },
@@ -112,7 +112,8 @@ function machineSteps(world, karibu) {
     },
     async restart() {
       await world.outbox?.kill();
-      const take = (sms) => given.push(Object.assign(sms, { trueDates: [...world.dates], hasMoved: world.hasMoved }));
+      const take = (sms) =>
+        given.push(Object.assign(sms, { trueDates: [...world.dates], hasMoved: world.movedTo.length > 1 }));
       world.outbox = startMortalOutbox(karibu.db, take, karibu.app.settings);
     },
     databaseFault: (when) => world.outbox.failNext(when),
@@ -164,7 +165,9 @@ export async function startWorld(karibu) {
     cards: new Map(guests.map(({ cardUrl, id }) => [cardUrl, id])),
     // The day's date in June; while a move is under way, the old one too.
     dates: [4],
-    hasMoved: false,
+    // Its date at each revision since the first.
+    movedTo: [4],
+    firstRevision: await karibu.db.value('select revision from days where id = $1', [day.id]),
     seen: new Set(),
     messages: () => karibu.db.rows('select * from messages where day_id = $1 order by position', [day.id]),
     async enterQueued({ isNamed = false } = {}) {
