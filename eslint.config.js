@@ -42,13 +42,13 @@ export default defineConfig([
   {
     files: ['mobile/{app,components}/**'],
     ignores: ['mobile/components/ui/Pressable.js'],
-    rules: { 'no-restricted-syntax': ['warn', plainPressable] },
+    rules: { 'no-restricted-syntax': ['error', plainPressable] },
   },
   { plugins: { karibu: { rules: { 'no-sentences': noSentences } } } },
   {
     files: ['mobile/{app,components,constants,hooks,lib}/**'],
     ignores: ['**/*.test.js'],
-    rules: { 'karibu/no-sentences': 'warn' },
+    rules: { 'karibu/no-sentences': 'error' },
   },
   {
     files: ['rules/**', 'server/**'],
@@ -60,7 +60,7 @@ export default defineConfig([
       'server/{backup,db,demo}/**',
       'server/{settings,serve}.js',
     ],
-    rules: { 'karibu/no-sentences': ['warn', 'whole'] },
+    rules: { 'karibu/no-sentences': ['error', 'whole'] },
   },
   { files: ['mobile/*.js'], languageOptions: { globals: globals.node } },
   {

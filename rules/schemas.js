@@ -53,8 +53,6 @@ export const typedGuestSchema = z.object({
   notes: paragraph('rules.fields.names.notes', LIMITS.notes).optional(),
 });
 
-export const ALREADY_LISTED = 'Already on this list';
-
 /** `phoneOptions` is `{country, practice}`. */
 export const guestSchema = (phoneOptions) => typedGuestSchema.extend({ phone: phone(phoneOptions).nullable() });
 

@@ -1,6 +1,5 @@
 // Row-level security decides what a caller sees. These lookups turn "nothing" into the right refusal: 403 for a
 // scanner, who knows that the thing exists, and 404 for anyone else.
-import { isPhrase } from '../rules/phrase.js';
 import { forbidden, notFound } from './refusal.js';
 
 const TABLES = {
@@ -35,7 +34,7 @@ export async function hostedForChange(tx, what, id) {
 
 /** `refusal` is the phrase for anyone else. */
 export function requireOwner(event, userId, refusal) {
-  if (event.ownerId !== userId) throw forbidden(isPhrase(refusal) ? refusal : `Only the owner can ${refusal}.`);
+  if (event.ownerId !== userId) throw forbidden(refusal);
 }
 
 /** How phones are read in this event. */

@@ -1,7 +1,6 @@
 // Numbers, dates and times, in the language of `t`.
 import { shortDate, spokenDate, spokenTime } from '@karibu/rules/spoken-time.js';
 import { languageOf } from '@karibu/rules/translator.js';
-import { TRANSLATORS } from '@/lib/language/translators';
 
 export { languageOf, listInWords } from '@karibu/rules/translator.js';
 
@@ -11,13 +10,8 @@ const numbers = new Intl.NumberFormat('en-US');
 /** "1,200", as both languages write it. */
 export const formatCount = (count) => numbers.format(count);
 
-/** `countOf(1200, 'guest')` → "1,200 guests". */
-export const countOf = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;
-
-export const peopleOf = (count) => countOf(count, 'person', 'people');
-
 /** "587 cards · 987 people". */
-export function cardsAndPeople(guests, t = TRANSLATORS.en.t) {
+export function cardsAndPeople(guests, t) {
   const people = guests.reduce((sum, { partySize }) => sum + partySize, 0);
   return `${t('common.count.cards', { count: guests.length })} · ${t('common.count.people', { count: people })}`;
 }
@@ -36,7 +30,7 @@ export const dateAndTimeInWords = (instant, timeZone, t) =>
   t('common.dateAndTime', { date: shortDateInWords(instant, timeZone, t), time: timeInWords(instant, timeZone, t) });
 
 /** "5 minutes ago" or "dakika 5 zilizopita". */
-export function ago(instant, now, t = TRANSLATORS.en.t) {
+export function ago(instant, now, t) {
   const ms = now - new Date(instant);
   const unit = Object.keys(MS_IN).find((name) => ms >= MS_IN[name]);
   return unit ? t(`common.ago.${unit}`, { count: Math.round(ms / MS_IN[unit]) }) : t('common.ago.moments');

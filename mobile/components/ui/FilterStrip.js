@@ -9,7 +9,7 @@ export const FilterStrip = ({ label, options, value, onChange }) => {
   const [strip, onLayoutOf] = useStripScroll(value);
   return (
     <View role="radiogroup" aria-label={label} className="border-b border-hairline bg-surface">
-      <ScrollView horizontal ref={strip} keyboardShouldPersistTaps="handled" contentContainerClassName="px-1.5">
+      <ScrollView horizontal ref={strip} keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-1.5">
         {options.map((option) => {
           const chosen = option.value === value;
           const text = chosen ? 'text-tab' : 'text-label';
@@ -21,7 +21,7 @@ export const FilterStrip = ({ label, options, value, onChange }) => {
               aria-label={`${option.label}, ${option.count}`}
               onPress={() => onChange(option.value)}
               onLayout={onLayoutOf(option.value)}
-              className={`min-w-16 items-center gap-0.5 border-b-2 px-3 py-2 active:opacity-60 ${chosen ? 'border-tab' : 'border-transparent'}`}
+              className={`min-w-12 grow items-center gap-0.5 border-b-2 px-2 py-2 active:opacity-60 ${chosen ? 'border-tab' : 'border-transparent'}`}
             >
               <View className="flex-row items-center gap-1">
                 <Icon name={option.icon} color={chosen ? 'tab' : 'muted'} />

@@ -1,3 +1,0 @@
-export const InLanguage = ({ children }) => children;
-
-export const translated = (Screen) => Screen;

@@ -1,1 +1,0 @@
-export { useLanguage as useLanguageByRole } from './useLanguage';
