@@ -8,6 +8,7 @@ import { dayScreen, fill, needsBrowser, see, seeButton, tap } from '../support/b
 import { newPhone } from '../support/client.js';
 import { sharedServer } from '../support/host.js';
 import { loseNextAnswer } from '../support/lost-answer.js';
+import { choose } from '../support/sending.js';
 import { eventually } from '../support/waiting.js';
 import { addGuests, addMember, order, sendAndSettle } from '../support/wedding.js';
 
@@ -144,8 +145,8 @@ const ADDITIONS = {
   }),
   'components/messages/SendForm.js': ({ day }) => ({
     screen: dayScreen(day, 'send?kind=reminder&when="later"'),
-    type: (page) => tap(page, 'Own words', 'radio').then(() => fill(page, 'Your message', 'Karibu sana')),
-    button: 'Plan reminder',
+    type: (page) => choose(page, 'Message', 'Own words').then(() => fill(page, 'Your message', 'Karibu sana')),
+    button: 'Plan it',
     list: `/days/${day.id}/sends`,
     told: 'Planned for',
   }),

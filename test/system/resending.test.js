@@ -249,13 +249,13 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     const { karibu, host, event, day, guests } = wedding;
     const editor = await addMember(karibu, host, { event, role: 'editor', name: 'Zawadi' });
     await editor.ok.post(`/days/${day.id}/sends`, { kind: 'reminder', filter: 'not_opened', ...UPDATE });
-    await wedding.remind('all', ownWords('Wear white 👰‍♀️❤️'));
+    await wedding.queue('reminder', 'all', ownWords('Wear white 👰‍♀️❤️'));
     const page = await wedding.open('invitations', TALL);
     await seeButton(page, /^Invitation to 700 guests Everyone not yet invited · Neema Host · /);
     await seeButton(page, /^Change of plan to 700 guests Card not opened · Zawadi · /);
     assert.equal(await page.getByRole('button', { name: / to \d+ guests / }).count(), 3);
     await tap(page, /^Own words to 700 guests Wear white 👰‍♀️❤️ Everyone invited · Neema Host · /);
-    await tap(page, `${guests[0].name} Delivered`);
+    await page.goto(page.url().replace(/progress.*/, `guests/${guests[0].id}`));
     await page.getByRole('listitem').nth(2).waitFor();
     const names = (await page.getByRole('listitem').allInnerTexts()).map((text) => text.split('\n')[0]);
     assert.deepEqual(names, ['Own words', 'Change of plan', 'Invitation']);
