@@ -10,8 +10,6 @@ import { rosterReader, waitForNews } from './roster.js';
 import { Gate, GuestAtDoor, LogEntry, Roster, WalkIn } from './shapes.js';
 import { recordWalkIn, undoWalkIn } from './walk-ins.js';
 
-export { RosterGuest } from './shapes.js';
-
 const WAIT_RULE = 'server.door.wait';
 const OP_ID_RULE = 'server.door.opId';
 const arrival = z.object({

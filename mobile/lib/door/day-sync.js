@@ -4,7 +4,8 @@ import { createRoster } from './roster.js';
 
 // With nothing new, a save only brings the list's time up to date.
 const IDLE_SAVE_MS = 30_000;
-// A quiet door makes one request that waits for news in place of four. A busy one would rather learn soon of a lost signal.
+// After this long with no news, one request that waits replaces four polls, to save data. A busy door keeps polling,
+// which tells it sooner that the signal is lost.
 const QUIET_AFTER_MS = 20_000;
 const WAIT_SECONDS = 6;
 
@@ -76,7 +77,7 @@ export function createDaySync({ dayId, saved, queue, calls, clock, deviceNow, qu
   const ask = oneAtATime(async () => {
     await loaded;
     if (isUnread && !state.roster && state.phase !== 'gone') await readSaved();
-    // What was heard is out of date if another answer has moved the cursor meanwhile.
+    // The waiting request's answer is out of date if another answer has moved the cursor meanwhile.
     const current = heard?.cursor === state.details?.cursor ? heard : null;
     heard = null;
     const { answer, settledIds, askedAt } = current ?? (await request({ isStandby: !isDoorOpen }));

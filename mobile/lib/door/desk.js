@@ -8,7 +8,7 @@ const OUT_OF_VIEW_MS = 3_000;
 const CONFIRMATION_MS = 800;
 // Long enough to turn the camera to the next guest, when the card was closed on purpose.
 const RESCAN_MS = 1_000;
-// A card that comes back this soon, with no other in between, is still in the same hand.
+// A card shown again this soon, with no other in between, is the same person's, and is logged only once.
 const SAME_HAND_MS = 60_000;
 
 /** Whether `promise` settles within the time that a guest can be kept waiting. */
@@ -51,7 +51,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
 
   /** A used or replaced card may have been forwarded, which the hosts can learn only from the door log. */
   function reportIfTurnedAway({ kind, guest, outside, qrToken }, hasCard) {
-    // A card that was good a moment ago is news again once it has been replaced.
+    // A card that is replaced just after it was shown counts as another card, so that its refusal is logged.
     const token = kind === 'replaced' ? `${kind}:${qrToken}` : guest?.qrToken;
     const isSameHand = token && lastCard?.token === token && isRecent(lastCard.at, SAME_HAND_MS);
     const isTurnedAway = kind === 'replaced' || (kind === 'already_in' && outside === 0);

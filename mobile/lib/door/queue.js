@@ -32,7 +32,7 @@ export function createQueue(records) {
       for (const stored of await records.load()) if (!operations.has(stored.id)) operations.set(stored.id, stored);
     },
 
-    /** Whether it reached the disk. Its place is counted, not timed, since a device's clock can jump. */
+    /** Whether it reached the disk. Its order is counted, not timed, since a device's clock can jump. */
     add: (operation) => store({ ...operation, order: (all().at(-1)?.order ?? 0) + 1 }),
     settle: (operation, outcome) => store({ ...operation, outcome }),
     hold: (operation, heldAt) => store({ ...operation, heldAt }),
