@@ -144,7 +144,7 @@ const ADDITIONS = {
     told: '1 guest added',
   }),
   'components/messages/SendForm.js': ({ day }) => ({
-    screen: dayScreen(day, 'send?kind=reminder&when="later"'),
+    screen: dayScreen(day, 'send?kind=reminder&when={"daysBefore":1,"time":"18:00"}'),
     type: (page) => choose(page, 'Message', 'Own words').then(() => fill(page, 'Your message', 'Karibu sana')),
     button: 'Plan it',
     list: `/days/${day.id}/sends`,
