@@ -57,6 +57,7 @@ const ANSWERS = {
   '/auth/verify': { token: 'secret', user: USER },
   '/me': USER,
   '/me/invitations': [],
+  '/me/notices': [],
   '/changes': { cursor: 'c', everything: false, eventIds: [], dayIds: [], access: null },
   '/events': [EVENT],
   '/events/e1/days': [DAY],

@@ -5,7 +5,8 @@ import { OutdatedNotice } from '@/components/guests/OutdatedNotice';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { useAudiences } from '@/hooks/messages/useMessages';
-import { notReachedWords, outdatedNews } from '@/lib/days/who-lacks-what';
+import { useForecasts } from '@/hooks/reminders/usePlan';
+import { isForOutdated, notReachedWords, outdatedNews } from '@/lib/days/who-lacks-what';
 import { dayPath } from '@/lib/shell/routes';
 
 const openNotReached = (day) => router.push(dayPath(day, 'not-reached'));
@@ -14,7 +15,8 @@ const openNotReached = (day) => router.push(dayPath(day, 'not-reached'));
 export const OutdatedGuests = ({ event, day, summary, planned, onTell }) => {
   const { t } = useTranslation();
   const audiences = useAudiences(day.id, 'update').data;
-  const { canTell, ...news } = outdatedNews({ event, day, summary, planned, audiences }, t);
+  const forecasts = useForecasts(day.id, { enabled: planned.some(isForOutdated) }).data;
+  const { canTell, ...news } = outdatedNews({ event, day, summary, planned, forecasts, audiences }, t);
   const action = canTell
     ? { label: t('guests.outdated.tell'), icon: 'send', onPress: onTell }
     : { label: t('dashboard.lacks.seeWho'), variant: 'secondary', onPress: () => openNotReached(day) };

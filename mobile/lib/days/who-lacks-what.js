@@ -11,22 +11,30 @@ export function notReachedWords({ notReached, outdated, missedReminder, noPhone 
   return missedReminder === 0 ? t('dashboard.lacks.card', { count }) : t('dashboard.lacks.either', { count });
 }
 
+export const isForOutdated = ({ filter }) => filter === 'outdated';
+
 /**
- * → `{title, notes, canTell}`. `planned` are the day's planned sends, soonest first, and `audiences` is the server's
- * count of whom a change of plan would reach, once that is known.
+ * → `{title, notes, canTell}`. `planned` are the day's planned sends, soonest first. The server's `forecasts` of them,
+ * and its `audiences` for a change of plan, may still be on their way.
  */
-export function outdatedNews({ event, day, summary: { outdated: count, lacking }, planned, audiences }, t) {
+export function outdatedNews({ event, day, summary: { outdated: count, lacking }, planned, forecasts, audiences }, t) {
   const details = Object.keys(lacking).filter((detail) => lacking[detail] > 0);
   const title = t('dashboard.lacks.change', { count, what: lackedWords(details, t, day) });
   if (!audiences) return { title, notes: [], canTell: true };
 
-  const [free, atLimit] = [audiences.reminder.outdated, audiences.atLimit.outdated];
-  const textable = free + atLimit;
-  const telling = textable > 0 && planned.find(({ filter }) => filter === 'outdated');
-  const canTell = free > 0 || (atLimit > 0 && !telling);
+  const free = audiences.reminder.outdated;
+  const textable = free + audiences.atLimit.outdated;
+  // A planned change may name only some of them, so its forecast says how many.
+  const reachOf = ({ id }) => forecasts?.find(({ sendId }) => sendId === id)?.guests ?? 0;
+  const tellings = planned.filter((send) => isForOutdated(send) && reachOf(send) > 0);
+  const promised = Math.min(
+    textable,
+    tellings.reduce((sum, send) => sum + reachOf(send), 0),
+  );
+  const canTell = free > 0 || promised < textable;
   const notes = [
-    telling && t('dashboard.lacks.planned', { count: textable, when: dueWords(telling.dueAt, event, t) }),
-    // Until then, the confirmation names them.
+    promised > 0 && t('dashboard.lacks.planned', { count: promised, when: dueWords(tellings.at(-1).dueAt, event, t) }),
+    // While there is something to send, its confirmation names these guests.
     !canTell && count > textable && t('dashboard.lacks.byHand', { count: count - textable }),
   ];
   return { title, notes: notes.filter(Boolean), canTell };

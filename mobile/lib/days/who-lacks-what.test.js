@@ -4,7 +4,7 @@ import { notReachedWords, outdatedNews } from './who-lacks-what';
 const { t } = TRANSLATORS.en;
 const event = { timeZone: 'Africa/Dar_es_Salaam' };
 const WEDDING = { startsAt: '2027-06-12T13:00:00Z', venue: 'Diamond Jubilee Hall' };
-const MORNING = { filter: 'outdated', dueAt: '2027-06-11T05:00:00Z' };
+const MORNING = { id: 'morning', filter: 'outdated', dueAt: '2027-06-11T05:00:00Z' };
 
 const newsFor = ({ lacking = { venue: 551 }, free = 551, atLimit = 0, ...rest }) =>
   outdatedNews(
@@ -12,6 +12,7 @@ const newsFor = ({ lacking = { venue: 551 }, free = 551, atLimit = 0, ...rest })
       event,
       day: WEDDING,
       planned: [],
+      forecasts: [{ sendId: 'morning', guests: atLimit }],
       summary: { outdated: 551, lacking: { date: 0, time: 0, venue: 0, partySize: 0, ...lacking } },
       audiences: { reminder: { outdated: free }, atLimit: { outdated: atLimit } },
       ...rest,
@@ -32,6 +33,14 @@ test('a change planned for the morning is promised only for those who can be tex
   expect(newsFor({ free: 0, atLimit: 550, planned: [MORNING] })).toMatchObject({
     notes: ['550 will be told on Fri 11 Jun, 08:00.', '1 cannot be texted: call them, or share their card.'],
     canTell: false,
+  });
+});
+
+test('a change planned for one guest is no promise for the rest', () => {
+  const forecasts = [{ sendId: 'morning', guests: 1 }];
+  expect(newsFor({ free: 0, atLimit: 551, planned: [MORNING], forecasts })).toMatchObject({
+    notes: ['1 will be told on Fri 11 Jun, 08:00.'],
+    canTell: true,
   });
 });
 
