@@ -90,6 +90,15 @@ onBothEngines('the workbook', (karibu) => {
       assert.ok(![qrToken, cardUrl.slice(-12)].some((key) => all.includes(key)));
   });
 
+  it('has every guest of a long list once, in order', async () => {
+    const long = await createWedding(owner, { guests: 1_001 });
+    const [, { Guests }] = await download(long.day);
+    assert.deepEqual(
+      Guests.map((row) => row.Phone),
+      long.guests.map(({ phone }) => phone),
+    );
+  });
+
   it('speaks the language asked for, of an empty day too', async () => {
     const party = await owner.ok.post(`/events/${day.eventId}/days`, { type: 'kitchen_party' });
     const [, empty] = await download(party, { 'accept-language': 'sw', 'a-im': DIFF_ENCODING });

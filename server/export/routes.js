@@ -1,20 +1,33 @@
+import { setImmediate } from 'node:timers/promises';
 import { languageOf } from '../../rules/translator.js';
 import { WORKBOOK_TYPE, workbookName } from '../../rules/workbook.js';
 import { hosted } from '../access.js';
 import { listContributions } from '../contributions/contributions.js';
 import { listDoorLog } from '../door/log.js';
 import { readGuests } from '../guests/view.js';
-import { speakerFor } from '../language.js';
+import { english, speakerFor } from '../language.js';
 import { askProgram, inTurn } from '../own-process.js';
 
 const WRITER = new URL('write-workbook.js', import.meta.url);
+const GUESTS_A_READ = 1_000;
 
 async function workbookOf(request, day, view) {
-  // A transaction for each list, so that on the embedded database a check-in waits for one of them at most.
-  const read = (list) => request.asUser(async (tx) => list(tx, await hosted(tx, 'day', day.id)));
+  // Each read is short, and check-ins that came during one go before the next.
+  async function read(work) {
+    await setImmediate();
+    return request.asUser(async (tx) => work(tx, await hosted(tx, 'day', day.id)));
+  }
+  const ids = await read((tx) =>
+    tx.value('select array(select id from guests where day_id = $1 order by position)', [day.id]),
+  );
+  const guests = [];
+  for (let start = 0; start < ids.length; start += GUESTS_A_READ) {
+    const some = ids.slice(start, start + GUESTS_A_READ);
+    guests.push(...(await read((tx) => readGuests(tx, day, request.server.settings, english, some))));
+  }
   return askProgram(WRITER, {
     ...view,
-    guests: await read((tx) => readGuests(tx, day, request.server.settings)),
+    guests,
     contributions: await read((tx) => listContributions(tx, day.id)),
     doorLogJson: await read((tx) => listDoorLog(tx, day.id)),
   });
