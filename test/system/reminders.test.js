@@ -84,10 +84,14 @@ describe('planned reminders in the app', { ...needsBrowser, ...needsKannel }, ()
       await see(page.getByRole('dialog'), words);
     await assertAccessible(page);
     await confirm(page, 'Plan 3 reminders');
-    await tap(page, /^Nudges the latecomers/);
+    await tap(page, /^Nudge the latecomers/);
     await confirm(page, 'Plan 1 reminder');
     await seePlan(page, ['Sat 5 Jun, 10:00', 'Fri 11 Jun, 18:00', 'Sat 12 Jun, 08:00', 'Sat 12 Jun, 16:30']);
-    for (const words of ['The evening before · Everyone invited', 'Says when and where', 'Would reach 2 guests now']) {
+    for (const words of [
+      'The evening before · Everyone invited',
+      'Say that it is tomorrow',
+      'Would reach 2 guests now',
+    ]) {
       await see(plannedFor(page, 'Fri 11 Jun, 18:00'), words);
     }
     await assertAccessible(page);
@@ -172,7 +176,7 @@ describe('planned reminders in the app', { ...needsBrowser, ...needsKannel }, ()
       ],
     });
     const page = await open('reminders');
-    await tap(page, /^Thanks them/);
+    await tap(page, /^Thank them/);
     await confirm(page, 'Plan the thanks');
     await seePlan(page, ['Sat 12 Jun, 08:00', 'Sat 12 Jun, 12:00', 'Sun 13 Jun, 10:00']);
 

@@ -81,7 +81,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await tap(sheet, 'Send now');
     await see(page, '1 of 1 delivered');
     await tap(page, 'Back');
-    await tap(page, /^1 guest not reached/);
+    await tap(page, /^Not reached 1 guest/);
     await see(page, 'Correction: 12:00');
     await seeNo(page, 'Bus at 14:00');
   });
@@ -106,7 +106,7 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await wedding.invite();
     wedding.mendNetwork();
     const page = await wedding.open('invitations', TALL);
-    await seeButton(page, '4 guests not reached');
+    await seeButton(page, /^Not reached 4 guests/);
     await tap(page, /^Invitation to 5 guests .* 1 delivered 4 may have arrived$/);
     await page.getByRole('radio', { name: 'May have arrived, 4' }).waitFor();
     await see(page, '4 guests not reached.');
@@ -239,7 +239,9 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await page.goto(page.url().replace(rain.id, bus.id));
     await tap(page, 'Correct and send to 2 guests');
     await seeButton(page, 'To: Those who got nothing, 2 guests');
+    await see(page, 'These are the words that were stopped.');
     await fill(page, 'Your message', 'Bus at 14h');
+    await seeNo(page, 'These are the words that were stopped.');
     await sendWith(page, 'Send to 2 guests', 'Send it to 2 guests?');
     await untilTexts(wedding, ['0 Bus at 14h', '1 Bus at 14h']);
   });

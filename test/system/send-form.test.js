@@ -13,6 +13,7 @@ import {
   tap,
 } from '../support/browser.js';
 import { choose, confirmation, scriptedScreens, sendWith } from '../support/sending.js';
+import { ownWords } from '../support/sends.js';
 
 const topOf = async (locator) => (await locator.boundingBox()).y;
 
@@ -161,6 +162,19 @@ describe('the Send form', needsBrowser, () => {
     await seeTitle(page, 'Reminders');
     const [{ when, filter, text }] = await get('planned');
     assert.deepEqual([when, filter, text], [{ minutesAfterStart: 30 }, 'not_arrived', 'The bus is full.']);
+  });
+
+  test("a teammate's change to the words is shown to a host who is changing them too", async (t) => {
+    const { open, queue, host } = await start(t, { guests: 1 });
+    const { id } = await queue('reminder', 'all', {
+      ...ownWords('Bus at noon'),
+      when: { daysBefore: 1, time: '10:00' },
+    });
+    const page = await open(`send?change=${id}`);
+    await fill(page, 'Your message', 'Bus at one');
+    await host.ok.patch(`/sends/${id}`, { text: 'No bus' });
+    await see(page, 'While you were typing, this was changed to “No bus”.');
+    assert.equal(await page.getByRole('textbox').inputValue(), 'Bus at one');
   });
 
   test('after the day, thanks go to those who came with no link, and ready-made words are refused', async (t) => {

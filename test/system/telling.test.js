@@ -148,7 +148,7 @@ describe('telling guests of a change', needsBrowser, () => {
     await sendWith(page, 'Resend failed (1)', 'Resend 1 invitation?');
     await see(page, '4 of 4 delivered');
     await see(page, /Msasani Beach Hall/);
-    await see(page, '3 of these guests have not been told of a later change.');
+    await see(page, '3 of these guests have not been told of a change.');
     await sendWith(page, 'Tell them', 'Tell your guests?');
     await seeNo(page, 'have not been told');
   });

@@ -2,6 +2,7 @@
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { isReadyMadeReminder } from '@karibu/rules/templates.js';
 import { ListSkeleton } from '@/components/skeletons/ListSkeleton';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -43,9 +44,12 @@ export const TextAndCost = ({ preview }) => {
   return (
     <View className="gap-2">
       <SmsBubble>{preview.sample.body}</SmsBubble>
-      <Text className="text-base font-semibold text-ink">
-        {t('common.count.guests', { count: preview.guestIds.length })} · {costLine(preview, t)}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text className="text-base font-semibold text-ink">
+          {t('messages.recipients', { count: preview.guestIds.length })}
+        </Text>
+        <Text className="shrink text-base font-semibold text-ink">{costLine(preview, t)}</Text>
+      </View>
     </View>
   );
 };
@@ -54,7 +58,7 @@ export const TextAndCost = ({ preview }) => {
 export const Cautions = ({ day, order, preview }) => (
   <>
     <LimitWarnings preview={preview} />
-    {order.kind === 'reminder' && preview.lastRemindedAt && <LastReminded at={preview.lastRemindedAt} />}
+    {isReadyMadeReminder(order) && preview.lastRemindedAt && <LastReminded at={preview.lastRemindedAt} />}
     <MomentWarnings day={day} filter={order.filter} atNight={preview.atNight} />
   </>
 );

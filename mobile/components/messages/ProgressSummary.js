@@ -4,6 +4,7 @@ import { Text, View } from 'react-native';
 import { TellGuestsSheet } from '@/components/days/TellGuestsSheet';
 import { Notice } from '@/components/ui/Notice';
 import { usePlanned } from '@/hooks/reminders/usePlan';
+import { topicOf } from '@/lib/messages/send-words';
 import { dueWords } from '@/lib/reminders/when';
 import { DeliveryBar } from './DeliveryBar';
 import { Warning } from './SendNotices';
@@ -57,6 +58,7 @@ const MorningPart = ({ event, day, id }) => {
 export const ProgressSummary = ({ event, day, send, counts }) => {
   const { t } = useTranslation();
   const { total, guests, text, sample, morningSendId } = send;
+  const namesDetails = !send.wasStopped && !['custom', 'thanks'].includes(topicOf(send));
   return (
     <View className="gap-3 border-b border-hairline bg-surface p-gutter">
       <Text aria-live="polite" className="text-2xl font-bold text-ink">
@@ -79,7 +81,7 @@ export const ProgressSummary = ({ event, day, send, counts }) => {
         {Boolean(text ?? sample) && <SmsBubble>{text ?? sample}</SmsBubble>}
         {!text && total > 1 && <Text className="text-xs text-label">{t('progress.firstCopy')}</Text>}
       </View>
-      <Outdated day={day} send={send} />
+      {namesDetails && <Outdated day={day} send={send} />}
       <SkippedGuests
         day={day}
         skipped={send.skipped}

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dueAt } from '@karibu/rules/planned.js';
 import { TEMPLATE_IDS } from '@karibu/rules/templates.js';
 import { SilentGatesWarning } from '@/components/door-hosts/SilentGatesWarning';
 import { PlannedTwice } from '@/components/reminders/PlannedTwice';
 import { RowGroup } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { LANGUAGES } from '@/constants/languages';
 import { useNow } from '@/hooks/ui/useNow';
 import { morningAfter, withTemplate } from '@/lib/messages/draft';
@@ -28,6 +30,14 @@ const Night = ({ event, day, draft, due, change }) => {
     onPress: () => change({ when }),
   };
   return <NightWarning button={button} />;
+};
+
+/** Shows a teammate's new `text` for a planned send, which the host's typing would otherwise hide. */
+const ChangedMeanwhile = ({ text, isTyped }) => {
+  const { t } = useTranslation();
+  const [seen, setSeen] = useState(text);
+  if (!isTyped && text !== seen) setSeen(text);
+  return isTyped && text && text !== seen && <Notice tone="warn">{t('send.changedMeanwhile', { text })}</Notice>;
 };
 
 // Guests are often invited after their reminders are planned.
@@ -62,6 +72,10 @@ export const SendFields = ({ event, day, planned, corrected, send }) => {
       </RowGroup>
       {preview?.atNight && <Night {...{ event, day }} {...send} />}
       {send.due && <PlannedTwice day={day} planned={planned} {...send} />}
+      {corrected?.wasStopped && corrected.text === send.order.text && (
+        <Notice tone="warn">{t('send.sameAsStopped')}</Notice>
+      )}
+      {planned && <ChangedMeanwhile text={planned.text} isTyped={send.isTyped} />}
       <MessageComposer {...send} />
       {preview && <LimitWarnings preview={preview} />}
       {!draft.when && draft.audience === 'not_arrived' && <SilentGatesWarning day={day} />}

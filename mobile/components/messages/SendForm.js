@@ -20,8 +20,8 @@ function leave(sent, { event, day }, t) {
 }
 
 export function titleOf({ planned, corrected }, draft, t) {
-  if (planned || corrected) return t(planned ? 'send.titles.change' : 'send.titles.correct');
-  return t(`send.titles.${topicOf(draft)}`);
+  if (planned) return t('send.titles.change');
+  return t(corrected?.wasStopped ? 'send.titles.correct' : `send.titles.${topicOf(draft)}`);
 }
 
 /** The Send screen, from the draft `start`. That may be of the send `planned`, or a correction of the send `corrected`. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { useGuestsById } from '@/hooks/guests/useGuests';
 import { skipWords } from '@/lib/messages/send-words';
 
@@ -38,22 +39,31 @@ export const SkippedGuests = ({ day, skipped: all, names, hasMorning, tense = 'w
   const { t } = useTranslation();
   const skipped = all.filter(({ reason }) => !hasMorning || reason !== 'reminder_limit');
   const guests = useGuestsById(day.id, { enabled: !names && skipped.length > 0 }).data;
+  const [open, setOpen] = useState();
   if (skipped.length === 0) return null;
+  const reasons = [...new Set(skipped.map(({ reason }) => reason))];
+  // Several reasons would push the buttons out of view.
+  const isOpen = open ?? reasons.length === 1;
   const namesFor = (reason) =>
     skipped
       .filter((skip) => skip.reason === reason)
       .flatMap(({ guestId }) => names?.[guestId] ?? guests?.get(guestId)?.name ?? []);
   return (
     <View className="gap-2 rounded-xl bg-warn-soft p-3">
-      <View className="flex-row items-center gap-2">
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        className="-m-3 min-h-11 flex-row items-center gap-2 p-3 active:opacity-60"
+      >
         <Icon name="remove-circle" color="warn" />
         <Text className="flex-1 text-base font-semibold text-warn">
           {t(`messages.skipped.${tense}`, { count: skipped.length })}
         </Text>
-      </View>
-      {[...new Set(skipped.map(({ reason }) => reason))].map((reason) => (
-        <Names key={reason} heading={skipWords(reason, t)} names={namesFor(reason)} />
-      ))}
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="warn" />
+      </Pressable>
+      {isOpen &&
+        reasons.map((reason) => <Names key={reason} heading={skipWords(reason, t)} names={namesFor(reason)} />)}
     </View>
   );
 };

@@ -4,28 +4,19 @@ import { dueAt } from '@karibu/rules/planned.js';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { audienceWords } from '@/lib/messages/send-words';
+import { audienceWords, purposeWords } from '@/lib/messages/send-words';
 import { dayStartOf } from '@/lib/reminders/timeline';
 import { dueWords, relationWords } from '@/lib/reminders/when';
-
-const purposeWords = ({ templateId, filter, when }, t) => {
-  if (templateId !== 'reminder') return t(`reminders.purposes.${templateId}`);
-  if (filter === 'not_arrived') return t('reminders.purposes.latecomers');
-  return t(when.daysBefore === 0 ? 'reminders.purposes.today' : 'reminders.purposes.tomorrow');
-};
 
 /** When a ready-made `order` would go, and what for. */
 export const PlanStep = ({ event, day, order }) => {
   const { t } = useTranslation();
   return (
     <View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text className="text-sm font-semibold text-ink">{relationWords(order.when, t)}</Text>
-        <Text className="shrink text-sm text-label">
-          {dueWords(dueAt(order.when, dayStartOf(day, event)), event, t)}
-        </Text>
-      </View>
-      <Text className="text-sm text-label">{purposeWords(order, t)}</Text>
+      <Text className="text-sm font-semibold text-ink">
+        {relationWords(order.when, t)} · {purposeWords(order, t)}
+      </Text>
+      <Text className="text-sm text-label">{dueWords(dueAt(order.when, dayStartOf(day, event)), event, t)}</Text>
     </View>
   );
 };

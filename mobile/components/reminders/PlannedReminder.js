@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { dayProblem } from '@karibu/rules/templates.js';
 import { NightWarning } from '@/components/messages/SendNotices';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmSheet';
@@ -9,6 +10,7 @@ import { toast } from '@/components/ui/Toast';
 import { useStopSend } from '@/hooks/messages/useSends';
 import { useForecast } from '@/hooks/reminders/usePlan';
 import { useOnline } from '@/hooks/remote/useOnline';
+import { useNow } from '@/hooks/ui/useNow';
 import { explain } from '@/lib/language/explain';
 import { dueWords } from '@/lib/reminders/when';
 import { changeSendPath } from '@/lib/shell/routes';
@@ -19,6 +21,7 @@ export const PlannedReminder = ({ event, day, send, isDoubled, onSendNow }) => {
   const forecast = useForecast(send);
   const stop = useStopSend(day.id);
   const action = { small: true, variant: 'quiet', className: 'grow px-1', disabled: !useOnline() };
+  const canGoNow = !dayProblem(send, { day, event, now: useNow() });
   const due = dueWords(send.dueAt, event, t);
 
   async function cancel() {
@@ -41,7 +44,7 @@ export const PlannedReminder = ({ event, day, send, isDoubled, onSendNow }) => {
       </View>
       <View className="flex-row flex-wrap border-t border-hairline">
         <Button {...action} label={t('reminders.change')} onPress={() => router.push(changeSendPath(day, send.id))} />
-        <Button {...action} label={t('messages.sendNow')} onPress={() => onSendNow(send)} />
+        {canGoNow && <Button {...action} label={t('messages.sendNow')} onPress={() => onSendNow(send)} />}
         <ConfirmButton
           {...action}
           label={t('common.cancel')}

@@ -7,11 +7,11 @@ import { keys, queryClient, refreshDay } from '@/lib/remote/query-client';
 /** The day's planned and missed reminders, soonest first. */
 export const usePlanned = (dayId) => useLiveQuery(keys.day(dayId, 'planned'), `/days/${dayId}/planned`);
 
-/** What one of those would do with the guest list as it is now, once that has loaded. */
-export const useForecast = ({ id, dayId }) =>
-  useLiveQuery(keys.day(dayId, 'forecasts'), `/days/${dayId}/planned/forecasts`).data?.find(
-    ({ sendId }) => sendId === id,
-  );
+/** What each of those would do with the guest list as it is now. */
+export const useForecasts = (dayId, options) =>
+  useLiveQuery(keys.day(dayId, 'forecasts'), `/days/${dayId}/planned/forecasts`, options);
+
+export const useForecast = ({ id, dayId }) => useForecasts(dayId).data?.find(({ sendId }) => sendId === id);
 
 /** The same for `sends` that are not planned yet, with the cost of them all. */
 export const usePlanPreview = (dayId, sends) =>

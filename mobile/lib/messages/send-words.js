@@ -13,6 +13,12 @@ export const sendName = (send, t) => t(`messages.names.${topicOf(send)}`);
 export const sendTitle = (send, t) =>
   topicOf(send) === 'custom' && send.firstWords ? `“${send.firstWords}”` : sendName(send, t);
 
+/** What a planned send in ready-made words is for. */
+export function purposeWords({ templateId, filter, when }, t) {
+  const ofReminder = filter === 'not_arrived' && !when.time ? 'latecomers' : ['today', 'tomorrow'][when.daysBefore];
+  return t(`reminders.purposes.${(templateId === 'reminder' && ofReminder) || templateId}`);
+}
+
 export function audienceWords({ filter, queuedAt }, t) {
   // Beside a send that has gone, "Not yet sent" would read as its status.
   if (filter === 'not_sent' && queuedAt) return t('messages.audiences.notYetInvited');

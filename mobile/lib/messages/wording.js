@@ -34,6 +34,7 @@ export const smsFor = ({ name, cardUrl, doorCode, partySize, outdated }, { wordi
 export function costliestOf(guests, named = [...guests.keys()]) {
   const weighed = named
     .flatMap((id) => guests.get(id) ?? [])
+    .filter(({ phone }) => phone)
     .map((guest) => {
       const { encoding, units } = measureSms(plainSms(guest.name));
       return { guest, weight: units - smsRoom(encoding, LIMITS.smsSegments) };

@@ -17,8 +17,8 @@ const InvitationsScreen = () => {
   const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const query = useSummary(day.id);
-  const link = (screen, icon, title) => (
-    <ListRow {...{ icon, title }} onPress={() => router.push(dayPath(day, screen))} />
+  const link = (screen, icon, title, subtitle) => (
+    <ListRow {...{ icon, title, subtitle }} onPress={() => router.push(dayPath(day, screen))} />
   );
   return (
     <Screen title={t('invitations.title')} subtitle={useDayName(day)} query={query}>
@@ -32,7 +32,12 @@ const InvitationsScreen = () => {
               <InvitationsCard day={day} summary={summary} />
               <RowGroup>
                 {summary.notReached > 0 &&
-                  link('not-reached', 'alert-circle', t('invitations.notReached', { count: summary.notReached }))}
+                  link(
+                    'not-reached',
+                    'alert-circle',
+                    t('notReached.title'),
+                    t('invitations.notReached', { count: summary.notReached }),
+                  )}
                 {link('reminders', 'notifications-outline', t('reminders.title'))}
               </RowGroup>
               <SendHistory event={event} day={day} />

@@ -29,7 +29,10 @@ const Writing = ({ params }) => {
     return <SendForm {...{ subtitle, event, day, start }} {...from} guests={guests.data} />;
   }
   return (
-    <Screen title={titleOf({ planned: params.change, corrected: params.correct }, fresh, t)} subtitle={subtitle}>
+    <Screen
+      title={titleOf({ planned: params.change, corrected: params.correct && { wasStopped: true } }, fresh, t)}
+      subtitle={subtitle}
+    >
       <QueryState query={start ? guests : stored} skeleton={<CardsSkeleton cards={2} />}>
         {() => <NoGuests day={day} />}
       </QueryState>
