@@ -11,6 +11,8 @@ const RESCAN_MS = 1_000;
 // A card shown again this soon, with no other in between, is the same person's, and is logged only once.
 const SAME_HAND_MS = 60_000;
 
+const isUpToHost = (card, role) => card.kind === 'replaced' && admissible(card, role) > 0;
+
 /** Whether `promise` settles within the time that a guest can be kept waiting. */
 function comesInTime(promise) {
   return new Promise((resolve) => {
@@ -68,7 +70,13 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
       const isAnswered = (await comesInTime(door.refresh(dayId))) && door.view(dayId).isInTouch;
       amend(ownTurn, { lookUp: isAnswered ? 'answered' : 'unanswered' });
     }
-    reportIfTurnedAway(cardFor(subject, door.view(dayId)), subject.hasCard);
+    const verdict = cardFor(subject, door.view(dayId));
+    if (!isUpToHost(verdict, subject.role)) reportIfTurnedAway(verdict, subject.hasCard);
+  }
+
+  /** The holder of a replaced card whom a host may check in is turned away only when the host puts the card away. */
+  function putAway() {
+    if (shown && isUpToHost(card(), shown.role)) reportIfTurnedAway(card(), shown.hasCard);
   }
 
   /** Takes a text that the camera read. */
@@ -82,20 +90,20 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
       if (!shown.isNextWaiting) amend(turn, { isNextWaiting: true });
     } else if (!isConfirming()) {
       lastSeenAt.set(text, deviceNow());
-      present({ judge: (day) => scanVerdict(text, day), hasCard: true, text });
+      present({ judge: (day) => scanVerdict(text, day), hasCard: true, text, role });
     }
   }
 
-  const presentCode = (code) =>
-    present({ judge: (day) => ({ ...doorCodeVerdict(code, day), code }), hasCard: true, code });
+  const presentCode = ({ code, role }) =>
+    present({ judge: (day) => ({ ...doorCodeVerdict(code, day), code }), hasCard: true, code, role });
 
   /** Whether people on the card that is up have yet to be let in, or the server has yet to answer for them. */
   const isBusy = (role) => Boolean(shown) && (admissible(card(), role) > 0 || card().stage === 'posting');
 
   /** A typed code cannot be read again as a QR code can, so one that must wait is kept. */
   function enterCode(code, role) {
-    if (!isBusy(role) && waitingCodes.length === 0) return presentCode(code);
-    if (code !== shown.code && !waitingCodes.includes(code)) waitingCodes.push(code);
+    if (!isBusy(role) && waitingCodes.length === 0) return presentCode({ code, role });
+    if (![shown, ...waitingCodes].some((other) => other.code === code)) waitingCodes.push({ code, role });
     return show(shown);
   }
 
@@ -137,6 +145,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
 
   /** People whose card is closed unanswered are still at the gate, so their code scans again while it is in view. */
   function close() {
+    putAway();
     if (card()?.outside > 0) {
       lastSeenAt.delete(shown.text);
       closed = { text: shown.text, at: deviceNow() };
@@ -156,6 +165,7 @@ export function createDesk({ door, dayId, deviceNow, onShow }) {
     makeWay: (role) => void (isBusy(role) || waitingCodes.length > 0 || show(null)),
     /** For when the camera stops: whatever it sees next is a new scan. */
     reset() {
+      putAway();
       lastSeenAt.clear();
       closed = null;
       waitingCodes = [];

@@ -308,3 +308,19 @@ describe('a second door code, typed while a green card is up', () => {
     expect(card().name).toBe('Juma');
   });
 });
+
+test.each([
+  ['checks in is not turned away', (desk, role) => desk.admit(2, role), { admitted: true }],
+  ['sends off is', (desk) => desk.close(), { repeat: true, qrToken: guestNumber(9).qrToken }],
+])('the holder of a replaced card whom a host %s', async (_, answer, body) => {
+  const { phone, door, desk, pass } = await atTheDoor();
+  const [old, role] = [guestNumber(9), { isHost: true }];
+  const roster = rosterAnswer([asha], { replacedCards: [{ qrToken: old.qrToken, guestId: asha.id }] });
+  phone.answer = (request) => (request.body ? accepts(request) : roster);
+  await door.refresh(dayId);
+  desk.scan(cardOf(old), role);
+  await pass(1_000);
+  answer(desk, role);
+  await pass(1_000);
+  expect(phone.posts()).toMatchObject([{ body }]);
+});
