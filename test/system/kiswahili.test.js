@@ -1,6 +1,7 @@
 // Which language the app speaks, and every route in Kiswahili on the narrowest phone.
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { DAY_LABELS } from '../../rules/day-types.js';
 import { needsBrowser, see, tap } from '../support/browser.js';
 import { newPhone } from '../support/client.js';
 import { fullWedding, ROUTES } from '../support/full-wedding.js';
@@ -14,7 +15,7 @@ const DAY = '/events/[eventId]/days/[dayId]';
 const NAMES = {
   Title: 'Neema na Ali',
   Hosts: 'Neema na Ali',
-  Day: 'Harusi',
+  Day: DAY_LABELS.wedding,
   Venue: 'Mlimani',
   Message: 'Karibu',
   Words: 'Asante',

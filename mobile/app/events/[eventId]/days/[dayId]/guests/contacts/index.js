@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { AddChosenButton } from '@/components/imports/AddChosenButton';
 import { LimitedAccessNotice, NoContacts } from '@/components/imports/ContactAccess';
 import { ContactList } from '@/components/imports/ContactList';
@@ -13,6 +14,7 @@ import { useLeaveOnceSaved } from '@/hooks/imports/useLeaveOnceSaved';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { explain } from '@/lib/language/explain';
 import { dayPath } from '@/lib/shell/routes';
+import { languageOf } from '@/lib/words';
 
 const MOST_NAMED = 3;
 
@@ -46,7 +48,7 @@ const ContactsScreen = () => {
   return (
     <Screen
       title={t('contacts.title')}
-      subtitle={day.label}
+      subtitle={dayName(day, languageOf(t))}
       back={guestList}
       scroll={choices.length === 0}
       footer={footer}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dayName } from '@karibu/rules/spoken-time.js';
 import { TellIfOutdated } from '@/components/days/TellGuestsSheet';
 import { ColumnQuestion } from '@/components/imports/ColumnQuestion';
 import { PasteColumns } from '@/components/imports/PasteColumns';
@@ -14,6 +15,7 @@ import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useLeaveOnceSaved } from '@/hooks/imports/useLeaveOnceSaved';
 import { usePastedList } from '@/hooks/imports/usePastedList';
 import { dayPath, goBack } from '@/lib/shell/routes';
+import { languageOf } from '@/lib/words';
 
 const PasteScreen = () => {
   const { t } = useTranslation();
@@ -28,7 +30,13 @@ const PasteScreen = () => {
   const hasAnswered = [...answers.sizes.values()].some((size) => size !== undefined);
   const footer = <PasteFooter paste={paste} onDone={() => goBack(guestList)} />;
   return (
-    <Screen title={t('paste.title')} subtitle={day.label} back={guestList} scroll={false} footer={footer}>
+    <Screen
+      title={t('paste.title')}
+      subtitle={dayName(day, languageOf(t))}
+      back={guestList}
+      scroll={false}
+      footer={footer}
+    >
       <PastePreview paste={paste}>
         <TextBox
           label={t('paste.label')}
