@@ -21,7 +21,8 @@ const FROM_SERVER = { predicate: ({ options }) => options.networkMode !== 'alway
 
 const serverQueries = () => queryClient.getQueryCache().findAll(FROM_SERVER);
 
-// A read under way may have begun before the change. It is not cut short, or a long list would never arrive in a send.
+// A read under way may have begun before the change, so another follows it. Cancelling it would keep a long list from
+// ever arriving during a send, when every poll finds a change.
 async function readAgain(query) {
   if (query.state.fetchStatus !== 'idle') await query.promise.catch(() => {});
   await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
