@@ -165,6 +165,32 @@ describe('planned reminders in the app', { ...needsBrowser, ...needsKannel }, ()
     assert.match(await textsHad([2, 2, 0]), /^The bus leaves at 14:00\./);
   });
 
+  test('Send now goes only to those who were counted, and not again once a teammate has sent it', async (t) => {
+    const { host, day, open, textsHad } = await wedding(t);
+    const order = (daysBefore) => ({
+      kind: 'reminder',
+      templateId: 'reminder',
+      filter: 'all',
+      when: { daysBefore, time: '10:00' },
+    });
+    const [, second] = await host.ok.post(`/days/${day.id}/plan`, { sends: [7, 3].map(order) });
+    const page = await open('reminders');
+    await tap(plannedFor(page, 'Wed 9 Jun, 10:00'), 'Send now');
+    const overtaken = await confirmation(page, 'Send 2 reminders?');
+    await host.ok.post(`/sends/${second.id}/fire`, {});
+    await tap(overtaken, 'Send now');
+    await overtaken.getByRole('alert').waitFor();
+    await seeButton(overtaken, 'Send now', { disabled: true });
+    await tap(overtaken, 'Cancel');
+
+    await tap(plannedFor(page, 'Sat 5 Jun, 10:00'), 'Send now');
+    const sheet = await confirmation(page, 'Send 2 reminders?');
+    await sendAndWait(host, day, 'invite', 'not_sent');
+    await tap(sheet, 'Send now');
+    await see(page, '2 of 2 delivered');
+    await textsHad([2, 2, 0]);
+  });
+
   test('a day that is put off says what became of its reminders, and is offered the usual ones again', async (t) => {
     const { host, day, open, travelTo } = await wedding(t);
     const order = (templateId, filter, when) => ({ kind: 'reminder', templateId, filter, when });

@@ -83,6 +83,8 @@ describe('the Send form', needsBrowser, () => {
       (await wedding.get('planned')).map(({ guestIds }) => guestIds),
       [[atLimit.id]],
     );
+    await page.goto(page.url().replace(/progress.*/, 'reminders'));
+    await see(page, 'At a set time · Selected guests');
   });
 
   test("night is by the venue's clocks, and a reminder is offered the morning", async (t) => {

@@ -15,7 +15,7 @@ import { costLine } from '@/lib/messages/send-words';
 import { isFinal } from '@/lib/messages/stored-send';
 import { dueWords } from '@/lib/reminders/when';
 import { LimitWarnings } from './ReminderLimit';
-import { LastReminded, MomentWarnings } from './SendNotices';
+import { LastReminded, MomentWarnings, StaleWords } from './SendNotices';
 import { SmsBubble } from './SmsBubble';
 
 /** Says what the server answered to a send. */
@@ -57,6 +57,7 @@ export const TextAndCost = ({ preview }) => {
 /** Why a host might not want `order` to go now. */
 export const Cautions = ({ day, order, preview }) => (
   <>
+    <StaleWords day={day} details={preview.staleDetails} />
     <LimitWarnings preview={preview} />
     {isReadyMadeReminder(order) && preview.lastRemindedAt && <LastReminded at={preview.lastRemindedAt} />}
     <MomentWarnings day={day} filter={order.filter} atNight={preview.atNight} />

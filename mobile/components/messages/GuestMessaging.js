@@ -47,11 +47,21 @@ const Troubles = ({ day, rows, online, actions }) => {
   });
 };
 
-const Invitation = ({ event, guest, send, ...common }) => {
+/** Why the server would not send what `query` previews to its one guest. */
+function whyNot({ data, error }, online, t) {
+  if (!online) return t('messages.offline');
+  if (error) return explain(error, t);
+  const [skip] = data?.skipped ?? [];
+  return skip ? skipWords(skip.reason, t) : data?.refusal && explain(data.refusal, t);
+}
+
+const Invitation = ({ event, guest, send, isLoading, ...common }) => {
   const { t } = useTranslation();
   const { day, rows, online, actions } = common;
   const order = readyMade('invite', event, [guest.id]);
-  const canInvite = useSendPreview(day.id, order).data?.guestIds.length > 0 && !rows.some(({ remedy }) => remedy);
+  const isUninvited =
+    Boolean(guest.phone) && ['not_sent', 'failed'].includes(guest.inviteStatus) && !isLoading && rows.length === 0;
+  const obstacle = whyNot(useSendPreview(day.id, order, { enabled: isUninvited }), online, t);
   const text = useGuestText(day.id, guest.id, wordingOf(order)).data ?? guest.cardUrl;
   const isReached = Boolean(guest.reached) && !guest.notReached;
   const byHand = { ...guest, guestId: guest.id, isReached };
@@ -66,12 +76,13 @@ const Invitation = ({ event, guest, send, ...common }) => {
         </Text>
       </View>
       <Troubles {...common} />
-      {canInvite && (
+      {isUninvited && obstacle && <Notice>{obstacle}</Notice>}
+      {isUninvited && (
         <Button
           label={t('messages.guest.invite')}
           icon="send"
           variant={guest.reached ? 'secondary' : 'primary'}
-          disabled={!online}
+          disabled={Boolean(obstacle)}
           onPress={() => send(order)}
         />
       )}
@@ -103,17 +114,11 @@ const Invitation = ({ event, guest, send, ...common }) => {
   );
 };
 
-function whyNot({ data, error }, t) {
-  if (error) return explain(error, t);
-  const [skip] = data?.skipped ?? [];
-  return skip ? skipWords(skip.reason, t) : data?.refusal && explain(data.refusal, t);
-}
-
 const Reminders = ({ event, guest, send, ...common }) => {
   const { t } = useTranslation();
   const order = readyMade('reminder', event, [guest.id]);
   const query = useSendPreview(common.day.id, order);
-  const obstacle = common.online ? whyNot(query, t) : t('messages.offline');
+  const obstacle = whyNot(query, common.online, t);
   return (
     <Card icon="notifications" title={t('reminders.title')}>
       <Places used={guest.remindersToday}>
@@ -134,7 +139,7 @@ const Reminders = ({ event, guest, send, ...common }) => {
 
 /** A guest's invitation and reminders, as cards for a column with gaps. */
 export const GuestMessaging = ({ event, day, guest }) => {
-  const troubles = useGuestTroubles(guest).data ?? [];
+  const { data: troubles = [], isLoading } = useGuestTroubles(guest);
   const actions = useTroubleActions(day, troubles);
   const send = (order) => actions.show(<SendSheet day={day} order={order} name={guest.name} onClose={actions.close} />);
   const common = { event, day, guest, actions, send, online: useOnline() };
@@ -142,7 +147,7 @@ export const GuestMessaging = ({ event, day, guest }) => {
   const rowsOf = (kind) => troubles.filter((row) => row.kind === kind && row.trouble !== 'outdated');
   return (
     <>
-      <Invitation {...common} rows={rowsOf('invite')} />
+      <Invitation {...common} isLoading={isLoading} rows={rowsOf('invite')} />
       {guest.phone && <Reminders {...common} rows={rowsOf('reminder')} />}
       {actions.sheet}
     </>

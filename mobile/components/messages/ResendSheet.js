@@ -2,21 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useFixedPreview } from '@/hooks/messages/useSendPreview';
 import { useQueueStored } from '@/hooks/messages/useSends';
-import { lackedWords } from '@/lib/guests/lacking';
 import { Confirmation, TextAndCost } from './Confirmation';
 import { LimitWarnings } from './ReminderLimit';
-import { MomentWarnings } from './SendNotices';
+import { MomentWarnings, StaleWords } from './SendNotices';
 import { SkippedGuests } from './SkippedGuests';
 
 const Details = ({ day, send, preview }) => {
   const { t } = useTranslation();
-  const { staleDetails, newer, inDoubt } = preview;
+  const { newer, inDoubt } = preview;
   return (
     <>
       <TextAndCost preview={preview} />
-      {staleDetails.length > 0 && (
-        <Notice tone="warn">{t('messages.resend.stale', { what: lackedWords(staleDetails, t, day) })}</Notice>
-      )}
+      <StaleWords day={day} details={preview.staleDetails} />
       {newer > 0 && <Notice tone="warn">{t('messages.resend.newer', { count: newer })}</Notice>}
       {inDoubt > 0 && <Notice tone="warn">{t('messages.resend.inDoubt', { count: inDoubt })}</Notice>}
       <LimitWarnings preview={preview} />

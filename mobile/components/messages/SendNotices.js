@@ -7,6 +7,7 @@ import { SilentGatesWarning } from '@/components/door-hosts/SilentGatesWarning';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/hooks/ui/useNow';
+import { lackedWords } from '@/lib/guests/lacking';
 import { dayPath } from '@/lib/shell/routes';
 import { ago } from '@/lib/words';
 
@@ -38,6 +39,16 @@ export const MomentWarnings = ({ day, filter, atNight }) => (
     {atNight && <NightWarning />}
   </>
 );
+
+/** Warns of own words that were written before `details` changed, and have no placeholder for them. */
+export const StaleWords = ({ day, details }) => {
+  const { t } = useTranslation();
+  return (
+    details.length > 0 && (
+      <Notice tone="warn">{t('messages.staleWords', { what: lackedWords(details, t, day) })}</Notice>
+    )
+  );
+};
 
 export const LastReminded = ({ at }) => {
   const { t } = useTranslation();

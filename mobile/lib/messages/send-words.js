@@ -19,7 +19,8 @@ export function purposeWords({ templateId, filter, when }, t) {
   return t(`reminders.purposes.${(templateId === 'reminder' && ofReminder) || templateId}`);
 }
 
-export function audienceWords({ filter, queuedAt }, t) {
+export function audienceWords({ filter, guestIds, when, queuedAt }, t) {
+  if (when && guestIds) return t('messages.audiences.selected');
   // Beside a send that has gone, "Not yet sent" would read as its status.
   if (filter === 'not_sent' && queuedAt) return t('messages.audiences.notYetInvited');
   return t(`messages.audiences.${filter ?? 'selected'}`);

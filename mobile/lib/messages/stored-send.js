@@ -4,7 +4,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { apiWith } from '@/lib/remote/api';
 
-const FINAL_STATUSES = [403, 404, 422];
+const FINAL_STATUSES = [403, 404, 409, 422];
 
 // One entry for each user and day, so that nothing new is sent past a send whose outcome is in doubt.
 const storageKeyOf = ({ userId, dayId }) => `karibu.send.${userId}.${dayId}`;

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useDayName } from '@/hooks/days/useDayName';
+import { useSummary } from '@/hooks/days/useDays';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useSends } from '@/hooks/messages/useSends';
 import { useNow } from '@/hooks/ui/useNow';
@@ -16,13 +17,16 @@ const RemindersScreen = () => {
   const { t } = useTranslation();
   const { event, day } = useWorkspace();
   const query = useSends(day.id);
-  const label = t(isDayOver(day, event.timeZone, useNow()) ? 'send.titles.thanks' : 'send.titles.reminder');
+  const isOver = isDayOver(day, event.timeZone, useNow());
+  // Where nobody kept the door, "those who came" would be nobody.
+  const audience = useSummary(day.id).data?.checkedIn === 0 && isOver && 'expected';
+  const label = t(isOver ? 'send.titles.thanks' : 'send.titles.reminder');
   const footer = (
     <Button
       label={label}
       icon="create-outline"
       variant="secondary"
-      onPress={() => router.push(sendPath(day, 'reminder'))}
+      onPress={() => router.push(sendPath(day, 'reminder', { audience }))}
     />
   );
   return (
