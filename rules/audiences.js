@@ -7,14 +7,15 @@ import { isReadyMadeReminder, usesPlaceholder } from './templates.js';
 
 export const KINDS = ['invite', 'reminder'];
 
-const isLeftOut = (guest, order) => order.leftOut.has(guest.id);
+// The server finds these with `isLeftOutOf`, before the order is judged.
+const isAmongLeftOut = (guest, order) => order.leftOut.has(guest.id);
 
 /** The guests that each filter picks, before any is skipped. */
 export const FILTERS = {
   invite: {
     not_sent: (guest) => guest.inviteStatus === 'not_sent',
     failed: (guest) => guest.inviteStatus === 'failed',
-    left_out: isLeftOut,
+    left_out: isAmongLeftOut,
   },
   reminder: {
     all: () => true,
@@ -26,7 +27,7 @@ export const FILTERS = {
     owing: (guest) => Boolean(guest.owed),
     outdated: (guest) => guest.outdated.length > 0,
     failed: (guest) => guest.isLastReminderOpen,
-    left_out: isLeftOut,
+    left_out: isAmongLeftOut,
   },
 };
 
@@ -76,23 +77,23 @@ export const isInvited = ({ inviteStatus, reached }) =>
 
 export const hasNotOpened = (guest) => isInvited(guest) && FILTERS.reminder.not_opened(guest);
 
-function isOnlyForThoseComing(guest, order) {
+function isOnlyForThoseComing(order, news) {
   const purpose = purposeOf(order);
   if (purpose === 'not_arrived' || purpose === 'expected') return true;
   if (order.templateId === 'thanks') return Boolean(purpose);
   // To one who lacks the date it goes as a change of plan, since they may be able to come after all.
-  return isReadyMadeReminder(order) && guest.outdated.length === 0;
+  return isReadyMadeReminder(order) && !news.includes('date');
 }
 
 /**
  * Why this guest has no use for these words, or undefined. It is asked when they are queued, when they are about to
- * leave, and of a failure, which it closes.
+ * leave, and of a failure, which it closes. `news` is what a ready-made reminder would bring them.
  */
-export function reasonUnwanted(guest, order) {
+export function reasonUnwanted(guest, order, news = guest.outdated) {
   if (order.kind === 'reminder') {
     const purpose = purposeOf(order);
     if (guest.optedOutAt) return 'opted_out';
-    if (guest.notComingAt && isOnlyForThoseComing(guest, order)) return 'not_coming';
+    if (guest.notComingAt && isOnlyForThoseComing(order, news)) return 'not_coming';
     if (JUDGED_AGAIN.includes(purpose) && !FILTERS.reminder[purpose](guest)) return 'no_longer_fits';
   }
   return !guest.owed && usesPlaceholder(order, '{balance}') ? 'owes_nothing' : undefined;

@@ -52,15 +52,20 @@ export function staleDetailsOf(send, { dayAt, present }) {
   return DAY_DETAILS.filter((detail) => !send.tells.named.includes(detail) && then[detail] !== present[detail]);
 }
 
-/** Whether a message was written as a change of plan. Its `news` is what its guest lacked then. */
-export const isChangeOfPlan = ({ send, news }) => send.templateId === 'update' || news.length > 0;
+/** Whether a send is meant to tell of a change, in ready-made words or the host's own. */
+export const announcesChange = (send) =>
+  send.templateId === 'update' || (send.templateId === 'custom' && purposeOf(send) === 'outdated');
+
+/** Whether a message is a change of plan. A reminder is one if it has `news`: details that its guest lacked. */
+export const isChangeOfPlan = ({ send, news }) => news.length > 0 || announcesChange(send);
 
 export function tells({ result, send, news }, detail) {
   if (result !== 'delivered' && result !== 'sent' && result !== 'queued') return false;
   return news.length > 0 || send.tells.named.includes(detail) || send.tells.implied.includes(detail);
 }
 
-// Order never rests on the clock. Revisions only rise, and within one a telling has its place among the messages.
+// Order never rests on the clock. The day's revision and the guest's only rise, so their sum rises with every change of
+// a detail. Between two changes, `position` gives the order.
 const isLater = (one, other) =>
   !other ||
   (one.revision + one.guestRevision - other.revision - other.guestRevision || one.position - other.position) > 0;

@@ -27,19 +27,20 @@ function stillMattering(settled, unsettled) {
     ...DETAILS.map((detail) => lastToTell(settled, detail)),
     ...unsettled.map(({ send }) => bestIn(send, settled)),
   ]);
-  // One that is kept for another reason must not come to look open.
+  // A failure that is kept as the last reminder to an old number, say, needs the resend or the replacement that
+  // answered it. Without that it would count as open.
   for (const message of kept) {
     if (!message) continue;
     kept.add(bestIn(message.send, settled));
-    if (canBeOpen(message)) kept.add(replacementOf(message, settled));
+    if (canBeOpen(message) || isStopped(message)) kept.add(replacementOf(message, settled));
   }
   return settled.filter((message) => kept.has(message));
 }
 
 /**
- * → `{messages, through}`. The newest message, and all from the first that is queued, are expected to change, so
- * nothing is dropped on the strength of them. `through` is the position of the last one before those: the digest holds
- * until one up to there changes.
+ * → `{messages, through}`. Reports are still expected for the newest message, and for all from the first that is
+ * queued, so those are kept and make no earlier one needless. `through` is the position of the last one before them.
+ * If a message up to there changes after all, the digest must be made again from the whole history.
  */
 export function digestOf(messages) {
   const firstQueued = messages.findIndex(({ result }) => result === 'queued');

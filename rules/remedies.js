@@ -2,7 +2,8 @@
 // that is offered goes. A `guest` here is what `standingOf` gives.
 import { isInvited, reasonNotToSend } from './audiences.js';
 import { CLOSINGS } from './delivery.js';
-import { bestIn, closingOf, isSilent } from './standing.js';
+import { announcesChange, purposeOf } from './details.js';
+import { bestIn, closingOf, isSilent, replacementOf } from './standing.js';
 import { dayProblem } from './templates.js';
 
 /** Why this guest, who has a message in `send`, does not get it again, or undefined. */
@@ -26,10 +27,12 @@ export function isLeftOutOf(send, guest, wasAtLimit) {
     later.outcome !== 'cancelled' && (later.send.corrects.includes(send.id) || later.send.follows === send.id);
   if (guest.messages.some(makesUpForIt)) return false;
   const message = bestIn(send, guest.messages);
-  if (!message) return wasAtLimit;
-  return (
-    message.result === 'stopped' || guest.troubles.some((open) => open.message === message && open.trouble === 'failed')
-  );
+  if (message && message.result !== 'stopped') {
+    return guest.troubles.some((open) => open.message === message && open.trouble === 'failed');
+  }
+  const wasForNews = announcesChange(send) && (purposeOf(send) === 'outdated' || message?.news.length > 0);
+  if (wasForNews && guest.outdated.length === 0) return false;
+  return message ? !replacementOf(message, guest.messages) : wasAtLimit;
 }
 
 const READY_MADE = {
@@ -43,7 +46,8 @@ function chooseRemedy({ trouble, message }, guest) {
   if (!message || (message.send.kind === 'reminder' && !isInvited(guest))) return 'invite';
   // An invitation that was sent cannot be repeated, but a reminder carries the same link and door code.
   if (trouble === 'no_report' && message.send.kind === 'invite') return 'remind';
-  return trouble === 'failed' && message.send.wasStopped ? 'correct' : 'resend';
+  const isWithdrawn = message.send.wasStopped || message.send.isCorrected;
+  return trouble === 'failed' && isWithdrawn ? 'correct' : 'resend';
 }
 
 /** The way to put one of a guest's troubles right → `{remedy, blockedBy}`, of which one is null. */

@@ -1,6 +1,6 @@
 // Where a guest stands: the one answer that every list, count, audience and remedy goes by.
 //
-// A guest's `messages` come oldest first, as `{position, send, at, outcome, result, failure, cardVersion, phone,
+// A guest's `messages` come oldest first, as `{position, send, at, leftAt, outcome, result, failure, cardVersion, phone,
 // revision, guestRevision, partySize, news}`. They may be all of them, or their digest.
 import { isInvited, reasonUnwanted } from './audiences.js';
 import { errorCodeOf, RESULTS_BY_RANK, statusOf, TROUBLES } from './delivery.js';
@@ -31,9 +31,9 @@ export const bestIn = (send, messages) => bestOf(messages, (message) => message.
 function saysAsMuch(later, message) {
   const { kind, templateId, text } = message.send;
   if (kind === 'invite') return later.send.kind === 'invite';
-  if (templateId === 'custom') return later.send.text === text;
   if (templateId === 'thanks') return later.send.templateId === 'thanks';
   if (isChangeOfPlan(message)) return isChangeOfPlan(later);
+  if (templateId === 'custom') return later.send.text === text;
   return ['reminder', 'ask', 'update'].includes(later.send.templateId);
 }
 
@@ -66,7 +66,7 @@ export function closingOf(message, guest, { present, dayAt, isOver }) {
   }
   if (send.kind === 'invite' ? guest.reached : isChangeOfPlan(message) && isToldSince('opened')) return 'reached';
   if (send.kind === 'invite' && guest.notComingAt) return 'not_coming';
-  const unwanted = reasonUnwanted(guest, send);
+  const unwanted = reasonUnwanted(guest, send, message.news);
   if (unwanted) return unwanted;
   if (replacementOf(message, guest.messages)) return 'replaced';
   const wasInTime = isOver && at < Math.max(present.overAt, dayAt(message.revision).overAt);
@@ -74,7 +74,7 @@ export function closingOf(message, guest, { present, dayAt, isOver }) {
 }
 
 /** Whether a message was sent an hour ago, with no report since. */
-export const isSilent = ({ result, at }, { now }) => result === 'sent' && at < now - HOUR_MS;
+export const isSilent = ({ result, leftAt }, { now }) => result === 'sent' && leftAt < now - HOUR_MS;
 
 // A later reminder ends the worry, since it has the same link and door code. Only news must be known to have arrived.
 function isWorrying(message, guest) {

@@ -39,6 +39,7 @@ const messageOf = (send, position, outcome = 'delivered', more = {}) => ({
   send,
   position,
   at: NOW - 2 * HOUR_MS,
+  leftAt: NOW - 2 * HOUR_MS,
   outcome: outcome === 'stopped' ? 'cancelled' : outcome,
   result: resultOf(outcome === 'stopped' ? 'cancelled' : outcome, outcome),
   cardVersion: 1,

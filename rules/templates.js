@@ -126,7 +126,9 @@ export const newsIn = (wording, outdated) =>
   isReadyMadeReminder(wording) || wording.templateId === 'update' ? outdated : [];
 
 /**
- * Prepares one send → `({name, link, code, partySize, balance?, outdated?}) → {body, encoding, units, segments, fits}`.
+ * Prepares one send → `({name, link, code, partySize, balance?, outdated?, hasOtherParty?}) →
+ * {body, encoding, units, segments, fits}`.
+ * `hasOtherParty` says that the guest was invited with another party size, which every change of plan then names.
  * A body is never cut to fit. One that is several times too long is left unfinished.
  */
 export function createRenderer({ templateId, text, language, ...scene }) {
@@ -142,16 +144,16 @@ export function createRenderer({ templateId, text, language, ...scene }) {
     isOwn ? ownDrafts(plainSms(text), { language, withCard }) : readyMadeDrafts(templateId, facts),
   );
   const asNews = new Map();
-  function draftsFor(news) {
-    if (news.length === 0) return plain;
-    const hasNewParty = news.includes('partySize');
+  function draftsFor(outdated, hasOtherParty) {
+    if (templateId !== 'update' && newsIn(wording, outdated).length === 0) return plain;
+    const hasNewParty = hasOtherParty || outdated.includes('partySize');
     if (!asNews.has(hasNewParty))
       asNews.set(hasNewParty, compiled(readyMadeDrafts('update', { ...facts, hasNewParty })));
     return asNews.get(hasNewParty);
   }
 
-  return ({ name, link, code, partySize = 1, balance = '', outdated = [] }) =>
-    renderBest(draftsFor(newsIn(wording, outdated)), {
+  return ({ name, link, code, partySize = 1, balance = '', outdated = [], hasOtherParty = false }) =>
+    renderBest(draftsFor(outdated, hasOtherParty), {
       name: plainSms(name),
       link,
       code,

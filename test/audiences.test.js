@@ -122,6 +122,8 @@ onBothEngines('the right text to the right guests', (karibu) => {
       await w.plan({ at: '2027-06-13T07:00:00Z' }, thanks),
     ];
     await change(1, { notComing: true });
+    for (const startsAt of ['2027-07-03T13:00:00Z', w.day.startsAt]) await w.moveTo(startsAt);
+    assert.equal((await w.read(fixed)).state, 'planned');
     await w.moveTo('2027-07-03T13:00:00Z');
     await w.reach(fixed.dueAt);
     assert.deepEqual(await w.stateOf(fixed), ['missed', 'not_started']);

@@ -72,6 +72,52 @@ onBothEngines('stopping and correcting a send', (karibu) => {
     assert.deepEqual([typo.morningSendId, await w.get('planned')], [null, []]);
   });
 
+  it('withdraws the morning part at a stop that comes too late, and at any correction, now or planned', async () => {
+    const withMorning = () => w.remind([guests[0]], { ...TYPO, inTheMorning: [guests[1].id] });
+    const followers = async () => (await w.get('planned')).filter(({ text }) => text === TYPO.text);
+    for (const withdraw of [
+      stop,
+      ({ id }) => w.remind([guests[2]], { ...RIGHT, replaces: id }),
+      ({ id }) => w.plan(undefined, { ...RIGHT, replaces: id }),
+    ]) {
+      const typo = await withMorning();
+      assert.equal((await followers()).length, 1);
+      await withdraw(typo);
+      assert.deepEqual(await followers(), []);
+    }
+  });
+
+  it('cancels the typo for those whose correction is queued while it still waits', async () => {
+    await karibu.gateway.goDown();
+    const typo = await w.queue('reminder', guests.slice(0, 2), TYPO);
+    const correction = await w.queue('reminder', [guests[0]], { ...RIGHT, replaces: typo.id });
+    await karibu.gateway.comeBack();
+    await w.settled(correction);
+    const ends = (await w.settled(typo)).guests.map(({ status, closedBy }) => closedBy ?? status);
+    assert.deepEqual([ends, w.texts().length], [['replaced', 'delivered'], 2]);
+  });
+
+  it('offers the correction, and not the typo, for a failure that is reported after it', async () => {
+    w.failFor([guests[0]]);
+    const typo = await w.remind('all', TYPO);
+    const late = karibu.gateway.sent.find(({ to }) => to === guests[1].phone);
+    w.mendNetwork();
+    await correct(typo);
+    await karibu.outbox.record(late, RESULTS.undelivered);
+    assert.deepEqual(
+      (await w.get('not-reached')).map(({ remedy }) => remedy),
+      ['correct'],
+    );
+  });
+
+  it('leaves nobody out of a stopped send who has been told the same since', async () => {
+    await w.host.ok.patch(`/days/${w.day.id}`, { venue: 'Mlimani Hall' });
+    const change = await stopMidway('outdated', { templateId: 'update' });
+    await w.onCard(11, 'opened');
+    await w.remind('outdated', { templateId: 'update' });
+    assert.deepEqual([change.leftOut, (await w.read(change)).leftOut], [6, 0]);
+  });
+
   it('refuses to correct what is not an earlier send of that kind and day', async () => {
     const [invitation] = await w.get('sends');
     const [planned, other] = [await w.plan(), await planningAWedding(karibu, { host: w.host })];

@@ -47,6 +47,67 @@ onBothEngines('who knows what', (karibu) => {
     assert.deepEqual(await rows(), []);
   });
 
+  it('does not tell a guest in the morning who has been told since midnight', async () => {
+    for (let count = 0; count < 3; count += 1) await w.remind(guests.slice(0, 2));
+    await changeDay({ venue: 'Mlimani Hall' });
+    const [guestIds, inTheMorning] = [guests.slice(2), guests.slice(0, 2)].map((some) => some.map(({ id }) => id));
+    const { morningSendId } = await w.remind('all', { ...UPDATE, guestIds, inTheMorning });
+    await karibu.travelTo('2027-05-02T03:30:00Z');
+    await w.remind([guests[0]], UPDATE);
+    await w.reach(MORNING);
+    assert.deepEqual(
+      (await w.settled({ id: morningSendId })).guests.map(({ guestId }) => guestId),
+      [guests[1].id],
+    );
+  });
+
+  it('has the next reminder carry the news when the one that did is cancelled', async () => {
+    await changeDay({ venue: 'Mlimani Hall' });
+    await karibu.gateway.goDown();
+    await w.queue('reminder', 'no_answer', { templateId: 'ask', guestIds: [guests[0].id] });
+    const reminder = await w.queue('reminder', [guests[0]]);
+    await changeGuest(0, { coming: true });
+    await karibu.gateway.comeBack();
+    await w.settled(reminder);
+    assert.match(w.texts().join(), /^Change of plan[^,]*,[^,]*,[^,]*$/);
+  });
+
+  it('waits an hour for a report from when the text left, for news in any words and to anyone', async () => {
+    await changeGuest(0, { notComing: true });
+    await changeDay({ date: '2027-06-19' });
+    await karibu.gateway.goDown();
+    const sends = [
+      await w.queue('reminder', [guests[0]]),
+      await w.queue('reminder', 'outdated', ownWords('Now on the 19th')),
+    ];
+    await karibu.travelBy('2 hours');
+    await karibu.db.run('update gateway_health set down_since = clock()');
+    w.failFor(guests.slice(0, 2), RESULTS.sent);
+    await karibu.gateway.comeBack();
+    for (const send of sends) await w.settled(send);
+    assert.deepEqual(await rows(), []);
+
+    w.mendNetwork();
+    await w.remind('all', ownWords('Bring a hat'));
+    await karibu.travelBy('61 minutes');
+    assert.deepEqual(await w.failures(), [
+      [sends[1].id, [[1, 'no_report']]],
+      [sends[0].id, [[0, 'no_report']]],
+    ]);
+  });
+
+  it('does not resend an invitation to one who says that they cannot come while it waits', async () => {
+    await start({ guests: 1, isInvited: false });
+    w.failFor(guests);
+    const invitation = await w.invite();
+    w.mendNetwork();
+    await karibu.gateway.goDown();
+    await w.tryResend(invitation);
+    await changeGuest(0, { notComing: true });
+    await karibu.gateway.comeBack();
+    assert.deepEqual([(await w.settled(invitation)).guests[0].closedBy, w.texts()], ['not_coming', []]);
+  });
+
   it('only plans it when all are at the limit, once for two taps, and not for after the start', async () => {
     for (let count = 0; count < 3; count += 1) await w.remind('all');
     await changeDay({ venue: 'Mlimani Hall' });
@@ -116,6 +177,13 @@ onBothEngines('who knows what', (karibu) => {
     assert.deepEqual(await lacks(), ['partySize', '', '', '']);
     await w.remind('outdated', UPDATE);
     assert.match(w.texts().join(), /^Change of plan: .* Admits 7\. Door code \d+ \S+$/);
+    // The first may yet turn out not to have arrived, so the next says it again.
+    await changeDay({ venue: 'Mlimani Hall' });
+    await w.remind('outdated', UPDATE);
+    assert.deepEqual(
+      w.texts().map((text) => text.includes('Admits')),
+      [true, true, false, false, false],
+    );
     assert.deepEqual(await rows(), []);
   });
 

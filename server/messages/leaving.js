@@ -9,9 +9,12 @@ import { segmentsSpent } from './refusals.js';
 import { noteStopped } from './stop.js';
 import { writerFor } from './writer.js';
 
+// Writing a message twice in one transaction has its guest checked again, so the guest is held from the start. Otherwise
+// this and the deletion of that guest could wait for each other.
 const waitingWhere = (condition) => `
-  select id, event_id, day_id, guest_id, kind, phone, body, segments, position::float from messages
-  where outcome = 'waiting' and ${condition} order by position for no key update skip locked`;
+  select id, event_id, day_id, guest_id, kind, phone, body, segments, position::float from messages m
+  cross join lateral (select from guests where id = m.guest_id for key share skip locked) held
+  where outcome = 'waiting' and ${condition} order by position for no key update of m skip locked`;
 
 const IN_EVENT = "kind in ('invite', 'reminder') and event_id = $1";
 
@@ -32,8 +35,8 @@ async function forEachDay(tx, rows, settings, work) {
   }
 }
 
-/** `(waiting) → what to store of it`, or undefined if it stands as it is. `reasonAgainst` may have it cancelled. */
-function rewriterFor(scene, settings, reasonAgainst) {
+/** `(waiting) → what to store of it`, or undefined if it stands as it is. */
+function rewriterFor(scene, settings, isLeaving) {
   const writers = new Map();
   return ({ message, guest, body }) => {
     const { send } = message;
@@ -41,7 +44,8 @@ function rewriterFor(scene, settings, reasonAgainst) {
     if (!writers.has(send)) writers.set(send, [dayProblem(send, scene), writerFor(send, scene, settings)]);
     const [problem, write] = writers.get(send);
     const written = { revision: scene.day.revision, guestRevision: guest.revision };
-    const failure = reasonAgainst(message, before, scene) ?? problem?.code;
+    const failure =
+      reasonToCancel(message, guest, scene) ?? ((isLeaving && reasonNotToLeave(message, before)) || problem?.code);
     if (failure) return { ...written, failure };
     if (!guest.owed && usesPlaceholder(send, '{balance}')) return undefined;
 
@@ -93,8 +97,8 @@ async function store(tx, waiting) {
     );
 }
 
-async function rewrite(tx, scene, waiting, settings, reasonAgainst) {
-  const rewriteOne = rewriterFor(scene, settings, reasonAgainst);
+async function rewrite(tx, scene, waiting, settings, { isLeaving = false } = {}) {
+  const rewriteOne = rewriterFor(scene, settings, isLeaving);
   for (const each of waiting) each.change = rewriteOne(each);
   await cancelPastBudget(tx, scene, waiting, settings);
 }
@@ -102,7 +106,7 @@ async function rewrite(tx, scene, waiting, settings, reasonAgainst) {
 /** Writes the waiting messages of `{eventId}` or `{guestId}` again, in the transaction that changed what they tell. */
 export async function rewriteWaiting(tx, whose, settings) {
   await forEachDay(tx, await lockWaiting(tx, whose), settings, async (scene, waiting) => {
-    await rewrite(tx, scene, waiting, settings, reasonToCancel);
+    await rewrite(tx, scene, waiting, settings);
     await store(tx, waiting);
   });
 }
@@ -149,12 +153,15 @@ async function movePlacesToToday(tx, { day, event, now }, waiting) {
 export async function settleLeaving(tx, ids, settings) {
   const leaving = new Map();
   await forEachDay(tx, await tx.rows(waitingWhere('id = any ($1)'), [ids]), settings, async (scene, waiting) => {
-    await rewrite(tx, scene, waiting, settings, reasonNotToLeave);
+    await rewrite(tx, scene, waiting, settings, { isLeaving: true });
     await movePlacesToToday(tx, scene, waiting);
     await store(tx, waiting);
-    for (const { id, eventId, kind, phone, change, mustWait, ...stored } of waiting) {
+    // A message was written as if those ahead of it would go. Behind one that does not, it waits to be written again.
+    const heldUp = new Set();
+    for (const { id, eventId, guestId, kind, phone, change, mustWait, ...stored } of waiting) {
       const { body, segments, failure } = { ...stored, ...change };
-      if (!failure && !mustWait) leaving.set(id, { id, eventId, kind, phone, body, segments });
+      if (failure || mustWait) heldUp.add(guestId);
+      if (!heldUp.has(guestId)) leaving.set(id, { id, eventId, kind, phone, body, segments });
     }
   });
   return ids.map((id) => leaving.get(id)).filter(Boolean);

@@ -14,11 +14,9 @@ const NOT_SENT = { status: 'not_sent', error: null, errorCode: null, failure: nu
 const kindOf = ({ trouble, message }) => message?.send.kind ?? (trouble === 'outdated' ? 'reminder' : 'invite');
 const isSilence = ({ trouble }) => Number(trouble === 'no_report');
 
-const byPrecedence = (a, b) =>
-  isSilence(a) - isSilence(b) ||
-  kindOf(a).localeCompare(kindOf(b)) ||
-  TROUBLES.indexOf(a.trouble) - TROUBLES.indexOf(b.trouble) ||
-  b.message.position - a.message.position;
+const rankOf = ({ trouble }) => TROUBLES.indexOf(trouble);
+const mostPressingFirst = (a, b) =>
+  rankOf(a) - rankOf(b) || kindOf(a).localeCompare(kindOf(b)) || b.message.position - a.message.position;
 
 function rowOf(open, guest, { scene, settings, t }) {
   const { trouble, message } = open;
@@ -46,11 +44,11 @@ function rowOf(open, guest, { scene, settings, t }) {
 
 const silencesLast = (rows) => rows.sort((a, b) => isSilence(a) - isSilence(b));
 
-/** Each guest who is not reached, by their first trouble. An invitation for a card that has ended reads as not sent. */
+/** Each guest who is not reached, by their most pressing trouble. An invitation for a card that has ended reads as not sent. */
 export function listNotReached({ scene, guests }, settings, t) {
   const rows = guests
     .filter(({ troubles }) => troubles.length > 0)
-    .map((guest) => rowOf(guest.troubles.toSorted(byPrecedence)[0], guest, { scene, settings, t }))
+    .map((guest) => rowOf(guest.troubles.toSorted(mostPressingFirst)[0], guest, { scene, settings, t }))
     .map((row) => (row.kind === 'invite' && row.hasNewCard ? { ...row, ...NOT_SENT } : row));
   return silencesLast(rows);
 }
@@ -61,7 +59,9 @@ export async function fetchFailures(tx, dayId, settings, t, guestId) {
     guestIds: guestId && [guestId],
     columns: 'all',
   });
-  const sends = await fetchSends(tx, dayId, settings, { skippedOf: "s.state = 'cancelled'" });
+  const sends = await fetchSends(tx, dayId, settings, {
+    skippedOf: "s.state = 'cancelled' or s.id in (select replaces from sends where day_id = $1)",
+  });
 
   return async () => {
     const guests = await judge();
@@ -74,7 +74,9 @@ export async function fetchFailures(tx, dayId, settings, t, guestId) {
       }
     }
     const withLeftOut = ({ skipped, ...send }) =>
-      send.wasStopped ? { ...send, leftOut: countLeftOut(scene.sends.get(send.id), skipped, guests) } : send;
+      send.wasStopped || scene.sends.get(send.id).isCorrected
+        ? { ...send, leftOut: countLeftOut(scene.sends.get(send.id), skipped, guests) }
+        : send;
     const asJson = ({ open, guest }) => [JSON.stringify(rowOf(open, guest, { scene, settings, t }))];
 
     // Under its send, the newest first, and last those troubles that no send is the cause of.

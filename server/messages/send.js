@@ -78,6 +78,6 @@ export async function queueSend(tx, mailing, settings, sendId = newId()) {
     JSON.stringify(skipped),
   ]);
   await queueMessages(tx, mailing, sendId);
-  if (order.filter === 'left_out') await cancelFollowers(tx, [order.replaces]);
+  if (order.replaces) await cancelFollowers(tx, [order.replaces]);
   return { sendId, queued: messages.length, skipped };
 }

@@ -1,6 +1,6 @@
 /** Cancels what was planned to say the same as these sends in the morning, since the host has withdrawn those words. */
 export const cancelFollowers = (tx, sendIds) =>
-  tx.run("update sends set state = 'cancelled' where follows = any ($1) and state = 'planned'", [sendIds]);
+  tx.run("update sends set state = 'cancelled' where follows = any ($1) and state in ('planned', 'missed')", [sendIds]);
 
 const NOTE_STOPPED = `
   update sends s set state = 'cancelled'
@@ -17,7 +17,8 @@ export async function noteStopped(tx, sendIds) {
 // A message that the outbox has in hand is passed over. If it comes back, `stopped_through` cancels it.
 const STOP_MESSAGES = `
   update messages set outcome = 'cancelled', error = 'stopped'
-  where id = any (array(select id from messages where send_id = $1 and outcome = 'waiting' for no key update skip locked))`;
+  where id = any (array(select id from messages where send_id = $1 and outcome = 'waiting' for no key update skip locked))
+  returning is_resend`;
 
 /** Cancels what has not left of a send, which for a planned or missed one is all of it. Needs the event's lock. */
 export async function stopSend(tx, send) {
@@ -27,6 +28,7 @@ export async function stopSend(tx, send) {
      where id = $1`,
     [send.id],
   );
-  await tx.run(STOP_MESSAGES, [send.id]);
+  const stopped = await tx.rows(STOP_MESSAGES, [send.id]);
+  if (!stopped.some(({ isResend }) => isResend)) await cancelFollowers(tx, [send.id]);
   await noteStopped(tx, [send.id]);
 }

@@ -13,6 +13,7 @@ export function writerFor({ templateId, text, language }, scene, settings) {
       code: guest.doorCode,
       partySize: guest.partySize,
       outdated: guest.outdated,
+      hasOtherParty: guest.lastInvitation !== undefined && guest.lastInvitation.partySize !== guest.partySize,
       balance: guest.owed && formatMoney(guest.owed, scene.event.currency),
     });
 }

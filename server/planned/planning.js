@@ -4,6 +4,7 @@ import { phrase } from '../../rules/phrase.js';
 import { dueAt, isBeforeStart, whenProblem } from '../../rules/planned.js';
 import { correctedBy } from '../messages/corrections.js';
 import { readOrder, storedOrder } from '../messages/order.js';
+import { cancelFollowers } from '../messages/stop.js';
 import { requireMaySend, requireSayable, sceneAt } from '../messages/writer.js';
 import { invalid, overLimit, Refusal } from '../refusal.js';
 import { newId } from '../secrets.js';
@@ -70,7 +71,9 @@ export async function preparePlan(tx, scene, orders, { onlyOnce = false } = {}) 
   if (added.size > Math.max(await roomToPlan(tx, day.id), 0)) {
     throw overLimit(phrase('server.sending.tooManyPlanned', { most: LIMITS.plannedPerDay }));
   }
+  const corrected = orders.flatMap(({ replaces }) => replaces ?? []);
   return async function store(follows) {
+    if (corrected.length > 0) await cancelFollowers(tx, corrected);
     for (const row of added.values()) await tx.run(INSERT, [day.eventId, day.id, follows, ...row]);
     return ids;
   };
@@ -87,22 +90,23 @@ export async function changePlanned(tx, scene, send, changes) {
     `update sends set (due_at, is_before_start, ${ASKED}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10) where id = $1`,
     [send.id, ...timing, ...asked],
   );
+  if (order.replaces) await cancelFollowers(tx, [order.replaces]);
 }
 
 // Those that are planned come first, so that one which was missed takes only the room that they leave.
 const FOLLOWERS = `
-  select s.id, s.day_id, s.state, s.timing, s.is_before_start, iso(s.due_at) as due_at, d.starts_at, e.time_zone,
+  select s.id, s.day_id, s.state, s.template_id, s.timing, s.is_before_start, iso(s.due_at) as due_at, d.starts_at, e.time_zone,
     clock() as now
   from events e join days d on d.event_id = e.id join sends s on s.day_id = d.id
   where e.id = $1 and (s.state = 'planned' or (s.state = 'missed' and s.missed_reason = 'day_moved'))
   order by s.state = 'missed', s.created_at`;
 
-function followed({ timing, state, isBeforeStart: wasBefore, dueAt: before, now, ...start }) {
+function followed({ timing, templateId, state, isBeforeStart: wasBefore, dueAt: before, now, ...start }) {
   const due = dueAt(timing, start);
   const isBefore = start.startsAt ? isBeforeStart(due, start) : wasBefore;
   // One that has just come due, and was not moved, is the timer's.
   const hasPassed = (state === 'missed' || due !== before) && whenProblem(timing, start, now);
-  const isMissed = Boolean(hasPassed) || (wasBefore && !isBefore);
+  const isMissed = Boolean(hasPassed) || (wasBefore && !isBefore && templateId !== 'thanks');
   return { due, isMissed, isBefore: isMissed ? wasBefore : isBefore };
 }
 

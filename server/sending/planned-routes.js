@@ -101,7 +101,7 @@ export async function plannedRoutes(app) {
     queueing(
       'send',
       (send, { body }) => ({
-        asked: ['fire', send.id],
+        asked: ['fire', send.id, ...(body?.guestIds ?? [])],
         async queue(tx) {
           requireState(send, 'planned', 'missed');
           const { sendId, queued } = await fire(tx, send, settings, body?.guestIds);

@@ -3,7 +3,8 @@ import { resultOf } from '../../rules/delivery.js';
 
 const ROW = `json_build_array(
   m.position, m.send_id, floor(extract(epoch from m.created_at) * 1000), m.outcome, m.error, m.card_version, m.phone,
-  m.revision, m.guest_revision, m.party_size, m.news
+  m.revision, m.guest_revision, m.party_size, m.news,
+  coalesce(extract(epoch from m.claimed_at - m.created_at)::int, 0)
 )`;
 
 /** The rows as messages. Going live deletes the sends of practice, and with them whatever was kept of theirs. */
@@ -17,6 +18,7 @@ export function messagesOf(rows, sends) {
       position: row[0],
       send,
       at: row[2],
+      leftAt: row[2] + row[11] * 1000,
       outcome: row[3],
       failure: row[4],
       result: resultOf(row[3], row[4]),

@@ -28,6 +28,7 @@ function linked(list) {
     const corrected = send.replaces && link(sends.get(send.replaces));
     send.corrects = corrected ? [corrected.id, ...corrected.corrects] : [];
     send.correctedFilter = corrected && purposeOf(corrected);
+    if (send.filter === 'left_out' && send.queuedAt) corrected.isCorrected = true;
     send.tells = detailsToldBy(send);
     return send;
   }

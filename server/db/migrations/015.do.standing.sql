@@ -129,11 +129,10 @@ create function count_send(send text) returns jsonb language sql stable
       'delivered', count(*) filter (where best = 'delivered'), 'failed', count(*) filter (where best <= 'failed'),
       'unknown', count(*) filter (where best = 'unknown'), 'stopped', count(*) filter (where best = 'stopped'),
       'stoppable', count(waiting), 'waitingSegments', coalesce(sum(waiting), 0),
-      'held', count(*) filter (where is_held), 'isSettled', coalesce(min(lowest) > 'held', true),
-      'billed', coalesce(sum(billed), 0)
+      'held', count(*) filter (where is_held), 'billed', coalesce(sum(billed), 0)
     )
     from (
-      select max(standing_of(outcome, error)) as best, min(outcome) as lowest, bool_or(outcome = 'held') as is_held,
+      select max(standing_of(outcome, error)) as best, bool_or(outcome = 'held') as is_held,
         sum(segments) filter (where outcome = 'waiting') as waiting,
         sum(segments) filter (where outcome <= 'undelivered') as billed
       from messages where send_id = send group by guest_id
