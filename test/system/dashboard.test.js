@@ -55,6 +55,9 @@ test('the picture and the next date lead, and on the day the arrivals do', needs
   await page.reload();
   await seeButton(page, /2 of 5 people inside.*1 of 4 cards/);
   await seeButton(page, 'Invited: 4, 6 people');
+  await see(page, '3 guests may not have the new date');
+  await assertShortcutsInReach(page);
+  await tap(page, 'No need to tell them');
   await seeButton(page, 'Open the scanner');
   await see(page, 'Zawadi scanner');
   await assertShortcutsInReach(page);
