@@ -71,8 +71,8 @@ async function remindUntilRefused(page) {
     await tap(page, 'Back');
   }
   await tap(page, 'Send a reminder');
-  await see(page, "2, all at today's limit of 3 reminders.");
-  await seeButton(page, 'Send', { disabled: true });
+  await see(page, "2 guests have had all 3 of today's reminders.");
+  await seeButton(page, 'Send in the morning');
   await tap(page, 'Back');
   await tap(page, 'Back');
 }
