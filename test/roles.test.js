@@ -34,6 +34,7 @@ onBothEngines('every route against every role', (karibu) => {
   before(async () => {
     const { phone } = await karibu.stranger.ok.post('/auth/code', { phone: newPhone() });
     cast = { ...(await fullWedding(karibu)), signedOut: karibu.stranger, phoneWithCode: phone };
+    await karibu.stopDigesting();
     rewind = await markForRewind(karibu.db);
   });
 
