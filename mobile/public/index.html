@@ -36,8 +36,8 @@
     <div id="root">
       <div id="splash">
         <strong>Karibu</strong>
-        <p>Loading…</p>
-        <noscript>Turn on JavaScript to use this app.</noscript>
+        <p>Loading… <span lang="sw">Inapakia…</span></p>
+        <noscript>Turn on JavaScript to use this app. <span lang="sw">Washa JavaScript ili kuitumia.</span></noscript>
       </div>
     </div>
   </body>
