@@ -93,9 +93,9 @@ onBothEngines('guests', (karibu) => {
   });
 
   it("deletes a guest's messages with them", async () => {
-    const batch = await sendAndSettle(owner, day, 'invite', 'not_sent');
+    const send = await sendAndSettle(owner, day, 'invite', 'not_sent');
     await owner.ok.delete(`/guests/${guests[0].id}`);
-    const { messages } = await owner.ok.get(`/batches/${batch.id}`);
+    const { messages } = await owner.ok.get(`/batches/${send.id}`);
     assert.deepEqual(
       messages.map(({ guestId }) => guestId),
       [guests[1].id],

@@ -130,13 +130,13 @@ onBothEngines('row-level security', (karibu) => {
 
   it("refuses a message that names another event's guest, or a batch of another send", async () => {
     const { guests } = await createWedding(cast.owner, { guests: 1 });
-    for (const [guestId, batchId] of [[guests[0].id], [null, cast.failedBatch.id]]) {
+    for (const [guestId, batchId] of [[guests[0].id], [null, cast.failedSend.id]]) {
       const insert = karibu.db.asUser(cast.owner.user.id, (tx) =>
         tx.run(
           `insert into messages (id, event_id, day_id, guest_id, send_id, batch_id, kind, phone, card_version, body, segments)
            select 'stray', event_id, day_id, coalesce($1, guest_id), send_id, coalesce($2, batch_id), kind, phone, 1, body, 1
            from messages where send_id = $3 limit 1`,
-          [guestId, batchId, cast.batch.sendId],
+          [guestId, batchId, cast.send.id],
         ),
       );
       await assert.rejects(insert, { code: '23503' });

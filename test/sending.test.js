@@ -63,7 +63,7 @@ onBothEngines(
       karibu.gateway.answers.clear();
       const { body } = await send(order('invite', 'failed'));
       assert.deepEqual([body.queued, body.skipped], [1, [{ guestId: guests[1].id, reason: 'may_have_arrived' }]]);
-      await sendAndSettle(owner, day, 'invite', [guests[1]]);
+      await settledBatch(owner, (await send(order('invite', [guests[1]]))).body.batchId);
       await settledBatch(owner, body.batchId);
       assert.equal((await owner.ok.get(`/days/${day.id}/summary`)).delivered, 3);
     });

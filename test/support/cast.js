@@ -19,8 +19,8 @@ export async function fullWedding(server) {
   const invitation = await owner.ok.post(`/events/${event.id}/members`, { phone: invited.user.phone, role: 'editor' });
   const outsider = await server.signIn();
 
-  const batch = await sendAndSettle(owner, day, 'invite', 'not_sent');
-  const failedBatch = await sendAndSettle(owner, party, 'invite', 'not_sent');
+  const send = await sendAndSettle(owner, day, 'invite', 'not_sent');
+  const failedSend = await sendAndSettle(owner, party, 'invite', 'not_sent');
   const reminder = { kind: 'reminder', templateId: 'reminder', guestIds: [guests[0].id] };
   await owner.ok.post(`/days/${day.id}/messages`, reminder, { 'idempotency-key': 'first-reminder' });
   const thanks = { ...reminder, templateId: 'custom', text: 'Asante', when: { at: '2099-01-01T09:00:00Z' } };
@@ -55,8 +55,8 @@ export async function fullWedding(server) {
     guests,
     partyGuest,
     invitation,
-    batch,
-    failedBatch,
+    send,
+    failedSend,
     planned,
     contribution,
     cardImageKey,

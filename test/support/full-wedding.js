@@ -22,7 +22,7 @@ export async function fullWedding(server, { named, language }) {
     ],
   });
   const [guest] = guests;
-  const batch = await sendAndSettle(owner, day, 'invite', 'not_sent', { templateId: 'custom', text: 'Karibu {name}' });
+  const send = await sendAndSettle(owner, day, 'invite', 'not_sent', { templateId: 'custom', text: 'Karibu {name}' });
   await owner.ok.post(`/guests/${guest.id}/checkin`, { count: 2 });
   const planned = order('reminder', 'all', { ...ownWords(named('Words')), when: { daysBefore: 1, time: '18:00' } });
   await owner.ok.post(`/days/${day.id}/sends`, planned);
@@ -32,6 +32,6 @@ export async function fullWedding(server, { named, language }) {
   await owner.ok.patch('/me', { lastEventId: event.id });
   const rows = { eventId: event, dayId: day, guestId: guest, memberId: member, contributionId: contribution };
   const addressOf = (route) =>
-    route.replace(/\[(\w+)\]/g, (_, name) => rows[name].id).replace(/progress$/, `$&?send=${batch.sendId}`);
+    route.replace(/\[(\w+)\]/g, (_, name) => rows[name].id).replace(/progress$/, `$&?send=${send.id}`);
   return { owner, guest, addressOf };
 }

@@ -7,7 +7,7 @@ const reminder = { kind: 'reminder', filter: 'all', templateId: 'custom', text: 
 const confirmed = (cast) => ({ ...reminder, guestIds: [cast.guests[1].id] });
 const planned = (cast) => ({ ...confirmed(cast), when: { at: '2099-01-02T09:00:00Z' } });
 const planning = (cast) => [[cast.day.id], { sends: [planned(cast)] }];
-const resending = (cast) => [[cast.failedBatch.sendId], { guestIds: [cast.partyGuest.id], acceptsDoubt: true }];
+const resending = (cast) => [[cast.failedSend.id], { guestIds: [cast.partyGuest.id], acceptsDoubt: true }];
 const guest = { name: 'Upendo Swai', phone: '0714000001', partySize: 2, notes: 'Cousin' };
 const day = { type: 'send_off', label: 'Send-off', startsAt: '2027-06-10T15:00:00Z', venue: 'Hall', cardMessage: 'Hi' };
 const event = {
@@ -152,13 +152,13 @@ export const ROUTES = {
   ],
   'POST /gates/{id}/dismiss': ['hostsUnseen', (cast) => [[cast.gate.id]]],
   'DELETE /walk-ins/{id}': ['hostsUnseen', (cast) => [[cast.walkIn.id]]],
-  'GET /sends/{id}': ['hostsUnseen', (cast) => [[cast.batch.sendId]]],
+  'GET /sends/{id}': ['hostsUnseen', (cast) => [[cast.send.id]]],
   'PATCH /sends/{id}': ['hostsUnseen', (cast) => [[cast.planned.id], planned(cast)]],
   'POST /sends/{id}/fire': ['hostsUnseen', (cast) => [[cast.planned.id]]],
-  'DELETE /sends/{id}': ['hostsUnseen', (cast) => [[cast.batch.sendId]]],
+  'DELETE /sends/{id}': ['hostsUnseen', (cast) => [[cast.send.id]]],
   'POST /sends/{id}/resend/preview': ['hostsUnseen', resending],
   'POST /sends/{id}/resend': ['hostsUnseen', resending],
-  'GET /batches/{id}': ['hostsUnseen', (cast) => [[cast.batch.id]]],
+  'GET /batches/{id}': ['hostsUnseen', (cast) => [[cast.send.id]]],
   'PATCH /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id], gift(cast)]],
   'DELETE /contributions/{id}': ['hostsUnseen', (cast) => [[cast.contribution.id]]],
 

@@ -57,8 +57,16 @@ export const order = (kind, to, extra) => ({
   ...extra,
 });
 
-/** Sends (see `order`) and waits for every outcome → the batch. */
+/** Waits until every message of a send has been delivered or has failed → the Send. */
+export const finishedSend = (client, id) =>
+  eventually(async () => {
+    const send = await client.ok.get(`/sends/${id}`);
+    assert.equal(send.counts.queued + send.counts.sent, 0, 'messages still on their way');
+    return send;
+  });
+
+/** Sends (see `order`) and waits for every outcome → the Send. */
 export async function sendAndSettle(client, day, kind, to, extra) {
-  const { batchId } = await client.ok.post(`/days/${day.id}/messages`, order(kind, to, extra));
-  return settledBatch(client, batchId);
+  const { id } = await client.ok.post(`/days/${day.id}/sends`, order(kind, to, extra));
+  return finishedSend(client, id);
 }
