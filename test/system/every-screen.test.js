@@ -38,7 +38,7 @@ const SCREENS = {
   [`${DAY}/not-reached`]: 'Fix number',
   [`${DAY}/door`]: 'Ready offline',
   [`${DAY}/door-log`]: 'Checked in',
-  [`${DAY}/contributions`]: 'Pledged',
+  [`${DAY}/contributions`]: 'Still owed',
   [`${DAY}/contributions/new`]: 'Currency',
   [`${DAY}/contributions/[contributionId]`]: 'Delete contribution',
 };

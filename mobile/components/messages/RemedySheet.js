@@ -9,7 +9,7 @@ import { ResendSheet } from './ResendSheet';
 import { SendSheet } from './SendSheet';
 
 /** Invites `guestIds` in the words and language of the send `lastSendId`, or ready-made where there is none. */
-export const InviteSheet = ({ guestIds, lastSendId, ...sheet }) => {
+const InviteSheet = ({ guestIds, lastSendId, ...sheet }) => {
   const { event } = useWorkspace();
   const last = useSends(sheet.day.id, { enabled: Boolean(lastSendId) }).data?.find(({ id }) => id === lastSendId);
   if (lastSendId && !last) return null;
