@@ -2,11 +2,11 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
-import { RESULTS } from '../server/sms/results.js';
-import { digestAll } from '../server/standing/digesting.js';
-import { newPostgresDatabase, startInProcess } from './support/in-process.js';
-import { needsPostgres } from './support/postgres.js';
-import { atAWedding, ownWords } from './support/sends.js';
+import { RESULTS } from '../../server/sms/results.js';
+import { digestAll } from '../../server/standing/digesting.js';
+import { newPostgresDatabase, startInProcess } from '../support/in-process.js';
+import { needsPostgres } from '../support/postgres.js';
+import { atAWedding, ownWords } from '../support/sends.js';
 
 const { TEST_SEED = 551, TEST_RUNS = 12 } = process.env;
 const GUESTS = 3;

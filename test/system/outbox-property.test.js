@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
-import { LIMITS } from '../rules/limits.js';
-import { RESULTS } from '../server/sms/results.js';
-import { newPostgresDatabase, startInProcess } from './support/in-process.js';
-import { needsPostgres } from './support/postgres.js';
-import { GUESTS, startWorld } from './support/sending-world.js';
+import { LIMITS } from '../../rules/limits.js';
+import { RESULTS } from '../../server/sms/results.js';
+import { newPostgresDatabase, startInProcess } from '../support/in-process.js';
+import { needsPostgres } from '../support/postgres.js';
+import { GUESTS, startWorld } from '../support/sending-world.js';
 
 const { TEST_SEED, TEST_RUNS = 30 } = process.env;
 const CERTAIN_FAILURES = ['gatewayRefused', 'undelivered', 'networkRefused'];
