@@ -25,9 +25,22 @@ async function nodeTestsPass(files) {
   return allPassed;
 }
 
+/** Starting a server for each file would be a third of the quick tests' time. */
+async function sharePostgres() {
+  const { needsPostgres, startPostgres } = await import('../test/support/postgres.js');
+  if (needsPostgres.skip) return;
+  const { adminUrl, createDatabase } = await startPostgres();
+  // The first migration makes a role for the whole server, which two cannot do at once.
+  const { startInProcess } = await import('../test/support/in-process.js');
+  await (await startInProcess({ DATABASE_URL: await createDatabase() })).stop();
+  process.env.TEST_POSTGRES = adminUrl;
+}
+
 installIfMissing();
-if (isQuick) process.env.TEST_TIER = 'quick';
-else run(process.execPath, ['scripts/build.js']);
+if (isQuick) {
+  process.env.TEST_TIER = 'quick';
+  await sharePostgres();
+} else run(process.execPath, ['scripts/build.js']);
 
 const jest = [join(root, 'node_modules/jest/bin/jest.js'), ...(isQuick ? ['mobile/lib/'] : [])];
 const results = [

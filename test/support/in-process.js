@@ -5,7 +5,7 @@ import { startKaribu } from '../../server/karibu.js';
 import { createLog } from '../../server/log.js';
 import { readSettings } from '../../server/settings.js';
 import { createClient, newPhone } from './client.js';
-import { needsPostgres, startPostgres } from './postgres.js';
+import { createDatabaseOn, needsPostgres, startPostgres } from './postgres.js';
 import { outagesOf, scriptedGateway } from './scripted-gateway.js';
 
 const throughInject =
@@ -84,9 +84,9 @@ export async function startInProcess(env, { isScripted = true } = {}) {
 
 let postgres;
 
-/** The settings of a new, empty database on a PostgreSQL server that this process shares. */
+/** The settings of a new, empty database on a PostgreSQL server that this process shares, or the whole run. */
 export const newPostgresDatabase = async () => ({
-  DATABASE_URL: await (await (postgres ??= startPostgres())).createDatabase(),
+  DATABASE_URL: await createDatabaseOn(process.env.TEST_POSTGRES ?? (await (postgres ??= startPostgres())).adminUrl),
 });
 
 const ENGINES = [

@@ -1,4 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { chownSync, existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -30,6 +31,13 @@ export async function queryOnce(url, text, values) {
   }
 }
 
+/** → the DATABASE_URL of a new, empty database on a server from `startPostgres`. */
+export async function createDatabaseOn(adminUrl) {
+  const name = `karibu_${randomBytes(6).toString('hex')}`;
+  await queryOnce(adminUrl, `create database ${name} owner karibu`);
+  return Object.assign(new URL(name, adminUrl), { username: 'karibu' }).href;
+}
+
 /** A PostgreSQL server of this process's own, with default settings but for `fsync`. Its databases' owner is no superuser. */
 export async function startPostgres({ fsync = false } = {}) {
   const [folder, port] = [scratchFolder(), await freePort()];
@@ -55,16 +63,5 @@ export async function startPostgres({ fsync = false } = {}) {
   const adminUrl = `postgres://postgres@127.0.0.1:${port}/postgres`;
   await queryOnce(adminUrl, 'create role karibu login createrole');
 
-  let databases = 0;
-  return {
-    adminUrl,
-    start,
-    stop,
-    /** → the DATABASE_URL of a new, empty database. */
-    async createDatabase() {
-      const name = `karibu${(databases += 1)}`;
-      await queryOnce(adminUrl, `create database ${name} owner karibu`);
-      return `postgres://karibu@127.0.0.1:${port}/${name}`;
-    },
-  };
+  return { adminUrl, start, stop, createDatabase: () => createDatabaseOn(adminUrl) };
 }
