@@ -3,33 +3,21 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dayName } from '@karibu/rules/spoken-time.js';
+import { NoNeedToTellButton } from '@/components/guests/NoNeedToTellButton';
 import { SendSheet } from '@/components/messages/SendSheet';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { BETWEEN_SHEETS_MS } from '@/components/ui/Sheet';
-import { toast } from '@/components/ui/Toast';
 import { readSummary, useSummary } from '@/hooks/days/useDays';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { useMarkTold } from '@/hooks/guests/useGuests';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { lackedWords } from '@/lib/guests/lacking';
-import { explain } from '@/lib/language/explain';
 import { readyMade } from '@/lib/messages/wording';
 import { dayPath, sendPath } from '@/lib/shell/routes';
 import { languageOf } from '@/lib/words';
 
 const OtherWays = ({ day, guestIds, preview, onClose, onLeave }) => {
   const { t } = useTranslation();
-  const told = useMarkTold(day.id);
   const button = { small: true, variant: 'quiet', className: 'grow', disabled: !useOnline() };
-  const clear = () =>
-    told.mutateAsync({ guestIds }).then(
-      (answer) => {
-        toast(t('days.tell.cleared', { count: answer.told }));
-        onClose();
-      },
-      () => {},
-    );
   const leaveFor = (path) => () => {
     if (onLeave) return onLeave(path);
     onClose();
@@ -37,22 +25,19 @@ const OtherWays = ({ day, guestIds, preview, onClose, onLeave }) => {
   };
   const hasOthers = preview.skipped.some(({ reason }) => reason !== 'reminder_limit' || !preview.morningAt);
   return (
-    <>
-      {told.error && <Notice tone="bad">{explain(told.error, t)}</Notice>}
-      <View className="-my-2 flex-row flex-wrap">
-        <Button {...button} label={t('days.tell.noNeed')} busy={told.isPending} onPress={clear} />
-        {!guestIds && (
-          <Button
-            {...button}
-            label={t('days.tell.edit')}
-            onPress={leaveFor(sendPath(day, 'reminder', { template: 'update' }))}
-          />
-        )}
-        {!guestIds && hasOthers && (
-          <Button {...button} label={t('days.tell.callOthers')} onPress={leaveFor(dayPath(day, 'not-reached'))} />
-        )}
-      </View>
-    </>
+    <View className="-my-2 flex-row flex-wrap">
+      <NoNeedToTellButton dayId={day.id} guestIds={guestIds} disabled={button.disabled} onTold={onClose} />
+      {!guestIds && (
+        <Button
+          {...button}
+          label={t('days.tell.edit')}
+          onPress={leaveFor(sendPath(day, 'reminder', { template: 'update' }))}
+        />
+      )}
+      {!guestIds && hasOthers && (
+        <Button {...button} label={t('days.tell.callOthers')} onPress={leaveFor(dayPath(day, 'not-reached'))} />
+      )}
+    </View>
   );
 };
 

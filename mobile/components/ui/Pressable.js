@@ -8,15 +8,18 @@ function tapOf({ nativeEvent: { pageX, pageY, timestamp, timeStamp } = {} } = {}
   return pageX || pageY ? { x: pageX, y: pageY, at: timestamp ?? timeStamp } : null;
 }
 
-/** React Native's, guarded against a double tap. Under a new `aria-label` it counts as a new button. */
-export const Pressable = ({ onPress, ...props }) => {
+/**
+ * React Native's, guarded against a double tap. Under a new `aria-label` it counts as a new button. One that is
+ * `irreversible`, and asks no question, ignores a second tap wherever the first fell.
+ */
+export const Pressable = ({ onPress, irreversible, ...props }) => {
   const control = useRef(null);
   const label = props['aria-label'];
   useLayoutEffect(() => {
-    const drawn = newControl();
+    const drawn = newControl({ irreversible });
     control.current = drawn;
     return () => void (drawn.isGone = true);
-  }, [label]);
+  }, [label, irreversible]);
 
   function press(event) {
     const tap = tapOf(event);

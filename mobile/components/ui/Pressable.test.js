@@ -52,6 +52,21 @@ test('so does one that has changed its label', () => {
   expect(pressed).toEqual(['Admit']);
 });
 
+test('a button that cannot be undone ignores a second tap from anywhere, even its neighbour', () => {
+  render(
+    <View>
+      <Button label="Tell" onPress={() => pressed.push('Tell')} />
+      <Button irreversible label="No need" onPress={() => pressed.push('No need')} />
+    </View>,
+  );
+  tap('Tell');
+  tap('No need', { y: 425 });
+  tap('No need', { y: 600 });
+  expect(pressed).toEqual(['Tell']);
+  tap('No need', { after: 500 });
+  expect(pressed).toEqual(['Tell', 'No need']);
+});
+
 test('quick taps on one key, on its neighbour, far away or with no finger all count', () => {
   render(buttons('1', '4'));
   tap('1');

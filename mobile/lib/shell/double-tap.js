@@ -13,10 +13,11 @@ let last = null;
 let tapsTaken = 0;
 
 /** Stands for a control from when it is drawn. Its owner sets `isGone` when it goes. */
-export const newControl = () => ({ tapsBefore: tapsTaken, isGone: false });
+export const newControl = ({ irreversible }) => ({ tapsBefore: tapsTaken, isGone: false, irreversible });
 
 function isSlip(control, { x, y, at }) {
   if (!last || last.control === control || at - last.at >= DOUBLE_TAP_MS) return false;
+  if (control.irreversible) return true;
   const stoodSideBySide = control.tapsBefore < tapsTaken && !last.control.isGone;
   return Math.hypot(x - last.x, y - last.y) < (stoodSideBySide ? SAME_SPOT : DRIFT);
 }
