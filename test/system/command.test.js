@@ -79,4 +79,11 @@ it('serves the demo from memory, whatever database the environment names', async
   assert.deepEqual(valuesOf('inviteStatus'), ['delivered', 'failed', 'not_sent', 'queued', 'sent']);
   assert.deepEqual(valuesOf('remindersToday'), [0, 1, 2, 3]);
   for (const field of ['checkedInAt', 'cardOpenedAt', 'optedOutAt']) assert.ok(valuesOf(field).length > 1, field);
+  assert.ok(valuesOf('phone').includes(null));
+
+  const wedding = days.find(({ type }) => type === 'wedding');
+  const summary = await clients.owner.ok.get(`/days/${wedding.id}/summary`);
+  for (const count of ['coming', 'notComing', 'noAnswer', 'noPhone']) assert.ok(summary[count] > 0, count);
+  const contributions = await clients.owner.ok.get(`/days/${wedding.id}/contributions`);
+  assert.ok(contributions.some(({ pledgeId }) => pledgeId));
 });
