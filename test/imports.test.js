@@ -98,6 +98,14 @@ onBothEngines('imports', (karibu) => {
     ]);
   });
 
+  it('does not add a listed guest with no phone again when a later sheet gives them one', async () => {
+    const { id, name } = await owner.ok.post(list, { name: 'Mzee Kimaro', phone: null });
+    const { added, rejected } = await importing({ text: 'MZEE KIMARO 0713000001\nRehema 0713000002' });
+    assert.deepEqual([added, rejected.map(({ line, holder }) => [line, holder])], [1, [[1, { id, name }]]]);
+    assert.match(rejected[0].message, /on the list already, with no phone/);
+    assert.equal((await importing({ guests: [{ name, phone: '0713000001' }] })).added, 1);
+  });
+
   it('names a party size that differs, and with update sets it and keeps the card', async () => {
     const text = sheet('Double', 'Double');
     const asked = await importing({ text });

@@ -15,6 +15,7 @@ const PERSON =
 const TITLE = /\b(?:orodha|list|wageni|waalikwa|guests|imeandaliwa|prepared by|sahihi|asanteni|karibuni)\b|^nb /;
 const OPENS_LIST =
   /\b(?:harusi|wedding|weds|send ?off|kitchen party|sherehe|mialiko|invitations?|majina|jina|names?|hi|hello|habari|tafadhali|please|20\d\d)\b|^(?:kamati|committee)/;
+const PLAIN_NAME = /^\p{Lu}[\p{Ll}'’]+(?: \p{Lu}[\p{Ll}'’]+){1,2} *(?:$|[\t,;|])/u;
 const OF_MANY = /\b(?:za|wenye|wote|zote|all|walio\w+|wafuatao|hawa|following|cards)\b/;
 const DIALLED = /(?:^|[^\d,.])0\d\d|\+\d|\d{9}|\d{3}[ -]\d{3}[ -]\d\d/;
 
@@ -41,7 +42,8 @@ function isTitle(text, next, { isAtTop, isAboveHeadings }) {
   if (listNumberOf(text)) return false;
   // Among lines like `Asha: 0712…`, one that ends in a colon lacks its phone.
   const introduces = /:[\s*,;]*$/.test(text) && !/^[^\d:]+: *[+0]/.test(next.replace(/^\W*\d+\W/, ''));
-  return isAboveHeadings || (isAlone && (introduces || TITLE.test(words) || (isAtTop && OPENS_LIST.test(opening))));
+  const saysSo = introduces || TITLE.test(words) || (isAtTop && OPENS_LIST.test(opening));
+  return isAboveHeadings ? saysSo || !PLAIN_NAME.test(body) : isAlone && saysSo;
 }
 
 /** Whether a title is that of some guests, such as a side of the family, and not that of the list or of a card. */

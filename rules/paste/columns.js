@@ -95,7 +95,10 @@ function* findParties(columns, rows) {
   for (const column of ofKind(filled, ...MAY_HOLD_SIZE)) {
     // A word such as Double is asked about by itself, and a number or a letter only makes sense by its column.
     const isBare = (cell) => !/\p{L}{4}/u.test(cell) && isSizeCell(cell);
-    column.isUnsure ||= partyWordsIn(column.heading).length > 0 || [...new Set(column.cells)].some(isBare);
+    const { heading, cells } = column;
+    // Ticks say nothing themselves, so their heading may: 1 and 2, or the price of each card.
+    const isTicked = (sizeOfWord(heading) || /^\d/.test(heading)) && cells.some((cell) => countInCell(cell) === 1);
+    column.isUnsure ||= isTicked || partyWordsIn(heading).length > 0 || [...new Set(cells)].some(isBare);
     yield;
   }
 }

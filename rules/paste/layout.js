@@ -61,7 +61,8 @@ function tableHeadedBy(text, isHeadingRow) {
 function withSubheadings({ separator, headings, kinds, headingRow }, text) {
   const cells = cellsOf(text, separator) ?? [];
   const isUnderGuest = (cell, at) => cell && [...NAME_KINDS, ...PHONE_KINDS].includes(kinds[at]);
-  if (cells[0] || cells.filter(hasLetter).length < 2 || cells.some(isUnderGuest)) return null;
+  const isHeading = (cell) => hasLetter(cell) || /^[12]$/.test(cell);
+  if (cells[0] || cells.filter(isHeading).length < 2 || cells.some(isUnderGuest)) return null;
   const merged = Object.assign([...headings], cells).map((cell, at) => cell || (headings[at] ?? ''));
   return tableOf(separator, merged, headingRow);
 }

@@ -3,22 +3,24 @@ import { LIMITS } from '../limits.js';
 
 const CARD_WORDS = ['single|sgl|mmoja', 'double|dbl|couple|wawili', 'triple|watatu', 'wanne', 'watano'];
 // These mean a party only when they stand alone or after `watu`: Juma S is a name, and so is Tatu.
-const LONE_WORDS = ['s|one|moja', 'd|two|mbili', 'three|tatu', 'four|nne', 'tano', 'sita', 'saba', 'nane', 'tisa'];
+const LONE_WORDS = ['s|moja', 'd|mbili', 'tatu', 'nne', 'tano', 'sita', 'saba', 'nane', 'tisa'];
+const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 // These are never read, only asked about: Singo is a surname too.
 const NEAR_WORDS = [
   'sing(?:le|o|[eo]?l[ei]?)s?|sigle|sngl?|sg',
-  'd(?:ou|au|[oua])bb?(?:le|[eou]?l[eiou]?|o)s?|db|couples',
+  'd(?:ou|au|[oua])bb?(?:le|[eou]?l[eiou]?|o)s?|db|couples|wanandoa',
   'tripp?les?',
 ];
 const sizeIn = (...tables) => {
   const patterns = tables.flatMap((table) => table.map((words, at) => [new RegExp(`^(?:${words})$`, 'i'), at + 1]));
   return (word) => patterns.find(([pattern]) => pattern.test(word))?.[1];
 };
-const [sizeOfKnown, sizeOfNear] = [sizeIn(CARD_WORDS, LONE_WORDS), sizeIn(NEAR_WORDS)];
-const [CARD_WORD, LONE_WORD, NEAR_WORD] = [CARD_WORDS, LONE_WORDS, NEAR_WORDS].map((table) => table.join('|'));
+const [sizeOfKnown, sizeOfNear] = [sizeIn(CARD_WORDS, LONE_WORDS, NUMBER_WORDS), sizeIn(NEAR_WORDS)];
+const [CARD_WORD, NUMBER_WORD, NEAR_WORD] = [CARD_WORDS, NUMBER_WORDS, NEAR_WORDS].map((table) => table.join('|'));
+const LONE_WORD = [...LONE_WORDS, NUMBER_WORD].join('|');
 
 const PEOPLE = '(?:people|persons?|pax|guests?|seats?|watu|mtu)';
-const COUNTED = `[x×] ?\\d+|(?:watu|mtu|party of|admits?) (?:\\d+|${LONE_WORD})|(?:\\d+ ?|(?:one|two|three|four) )${PEOPLE}`;
+const COUNTED = `[x×] ?\\d+|(?:watu|mtu|party of|admits?)(?: ?\\d+| (?:${LONE_WORD}))|(?:\\d+ ?|(?:${NUMBER_WORD}) )${PEOPLE}`;
 const WORDED = `(?:(?:watu|mtu|kadi(?: ya)?) )?(?:${CARD_WORD})(?: card)?`;
 // +1 and +7 are country codes too, before any other digit than 0.
 const PLUS = '\\+ ?[2-689](?!\\d)|\\+ ?[17](?!\\d|[ ().\\p{Pd}]*[1-9])|plus (?:one|[1-9](?!\\d))';
@@ -31,8 +33,8 @@ const MARKS = [
   // A card's word ends the name, or stands beside the phone.
   `(^|[\\s\\d*_=/\\p{Pd}])(${WORDED})[.*_]*(?=$|[^\\p{L}]*$|[\\s\\p{Pd}]*[+(\\d\\0])`,
 ].map((mark) => new RegExp(mark, 'giu'));
-export const COMPANY =
-  '(?:na|and|with|&|\\+) ?(?:(?:mke|mume)(?:we)?|mwenza|wenzake|watoto|famil(?:y|ia)|wife|husband)';
+export const COUPLE = '(?:mr|bw|bwana|baba|dr|dkt|prof)\\.? ?(?:[&/+]|and|na?) ?(?:mrs|bi|bibi|mama)|mr\\.? ?mrs|m/m';
+export const COMPANY = `(?:na|and|with|&|\\+) ?(?:(?:mke|mume)(?:we)?|mwenza|wenzake|watoto|famil(?:y|ia)|wife|husband)|^\\P{L}*(?:${COUPLE}|spouse|mwenza)\\P{L}*$`;
 const UNCOUNTED = `${COMPANY}|watu (?:kumi|ishirini|wengi)|kadi (?:mbili|tatu|nne)`;
 const ANY_WORD = new RegExp(
   `(?:^|[^\\p{L}])(${COUNTED}|${PLUS}|${UNCOUNTED}|${CARD_WORD}|${NEAR_WORD})(?!\\p{L})|^[^\\p{L}\\d]*([sd])[^\\p{L}\\d]*$`,

@@ -65,8 +65,7 @@ function readCells(filled, columns, readPhone) {
   const name = unpadded(marks.pieces.join(' '));
   if (!hasLetter(name)) return phone ? { error: 'rules.paste.noName' } : { isUnfilled: true };
 
-  const mayCount = ({ kind, text }) => (kind === 'plusOnes' ? countInCell(text) : isSizeCell(text));
-  const unsure = filled.find((cell) => cell.isUnsure && mayCount(cell));
+  const unsure = filled.find(({ isUnsure, text }) => isUnsure && (countInCell(text) === 1 || isSizeCell(text)));
   if (unsure) return { error: phrase('rules.paste.whichColumn', { value: unsure.text, column: nameOf(unsure) }) };
   const rest = filled.filter((cell) => cell !== phoneCell && cell.role !== 'name' && !isPartyColumn(cell));
   const cards = rest.find(({ kind, role, text }) => kind === 'cardCount' && role === 'notes' && text > 1);

@@ -1,12 +1,14 @@
 // A party size is never guessed: a word for a card or a party that the reading has not used is a question for the host.
 import { LIMITS } from '../limits.js';
 import { phrase } from '../phrase.js';
-import { COMPANY, isSize, partyOf, partyWordsIn, sizeOfWord } from './party.js';
+import { COMPANY, COUPLE, isSize, partyOf, partyWordsIn, sizeOfWord } from './party.js';
 import { quoted, unpadded } from './text.js';
 
 // Single Mtambalike, Juma Mmoja and John Singo are names.
 const SURNAME = /^(?:S[a-z]+|Mmoja)$/;
-const IS_COMPANY = new RegExp(COMPANY, 'i');
+const IS_COMPANY = new RegExp(COMPANY, 'iu');
+const IS_COUPLE = new RegExp(`\\b(?:${COUPLE})\\b`, 'i');
+const IS_SEVERAL = /[\p{L}.] ?[&+] ?\p{L}|[ (](?:and|na|with) \p{L}|\bfamil(?:y|ia)\b/iu;
 
 function without(name, word) {
   const at = name.lastIndexOf(word);
@@ -26,11 +28,21 @@ export function ask(code, values, sizes, note) {
 const askAboutWord = ({ written, size, heading }, own) =>
   ask(heading ? 'wordUnder' : 'word', { word: quoted(written), heading, own }, [size, own]);
 
+/** The question about a name for more than one person, if it is one. All couples share an answer, and families do not. */
+function askAboutName(name) {
+  const isCouple = IS_COUPLE.test(name);
+  if (!isCouple && !IS_SEVERAL.test(name)) return null;
+  return { ...ask('several', { name: quoted(name) }, []), ...(isCouple && { key: 'couples' }) };
+}
+
 /** The one size that `parties` give → `{size}`, or `{doubt}`. */
 function agreedSize(parties) {
   const odd = parties.find(({ size }) => !isSize(size));
   if (odd) {
-    const [word, sizes] = [quoted(odd.written), partyWordsIn(odd.written).map(({ size }) => size)];
+    const [word, sizes] = [
+      quoted(odd.written) || odd.written.slice(0, 9),
+      partyWordsIn(odd.written).map(({ size }) => size),
+    ];
     return { doubt: ask('notASize', { word, most: LIMITS.partySize }, sizes, odd.note ?? word) };
   }
   const [first, ...others] = parties;
@@ -60,6 +72,7 @@ export function sizeGuest({ name, notes, parties, plusOnes = [], unread, doubt, 
     ...words.filter((word) => !agrees(word)).map((word) => askAboutWord(word, own.size)),
     doubt,
     !own.size && part?.question,
+    !own.size && !part?.size && inName.length === 0 && askAboutName(name),
   ].filter(Boolean);
 
   const question = questions.find(({ key }) => answers.get(key) !== null);

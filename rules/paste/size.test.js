@@ -114,6 +114,63 @@ describe('columns of singles and doubles', () => {
   });
 });
 
+test('ticks under a heading that may be a size or its price are a question, and the roles settle it', () => {
+  for (const headings of [
+    ['JINA→SIMU→1→2'],
+    ['JINA→SIMU→IDADI YA WATU→', '→→1→2'],
+    ['JINA→SIMU→MOJA→MBILI'],
+    ['JINA→SIMU→50,000→100,000'],
+  ]) {
+    const lines = [...headings, 'Asha→@→✓→', 'Juma→@→→x'];
+    assert.deepEqual(readPastedList(pasted(lines)).guests, [], String(headings));
+    assert.deepEqual(sizesOf(lines, { columns: ['name', 'phone', 'single', 'double'] }), [1, 2]);
+  }
+  assert.deepEqual(sizesOf(['JINA→SIMU→1→2→Amelipa', 'Asha→@→50,000→20,000→✓']), [undefined]);
+});
+
+test('a column or a title for a spouse or a couple is a question', () => {
+  for (const lines of [
+    ['Name→Phone→Spouse', 'Asha→@→Yes'],
+    ['Jina→Simu→Mwenza', 'Asha→@→Juma'],
+    ['Title→Name→Phone', 'Mr & Mrs→John Mushi→@'],
+    ['MR & MRS', 'John Mushi @'],
+    ['Wanandoa:', 'John Mushi @'],
+  ]) {
+    assert.deepEqual(readPastedList(pasted(lines)).guests, [], String(lines));
+  }
+  assert.deepEqual(sizesOf(['Harusi ya Mr & Mrs Kimaro', 'Asha @']), [undefined]);
+});
+
+describe('a name for more than one person', () => {
+  for (const name of [
+    ...['Mr & Mrs Kimaro', 'Bw. na Bi. Lema', 'Mr.&Mrs.Kessy', 'Mr/Mrs Temu', 'Mr Mrs Urio', 'M/M Swai'],
+    ...['Baba na Mama Neema', 'Juma and guest', 'Rose (na mwanae)', 'Familia ya Mushi', 'The Mushi family'],
+  ]) {
+    test(`is a question only where nothing gives ${name} a size, and stays whole`, () => {
+      assert.deepEqual(sizesOf([`${name} @`, `${name} @ Single`, `${name} @ x3`]), ['?', 1, 3]);
+      assert.deepEqual(sizesOf(['KADI ZA DOUBLE', `${name} @`]), [2]);
+      const lines = ['Jina→Simu→Kadi', `${name}→@→`];
+      const [{ guest }] = guestsOf(lines, answering(lines, 2));
+      assert.deepEqual([guest.name, guest.partySize], [name, 2]);
+    });
+  }
+
+  test('is answered once for all couples, or with its part, and each family by itself', () => {
+    const lines = ['Mr & Mrs Kimaro @', 'Bw. na Bi. Lema @', 'Familia ya Mushi @', 'Familia ya Temu @'];
+    assert.deepEqual(sizesOf(lines, answering(lines, 2, 5)), [2, 2, 5, '?']);
+    const part = ['A. DOUBLE', 'Mr & Mrs Kimaro @', 'Asha @'];
+    assert.deepEqual(sizesOf(part, answering(part, 2)), [2, 2]);
+  });
+});
+
+test('a count that is spelled out or run together is never left in a name unasked', () => {
+  assert.deepEqual(sizesOf(['Juma five people @', 'Juma party of six @', 'Juma watu2 @']), [5, 6, 2]);
+});
+
+test('a mark in a column of sizes is named in its question', () => {
+  assert.match(readPastedList(pasted(['Jina→Simu→Idadi', 'Asha→@→✅'])).rejected[1].message, /"✅" is not/);
+});
+
 test('the cards of two days are a question, and the answer settles it', () => {
   for (const headings of ['SEND OFF→HARUSI', 'KADI (SEND OFF)→KADI (HARUSI)']) {
     const lines = [`JINA→SIMU→${headings}`, 'Asha→@→Single→Double', 'Juma→@→Double→'];

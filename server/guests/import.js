@@ -63,7 +63,7 @@ function* readPasted(text, columns, phoneOptions) {
   const rolesOf = (_, index) => (index === 0 ? columns : undefined);
   const { rows, refusal } = yield* createPasteReader(phoneOptions)(text, { rolesOf });
   if (refusal) throw overLimit(refusal);
-  return rows.map((row) => ({ ...row, message: faultOf(row) }));
+  return rows.map((row) => ({ ...row, isPasted: true, message: faultOf(row) }));
 }
 
 /** Reads an import's body → `{rows, update}`. A row has its `line`, and a `guest` or the `message` that rejects it. */
@@ -97,9 +97,10 @@ export async function saveImport(tx, day, { rows, update }, t = english) {
   const room = await roomOnList(tx, day);
   const [fresh, differing] = [[], []];
 
-  for (const { line, guest } of read) {
-    const { verdict, holder } = match(guest);
+  for (const { line, guest, isPasted } of read) {
+    const { verdict, holder } = match(guest, { isPasted });
     if (verdict === 'new') fresh.push({ line, guest });
+    else if (verdict === 'namesake') rejected.push({ line, message: 'rules.paste.listedWithNoPhone', holder });
     else if (verdict === 'differs' && update) differing.push({ line, holder, partySize: guest.partySize });
     else rejected.push({ line, message: 'rules.fields.alreadyListed', holder, differs: verdict === 'differs' });
   }

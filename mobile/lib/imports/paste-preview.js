@@ -14,6 +14,7 @@ const withoutPhone = ({ phone, notes, ...guest }) => ({
 function placeOf({ guest, question }, { verdict, holder }) {
   if (question) return ['faults', question.message];
   if (verdict === 'new') return ['ready'];
+  if (verdict === 'namesake') return ['faults', 'rules.paste.listedWithNoPhone'];
   if (verdict === 'twice') return ['faults', 'paste.faults.twoSizes'];
   if (!guest.phone && !holder.id) return ['faults', 'paste.faults.sameName'];
   if (verdict === 'same') return ['repeats'];
@@ -32,7 +33,7 @@ export function sortPaste(rows, listed, corrections, refusals) {
   const sorted = { faults: [], phoneless: [], differing: [], ready: [], repeats: [], passedOver: [] };
 
   function judge(row, { noPhone }) {
-    const own = row.guest.phone && match(row.guest);
+    const own = row.guest.phone && match(row.guest, { isPasted: true });
     if (own && own.verdict !== 'shared') return [placeOf(row, own), { holder: own.holder }];
     const guest = withoutPhone(row.guest);
     const matched = match(guest);

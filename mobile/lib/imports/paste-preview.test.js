@@ -23,6 +23,7 @@ test.each([
   ['Mama Asha 0712000001', 'repeats'],
   ['Mama Asha 0712000001 Double', 'differing'],
   ['Asha Mushi', 'faults'],
+  ['Mama Asha 0712000009', 'faults'],
 ])('beside the list, %s is among the %s', (line, section) => expect(sectionsOf([line])).toEqual([section]));
 
 test('a guest who is in a paste twice is a fault unless the lines are surely of one guest and agree', () => {
