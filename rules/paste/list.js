@@ -12,7 +12,7 @@ import { readTableRow } from './row.js';
 import { sizeGuest } from './size.js';
 
 const PASSED_OVER = { headings: 'rules.paste.headings', total: 'rules.paste.total', title: 'rules.paste.noPhone' };
-const LETTER_AFTER_NAME = / [SD]$/;
+const LETTER_AFTER_NAME = /[ /-][SD]$/;
 
 const holdsOtherNumbers = ({ kind, role }) =>
   ['plusOnes', 'double'].includes(role) || (role === 'notes' && kind === 'other');

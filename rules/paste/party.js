@@ -34,10 +34,10 @@ const MARKS = [
   `(^|[\\s\\d*_=/\\p{Pd}])(${WORDED})[.*_]*(?=$|[^\\p{L}]*$|[\\s\\p{Pd}]*[+(\\d\\0])`,
 ].map((mark) => new RegExp(mark, 'giu'));
 export const COUPLE = '(?:mr|bw|bwana|baba|dr|dkt|prof)\\.? ?(?:[&/+]|and|na?) ?(?:mrs|bi|bibi|mama)|mr\\.? ?mrs|m/m';
-export const COMPANY = `(?:na|and|with|&|\\+) ?(?:(?:mke|mume)(?:we)?|mwenza|wenzake|watoto|famil(?:y|ia)|wife|husband)|^\\P{L}*(?:${COUPLE}|spouse|mwenza)\\P{L}*$`;
-const UNCOUNTED = `${COMPANY}|watu (?:kumi|ishirini|wengi)|kadi (?:mbili|tatu|nne)`;
+export const COMPANY = `(?:na|and|with|plus|&|\\+) ?(?:(?:mke|mume)(?:we)?|mwenza|wenzake|watoto|famil(?:y|ia)|wife|husband)|^\\P{L}*(?:${COUPLE}|spouse|mwenza)\\P{L}*$`;
+const UNCOUNTED = `${COMPANY}|watu (?:kumi|ishirini|wengi)|kadi (?:mbili|tatu|nne|[2-4](?!\\d))|watakuja \\d+|\\d+ ?(?:x|kadi|cards?|ppl|adults|kids|children)|\\p{L}*double(?:cards?)?`;
 const ANY_WORD = new RegExp(
-  `(?:^|[^\\p{L}])(${COUNTED}|${PLUS}|${UNCOUNTED}|${CARD_WORD}|${NEAR_WORD})(?!\\p{L})|^[^\\p{L}\\d]*([sd])[^\\p{L}\\d]*$`,
+  `(?:^|[^\\p{L}])(${COUNTED}|${PLUS}|${CARD_WORD}|${NEAR_WORD}|${UNCOUNTED})(?!\\p{L})|^[^\\p{L}\\d]*([sd])[^\\p{L}\\d]*$`,
   'giu',
 );
 export const NUMBER_AFTER_NAME = /^(.*\p{L}\.?)[ \p{Pd}]+([1-9]\d?)$/u;

@@ -167,6 +167,15 @@ test('a count that is spelled out or run together is never left in a name unaske
   assert.deepEqual(sizesOf(['Juma five people @', 'Juma party of six @', 'Juma watu2 @']), [5, 6, 2]);
 });
 
+test('other ways to count people, in a name or in the notes, are a question', () => {
+  const names = ['2 kadi', '(2 cards)', '2x', '2 ppl', '3 adults', 'plus wife', 'DoubleCard'];
+  for (const words of names) assert.deepEqual(sizesOf([`Kessy ${words} @`]), ['?'], words);
+  for (const note of ['watakuja 3', 'kadi 2', 'bringing 2 kids']) {
+    assert.deepEqual(sizesOf(['Jina→Simu→Maelezo', `Asha→@→${note}`, 'Juma→@→laki mbili']), ['?', undefined], note);
+  }
+  assert.deepEqual(sizesOf(['Anna Swai-D-@', 'Rose Urio/S/@']), ['?', '?']);
+});
+
 test('a mark in a column of sizes is named in its question', () => {
   assert.match(readPastedList(pasted(['Jina→Simu→Idadi', 'Asha→@→✅'])).rejected[1].message, /"✅" is not/);
 });
