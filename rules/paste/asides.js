@@ -67,7 +67,7 @@ export function* findAsides(rows) {
     const place = { isAtTop: isAboveGuests || next?.isHeading, isAboveHeadings: isAboveGuests && at < firstHeading };
     if (row.isHeading) row.aside = 'headings';
     else if (text.length > LONGEST_LINE) continue;
-    else if (TOTAL.test(spoken(text)) && !/\b0\d{3}|\+\d/.test(text)) row.aside = 'total';
+    else if (!/\b0\d{3}|\+\d/.test(text) && TOTAL.test(spoken(text))) row.aside = 'total';
     else if (!row.isDialled && isTitle(text, next?.text ?? '', place)) row.aside = 'title';
     if (row.aside === 'title' && namesGroup(text, isAboveGuests)) row.group = quoted(text);
     yield;

@@ -2,7 +2,7 @@
 import { LIMITS } from '../limits.js';
 import { firstCells, isMostly, isPhoneCell, isSurelyPhoneCell } from './cells.js';
 import { NAME_KINDS, PHONE_KINDS } from './headings.js';
-import { countInCell, isSizeCell, partiesInCell, partyWordsIn, sizeOfWord } from './party.js';
+import { countInCell, isSizeCell, LONGEST_SIZE, partiesInCell, partyWordsIn, sizeOfWord } from './party.js';
 import { hasLetter } from './text.js';
 
 export const PARTY_ROLES = ['partySize', 'plusOnes', 'single', 'double'];
@@ -65,8 +65,8 @@ function findNames(columns) {
 }
 
 function isSizeByWords({ kind, cells }) {
-  // Table D is no double.
-  const isWord = (cell) => cell.length <= 40 && sizeOfWord(cell) && (kind !== 'other' || cell.length > 1);
+  // A lone S or D under a heading such as Table is that table's name.
+  const isWord = (cell) => cell.length <= LONGEST_SIZE && sizeOfWord(cell) && (kind !== 'other' || cell.length > 1);
   return kind === 'cardType' ? cells.some((cell) => hasLetter(cell) && isSizeCell(cell)) : cells.every(isWord);
 }
 
@@ -78,7 +78,7 @@ function* findParties(columns, rows) {
   const give = (role, found) => found.forEach((each) => Object.assign(each, found[1] ? { isUnsure: true } : { role }));
   for (const role of ['single', 'double']) give(role, ofKind(filled, role));
   if (!having('partySize')) {
-    // Party may be the bride's, and Size a dress's.
+    // Party may mean a side and Size a dress size, so their cells must look like party sizes too.
     const counts = ({ heading, cells }) => !/^(?:party|size)$/i.test(heading) || isMostly(cells, isSizeCell);
     const headed = ofKind(filled, 'partySize').filter(counts);
     const kinds = headed.length > 0 ? ['cardType'] : [...MAY_HOLD_SIZE, 'other'];

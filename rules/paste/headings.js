@@ -56,8 +56,7 @@ export const PHONE_KINDS = ['mobile', 'phone', 'number'];
 
 /** What a heading says of its column: a key of `KINDS`, `single`, `double`, `blank` or `unknown`. */
 export function kindOfHeading(heading) {
-  if (heading.length > LONGEST_HEADING) return 'unknown';
-  if (COUNTS_OTHERS.test(heading)) return 'unknown';
+  if (heading.length > LONGEST_HEADING || COUNTS_OTHERS.test(heading)) return 'unknown';
   const card = ['single', 'double'][soleCardWord(heading.replace(/\(s\)/g, ''))?.size - 1];
   if (card) return card;
   const spelled = heading

@@ -16,6 +16,7 @@ const ROWS_TO_JUDGE_BY = 50;
 
 const someOf = (kinds, wanted) => kinds.some((kind) => wanted.includes(kind));
 const isTooWide = (row) =>
+  row.length > MOST_COLUMNS &&
   SEPARATORS.some((by) => row.split(by).length > MOST_COLUMNS && cellsOf(row, by)?.slice(MOST_COLUMNS).some(Boolean));
 const isNumber = (cell = '') => /^\d+$/.test(cell);
 

@@ -32,10 +32,11 @@ function problemOf(line) {
 }
 
 /**
- * → `[{text, isFenced}]`. A number that ends a fenced cell is a part of the name, as in `Shangazi 2,0712…`.
+ * A line's cells → `[{text, isFenced}]`. A cell is fenced when a spreadsheet wrote its bounds, and not a person. A
+ * number at its end is then a part of the name, as in `Shangazi 2,0712…`.
  * Where tabs or semicolons part the columns, a comma between words is the name's own.
  */
-function cellsOf(line) {
+function cutLine(line) {
   const cells = [];
   const hasColumns = /[\t;|]/.test(line.replace(/"[^"]*"/g, ''));
   for (const match of line.matchAll(CELL)) {
@@ -89,7 +90,7 @@ function sortLine(line) {
     .replace(LABEL, ',')
     .replace(QUOTED_NUMBER, ',$1,')
     .replace(/\bO(?=\d{3})/g, '0');
-  cellsOf(bare).forEach(({ text, isFenced }, cellAt) => {
+  cutLine(bare).forEach(({ text, isFenced }, cellAt) => {
     const { parties, pieces } = takePartyMarks(text);
     found.parties.push(...parties);
     pieces.forEach((piece, at) => sortPiece(piece, found, { startsLine: !wasNumbered && cellAt + at === 0, isFenced }));

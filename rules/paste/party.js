@@ -42,6 +42,7 @@ const ANY_WORD = new RegExp(
 );
 export const NUMBER_AFTER_NAME = /^(.*\p{L}\.?)[ \p{Pd}]+([1-9]\d?)$/u;
 
+export const LONGEST_SIZE = 40;
 export const isSize = (size) => Number.isInteger(size) && size >= 1 && size <= LIMITS.partySize;
 
 /** The size that `text` names if it is all one word, such as Double, D or wawili. */
@@ -63,7 +64,7 @@ function partyOfMark(written) {
 export function takePartyMarks(text) {
   const parties = [];
   const take = (whole, before, written, at, all) => {
-    // Juma Mmoja may be his name.
+    // After a name, Mmoja may be the surname, so it is left to be asked about.
     if (/^ mmoja/i.test(whole) && /\p{L}/u.test(all[at - 1] ?? '')) return whole;
     parties.push(partyOfMark(written));
     return `${before}\0`;
@@ -87,7 +88,7 @@ export function partiesInCell(cell) {
 }
 
 /** Whether a cell would pass for a party size. */
-export const isSizeCell = (cell) => cell.length <= 40 && isSize(partiesInCell(cell)[0].size);
+export const isSizeCell = (cell) => cell.length <= LONGEST_SIZE && isSize(partiesInCell(cell)[0].size);
 
 /** How many a cell that is ticked or counted stands for: 0 for a no, 1 for a yes, and nothing if it does not say. */
 export function countInCell(cell) {

@@ -15,6 +15,11 @@ const noteOf = ({ heading, text }) => (heading ? `${heading}: ${text}` : text);
 const nameOf = ({ heading, at }) =>
   phrase(heading ? 'rules.paste.heading' : 'rules.paste.column', { heading: quoted(heading), number: at + 1 });
 
+// Spreading the column into each cell would take a tenth of the time that a sheet needs.
+function cellUnder({ at, heading, kind, role, isChosen, isUnsure }, cells) {
+  return { at, heading, kind, role, isChosen, isUnsure, text: cells[at] };
+}
+
 /** A surname that is also in the whole name is not said twice. */
 const joinNames = (parts) =>
   parts.reduce((name, part) => (name.includes(' ') && name.endsWith(` ${part}`) ? name : `${name} ${part}`.trim()), '');
@@ -30,7 +35,7 @@ export function unreadIn(text, { role, kind, heading, isChosen }) {
 function partiesOf(cell) {
   const [{ role, heading }, text, note] = [cell, tidy(cell.text), noteOf(cell)];
   if (/^n\/?a$/i.test(text)) return [];
-  if (role === 'partySize') return partiesInCell(text).map((party) => ({ ...party, note }));
+  if (role === 'partySize') return partiesInCell(text).map((party) => ({ note, ...party }));
   const [count, size] = [countInCell(text), role === 'single' ? 1 : 2];
   if (count === 0 || (role === 'plusOnes' && count)) return [];
   const isMark = role !== 'plusOnes' && (count === 1 || !/\d/.test(text));
@@ -47,7 +52,7 @@ function phoneOf(cells, readPhone) {
   }
   const digits = phoneInCell(cell.text);
   const error = damage(digits) ?? (holdsTwoPhones(digits) && 'rules.paste.twoPhones');
-  return error ? { error } : { ...readPhone(digits), cell };
+  return error ? { error } : { cell, ...readPhone(digits) };
 }
 
 function readCells(filled, columns, readPhone) {
@@ -100,15 +105,15 @@ export function readTableRow({ text, cells }, { separator, columns, isPlainList 
 
   const filled = columns
     .filter(({ at }) => /[^\s\p{Pd}\p{Cf}]/u.test(cells[at] ?? ''))
-    .map((column) => ({ ...column, text: cells[column.at] }));
+    .map((column) => cellUnder(column, cells));
   const overflows = cells.slice(columns.length).some(Boolean);
   const hasPhone = filled.some(({ role, text }) => role === 'phone' && isPhoneCell(text));
   const isChatLine = isProse(text, separator) && !filled.some(isPartyColumn);
   const isAstray = !hasPhone && holdsPhone(text) && !columns.some(({ isChosen }) => isChosen);
-  if (isSimple(columns) && (overflows || isChatLine || isAstray)) return null;
+  if ((overflows || isChatLine || isAstray) && isSimple(columns)) return null;
   if (overflows || (!hasPhone && cells.some(isSurelyPhoneCell))) return { error: 'rules.paste.outOfLine' };
   const read = readCells(filled, columns, readPhone);
   const [, , word] = (isChatLine && NUMBER_AFTER_NAME.exec(read.fields?.name)) || [];
   if (word) read.fields.unread.push({ written: word, size: Number(word) });
-  return { ...read, hasSizeCell: filled.some(isPartyColumn) };
+  return { hasSizeCell: filled.some(isPartyColumn), ...read };
 }

@@ -1,7 +1,7 @@
 // A party size is never guessed: a word for a card or a party that the reading has not used is a question for the host.
 import { LIMITS } from '../limits.js';
 import { phrase } from '../phrase.js';
-import { COMPANY, COUPLE, isSize, partyOf, partyWordsIn, sizeOfWord } from './party.js';
+import { COMPANY, COUPLE, isSize, LONGEST_SIZE, partyOf, partyWordsIn, sizeOfWord } from './party.js';
 import { quoted, unpadded } from './text.js';
 
 // Single Mtambalike, Juma Mmoja and John Singo are names.
@@ -40,7 +40,7 @@ function agreedSize(parties) {
   const odd = parties.find(({ size }) => !isSize(size));
   if (odd) {
     const [word, sizes] = [
-      quoted(odd.written) || odd.written.slice(0, 9),
+      quoted(odd.written) || odd.written.slice(0, LONGEST_SIZE),
       partyWordsIn(odd.written).map(({ size }) => size),
     ];
     return { doubt: ask('notASize', { word, most: LIMITS.partySize }, sizes, odd.note ?? word) };
@@ -65,7 +65,7 @@ export function sizeGuest({ name, notes, parties, plusOnes = [], unread, doubt, 
   const own = agreed.doubt || plusOnes.length === 0 ? agreed : agreedSize([partyOf(String(total))]);
   const inName = [...partyWordsIn(name), ...(letter ? [partyOf(letter)] : [])];
   const words = [...inName.filter(({ written }) => !(own.size && SURNAME.test(written))), ...unread];
-  // Juma na mkewe may have a card of any size but 1.
+  // Words for company, such as na mkewe, agree with any size but 1.
   const agrees = ({ written, size }) => own.size && (size === own.size || (own.size > 1 && IS_COMPANY.test(written)));
   const questions = [
     own.doubt,

@@ -11,6 +11,7 @@ const LIST_NUMBER =
   /^(?:(?:\d\ufe0f?\u20e3)+\.?|[#(]?\d{1,5}[.)]+(?=\s*[^\d\s]|\s*0\d{8})|[1-9]\d{0,4}[.)]+\s|[a-z]\))/u;
 const DOTTED_LINE = /\.{2,}|…+|_{2,}/g;
 const NAME_PADDING = /^[\s*_~=/.)\p{Pd}]+|(?:[\s*_~=/(✅✔✓☑\p{Pd}]|\ufe0f)+$/gu;
+const IS_TIDY = /^[!-)+-~]+(?: [!-)+-~]+)*$/;
 const DATE = /\b(?:\d\d?[/.-]\d\d?[/.-](?:19|20)\d\d|20\d\d-\d\d-\d\d)\b/g;
 
 export const hasLetter = (text) => /\p{L}/u.test(text);
@@ -24,13 +25,15 @@ export const holdsPhone = (text) => Boolean(plainDigits(text).replace(DATE, '').
 
 /** `text` on one line, in plain digits, signs and spaces. Tabs stay. */
 export const tidy = (text) =>
-  plainDigits(text)
-    .replace(/(?![\u200c\u200d])\p{Cf}/gu, '')
-    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/\u2212/g, '-')
-    .replace(/\*\*/g, '')
-    .replace(/[^\S\t]+/g, ' ')
-    .trim();
+  IS_TIDY.test(text)
+    ? text
+    : plainDigits(text)
+        .replace(/(?![\u200c\u200d])\p{Cf}/gu, '')
+        .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+        .replace(/\u2212/g, '-')
+        .replace(/\*\*/g, '')
+        .replace(/[^\S\t]+/g, ' ')
+        .trim();
 
 /** Why this text cannot be trusted at all, if so. */
 export function damage(text) {
