@@ -179,6 +179,22 @@ describe('the Send form', needsBrowser, () => {
     assert.equal(await page.getByRole('textbox').inputValue(), 'Bus at one');
   });
 
+  test("a teammate's change of the last moment is saved over only after a question", async (t) => {
+    const { open, queue, get, host } = await start(t, { guests: 1 });
+    const { id } = await queue('reminder', 'all', { when: { daysBefore: 1, time: '10:00' } });
+    const page = await open(`send?change=${id}`);
+    await choose(page, 'To', /^Not yet arrived/);
+    await seeButton(page, 'Save changes', { disabled: false });
+    await host.ok.patch(`/sends/${id}`, { filter: 'no_answer' });
+    await tap(page, 'Save changes');
+    const sheet = page.getByRole('dialog', { name: 'Replace this change with yours?' });
+    await see(sheet, 'No answer yet');
+    assert.equal((await get('planned'))[0].filter, 'no_answer');
+    await tap(sheet, 'Save mine');
+    await seeTitle(page, 'Reminders');
+    assert.equal((await get('planned'))[0].filter, 'not_arrived');
+  });
+
   test('after the day, thanks go to those who came with no link, and ready-made words are refused', async (t) => {
     const { open, host, day, guests, now, texts, mendNetwork } = await reminded(t, 0);
     await host.ok.post(`/guests/${guests[0].id}/checkin`);

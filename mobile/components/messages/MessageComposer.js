@@ -37,7 +37,8 @@ export const MessageComposer = ({ draft, order, sample, problem, preview, change
           isThanks={draft.templateId === 'thanks'}
           text={draft.text}
           error={isTyped && problem}
-          onChange={(text) => change({ text })}
+          // With its template, or a teammate's switch to ready-made words would take the typing away.
+          onChange={(text) => change({ text, templateId: draft.templateId })}
         />
       )}
       {problem && !isTyped && <Notice tone="bad">{problem}</Notice>}

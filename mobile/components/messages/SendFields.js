@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dueAt } from '@karibu/rules/planned.js';
 import { TEMPLATE_IDS } from '@karibu/rules/templates.js';
@@ -30,14 +29,6 @@ const Night = ({ event, day, draft, due, change }) => {
     onPress: () => change({ when }),
   };
   return <NightWarning button={button} />;
-};
-
-/** Shows a teammate's new `text` for a planned send, which the host's typing would otherwise hide. */
-const ChangedMeanwhile = ({ text, isTyped }) => {
-  const { t } = useTranslation();
-  const [seen, setSeen] = useState(text);
-  if (!isTyped && text !== seen) setSeen(text);
-  return isTyped && text && text !== seen && <Notice tone="warn">{t('send.changedMeanwhile', { text })}</Notice>;
 };
 
 // Guests are often invited after their reminders are planned.
@@ -75,7 +66,9 @@ export const SendFields = ({ event, day, planned, corrected, send }) => {
       {corrected?.wasStopped && corrected.text === send.order.text && (
         <Notice tone="warn">{t('send.sameAsStopped')}</Notice>
       )}
-      {planned && <ChangedMeanwhile text={planned.text} isTyped={send.isTyped} />}
+      {planned?.text && send.clashes.includes('text') && (
+        <Notice tone="warn">{t('send.changedMeanwhile', { text: planned.text })}</Notice>
+      )}
       <MessageComposer {...send} />
       {preview && <LimitWarnings preview={preview} />}
       {!draft.when && draft.audience === 'not_arrived' && <SilentGatesWarning day={day} />}

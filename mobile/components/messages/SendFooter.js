@@ -7,6 +7,7 @@ import { usePlanSend } from '@/hooks/messages/useSends';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { explain } from '@/lib/language/explain';
 import { costLine } from '@/lib/messages/send-words';
+import { SaveChangesButton } from './SaveChangesButton';
 
 const isOnlyForMorning = (preview) => preview?.guestIds.length === 0 && waitingForMorning(preview).length > 0;
 
@@ -25,7 +26,7 @@ function sendLabel(preview, t) {
 }
 
 /** The Send form's button, under its cost or else the reason that it is disabled. Takes what `useSendDraft` gives. */
-export const SendFooter = ({ day, planned, order, changes, preview, query, obstacle, onSend, onPlanned }) => {
+export const SendFooter = ({ day, planned, order, changes, clashes, preview, query, obstacle, onSend, onPlanned }) => {
   const { t } = useTranslation();
   const planning = usePlanSend(day.id, planned?.id);
   const refusal = !order.when && !isOnlyForMorning(preview) && preview?.refusal;
@@ -34,14 +35,9 @@ export const SendFooter = ({ day, planned, order, changes, preview, query, obsta
     (planned && planned.state !== 'planned' && t('send.noLongerPlanned')) ||
     obstacle ||
     (refusal && explain(refusal, t));
-  const button = order.when
-    ? {
-        label: t(planned ? 'send.saveChanges' : 'send.planIt'),
-        icon: 'alarm-outline',
-        busy: planning.isPending,
-        onPress: () => planning.mutate(planned ? changes : order, { onSuccess: onPlanned }),
-      }
-    : { label: sendLabel(preview, t), icon: 'send', onPress: onSend };
+  const disabled = Boolean(blockedBy);
+  const plan = (body) => planning.mutate(body, { onSuccess: onPlanned });
+  const planButton = { icon: 'alarm-outline', busy: planning.isPending, disabled };
   return (
     <>
       {order.when && planning.error && <Notice tone="bad">{explain(planning.error, t)}</Notice>}
@@ -51,7 +47,11 @@ export const SendFooter = ({ day, planned, order, changes, preview, query, obsta
       {query.error && !(query.error.status < 500) && (
         <Button small variant="secondary" label={t('common.tryAgain')} onPress={query.refetch} />
       )}
-      <Button {...button} disabled={Boolean(blockedBy)} />
+      {planned && <SaveChangesButton {...planButton} {...{ planned, changes, clashes }} onSave={plan} />}
+      {!planned && order.when && <Button {...planButton} label={t('send.planIt')} onPress={() => plan(order)} />}
+      {!planned && !order.when && (
+        <Button label={sendLabel(preview, t)} icon="send" disabled={disabled} onPress={onSend} />
+      )}
     </>
   );
 };

@@ -22,6 +22,15 @@ function useAfterPause(text) {
   return settled;
 }
 
+/** Those of the host's `changes` whose field someone else has changed meanwhile in the `stored` order. */
+function useClashes(stored, changes) {
+  const [seen, setSeen] = useState(stored);
+  const moved = Object.keys(changesBetween(seen, stored));
+  const clashes = moved.filter((field) => field in changes);
+  if (moved.length > 0 && clashes.length === 0) setSeen(stored);
+  return clashes;
+}
+
 const useCostliest = (guests, named) => useMemo(() => costliestOf(guests, named), [guests, named]);
 
 /**
@@ -33,6 +42,9 @@ export function useSendDraft({ event, day, guests, start, planned }) {
   const [edits, setEdits] = useState({});
   const draft = completed({ ...start, ...edits });
   const order = orderOf(draft);
+  const unchanged = orderOf(completed(start));
+  const changes = changesBetween(unchanged, order);
+  const clashes = useClashes(unchanged, changes);
   const now = useNow();
   const due = order.when && dueAt(order.when, dayStartOf(day, event));
   const scene = { wording: order, event, day, now: due ?? now };
@@ -57,9 +69,10 @@ export function useSendDraft({ event, day, guests, start, planned }) {
 
   return {
     draft,
-    change: (changes) => setEdits((current) => ({ ...current, ...changes })),
+    change: (fields) => setEdits((current) => ({ ...current, ...fields })),
     order,
-    changes: changesBetween(orderOf(completed(start)), order),
+    changes,
+    clashes,
     isTyped: edits.text !== undefined && edits.text.trim() !== completed(start).text,
     due,
     sample: { name: guest.id && guest.name, ...sms },
