@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useSends } from '@/hooks/messages/useSends';
 import { countsOfSummary } from '@/lib/messages/delivery';
+import { isWithdrawn } from '@/lib/messages/wording';
 import { dayPath, progressPath, sendPath } from '@/lib/shell/routes';
 import { DeliveryBar, DeliveryLegend } from './DeliveryBar';
 import { ResendSheet } from './ResendSheet';
@@ -14,10 +15,8 @@ import { ResendSheet } from './ResendSheet';
 export const InvitationsCard = ({ day, summary }) => {
   const { t } = useTranslation();
   const [resending, setResending] = useState(null);
-  const failing =
-    useSends(day.id).data?.filter(
-      ({ kind, open, wasStopped }) => kind === 'invite' && open.failed > 0 && !wasStopped,
-    ) ?? [];
+  const { data: sends = [] } = useSends(day.id);
+  const failing = sends.filter((send) => send.kind === 'invite' && send.open.failed > 0 && !isWithdrawn(send));
   // Each send is resent in its own words, so several are left to the screen that shows them.
   const resend = () => (failing.length > 1 ? router.push(dayPath(day, 'not-reached')) : setResending(failing[0]));
   return (

@@ -3,7 +3,7 @@ import { TellGuestsSheet } from '@/components/days/TellGuestsSheet';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useSends } from '@/hooks/messages/useSends';
 import { remedyOf } from '@/lib/messages/not-reached';
-import { readyMade, wordingOf } from '@/lib/messages/wording';
+import { readyMade, wordingToRepeat } from '@/lib/messages/wording';
 import { correctSendPath } from '@/lib/shell/routes';
 import { ResendSheet } from './ResendSheet';
 import { SendSheet } from './SendSheet';
@@ -13,7 +13,9 @@ const InviteSheet = ({ guestIds, lastSendId, ...sheet }) => {
   const { event } = useWorkspace();
   const last = useSends(sheet.day.id, { enabled: Boolean(lastSendId) }).data?.find(({ id }) => id === lastSendId);
   if (lastSendId && !last) return null;
-  return <SendSheet order={{ ...readyMade('invite', event, guestIds), ...(last && wordingOf(last)) }} {...sheet} />;
+  return (
+    <SendSheet order={{ ...readyMade('invite', event, guestIds), ...(last && wordingToRepeat(last)) }} {...sheet} />
+  );
 };
 
 const RemedySheet = ({ rows, ...sheet }) => {

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { LANGUAGES } from '@/constants/languages';
 import { useNow } from '@/hooks/ui/useNow';
 import { morningAfter, withTemplate } from '@/lib/messages/draft';
+import { isWithdrawn } from '@/lib/messages/wording';
 import { dayStartOf } from '@/lib/reminders/timeline';
 import { clockWords } from '@/lib/reminders/when';
 import { AudienceLine } from './AudienceLine';
@@ -63,8 +64,8 @@ export const SendFields = ({ event, day, planned, corrected, send }) => {
       </RowGroup>
       {preview?.atNight && <Night {...{ event, day }} {...send} />}
       {send.due && <PlannedTwice day={day} planned={planned} {...send} />}
-      {corrected?.wasStopped && corrected.text === send.order.text && (
-        <Notice tone="warn">{t('send.sameAsStopped')}</Notice>
+      {corrected && isWithdrawn(corrected) && corrected.text === send.order.text && (
+        <Notice tone="warn">{t(corrected.wasStopped ? 'send.sameAsStopped' : 'send.sameAsCorrected')}</Notice>
       )}
       {planned?.text && send.clashes.includes('text') && (
         <Notice tone="warn">{t('send.changedMeanwhile', { text: planned.text })}</Notice>

@@ -6,6 +6,7 @@ import { UnsavedChanges } from '@/components/ui/UnsavedChanges';
 import { useSendDraft } from '@/hooks/messages/useSendDraft';
 import { useStoredSend } from '@/hooks/messages/useStoredSend';
 import { topicOf } from '@/lib/messages/send-words';
+import { isWithdrawn } from '@/lib/messages/wording';
 import { dayPath, goBack, progressPath } from '@/lib/shell/routes';
 import { toastSent } from './Confirmation';
 import { SendFields } from './SendFields';
@@ -21,7 +22,7 @@ function leave(sent, { event, day }, t) {
 
 export function titleOf({ planned, corrected }, draft, t) {
   if (planned) return t('send.titles.change');
-  return t(corrected?.wasStopped ? 'send.titles.correct' : `send.titles.${topicOf(draft)}`);
+  return t(corrected && isWithdrawn(corrected) ? 'send.titles.correct' : `send.titles.${topicOf(draft)}`);
 }
 
 /** The Send screen, from the draft `start`. That may be of the send `planned`, or a correction of the send `corrected`. */

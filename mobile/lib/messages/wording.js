@@ -19,6 +19,15 @@ export const readyMade = (templateId, { language }, guestIds) => ({
 
 export const wordingOf = ({ templateId, text, language }) => ({ templateId, text: text ?? undefined, language });
 
+/** Whether a host has taken back what a send says, by a stop or a correction. */
+export const isWithdrawn = ({ wasStopped, wasCorrected }) => wasStopped || wasCorrected;
+
+/** The wording in which `send` may be said again: its own, or the ready-made one where that is withdrawn. */
+export function wordingToRepeat(send) {
+  if (!isWithdrawn(send)) return wordingOf(send);
+  return wordingOf(readyMade(send.templateId === 'custom' ? send.kind : send.templateId, send));
+}
+
 /** This guest's SMS, written on the device for a host who is typing or offline. Only the server knows their balance. */
 export const smsFor = ({ name, cardUrl, doorCode, partySize, outdated }, { wording, ...scene }) =>
   createRenderer({ ...wording, ...scene })({

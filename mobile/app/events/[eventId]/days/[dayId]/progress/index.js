@@ -13,29 +13,31 @@ import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useSend } from '@/hooks/messages/useSends';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { sendName } from '@/lib/messages/send-words';
+import { isWithdrawn } from '@/lib/messages/wording';
 import { correctSendPath, dayPath } from '@/lib/shell/routes';
 
-function buttonsFor({ id, stoppable, open, wasStopped, leftOut, morningSendId }, { day, ask }, t) {
+function buttonsFor(send, { day, ask }, t) {
+  const { id, stoppable, open, leftOut, morningSendId } = send;
   const correct = () => router.push(correctSendPath(day, id));
-  const hasOthersLeftOut = !wasStopped && !morningSendId && leftOut > open.failed;
-  return [
-    stoppable > 0 && { label: t('progress.stop.label'), variant: 'danger', onPress: () => ask('stop') },
-    !wasStopped &&
-      open.failed + open.unknown > 0 && {
-        label: t('notReached.title'),
-        variant: 'secondary',
-        onPress: () => router.push(dayPath(day, 'not-reached')),
-      },
-    !wasStopped &&
-      open.failed > 0 && { label: t('progress.resendFailed', { count: open.failed }), onPress: () => ask('resend') },
-    hasOthersLeftOut && {
-      label: t('progress.sendToLeftOut', { count: leftOut }),
+  const stop = stoppable > 0 && { label: t('progress.stop.label'), variant: 'danger', onPress: () => ask('stop') };
+  const notReached = !send.wasStopped &&
+    open.failed + open.unknown > 0 && {
+      label: t('notReached.title'),
       variant: 'secondary',
-      onPress: correct,
-    },
-    wasStopped &&
-      leftOut > 0 && { label: t('progress.correct', { count: leftOut }), icon: 'create-outline', onPress: correct },
-  ].filter(Boolean);
+      onPress: () => router.push(dayPath(day, 'not-reached')),
+    };
+  const remedies = isWithdrawn(send)
+    ? [leftOut > 0 && { label: t('progress.correct', { count: leftOut }), icon: 'create-outline', onPress: correct }]
+    : [
+        open.failed > 0 && { label: t('progress.resendFailed', { count: open.failed }), onPress: () => ask('resend') },
+        !morningSendId &&
+          leftOut > open.failed && {
+            label: t('progress.sendToLeftOut', { count: leftOut }),
+            variant: 'secondary',
+            onPress: correct,
+          },
+      ];
+  return [stop, notReached, ...remedies].filter(Boolean);
 }
 
 const ProgressScreen = () => {

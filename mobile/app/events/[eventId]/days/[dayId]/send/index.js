@@ -13,7 +13,7 @@ import { useGuestSelection } from '@/hooks/guests/useGuestSelection';
 import { useSend } from '@/hooks/messages/useSends';
 import { correctionOf, draftAt, draftOf } from '@/lib/messages/draft';
 
-/** A new message, or with `change` a change to that planned send, or with `correct` a correction of that stopped one. */
+/** A new message, or with `change` a change to that planned send, or with `correct` a correction of that one. */
 const Writing = ({ params }) => {
   const { t } = useTranslation();
   const { event, day } = useWorkspace();
