@@ -4,10 +4,10 @@ import { FixNumberSheet } from '@/components/messages/FixNumberSheet';
 import { MarkReachedSheet } from '@/components/messages/MarkReachedSheet';
 import { openRemedy } from '@/components/messages/RemedySheet';
 import { toast } from '@/components/ui/Toast';
+import { useOneSheet } from '@/hooks/ui/useOneSheet';
 import { remedyOf } from '@/lib/messages/not-reached';
 import { shareText } from '@/lib/messages/share-text';
 import { readGuestTroubles } from './useMessages';
-import { useOneSheet } from './useOneSheet';
 
 /**
  * What a host can do about guests, and the `sheet` that it brings up. A guest here is `{guestId, name, phone, doorCode}`,

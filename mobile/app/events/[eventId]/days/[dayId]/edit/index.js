@@ -5,8 +5,8 @@ import { DeleteDayButton } from '@/components/days/DeleteDayButton';
 import { TellIfOutdated } from '@/components/days/TellGuestsSheet';
 import { MovedPlanSheet } from '@/components/reminders/MovedPlanSheet';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
-import { useOneSheet } from '@/hooks/messages/useOneSheet';
 import { useSends } from '@/hooks/messages/useSends';
+import { useOneSheet } from '@/hooks/ui/useOneSheet';
 import { dashboardPath, goBack } from '@/lib/shell/routes';
 
 const EditDayScreen = () => {
