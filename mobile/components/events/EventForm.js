@@ -8,10 +8,10 @@ import { LANGUAGES } from '@/constants/languages';
 import { useCardImage } from '@/hooks/events/useCardImage';
 import { useSaveEvent } from '@/hooks/events/useEvents';
 import { useSaveForm } from '@/hooks/forms/useSaveForm';
-import { HOME_COUNTRY, placeIn } from '@/lib/events/countries';
+import { HOME_COUNTRY, countryDefaults } from '@/lib/events/countries';
 import { languageOf } from '@/lib/words';
 import { CardImageField } from './CardImageField';
-import { PlaceFields } from './PlaceFields';
+import { CountryFields } from './CountryFields';
 
 const toEventForm = ({ title = '', hostNames = '', contactPhone, language, country, currency, timeZone }) => ({
   title,
@@ -30,7 +30,9 @@ export const EventForm = ({ event, onSaved, children, ...screen }) => {
   const cardImage = useCardImage(event);
   const form = useSaveForm({
     schema: eventSchema,
-    [event ? 'stored' : 'defaultValues']: toEventForm(event ?? { language: languageOf(t), ...placeIn(HOME_COUNTRY) }),
+    [event ? 'stored' : 'defaultValues']: toEventForm(
+      event ?? { language: languageOf(t), ...countryDefaults(HOME_COUNTRY) },
+    ),
     save: async (fields) => {
       const saved = await saveEvent.mutateAsync({ id: event?.id, ...fields });
       await cardImage.save(saved);
@@ -64,7 +66,7 @@ export const EventForm = ({ event, onSaved, children, ...screen }) => {
         inputMode="tel"
         autoComplete="tel"
       />
-      <PlaceFields form={form} event={event} />
+      <CountryFields form={form} event={event} />
       <ChoiceField control={control} name="language" label={t('eventForm.language')} options={LANGUAGES} />
       <CardImageField cardImage={cardImage} />
       {children}

@@ -41,7 +41,7 @@ export function zonesOf(country) {
 }
 
 /** What follows from an event's country. Where it has several zones, the host must choose one. */
-export function placeIn(country) {
+export function countryDefaults(country) {
   const zones = zonesOf(country);
   return { country, currency: countries[country].currency[0], timeZone: zones.length === 1 ? zones[0] : '' };
 }
