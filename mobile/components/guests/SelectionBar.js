@@ -7,6 +7,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useOnline } from '@/hooks/remote/useOnline';
+import { useOneSheet } from '@/hooks/ui/useOneSheet';
 import { sendPath } from '@/lib/shell/routes';
 import { CopyToDay } from './CopyToDay';
 import { PrintCardsButton } from './PrintCardsButton';
@@ -75,7 +76,7 @@ export const SelectionBar = ({ guests, shown, selection }) => {
   const { t } = useTranslation();
   const { day } = useWorkspace();
   const online = useOnline();
-  const [step, setStep] = useState({});
+  const { sheet, show, close } = useOneSheet();
   const { ids, mark, keepOnly, stop } = selection;
   const ticks = useMemo(() => {
     const [ticked, visible] = [guests, shown].map((list) => list.filter(({ id }) => ids.has(id)));
@@ -83,19 +84,21 @@ export const SelectionBar = ({ guests, shown, selection }) => {
     return { ticked, visible, hidden: ticked.filter((guest) => !isVisible.has(guest)) };
   }, [guests, shown, ids]);
   const { ticked, visible, hidden } = ticks;
-  const close = () => setStep({});
 
   function act(action, chosen) {
     keepOnly(chosen);
-    setStep(action === 'more' ? { chosen } : {});
-    if (action !== 'more') router.push(sendPath(day, action, { audience: 'selected' }));
+    if (action === 'more') return show(<MoreSheet guests={chosen} onCopied={stop} onClose={close} />);
+    close();
+    router.push(sendPath(day, action, { audience: 'selected' }));
   }
+  const askAboutHidden = (action) =>
+    show(<HiddenTicksSheet {...ticks} onChoose={(chosen) => act(action, chosen)} onClose={close} />);
   const buttonFor = (action) => ({
     label: t(`guests.select.actions.${action}`),
     small: true,
     className: 'grow',
     disabled: ticked.length === 0 || !online,
-    onPress: () => (hidden.length > 0 ? setStep({ action }) : act(action, ticked)),
+    onPress: () => (hidden.length > 0 ? askAboutHidden(action) : act(action, ticked)),
   });
 
   return (
@@ -125,8 +128,7 @@ export const SelectionBar = ({ guests, shown, selection }) => {
         <Button {...buttonFor('reminder')} variant="secondary" />
         <Button {...buttonFor('invite')} />
       </View>
-      {step.action && <HiddenTicksSheet {...ticks} onChoose={(chosen) => act(step.action, chosen)} onClose={close} />}
-      {step.chosen && <MoreSheet guests={step.chosen} onCopied={stop} onClose={close} />}
+      {sheet}
     </>
   );
 };
