@@ -56,7 +56,7 @@ export const DayOverview = ({ event, day, otherDays, query }) => {
         <MissedOnOtherDay key={other.id} event={event} day={other} now={now} />
       ))}
       <CardImageRetry event={event} />
-      <UnfinishedSendCard event={event} day={day} />
+      <UnfinishedSendCard day={day} />
       <PendingInvitations />
       <TeamNotices eventId={event.id} />
       {planned.length > 0 && shownStep && !shownStep.isDone && (

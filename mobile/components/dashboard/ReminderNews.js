@@ -50,7 +50,7 @@ export const MissedReminders = ({ event, day, missed }) => {
           {t('dashboard.missed.several', { count })}
         </MissedNotice>
       )}
-      <SendNowSheet event={event} day={day} send={sendingNow} onClose={() => setSendingNow(null)} />
+      <SendNowSheet day={day} send={sendingNow} onClose={() => setSendingNow(null)} />
     </>
   );
 };

@@ -10,7 +10,7 @@ import { BETWEEN_SHEETS_MS } from '@/components/ui/Sheet';
 import { readSummary, useSummary } from '@/hooks/days/useDays';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useOnline } from '@/hooks/remote/useOnline';
-import { lackedWords } from '@/lib/guests/lacking';
+import { lackedIn, lackedWords } from '@/lib/guests/lacking';
 import { readyMade } from '@/lib/messages/wording';
 import { dayPath, sendPath } from '@/lib/shell/routes';
 import { languageOf } from '@/lib/words';
@@ -48,19 +48,18 @@ const OtherWays = ({ day, guestIds, preview, onClose, onLeave }) => {
 export const TellGuestsSheet = ({ day, guest, guestIds = guest && [guest.id], name = guest?.name, ...exits }) => {
   const { t } = useTranslation();
   const { event, days } = useWorkspace();
-  const { outdated, lacking = {} } = useSummary(day.id).data ?? {};
-  const what = lackedWords(
-    Object.keys(lacking).filter((detail) => lacking[detail] > 0),
-    t,
-    day,
-  );
+  const summary = useSummary(day.id).data;
+  const message =
+    !guestIds &&
+    summary?.outdated > 0 &&
+    t('days.tell.message', { count: summary.outdated, what: lackedWords(lackedIn(summary), t, day) });
   return (
     <SendSheet
       day={day}
       order={{ ...readyMade('update', event, guestIds), filter: 'outdated' }}
       title={t(name ? 'days.tell.questionForOne' : 'days.tell.question')}
       name={name ?? (days.length > 1 ? dayName(day, languageOf(t)) : undefined)}
-      message={!guestIds && outdated > 0 && t('days.tell.message', { count: outdated, what })}
+      message={message}
       cancelLabel={t('days.tell.notNow')}
       onClose={exits.onClose}
     >

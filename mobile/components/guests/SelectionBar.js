@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWorkspace } from '@/hooks/events/useWorkspace';
 import { useOnline } from '@/hooks/remote/useOnline';
@@ -11,6 +10,7 @@ import { useOneSheet } from '@/hooks/ui/useOneSheet';
 import { sendPath } from '@/lib/shell/routes';
 import { CopyToDay } from './CopyToDay';
 import { PrintCardsButton } from './PrintCardsButton';
+import { TickAll } from './TickAll';
 
 const MOST_NAMED = 3;
 
@@ -77,13 +77,13 @@ export const SelectionBar = ({ guests, shown, selection }) => {
   const { day } = useWorkspace();
   const online = useOnline();
   const { sheet, show, close } = useOneSheet();
-  const { ids, mark, keepOnly, stop } = selection;
+  const { ids, keepOnly, stop } = selection;
   const ticks = useMemo(() => {
     const [ticked, visible] = [guests, shown].map((list) => list.filter(({ id }) => ids.has(id)));
     const isVisible = new Set(visible);
     return { ticked, visible, hidden: ticked.filter((guest) => !isVisible.has(guest)) };
   }, [guests, shown, ids]);
-  const { ticked, visible, hidden } = ticks;
+  const { ticked, hidden } = ticks;
 
   function act(action, chosen) {
     keepOnly(chosen);
@@ -103,25 +103,11 @@ export const SelectionBar = ({ guests, shown, selection }) => {
 
   return (
     <>
-      <View className="-my-1 flex-row items-center gap-3">
-        <Checkbox
-          className="flex-1"
-          label={t('guests.select.allShown', { count: shown.length })}
-          disabled={shown.length === 0}
-          checked={shown.length > 0 && visible.length === shown.length}
-          onChange={(checked) => mark(shown, checked)}
-        />
-        <View aria-live="polite" className="items-end">
-          <Text className="text-base font-semibold text-heading">
-            {t('guests.select.count', { count: ticked.length })}
-          </Text>
-          {hidden.length > 0 && (
-            <Text className="text-xs font-semibold text-warn">
-              {t('guests.select.notShown', { count: hidden.length })}
-            </Text>
-          )}
-        </View>
-      </View>
+      <TickAll
+        {...{ shown, selection }}
+        count={ticked.length}
+        warning={hidden.length > 0 && t('guests.select.notShown', { count: hidden.length })}
+      />
       {!online && <Text className="text-sm text-label">{t('guests.select.offline')}</Text>}
       <View className="flex-row gap-2.5">
         <Button {...buttonFor('more')} variant="secondary" />

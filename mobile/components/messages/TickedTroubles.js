@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
+import { TickAll } from '@/components/guests/TickAll';
 import { Button } from '@/components/ui/Button';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { toast } from '@/components/ui/Toast';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { listToChase, oneRowAGuest } from '@/lib/messages/not-reached';
@@ -20,17 +20,7 @@ export const TickedTroubles = ({ event, day, troubles, shown, ticks, actions }) 
     );
   return (
     <>
-      <View className="-my-1 flex-row items-center gap-3">
-        <Checkbox
-          className="flex-1"
-          label={t('notReached.allShown', { count: visible.length })}
-          checked={visible.length > 0 && visible.every(({ id }) => ticks.ids.has(id))}
-          onChange={(checked) => ticks.mark(visible, checked)}
-        />
-        <Text aria-live="polite" className="text-base font-semibold text-heading">
-          {t('notReached.selected', { count: guests.length })}
-        </Text>
-      </View>
+      <TickAll shown={visible} selection={ticks} count={guests.length} />
       <View className="flex-row gap-2.5">
         <Button
           label={t('notReached.shareList')}

@@ -1,5 +1,5 @@
 // What the dashboard says of guests who are not reached, put into words from the server's counts.
-import { lackedWords } from '@/lib/guests/lacking';
+import { lackedIn, lackedWords } from '@/lib/guests/lacking';
 import { dueWords } from '@/lib/reminders/when';
 
 /** The line for those who are not reached, but for the outdated, who have `outdatedNews`. */
@@ -17,9 +17,9 @@ export const isForOutdated = ({ filter }) => filter === 'outdated';
  * → `{title, notes, canTell}`. `planned` are the day's planned sends, soonest first. The server's `forecasts` of them,
  * and its `audiences` for a change of plan, may still be on their way.
  */
-export function outdatedNews({ event, day, summary: { outdated: count, lacking }, planned, forecasts, audiences }, t) {
-  const details = Object.keys(lacking).filter((detail) => lacking[detail] > 0);
-  const title = t('dashboard.lacks.change', { count, what: lackedWords(details, t, day) });
+export function outdatedNews({ event, day, summary, planned, forecasts, audiences }, t) {
+  const count = summary.outdated;
+  const title = t('dashboard.lacks.change', { count, what: lackedWords(lackedIn(summary), t, day) });
   if (!audiences) return { title, notes: [], canTell: true };
 
   const free = audiences.reminder.outdated;

@@ -1,4 +1,5 @@
 import { formatMoney } from '@karibu/rules/amount.js';
+import { peopleInside } from '@karibu/rules/head-count.js';
 import { dayName } from '@karibu/rules/spoken-time.js';
 import { TRANSLATORS } from '@/lib/language/translators';
 import { dateInWords } from '@/lib/words';
@@ -10,7 +11,7 @@ export function summaryText(event, day, summary) {
   const cards = (count) => t('common.count.cards', { count });
   const people = (count) => t('common.count.people', { count });
   const sum = (amount) => formatMoney(amount, currency);
-  const inside = summary.peopleIn + summary.walkIns + summary.extraPeople;
+  const inside = peopleInside(summary);
   const when = [dayName(day, event.language), day.startsAt && dateInWords(day.startsAt, event.timeZone, t)];
 
   return [

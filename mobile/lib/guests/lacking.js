@@ -7,3 +7,6 @@ export function lackedWords(details, t, day) {
   const isGone = day && details.some((detail) => detail in FIELD_OF && !day[FIELD_OF[detail]]);
   return isGone ? t('guests.lacked.changed', { names }) : t('guests.lacked.new', { names });
 }
+
+/** The details that any of a day's guests lack, from its summary. */
+export const lackedIn = ({ lacking }) => Object.keys(lacking).filter((detail) => lacking[detail] > 0);
