@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCovered } from '@/hooks/ui/useIsCovered';
 import { AboveKeyboard } from './AboveKeyboard';
 import { GestureRoot } from './GestureRoot';
 import { IconButton } from './IconButton';
@@ -20,6 +21,7 @@ export const BETWEEN_SHEETS_MS = 150;
 export const Sheet = ({ open, title, subtitle, onClose, tall = false, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered(open);
   if (!open) return null;
 
   const content = (
@@ -47,6 +49,7 @@ export const Sheet = ({ open, title, subtitle, onClose, tall = false, children }
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={() => onClose()}
     >
       <GestureRoot>
