@@ -67,7 +67,8 @@ export const wordingProblem = (wording, scene) =>
 export const charactersOver = ({ encoding, units, fits }) =>
   fits ? 0 : Math.max(units - smsRoom(encoding, LIMITS.smsSegments), 1);
 
-function sharedValues({ hostNames, timeZone, contactPhone }, day, language) {
+/** What the placeholders that are the same for every guest stand for. */
+export function sharedValues({ hostNames, timeZone, contactPhone }, day, language) {
   return new Map([
     ['{hosts}', hostNames],
     ['{contact}', contactPhone],

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { useOnline } from '@/hooks/remote/useOnline';
 import { usePlanned } from '@/hooks/reminders/usePlan';
-import { linesOf, mostAlike, remedyOf } from '@/lib/messages/not-reached';
-import { sendName } from '@/lib/messages/send-words';
+import { isPlannedChange, linesOf, mostAlike, remedyOf, withMorningPlanned } from '@/lib/messages/not-reached';
+import { readableWords, sendName } from '@/lib/messages/send-words';
 import { dueWords } from '@/lib/reminders/when';
 import { formatCount } from '@/lib/words';
 import { NotReachedGuest } from './NotReachedGuest';
@@ -19,7 +19,7 @@ const SendHeading = ({ event, send }) => {
       <Text role="heading" aria-level={2} className="text-lg font-semibold text-ink">
         {sendName(send, t)}
       </Text>
-      {Boolean(send.text) && <Text className="text-sm text-ink">{send.text}</Text>}
+      {Boolean(send.text) && <Text className="text-sm text-ink">{readableWords(send.text, t)}</Text>}
       <SendByline event={event} send={send} />
     </View>
   );
@@ -27,7 +27,7 @@ const SendHeading = ({ event, send }) => {
 
 const PlannedChange = ({ event, day }) => {
   const { t } = useTranslation();
-  const next = usePlanned(day.id).data?.find(({ state, filter }) => state === 'planned' && filter === 'outdated');
+  const next = usePlanned(day.id).data?.find(isPlannedChange);
   return (
     next && (
       <Text className="text-sm text-label">
@@ -72,6 +72,7 @@ const LINES = { send: SendHeading, trouble: TroubleHeading, guest: NotReachedGue
 export const NotReachedList = ({ troubles, ...props }) => {
   const { t } = useTranslation();
   const online = useOnline();
+  const planned = usePlanned(props.day.id).data ?? [];
   const renderLine = ({ item }) => {
     const Line = LINES[item.type];
     return <Line {...props} {...item} online={online} />;
@@ -79,7 +80,7 @@ export const NotReachedList = ({ troubles, ...props }) => {
   return (
     <List
       ItemSeparatorComponent={null}
-      data={linesOf(troubles)}
+      data={linesOf(withMorningPlanned(troubles, planned))}
       getItemType={({ type }) => type}
       empty={t('common.nothingMatches')}
       renderItem={renderLine}

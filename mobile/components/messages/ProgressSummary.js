@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { TellGuestsSheet } from '@/components/days/TellGuestsSheet';
 import { Notice } from '@/components/ui/Notice';
+import { useSends } from '@/hooks/messages/useSends';
 import { usePlanned } from '@/hooks/reminders/usePlan';
 import { topicOf } from '@/lib/messages/send-words';
 import { dueWords } from '@/lib/reminders/when';
@@ -54,10 +55,22 @@ const MorningPart = ({ event, day, id }) => {
   );
 };
 
-/** How far a send has come, and what it said. A ready-made text is known only as its first guest's copy. */
+const Correction = ({ event, day, id }) => {
+  const { t } = useTranslation();
+  const correction = useSends(day.id).data?.find(({ replaces, queuedAt }) => replaces === id && queuedAt);
+  return (
+    correction && (
+      <Notice icon="create-outline">
+        {t('progress.corrected', { count: correction.total, when: dueWords(correction.queuedAt, event, t) })}
+      </Notice>
+    )
+  );
+};
+
+/** How far a send has come, and what it said to its first guest. */
 export const ProgressSummary = ({ event, day, send, counts }) => {
   const { t } = useTranslation();
-  const { total, guests, text, sample, morningSendId } = send;
+  const { total, guests, sample, morningSendId } = send;
   const namesDetails = !send.wasStopped && !['custom', 'thanks'].includes(topicOf(send));
   return (
     <View className="gap-3 border-b border-hairline bg-surface p-gutter">
@@ -75,11 +88,12 @@ export const ProgressSummary = ({ event, day, send, counts }) => {
           {total > guests.length && ` ${t('progress.someDeleted', { total })}`}
         </Text>
       )}
+      {send.wasStopped && <Correction event={event} day={day} id={send.id} />}
       {morningSendId && <MorningPart event={event} day={day} id={morningSendId} />}
       <View className="gap-1.5">
         <SendByline event={event} send={send} />
-        {Boolean(text ?? sample) && <SmsBubble>{text ?? sample}</SmsBubble>}
-        {!text && total > 1 && <Text className="text-xs text-label">{t('progress.firstCopy')}</Text>}
+        {Boolean(sample) && <SmsBubble>{sample}</SmsBubble>}
+        {total > 1 && <Text className="text-xs text-label">{t('progress.firstCopy')}</Text>}
       </View>
       {namesDetails && <Outdated day={day} send={send} />}
       <SkippedGuests

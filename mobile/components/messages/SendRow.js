@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { countsOfSend } from '@/lib/messages/delivery';
-import { audienceWords, sendName } from '@/lib/messages/send-words';
+import { audienceWords, readableWords, sendName } from '@/lib/messages/send-words';
 import { dueWords } from '@/lib/reminders/when';
 import { progressPath } from '@/lib/shell/routes';
 import { DeliveryLegend } from './DeliveryBar';
@@ -28,7 +28,7 @@ export const SendRow = ({ event, day, send }) => {
     >
       {Boolean(send.text) && (
         <Text numberOfLines={2} className="text-sm text-ink">
-          {send.firstWords}
+          {readableWords(send.firstWords, t)}
         </Text>
       )}
       <SendByline event={event} send={send} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { formatPhone } from '@karibu/rules/phone.js';
+import { PrintCardsButton } from '@/components/guests/PrintCardsButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -47,6 +48,7 @@ export const TroubleSheet = ({ row, actions }) => {
       {text.data && <SmsBubble>{text.data}</SmsBubble>}
       <PreviewError query={text} />
       {!online && <Notice icon="cloud-offline-outline">{t('notReached.offline')}</Notice>}
+      {!row.phone && <PrintCardsButton small dayId={day.id} guests={[{ id: row.guestId, name: row.name }]} />}
       <View className="flex-row flex-wrap gap-2">
         {remedy && button(remedy, 'send', online, () => actions.remedy([row]))}
         {row.phone && button('call', 'call-outline', true, () => actions.call(row))}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { audienceWords, purposeWords } from '@/lib/messages/send-words';
+import { audienceWords, purposeWords, readableWords } from '@/lib/messages/send-words';
 import { dueWords, relationWords } from '@/lib/reminders/when';
 
 function reachWords({ guests, onceInvited }, t) {
@@ -17,7 +17,7 @@ export const ReminderSummary = ({ event, send, forecast }) => {
         {send.dueAt ? dueWords(send.dueAt, event, t) : t('reminders.noDate')}
       </Text>
       <Text numberOfLines={2} className="text-sm text-ink">
-        {send.text ?? purposeWords(send, t)}
+        {send.text ? readableWords(send.text, t) : purposeWords(send, t)}
       </Text>
       <Text className="text-sm text-label">
         {relationWords(send.when, t)} · {audienceWords(send, t)}

@@ -2,10 +2,11 @@
 import { TROUBLES } from '@karibu/rules/delivery.js';
 import { formatPhone } from '@karibu/rules/phone.js';
 import { dayName } from '@karibu/rules/spoken-time.js';
+import { sharedValues } from '@karibu/rules/templates.js';
 import { lackedWords } from '@/lib/guests/lacking';
 import { dueWords } from '@/lib/reminders/when';
 import { languageOf } from '@/lib/words';
-import { failureWords, sendTitle, skipWords } from './send-words';
+import { failureWords, readableWords, sendTitle, skipWords } from './send-words';
 import { readyMade, wordingOf } from './wording';
 
 export const troublesOf = (failures) =>
@@ -33,9 +34,18 @@ export const linesOf = (troubles) =>
     return send ? [{ type: 'send', id: send.id, send }, ...under] : under;
   });
 
+const waitsForMorning = ({ trouble, blockedBy }) => trouble === 'outdated' && blockedBy === 'reminder_limit';
+
 /** What can be sent for a trouble. A change of plan that meets the day's limit can still be confirmed, for the morning. */
-export const remedyOf = ({ remedy, trouble, blockedBy }) =>
-  remedy ?? (trouble === 'outdated' && blockedBy === 'reminder_limit' ? 'update' : null);
+export const remedyOf = (row) => row.remedy ?? (waitsForMorning(row) ? 'update' : null);
+
+export const isPlannedChange = ({ state, filter }) => state === 'planned' && filter === 'outdated';
+
+/** Once a guest's change of plan is planned for the morning, the limit is no news, and there is nothing left to send. */
+export function withMorningPlanned(troubles, sends) {
+  const planned = new Set(sends.filter(isPlannedChange).flatMap(({ guestIds }) => guestIds ?? []));
+  return troubles.map((row) => (waitsForMorning(row) && planned.has(row.guestId) ? { ...row, blockedBy: null } : row));
+}
 
 /** The largest part of `rows` that one confirmation puts right. */
 export const mostAlike = (rows) =>
@@ -99,7 +109,10 @@ export function listToChase(troubles, { event, day }, t) {
     ]
       .filter(Boolean)
       .join(' · ');
-  const textOf = ({ send }) => (send?.kind === 'reminder' && !send.wasStopped && send.text) || '';
+  const textOf = ({ send }) =>
+    send?.kind === 'reminder' && !send.wasStopped && send.text
+      ? readableWords(send.text, t, sharedValues(event, day, send.language))
+      : '';
   const parts = groupsOf(troubles, textOf).map((rows) => {
     const heading = textOf(rows[0])
       ? t('notReached.list.tell', { text: textOf(rows[0]) })

@@ -3,15 +3,22 @@ import { formatMoney } from '@karibu/rules/amount.js';
 import { skipPhrase } from '@karibu/rules/audiences.js';
 import { failurePhrase } from '@karibu/rules/delivery.js';
 import { inWords } from '@karibu/rules/phrase.js';
+import { PLACEHOLDERS } from '@karibu/rules/templates.js';
 
 /** What a send or an order is about: `invite`, in whatever words, or else its reminder's template. */
 export const topicOf = ({ kind, templateId }) => (kind === 'invite' ? kind : templateId);
 
 export const sendName = (send, t) => t(`messages.names.${topicOf(send)}`);
 
-/** The same, and for own words how they begin, since one day has many. */
+/** Own words for a reader: each placeholder becomes what `values` has for it, or else a blank with its name. */
+export const readableWords = (text, t, values = new Map()) =>
+  text.replace(/\{(\w+)\}/g, (placeholder, key) =>
+    PLACEHOLDERS.includes(placeholder) ? values.get(placeholder) || `[${t(`send.placeholders.${key}`)}]` : placeholder,
+  );
+
+/** A send's name, or for own words how they begin, since one day has many. */
 export const sendTitle = (send, t) =>
-  topicOf(send) === 'custom' && send.firstWords ? `“${send.firstWords}”` : sendName(send, t);
+  topicOf(send) === 'custom' && send.firstWords ? `“${readableWords(send.firstWords, t)}”` : sendName(send, t);
 
 /** What a planned send in ready-made words is for. */
 export function purposeWords({ templateId, filter, when }, t) {
