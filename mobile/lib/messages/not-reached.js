@@ -7,7 +7,7 @@ import { lackedWords } from '@/lib/guests/lacking';
 import { dueWords } from '@/lib/reminders/when';
 import { languageOf } from '@/lib/words';
 import { failureWords, readableWords, sendTitle, skipWords } from './send-words';
-import { readyMade, wordingOf } from './wording';
+import { isWithdrawn, readyMade, wordingOf, wordingToRepeat } from './wording';
 
 export const troublesOf = (failures) =>
   failures.flatMap(({ send, guests }) =>
@@ -73,12 +73,9 @@ export function reasonFor(row, day, t) {
     .join(' ');
 }
 
-/** The wording that tells this guest what they missed. Words that a host has stopped are not passed on. */
-export function missedWording({ send, kind, trouble }, event) {
-  if (send && !send.wasStopped) return wordingOf(send);
-  const templateId = trouble === 'outdated' ? 'update' : send ? kind : 'invite';
-  return wordingOf(readyMade(templateId, send ?? event));
-}
+/** The wording that tells this guest what they missed. */
+export const missedWording = ({ send, trouble }, event) =>
+  send ? wordingToRepeat(send) : wordingOf(readyMade(trouble === 'outdated' ? 'update' : 'invite', event));
 
 /** What a mark says that these troubles' guests have: their card, and each thing that they missed. */
 export function missedThings(troubles, day, t) {
@@ -110,7 +107,7 @@ export function listToChase(troubles, { event, day }, t) {
       .filter(Boolean)
       .join(' · ');
   const textOf = ({ send }) =>
-    send?.kind === 'reminder' && !send.wasStopped && send.text
+    send?.kind === 'reminder' && !isWithdrawn(send) && send.text
       ? readableWords(send.text, t, sharedValues(event, day, send.language))
       : '';
   const parts = groupsOf(troubles, textOf).map((rows) => {
