@@ -201,6 +201,15 @@ onBothEngines('counting at the door', (karibu) => {
     assert.deepEqual(await lines(), ['duplicate 1/3', 'checked_in 4/4']);
   });
 
+  it('does not bring back, as extra, people whose check-in was undone before the gate said that they went in', async () => {
+    await first({ count: 4 });
+    await first({ opId: 'a', count: 3, provisional: true });
+    await owner.ok.delete(`/guests/${guest.id}/checkin`);
+    await first({ opId: 'a', count: 3 });
+    const { peopleIn, extraPeople } = await summary();
+    assert.deepEqual([peopleIn, extraPeople], [0, 0]);
+  });
+
   it("gives the gates the dashboard's heads whenever they change, and says which of its operations a roster holds", async () => {
     let cursor = '';
     async function news() {

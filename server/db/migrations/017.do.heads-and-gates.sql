@@ -144,7 +144,8 @@ begin
 
   select * into line from door_log where guest_id = guest and op_id = op;
   if found then
-    if line.is_provisional and went_in and not provisional then
+    if line.is_provisional and went_in and not provisional
+      and not exists (select from door_log where guest_id = guest and action = 'undone' and id > line.id) then
       update door_log set extra = count - counted, is_provisional = false, changed_in = pg_current_xact_id()
       where id = line.id returning * into line;
       update guests set extra_count = extra_count + line.extra where id = guest;
