@@ -6,7 +6,7 @@ import { WORKBOOK_TYPE } from '../rules/workbook.js';
 import { onBothEngines } from './support/in-process.js';
 import { createWedding, sendAndSettle, WEDDING_YEAR } from './support/wedding.js';
 
-const TYPED = ['=1+1', '+255 & <b>"x"</b>', '@SUM(A1)', '007', 'constructor', '__proto__', 'Ng’ang’a 🎉'];
+const TYPED = ['=1+1', '+255 & <b>"x"</b>', '@SUM(A1)', '007', 'constructor', '__proto__', 'a_x0041_b', 'Ng’ang’a 🎉'];
 
 const asObjects = ([headings, ...rows]) =>
   rows.map((row) => Object.fromEntries(headings.map((heading, column) => [heading, row[column]])));

@@ -1,8 +1,11 @@
 import { currencyDecimals } from '../../rules/amount.js';
 import { wallClock } from '../../rules/local-time.js';
 
+// In a workbook `_x0041_` spells the letter A, and the library does not escape it.
+const escaped = (value) => value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+
 // The library looks texts up in a plain object, so a note that says only "constructor" would break the file.
-const storable = (value) => (value in {} ? `${value} ` : value);
+const storable = (value) => (value in {} ? `${value} ` : escaped(value));
 
 /** Text that stays text, also when its cell is edited: a phone keeps its plus, and `=1+1` is no formula. */
 export const text = (value) => (value ? { type: String, format: '@', value: storable(value) } : null);
