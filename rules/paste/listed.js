@@ -9,18 +9,18 @@ const keyOf = ({ phone, name }) => phone ?? nameKey(name);
  * Makes `match(guest)`, to be given an import's guests in turn, for a list that has `listed` → `{verdict, holder}`.
  * `holder` has their phone or, where they have none, their name and no phone either. The verdict is `new`; `shared`,
  * where the holder is someone else; `same`; `differs`, where the party size does; or `twice`, where an earlier row
- * gave this guest another size. A guest who `isPasted` with a new phone is a `namesake` of one listed with none.
+ * gave this guest another size. With `findsNamesakes`, it is `namesake` for a new phone under the name of a listed
+ * guest who has none.
  */
-export function matchWithList(listed) {
+export function matchWithList(listed, { findsNamesakes } = {}) {
   const holders = new Map(listed.map((guest) => [keyOf(guest), guest]));
-  const phoneless = new Map([...holders].filter(([, { phone }]) => !phone));
+  const phoneless = new Set(listed.filter(({ phone }) => findsNamesakes && !phone).map(keyOf));
   const sizesGiven = new Map();
 
-  return function match(guest, { isPasted } = {}) {
+  return function match(guest) {
     const [key, { name, partySize }] = [keyOf(guest), guest];
     const holder = holders.get(key);
-    const namesake = !holder && isPasted && phoneless.size > 0 && phoneless.get(nameKey(name));
-    if (namesake) return { verdict: 'namesake', holder: namesake };
+    if (!holder && phoneless.size > 0 && phoneless.has(nameKey(name))) return { verdict: 'namesake' };
     if (!holder) {
       holders.set(key, guest);
       sizesGiven.set(key, partySize ?? 1);

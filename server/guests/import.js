@@ -7,7 +7,7 @@ import { createPasteReader, faultOf, runSteps } from '../../rules/paste/list.js'
 import { matchWithList } from '../../rules/paste/listed.js';
 import { inWords, phrase } from '../../rules/phrase.js';
 import { guestSchema } from '../../rules/schemas.js';
-import { listOf } from '../http/route.js';
+import { listOf, trueOrFalse } from '../http/route.js';
 import { english } from '../language.js';
 import { overLimit } from '../refusal.js';
 import { insertGuests, LIST_IS_FULL, roomOnList } from './guests.js';
@@ -23,7 +23,8 @@ export const importBody = z
       MOST_COLUMNS,
       phrase('server.imports.tooManyColumns', { most: MOST_COLUMNS }),
     ).refine((roles) => !missingRole(roles), 'server.imports.missingRole'),
-    update: z.boolean('server.imports.updateNotBoolean'),
+    update: trueOrFalse('update'),
+    rejectNamesakes: trueOrFalse('rejectNamesakes'),
   })
   .partial()
   .refine(({ guests, text }) => (guests === undefined) !== (text === undefined), 'server.imports.guestsOrText')
@@ -63,13 +64,13 @@ function* readPasted(text, columns, phoneOptions) {
   const rolesOf = (_, index) => (index === 0 ? columns : undefined);
   const { rows, refusal } = yield* createPasteReader(phoneOptions)(text, { rolesOf });
   if (refusal) throw overLimit(refusal);
-  return rows.map((row) => ({ ...row, isPasted: true, message: faultOf(row) }));
+  return rows.map((row) => ({ ...row, message: faultOf(row) }));
 }
 
-/** Reads an import's body → `{rows, update}`. A row has its `line`, and a `guest` or the `message` that rejects it. */
-export async function readImport({ text, columns, guests, update = false }, phoneOptions) {
+/** Reads an import's body → its `rows` and options. A row has its `line`, and a `guest` or the `message` that rejects it. */
+export async function readImport({ text, columns, guests, update = false, rejectNamesakes = !guests }, phoneOptions) {
   const steps = guests ? readGiven(guests, phoneOptions) : readPasted(text, columns, phoneOptions);
-  return { rows: await runInTurns(steps), update };
+  return { rows: await runInTurns(steps), update, rejectNamesakes };
 }
 
 // Check-ins do not take the event's lock, so only the statement itself can know how many are inside.
@@ -87,20 +88,20 @@ async function setPartySizes(tx, rows) {
  * Saves those who are new to the list and, with `update`, the party sizes that differ → `{added, updated, rejected}`,
  * in the language of `t`. Needs the event's lock.
  */
-export async function saveImport(tx, day, { rows, update }, t = english) {
+export async function saveImport(tx, day, { rows, update, rejectNamesakes }, t = english) {
   const [read, rejected] = [rows.filter(({ message }) => !message), rows.filter(({ message }) => message)];
   const listed = await tx.rows(
     'select id, name, phone, party_size from guests where day_id = $1 and (phone = any ($2) or phone is null)',
     [day.id, read.map(({ guest }) => guest.phone).filter(Boolean)],
   );
-  const match = matchWithList(listed);
+  const match = matchWithList(listed, { findsNamesakes: rejectNamesakes });
   const room = await roomOnList(tx, day);
   const [fresh, differing] = [[], []];
 
-  for (const { line, guest, isPasted } of read) {
-    const { verdict, holder } = match(guest, { isPasted });
+  for (const { line, guest } of read) {
+    const { verdict, holder } = match(guest);
     if (verdict === 'new') fresh.push({ line, guest });
-    else if (verdict === 'namesake') rejected.push({ line, message: 'rules.paste.listedWithNoPhone', holder });
+    else if (verdict === 'namesake') rejected.push({ line, message: 'rules.paste.listedWithNoPhone' });
     else if (verdict === 'differs' && update) differing.push({ line, holder, partySize: guest.partySize });
     else rejected.push({ line, message: 'rules.fields.alreadyListed', holder, differs: verdict === 'differs' });
   }

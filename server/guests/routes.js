@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { headCount } from '../../rules/fields.js';
-import { phrase } from '../../rules/phrase.js';
 import { guestSchema, typedGuestSchema } from '../../rules/schemas.js';
 import { hosted, hostedForChange, phoneOptionsOf } from '../access.js';
 import { joinAsJsonArray } from '../db/queries.js';
-import { described, sendJson, sendNothing, withIdempotencyKey } from '../http/route.js';
+import { described, sendJson, sendNothing, trueOrFalse, withIdempotencyKey } from '../http/route.js';
 import { addOnce } from '../idempotency.js';
 import { speakerFor } from '../language.js';
 import { rewriteWaiting } from '../messages/leaving.js';
@@ -16,8 +15,6 @@ import { requireFreePhone } from './free-phone.js';
 import { changeGuest, deleteGuest, insertGuests, LIST_IS_FULL, roomOnList } from './guests.js';
 import { importBody, Imported, readImport, saveImport } from './import.js';
 import { fetchGuests, Guest, readGuest } from './view.js';
-
-const trueOrFalse = (field) => z.boolean(phrase('server.guests.trueOrFalse', { field }));
 
 const changesBody = typedGuestSchema
   .extend({

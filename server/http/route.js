@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id } from '../../rules/fields.js';
+import { phrase } from '../../rules/phrase.js';
 
 export const time = z.iso.datetime();
 
@@ -19,6 +20,8 @@ export function checkIdsInPath({ url, schema }) {
 /** A list of at most `most`. A longer one is refused without reading it all. */
 export const listOf = (item, most, message) =>
   z.preprocess((list) => (Array.isArray(list) ? list.slice(0, most + 1) : list), z.array(item).max(most, message));
+
+export const trueOrFalse = (field) => z.boolean(phrase('server.guests.trueOrFalse', { field }));
 
 export const withIdempotencyKey = z.looseObject({
   'idempotency-key': z.string().max(255, 'server.common.keyTooLong').optional(),

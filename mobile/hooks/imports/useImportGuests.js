@@ -14,7 +14,8 @@ export function useListedPhones(dayId) {
 /** Takes `{guests, update?}` → `{added, updated, rejected: [{line, message, holder?}]}`. */
 export const useImportGuests = (dayId) =>
   useSave({
-    send: (list, api) => api.post(`/days/${dayId}/guests/import`, list, { timeout: IMPORT_TIMEOUT_MS }),
+    send: (list, api) =>
+      api.post(`/days/${dayId}/guests/import`, { ...list, rejectNamesakes: true }, { timeout: IMPORT_TIMEOUT_MS }),
     // An import whose answer was lost may still have been saved.
     onSettled: () => refreshDay(dayId),
   });

@@ -28,12 +28,12 @@ function placeOf({ guest, question }, { verdict, holder }) {
  * A row that `lacksPhone` has none, or one that is another guest's, and is added only if the host says `noPhone`.
  */
 export function sortPaste(rows, listed, corrections, refusals) {
-  const match = matchWithList(listed);
+  const match = matchWithList(listed, { findsNamesakes: true });
   const withPhones = new Set(listed.filter(({ phone }) => phone).map(({ name }) => nameKey(name)));
   const sorted = { faults: [], phoneless: [], differing: [], ready: [], repeats: [], passedOver: [] };
 
   function judge(row, { noPhone }) {
-    const own = row.guest.phone && match(row.guest, { isPasted: true });
+    const own = row.guest.phone && match(row.guest);
     if (own && own.verdict !== 'shared') return [placeOf(row, own), { holder: own.holder }];
     const guest = withoutPhone(row.guest);
     const matched = match(guest);
