@@ -115,7 +115,7 @@ describe('the Send form', needsBrowser, () => {
   });
 
   test('each text starts on the guests that it is for', async (t) => {
-    const { open, host, day, guests, texts, mendNetwork } = await reminded(t, 0);
+    const { open, host, day, guests, texts, mendNetwork, remind } = await reminded(t, 0);
     await host.ok.patch(`/guests/${guests[0].id}`, { notComing: true });
     await host.ok.patch(`/guests/${guests[1].id}`, { coming: true });
     await host.ok.post(`/days/${day.id}/contributions`, { guestId: guests[1].id, kind: 'pledge', amount: '35000' });
@@ -133,6 +133,12 @@ describe('the Send form', needsBrowser, () => {
     await sendWith(page, 'Send to 1 guest', 'Send it to 1 guest?');
     await see(page, '1 of 1 delivered');
     assert.match(texts()[1], new RegExp(`^Dear ${guests[1].name}, .* TZS 35,000`));
+
+    await remind([guests[1]]);
+    await remind([guests[1]]);
+    await page.goto(page.url().replace(/progress.*/, 'send?kind=reminder&audience=owing'));
+    await seeButton(page, 'Send in the morning');
+    await see(page, new RegExp(`^Dear ${guests[1].name}, .* TZS 35,000`));
   });
 
   test("refuses a past time, plans own words before anyone is invited, and a change leaves a teammate's alone", async (t) => {
@@ -144,6 +150,8 @@ describe('the Send form', needsBrowser, () => {
     await fill(page, 'Your message', 'The bus leaves from the church at noon, {name}.');
     await tap(page, /^When: /);
     await tap(page, /^Day: /);
+    await page.getByRole('dialog', { name: 'Day' }).waitFor();
+    await assertAccessible(page);
     await tap(page, /^3 days before/, 'radio');
     await assertAccessible(page);
     await confirm(page, 'Done');

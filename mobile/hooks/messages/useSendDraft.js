@@ -9,6 +9,7 @@ import { explain } from '@/lib/language/explain';
 import { changesBetween, completed, orderOf } from '@/lib/messages/draft';
 import { costliestOf, problemOf, smsFor } from '@/lib/messages/wording';
 import { dayStartOf } from '@/lib/reminders/timeline';
+import { waitingForMorning } from './useMorning';
 import { useSendPreview } from './useSendPreview';
 
 const TYPING_PAUSE_MS = 400;
@@ -62,7 +63,11 @@ export function useSendDraft({ event, day, guests, start, planned }) {
   const query = useSendPreview(day.id, { ...order, sendId: planned?.id }, options);
   const preview = unready ? undefined : query.data;
 
-  const written = preview?.sample ?? preview?.onceInvited?.sample;
+  const waiting = preview?.sample ? [] : waitingForMorning(preview);
+  const inTheMorning = { ...order, guestIds: waiting, when: { at: preview?.morningAt } };
+  const morning = useSendPreview(day.id, inTheMorning, { enabled: waiting.length > 0 && !typing });
+
+  const written = preview?.sample ?? morning.data?.sample ?? preview?.onceInvited?.sample;
   const guest = guests.get(written?.guestId) ?? costliest;
   const isCurrent = written && !query.isPlaceholderData;
   const sms = isCurrent ? { body: written.body, ...measureSms(written.body), fits: true } : smsFor(guest, scene);
