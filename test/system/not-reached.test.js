@@ -45,6 +45,9 @@ describe('Not reached, by hand', needsBrowser, () => {
     await wedding.invite();
     const page = await wedding.open('not-reached', CLIPBOARD);
     await seeButton(page, 'Mark as reached: Mzee Kimaro');
+    await actOn(page, { name: 'Mzee Kimaro' }, 'Print card');
+    await page.frameLocator('iframe').getByText('Mzee Kimaro').waitFor({ state: 'attached' });
+    await confirm(page, 'Close');
     await page.getByRole('searchbox').fill('bride');
     await seeNo(page, 'Juma');
     await tap(page, 'Select');

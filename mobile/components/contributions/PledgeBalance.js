@@ -13,8 +13,8 @@ export const PledgeBalance = ({ pledge, day }) => {
   const { id, contributorName, paid, balance, currency } = pledge;
   if (!isOwed(pledge)) return <Pill tone="good" icon="checkmark" label={t('contributions.pledge.paidInFull')} />;
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className="max-w-full grow">
         <Text className="text-sm text-label">
           {t('contributions.pledge.paid', { amount: formatMoney(paid, currency) })}
         </Text>
@@ -27,7 +27,6 @@ export const PledgeBalance = ({ pledge, day }) => {
         aria-label={t('contributions.pledge.payFor', { name: contributorName })}
         variant="secondary"
         small
-        className="max-w-[40%]"
         onPress={() => router.push(dayPath(day, 'contributions', `new?pledge=${id}`))}
       />
     </View>

@@ -65,7 +65,7 @@ export const ResultCard = ({ card, timeZone, role, isCompact, onAdmit, onOffer, 
   const { tone, icon, title, by, detail } = describeCard({ ...card, isForHost: role.isHost }, wording);
   const [look, size] = [LOOKS[tone], SIZES[isCompact ? 'compact' : 'full']];
   const isDone = tone === 'done';
-  const text = `${look.text} ${isDone ? 'text-center' : ''}`;
+  const text = `select-none ${look.text} ${isDone ? 'text-center' : ''}`;
   const isNew = useIsNew(`${kind} ${outside}`);
 
   useEffect(() => signal(tone), [tone]);
