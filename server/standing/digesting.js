@@ -14,7 +14,8 @@ const TAKE_OLDEST = `
   delete from undigested where id = any (array(
     select id from (
       select id, sum(cardinality(message_ids)) over (order by id) - cardinality(message_ids) as before from (
-        select * from undigested where day_id = (select day_id from undigested order by id limit 1) order by id limit $1
+        select * from undigested
+        where day_id = (select day_id from undigested order by id limit 1) and id <= $2 order by id limit $1
       ) oldest
     ) counted where before < $1
   )) returning event_id, day_id, send_id, message_ids`;
@@ -49,9 +50,9 @@ async function storeDigests(tx, { dayId, eventId }, messageIds) {
 }
 
 // The notes are taken before their messages are read, so a change that comes later has a note of its own.
-async function digestOldest(tx) {
+async function digestOldest(tx, lastId) {
   if (!(await tx.value("select pg_try_advisory_xact_lock(hashtextextended('karibu digests', 0))"))) return false;
-  const notes = await tx.rows(TAKE_OLDEST, [MESSAGES_AT_ONCE]);
+  const notes = await tx.rows(TAKE_OLDEST, [MESSAGES_AT_ONCE, lastId]);
   if (notes.length === 0) return false;
   await storeDigests(
     tx,
@@ -64,10 +65,10 @@ async function digestOldest(tx) {
   return true;
 }
 
-/** Digests all that is waiting, a little at a time. It ends early once `signal` aborts. */
+/** Digests all that is waiting now, a little at a time. What comes meanwhile is left to gather. It ends early once `signal` aborts. */
 export async function digestAll(db, signal) {
-  if (!(await db.value('select exists (select from undigested)'))) return;
-  while (!signal?.aborted && (await db.transaction(digestOldest))) await setImmediate();
+  const lastId = await db.value('select max(id) from undigested');
+  while (lastId && !signal?.aborted && (await db.transaction((tx) => digestOldest(tx, lastId)))) await setImmediate();
 }
 
 /** → a function that stops it. */
