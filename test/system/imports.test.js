@@ -55,6 +55,32 @@ test('a pasted list is added, and its faulty lines are mended where they stand',
   ]);
 });
 
+test('ticks under 1 and 2, and a couple, are each asked about once', needsBrowser, async (t) => {
+  const { open, owner, day } = await host(t);
+  await addGuests(owner, day, [{ name: 'Mzee Kimaro', phone: null }]);
+  const page = await open(dayScreen(day, 'guests/paste'));
+  const lines = [
+    'JINA\tSIMU\t1\t2',
+    'Asha Mushi\t0712000001\t\t✓',
+    'Mr & Mrs Lema\t0712000002',
+    'Bw. na Bi. Temu\t0712000003',
+    'Mzee Kimaro\t0712000004\t✓',
+  ];
+  await fill(page, 'Guest list', lines.join('\n'));
+  await tap(page, '1 is Single, and 2 is Double');
+  await see(page, 'Your answer is for 2 guests, from Mr & Mrs Lema to Bw. na Bi. Temu.');
+  await tap(page, 'Double');
+  await see(page, /Line 5: A guest of this name is on the list already, with no phone/);
+  await tap(page, 'Add 3 guests');
+  await see(page, '3 guests added');
+  assert.deepEqual(await listOf(owner, day), [
+    ['Mzee Kimaro', null, 1],
+    ['Asha Mushi', '+255712000001', 2],
+    ['Mr & Mrs Lema', '+255712000002', 2],
+    ['Bw. na Bi. Temu', '+255712000003', 2],
+  ]);
+});
+
 test('a part is asked about once, and guests with no phone are added one by one or all', needsBrowser, async (t) => {
   const { open, owner, day } = await host(t);
   const page = await open(dayScreen(day, 'guests/paste'));
