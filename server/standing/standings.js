@@ -83,20 +83,25 @@ async function readPieces(tx, dayId, { guestIds, wholeFor = [], columns = 'texts
   return tx.tuples(`${UNDIGESTED} union all ${listed} order by 1`, [dayId, named, wholeFor]);
 }
 
-const ofPhones = (fits) => `
+const TODAY = '($2::timestamptz at time zone $3)::date';
+const PLACES = "array[count(*) filter (where kind = 'reminder'), count(*) filter (where kind = 'invite')]";
+
+const ofPhones = (places) => `
   select
-    (select json_agg(json_build_array(phone, json_build_array(iso(at), by_host))) from opt_outs where day_id = $1 and ${fits}),
-    (select json_agg(json_build_array(phone, counts)) from (
-      select phone, array[count(*) filter (where kind = 'reminder'), count(*) filter (where kind = 'invite')] as counts
-      from daily_places where day_id = $1 and local_date = ($2::timestamptz at time zone $3)::date and ${fits}
-      group by phone
-    ) today)`;
-const OF_ALL_PHONES = ofPhones('$4::text[] is null');
-const OF_FEW_PHONES = ofPhones('phone = any (array(select phone from guests where id = any ($4)))');
+    (select json_agg(json_build_array(phone, json_build_array(iso(at), by_host))) from opt_outs where day_id = $1),
+    (select json_agg(json_build_array(phone, places)) from (${places}) today)`;
+const OF_ALL_PHONES = ofPhones(`
+  select phone, ${PLACES} as places from daily_places
+  where day_id = $1 and local_date = ${TODAY} and $4::json is null group by phone`);
+const OF_NAMED_PHONES = ofPhones(`
+  select taken.* from json_array_elements_text($4) as named (id) cross join lateral (
+    select phone, ${PLACES} as places from daily_places
+    where (day_id, local_date, phone) = ($1, ${TODAY}, (select phone from guests where id = named.id)) group by phone
+  ) taken`);
 
 async function readPhones(tx, { day, event, now }, guestIds) {
-  const few = guestIds?.length <= FEW_GUESTS ? guestIds : null;
-  const [[optOuts, places]] = await tx.tuples(few ? OF_FEW_PHONES : OF_ALL_PHONES, [day.id, now, event.timeZone, few]);
+  const values = [day.id, now, event.timeZone, guestIds && JSON.stringify(guestIds)];
+  const [[optOuts, places]] = await tx.tuples(guestIds ? OF_NAMED_PHONES : OF_ALL_PHONES, values);
   return { optOuts: new Map(optOuts), places: new Map(places) };
 }
 
