@@ -46,7 +46,7 @@ function chooseRemedy({ trouble, message }, guest) {
   if (!message || (message.send.kind === 'reminder' && !isInvited(guest))) return 'invite';
   // An invitation that was sent cannot be repeated, but a reminder carries the same link and door code.
   if (trouble === 'no_report' && message.send.kind === 'invite') return 'remind';
-  const isWithdrawn = message.send.wasStopped || message.send.isCorrected;
+  const isWithdrawn = message.send.wasStopped || message.send.wasCorrected;
   return trouble === 'failed' && isWithdrawn ? 'correct' : 'resend';
 }
 

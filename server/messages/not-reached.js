@@ -4,6 +4,7 @@ import { remedyFor } from '../../rules/remedies.js';
 import { cardLinkOf } from '../card-link.js';
 import { joinAsJsonArray } from '../db/queries.js';
 import { mapInTurns } from '../in-turns.js';
+import { WAS_CORRECTED } from '../standing/scene.js';
 import { fetchStandings } from '../standing/standings.js';
 import { countLeftOut } from './corrections.js';
 import { deliveryOf } from './delivery.js';
@@ -60,7 +61,7 @@ export async function fetchFailures(tx, dayId, settings, t, guestId) {
     columns: 'all',
   });
   const sends = await fetchSends(tx, dayId, settings, {
-    skippedOf: "s.state = 'cancelled' or s.id in (select replaces from sends where day_id = $1)",
+    skippedOf: `s.state = 'cancelled' or ${WAS_CORRECTED}`,
   });
 
   return async () => {
@@ -74,7 +75,7 @@ export async function fetchFailures(tx, dayId, settings, t, guestId) {
       }
     }
     const withLeftOut = ({ skipped, ...send }) =>
-      send.wasStopped || scene.sends.get(send.id).isCorrected
+      send.wasStopped || send.wasCorrected
         ? { ...send, leftOut: countLeftOut(scene.sends.get(send.id), skipped, guests) }
         : send;
     const asJson = ({ open, guest }) => [JSON.stringify(rowOf(open, guest, { scene, settings, t }))];

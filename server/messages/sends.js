@@ -2,6 +2,7 @@
 import { isLoss } from '../../rules/audiences.js';
 import { resultOf } from '../../rules/delivery.js';
 import { bestIn, bestOf, closingOf, isFailure, isStopped } from '../../rules/standing.js';
+import { WAS_CORRECTED } from '../standing/scene.js';
 import { fetchStandings } from '../standing/standings.js';
 import { countLeftOut } from './corrections.js';
 import { deliveryOf } from './delivery.js';
@@ -16,7 +17,7 @@ const sends = (...more) => `
     (select display_name from users where id = s.created_by) as by_name, s.total,
     jsonb_array_length(s.skipped) as skipped_count, case when s.state = 'missed' then s.skipped end as missed_skipped,
     (select body from messages where send_id = s.id order by position limit 1) as sample,
-    (select gateway_is_down()) as is_gateway_down, ${['totals_of(s.id) as totals', ...more].join(', ')}
+    ${WAS_CORRECTED} as was_corrected, (select gateway_is_down()) as is_gateway_down, ${['totals_of(s.id) as totals', ...more].join(', ')}
   from sends s`;
 
 // In the statement that reads the totals, so that the two agree while reports come in.

@@ -64,6 +64,7 @@ export const BriefSend = Worded.extend({
   missedFor: z.enum(SKIP_REASONS).nullable(),
   replaces: z.string().nullable(),
   wasStopped: z.boolean(),
+  wasCorrected: z.boolean(),
   secondsLeft: z.int().nullable(),
   leftOut: z.int().optional(),
   waitingForGateway: z.boolean(),

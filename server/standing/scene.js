@@ -1,6 +1,10 @@
 import { detailsToldBy, purposeOf, sceneOf } from '../../rules/details.js';
 import { notFound } from '../refusal.js';
 
+/** SQL over `sends s`: a correction has gone to all whom it left out, so its own words are withdrawn. */
+export const WAS_CORRECTED =
+  "exists (select from sends c where c.replaces = s.id and c.filter = 'left_out' and c.queued_at is not null)";
+
 const SCENE = `
   select clock() as now, may_send(e, $2) as may_send,
     json_build_object(
@@ -15,8 +19,9 @@ const SCENE = `
       select json_build_object(
         'id', id, 'kind', kind, 'templateId', template_id, 'text', text, 'language', language, 'filter', filter,
         'wordsRevision', words_revision, 'replaces', replaces, 'follows', follows, 'queuedAt', iso(queued_at),
-        'stoppedThrough', coalesce(stopped_through, 0), 'wasStopped', state = 'cancelled' and queued_at is not null
-      ) from sends where day_id = d.id
+        'stoppedThrough', coalesce(stopped_through, 0), 'wasStopped', state = 'cancelled' and queued_at is not null,
+        'wasCorrected', ${WAS_CORRECTED}
+      ) from sends s where day_id = d.id
     ) as sends
   from days d join events e on e.id = d.event_id where d.id = $1`;
 
@@ -28,7 +33,6 @@ function linked(list) {
     const corrected = send.replaces && link(sends.get(send.replaces));
     send.corrects = corrected ? [corrected.id, ...corrected.corrects] : [];
     send.correctedFilter = corrected && purposeOf(corrected);
-    if (send.filter === 'left_out' && send.queuedAt) corrected.isCorrected = true;
     send.tells = detailsToldBy(send);
     return send;
   }
