@@ -184,6 +184,7 @@ describe('the dashboard', needsBrowser, () => {
 
     const page = await openAt(june('13', '09:00'));
     await seeButton(page, 'Thank those who came');
+    await seeButton(page, /people came/);
     await remind('arrived', { templateId: 'thanks' });
     await see(page, 'its thanks have been sent');
   });

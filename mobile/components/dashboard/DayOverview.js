@@ -44,7 +44,7 @@ export const DayOverview = ({ event, day, otherDays, query }) => {
   return (
     <>
       <DayHeader event={event} day={day} daysLeft={daysLeft} missedCount={missed.length}>
-        {showsArrivals && <Arrivals day={day} summary={summary} />}
+        {showsArrivals && <Arrivals day={day} summary={summary} isOver={isOver} />}
         {hasOutdated && <OutdatedGuests {...{ event, day, summary, planned }} onTell={() => setTelling(true)} />}
         {isWaiting && !hasOutdated && <NextStepSkeleton />}
         {shownStep && <NextStep {...shownStep} />}

@@ -4,8 +4,8 @@ import { peopleInside } from '@karibu/rules/head-count.js';
 
 const Large = ({ children }) => <Text className="text-3xl font-bold text-heading">{children}</Text>;
 
-/** How many are inside, in the figures that the gates show. */
-export const HeadCounts = ({ summary }) => {
+/** How many are inside, or came once the day `isOver`, in the figures that the gates show. */
+export const HeadCounts = ({ summary, isOver }) => {
   const { t } = useTranslation();
   const { peopleExpected, checkedIn, invited, walkIns, extraPeople } = summary;
   const apart = [
@@ -16,7 +16,7 @@ export const HeadCounts = ({ summary }) => {
     <View className="gap-0.5">
       <Text className="text-base font-medium text-ink">
         <Trans
-          i18nKey={'doorHosts.heads.inside'}
+          i18nKey={isOver ? 'doorHosts.heads.came' : 'doorHosts.heads.inside'}
           count={peopleExpected}
           values={{ inside: peopleInside(summary) }}
           components={{ large: <Large /> }}
