@@ -246,6 +246,37 @@ describe('History, Progress and Not reached', needsBrowser, () => {
     await untilTexts(wedding, ['0 Bus at 14h', '1 Bus at 14h']);
   });
 
+  test('words that were corrected without a stop are not resent, shared or used for a new number', async (t) => {
+    const wedding = await start(t, { guests: 3 });
+    const [moved, corrected, left] = wedding.guests;
+    wedding.failFor([corrected, left], RESULTS.undelivered);
+    const typo = await wedding.invite('not_sent', ownWords('Come at 41:00'));
+    wedding.mendNetwork();
+    await wedding.invite('left_out', { ...ownWords('Come at 14:00'), replaces: typo.id, guestIds: [corrected.id] });
+    await wedding.host.ok.patch(`/guests/${moved.id}`, { phone: '0713999888' });
+
+    const page = await wedding.open('invitations', TALL);
+    await seeButton(page, /^Invitation to 3 guests/);
+    await seeNo(page, 'Resend failed');
+    await tap(page, /^Invitation to 3 guests/);
+    await seeNo(page, 'Resend failed');
+    await tap(page, 'Correct and send to 1 guest');
+    await see(page, 'These words have been corrected since.');
+
+    await page.goto(page.url().replace(/send\?.*/, 'not-reached'));
+    const sheet = page.getByRole('dialog');
+    for (const [button, { name }] of [
+      [new RegExp(`^${left.name} `), left],
+      [`Invite: ${moved.name}`, moved],
+    ]) {
+      await tap(page, button);
+      await see(sheet, name);
+      await see(sheet, '/c/');
+      await seeNo(sheet, '41:00');
+      await tap(sheet, 'Close');
+    }
+  });
+
   test('700 guests and three sends are three rows, and a guest has each by its kind', async (t) => {
     const wedding = await invited(t, 700);
     const { karibu, host, event, day, guests } = wedding;
