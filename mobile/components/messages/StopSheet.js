@@ -17,12 +17,13 @@ export const StopSheet = ({ day, send, onClose }) => {
   }
 
   const whyEnded = send.wasStopped ? 'progress.stop.alreadyStopped' : 'progress.stop.allLeft';
+  const whoLoses = send.morningSendId ? 'progress.stop.withMorning' : 'progress.stop.message';
   return (
     <ConfirmSheet
       open
       destructive
       title={t('progress.stop.question')}
-      message={hasEnded ? t(whyEnded) : t('progress.stop.message', { count: send.stoppable })}
+      message={hasEnded ? t(whyEnded) : t(whoLoses, { count: send.stoppable })}
       confirmLabel={t('progress.stop.label')}
       cancelLabel={t(hasEnded ? 'common.done' : 'progress.stop.keepSending')}
       disabled={hasEnded}
