@@ -23,7 +23,7 @@ onBothEngines('three reminders a day', (karibu) => {
       async remind(times) {
         for (let count = 0; count < times; count += 1) await sendAndSettle(owner, day, 'reminder', 'all');
       },
-      tryReminder: () => owner.post(`/days/${day.id}/messages`, order('reminder', 'all')),
+      tryReminder: () => owner.post(`/days/${day.id}/sends`, order('reminder', 'all')),
       today: async () => (await owner.ok.get(`/days/${day.id}/guests`))[0].remindersToday,
     };
   }

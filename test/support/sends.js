@@ -32,7 +32,7 @@ export async function atAWedding(karibu, { now = '2027-05-01T06:00:00Z', host: g
   });
   const get = (list) => host.ok.get(`/days/${day.id}/${list}`);
   const naming = (some) => ({ guestIds: some?.map((guest) => guest.id) });
-  const placeOf = (guestId) => guests.findIndex(({ id }) => id === guestId);
+  const indexOf = (guestId) => guests.findIndex(({ id }) => id === guestId);
 
   /** From here on every SMS is delivered, and `texts()` starts afresh. */
   function mendNetwork() {
@@ -71,7 +71,7 @@ export async function atAWedding(karibu, { now = '2027-05-01T06:00:00Z', host: g
     failures: async () =>
       (await get('failures')).map((group) => [
         group.send?.id,
-        group.guests.map(({ guestId, trouble }) => [placeOf(guestId), trouble]),
+        group.guests.map(({ guestId, trouble }) => [indexOf(guestId), trouble]),
       ]),
   };
 }

@@ -20,8 +20,8 @@ describe('History, Progress and Not reached', needsBrowser, () => {
   }
   const untilTexts = ({ karibu, guests }, expected) =>
     eventually(() => {
-      const placeOf = (to) => guests.findIndex(({ phone }) => phone === to);
-      const sent = karibu.gateway.sent.map(({ to, text }) => `${placeOf(to)} ${text.split(/[:\n]/)[0]}`);
+      const indexOf = (to) => guests.findIndex(({ phone }) => phone === to);
+      const sent = karibu.gateway.sent.map(({ to, text }) => `${indexOf(to)} ${text.split(/[:\n]/)[0]}`);
       assert.deepEqual(sent.sort(), expected);
     });
 

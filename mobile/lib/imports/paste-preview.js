@@ -11,7 +11,7 @@ const withoutPhone = ({ phone, notes, ...guest }) => ({
 });
 
 /** Where a row belongs once `match` has given its guest a verdict → `[section, error?]`. */
-function placeOf({ guest, question }, { verdict, holder }) {
+function sectionOf({ guest, question }, { verdict, holder }) {
   if (question) return ['faults', question.message];
   if (verdict === 'new') return ['ready'];
   if (verdict === 'namesake') return ['faults', 'rules.paste.listedWithNoPhone'];
@@ -34,11 +34,11 @@ export function sortPaste(rows, listed, corrections, refusals) {
 
   function judge(row, { noPhone }) {
     const own = row.guest.phone && match(row.guest);
-    if (own && own.verdict !== 'shared') return [placeOf(row, own), { holder: own.holder }];
+    if (own && own.verdict !== 'shared') return [sectionOf(row, own), { holder: own.holder }];
     const guest = withoutPhone(row.guest);
     const matched = match(guest);
     const more = { guest, holder: matched.holder, lacksPhone: matched.verdict === 'new' };
-    if (noPhone || !more.lacksPhone) return [placeOf({ ...row, guest }, matched), more];
+    if (noPhone || !more.lacksPhone) return [sectionOf({ ...row, guest }, matched), more];
     if (withPhones.has(nameKey(guest.name))) return [['faults', 'paste.faults.listedWithPhone'], more];
     return [
       ['phoneless', own ? phrase('paste.faults.shared', { name: own.holder.name }) : 'rules.paste.noPhone'],
