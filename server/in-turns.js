@@ -1,13 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 
-const ITEMS_A_TURN = 500;
+const LONGEST_TURN_MS = 2;
 
-/** `items.map(work)`, letting other requests in between, so that a check-in does not wait for a long list. */
-export async function mapInTurns(items, work) {
-  const results = [];
+/** Calls `work` for each of `items`, letting other requests in between, so that a check-in does not wait for a long list. */
+export async function forEachInTurns(items, work) {
+  let turnEndsAt = performance.now() + LONGEST_TURN_MS;
   for (const item of items) {
-    results.push(work(item));
-    if (results.length % ITEMS_A_TURN === 0) await setImmediate();
+    work(item);
+    if (performance.now() < turnEndsAt) continue;
+    await setImmediate();
+    turnEndsAt = performance.now() + LONGEST_TURN_MS;
   }
-  return results;
 }

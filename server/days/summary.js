@@ -15,11 +15,11 @@ export const Summary = countsOf(`${GUEST_COUNTS} ${HEAD_COUNTS}`).extend({
 
 /** Reads a day → a function that gives its summary, with no database. */
 export async function fetchSummary(tx, day, settings) {
-  const { judge } = await fetchStandings(tx, day.id, settings, { columns: 'rules' });
+  const standings = await fetchStandings(tx, day.id, settings, { columns: 'rules' });
   const counted = {
     ...(await countHeads(tx, day.id)),
     smsUsed: await countBilled(tx, day.id),
     contributions: await totalsOf(tx, day),
   };
-  return async () => ({ ...countGuests(await judge()), ...counted });
+  return async () => ({ ...(await countGuests(standings)), ...counted });
 }

@@ -4,17 +4,20 @@ import { purposeOf } from '../../rules/details.js';
 import { isLeftOutOf } from '../../rules/remedies.js';
 import { invalid } from '../refusal.js';
 
-function leftOutOf(send, skipped, guests) {
+function gotNothing(send, skipped) {
   const atLimit = new Set(skipped.filter(({ reason }) => isAtLimit(reason)).map(({ guestId }) => guestId));
-  return guests.filter((guest) => isLeftOutOf(send, guest, atLimit.has(guest.id)));
+  return (guest) => isLeftOutOf(send, guest, atLimit.has(guest.id));
 }
 
-/** How many of `guests` a correction of `send` would be for, today or once the limit has lifted. */
-export const countLeftOut = (send, skipped, guests) =>
-  leftOutOf(send, skipped, guests).filter((guest) => {
+/** `(guest) → whether a correction of this send would be for them`, today or once the limit has lifted. */
+export function leftOutTest(send, skipped) {
+  const isLeftOut = gotNothing(send, skipped);
+  return (guest) => {
+    if (!isLeftOut(guest)) return false;
     const reason = reasonNotToSend(guest, send);
     return !reason || isAtLimit(reason);
-  }).length;
+  };
+}
 
 /** The send that an order corrects, or undefined. It refuses one that cannot be corrected by it. */
 export function correctedBy({ kind, replaces }, { sends }) {
@@ -29,6 +32,6 @@ export async function withCorrected(tx, order, { scene, guests }) {
   const send = correctedBy(order, scene);
   if (order.filter !== 'left_out') return order;
   const skipped = await tx.value('select skipped from sends where id = $1', [send.id]);
-  const leftOut = new Set(leftOutOf(send, skipped, guests).map(({ id }) => id));
+  const leftOut = new Set(guests.filter(gotNothing(send, skipped)).map(({ id }) => id));
   return { ...order, leftOut, correctedFilter: purposeOf(send) };
 }

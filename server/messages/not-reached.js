@@ -3,12 +3,12 @@ import { TROUBLES } from '../../rules/delivery.js';
 import { remedyFor } from '../../rules/remedies.js';
 import { cardLinkOf } from '../card-link.js';
 import { joinAsJsonArray } from '../db/queries.js';
-import { mapInTurns } from '../in-turns.js';
+import { forEachInTurns } from '../in-turns.js';
 import { WAS_CORRECTED } from '../standing/scene.js';
 import { fetchStandings } from '../standing/standings.js';
-import { countLeftOut } from './corrections.js';
+import { leftOutTest } from './corrections.js';
 import { deliveryOf } from './delivery.js';
-import { fetchSends } from './sends.js';
+import { countOpen, fetchSends } from './sends.js';
 
 const NOT_SENT = { status: 'not_sent', error: null, errorCode: null, failure: null };
 
@@ -43,53 +43,50 @@ function rowOf(open, guest, { scene, settings, t }) {
   };
 }
 
-const silencesLast = (rows) => rows.sort((a, b) => isSilence(a) - isSilence(b));
-
 /** Each guest who is not reached, by their most pressing trouble. An invitation for a card that has ended reads as not sent. */
 export function listNotReached({ scene, guests }, settings, t) {
   const rows = guests
     .filter(({ troubles }) => troubles.length > 0)
     .map((guest) => rowOf(guest.troubles.toSorted(mostPressingFirst)[0], guest, { scene, settings, t }))
     .map((row) => (row.kind === 'invite' && row.hasNewCard ? { ...row, ...NOT_SENT } : row));
-  return silencesLast(rows);
+  return rows.sort((a, b) => isSilence(a) - isSilence(b));
 }
 
 /** Reads a day's troubles, or one guest's → a function that gives them as the bytes of JSON, with no database. */
 export async function fetchFailures(tx, dayId, settings, t, guestId) {
-  const { scene, judge } = await fetchStandings(tx, dayId, settings, {
-    guestIds: guestId && [guestId],
-    columns: 'all',
-  });
-  const sends = await fetchSends(tx, dayId, settings, {
-    skippedOf: `s.state = 'cancelled' or ${WAS_CORRECTED}`,
-  });
+  const asked = { guestIds: guestId && [guestId], columns: 'all' };
+  const { scene, forEachGuest } = await fetchStandings(tx, dayId, settings, asked);
+  const skippedOf = `s.state = 'cancelled' or ${WAS_CORRECTED}`;
+  const sends = await fetchSends(tx, dayId, settings, { ids: [...scene.sends.keys()], skippedOf });
 
   return async () => {
-    const guests = await judge();
-    const groups = new Map();
-    for (const guest of guests) {
-      for (const open of guest.troubles) {
-        const sendId = open.message?.send.id;
-        if (!groups.has(sendId)) groups.set(sendId, []);
-        groups.get(sendId).push({ trouble: open.trouble, open, guest });
+    const withdrawn = sends
+      .present()
+      .filter(({ wasStopped, wasCorrected }) => wasStopped || wasCorrected)
+      .map(({ id, skipped }) => ({ id, isLeftOut: leftOutTest(scene.sends.get(id), skipped), leftOut: 0 }));
+    const [open, groups] = [new Map(), new Map()];
+    await forEachGuest((guest) => {
+      countOpen(open, guest);
+      for (const send of withdrawn) send.leftOut += send.isLeftOut(guest);
+      for (const trouble of guest.troubles) {
+        const sendId = trouble.message?.send.id;
+        if (!groups.has(sendId)) groups.set(sendId, [[], []]);
+        groups.get(sendId)[isSilence(trouble)].push([JSON.stringify(rowOf(trouble, guest, { scene, settings, t }))]);
       }
-    }
-    const withLeftOut = ({ skipped, ...send }) =>
-      send.wasStopped || send.wasCorrected
-        ? { ...send, leftOut: countLeftOut(scene.sends.get(send.id), skipped, guests) }
-        : send;
-    const asJson = ({ open, guest }) => [JSON.stringify(rowOf(open, guest, { scene, settings, t }))];
+    });
 
     // Under its send, the newest first, and last those troubles that no send is the cause of.
     const parts = [];
-    for (const send of [...sends.present(guests), null].filter((each) => groups.has(each?.id))) {
-      const rows = joinAsJsonArray(await mapInTurns(silencesLast(groups.get(send?.id)), asJson));
-      parts.push(
-        `${parts.length > 0 ? ',' : ''}{"send":${JSON.stringify(send && withLeftOut(send))},"guests":`,
-        rows,
-        '}',
-      );
-    }
-    return Buffer.concat(['[', ...parts, ']'].map((part) => Buffer.from(part)));
+    const listed = [...sends.present(open), null].filter((send) => groups.has(send?.id));
+    await forEachInTurns(listed, (send) => {
+      const heading = send && {
+        ...send,
+        skipped: undefined,
+        leftOut: withdrawn.find(({ id }) => id === send.id)?.leftOut,
+      };
+      const opening = `${parts.length > 0 ? ',' : ''}{"send":${JSON.stringify(heading)},"guests":`;
+      parts.push(Buffer.from(opening), joinAsJsonArray(groups.get(send?.id).flat()), Buffer.from('}'));
+    });
+    return Buffer.concat([Buffer.from('['), ...parts, Buffer.from(']')]);
   };
 }

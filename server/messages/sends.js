@@ -4,7 +4,7 @@ import { resultOf } from '../../rules/delivery.js';
 import { bestIn, bestOf, closingOf, isFailure, isStopped } from '../../rules/standing.js';
 import { WAS_CORRECTED } from '../standing/scene.js';
 import { fetchStandings } from '../standing/standings.js';
-import { countLeftOut } from './corrections.js';
+import { leftOutTest } from './corrections.js';
 import { deliveryOf } from './delivery.js';
 import { commonestReason } from './refusals.js';
 
@@ -40,17 +40,13 @@ function firstWordsOf({ text, sample }) {
   return (characters.length > FIRST_WORDS ? `${start.replace(/ \S*$/, '')}…` : start) || null;
 }
 
-/** A map from each send's id to how many of its failures are open among `guests`. */
-function countOpen(guests) {
-  const open = new Map();
-  for (const { troubles } of guests) {
-    for (const { trouble, message } of troubles) {
-      if (!message || !isFailure(message)) continue;
-      if (!open.has(message.send.id)) open.set(message.send.id, { failed: 0, unknown: 0 });
-      open.get(message.send.id)[trouble] += 1;
-    }
+/** Adds a guest's open failures to `open`, a map from each send's id to its counts. */
+export function countOpen(open, { troubles }) {
+  for (const { trouble, message } of troubles) {
+    if (!message || !isFailure(message)) continue;
+    if (!open.has(message.send.id)) open.set(message.send.id, { failed: 0, unknown: 0 });
+    open.get(message.send.id)[trouble] += 1;
   }
-  return open;
 }
 
 function present({ totals, missedSkipped, isGatewayDown, ...send }, open, { practice, smsPerSecond }) {
@@ -72,8 +68,8 @@ function present({ totals, missedSkipped, isGatewayDown, ...send }, open, { prac
 }
 
 /**
- * Reads a day's sends, newest first: all, or those in `ids`. → `{present(guests), mayHaveOpenFailures}`, where
- * `present` gives them without their guests, and counts the open failures among those that it is given.
+ * Reads a day's sends, newest first: all, or those in `ids`. → `{present(open), mayHaveOpenFailures}`, where
+ * `present` gives them without their guests, with the failures that `countOpen` has found.
  * Only those of which the SQL `skippedOf` holds say whom they skipped.
  */
 export async function fetchSends(tx, dayId, settings, { ids, skippedOf = 'false' } = {}) {
@@ -84,10 +80,8 @@ export async function fetchSends(tx, dayId, settings, { ids, skippedOf = 'false'
   );
   return {
     mayHaveOpenFailures: rows.some(({ totals }) => totals.failed - totals.stopped + totals.unknown > 0),
-    present(guests) {
-      const open = countOpen(guests);
-      return rows.map((row) => present({ ...row, skipped: row.skipped ?? undefined }, open, settings));
-    },
+    present: (open = new Map()) =>
+      rows.map((row) => present({ ...row, skipped: row.skipped ?? undefined }, open, settings)),
   };
 }
 
@@ -95,7 +89,11 @@ export async function fetchSends(tx, dayId, settings, { ids, skippedOf = 'false'
 export async function fetchHistory(tx, dayId, settings, { brief }) {
   const history = await fetchSends(tx, dayId, settings, { skippedOf: String(!brief) });
   const standings = history.mayHaveOpenFailures && (await fetchStandings(tx, dayId, settings, { columns: 'rules' }));
-  return async () => history.present(standings ? await standings.judge() : []);
+  return async () => {
+    const open = new Map();
+    if (standings) await standings.forEachGuest((guest) => countOpen(open, guest));
+    return history.present(open);
+  };
 }
 
 /** Each recipient once, in the list's order, with the `message` by which they stand. */
@@ -120,34 +118,34 @@ export async function fetchSend(tx, id, settings, t, { isFollowed = false } = {}
   const recipients = recipientsOf(rows);
   const wholeFor = recipients.filter(({ message }) => isFailure(message)).map(({ guestId }) => guestId);
   const asked = { wholeFor, guestIds: isFollowed ? undefined : wholeFor, columns: 'rules' };
-  const { scene, judge } =
+  const { scene, forEachGuest } =
     isFollowed || wholeFor.length > 0 ? await fetchStandings(tx, row.dayId, settings, asked) : {};
   const send = scene?.sends.get(id);
 
-  function lineOf({ guestId, name, message }, guest) {
-    const hasFailed = isFailure(message) && guest !== undefined;
-    const closedBy = hasFailed ? closingOf(bestIn(send, guest.messages), guest, scene) : null;
-    return {
+  return async () => {
+    const lines = new Map(recipients.map((recipient) => [recipient.guestId, recipient]));
+    const [open, isLeftOut] = [new Map(), leftOutTest(send, row.skipped)];
+    let leftOut = 0;
+    await forEachGuest?.((guest) => {
+      countOpen(open, guest);
+      leftOut += isLeftOut(guest);
+      const line = lines.get(guest.id);
+      if (!line) return;
+      line.outdated = guest.outdated;
+      if (isFailure(line.message)) line.closedBy = closingOf(bestIn(send, guest.messages), guest, scene);
+    });
+    const guests = recipients.map(({ guestId, name, message, closedBy, outdated = [] }) => ({
       guestId,
       name,
       ...deliveryOf(message, t),
-      open: hasFailed && !closedBy,
-      closedBy: isStopped(message) ? 'stopped' : closedBy,
-      outdated: isFollowed ? (guest?.outdated ?? []) : undefined,
-    };
-  }
-
-  return async () => {
-    const guests = (await judge?.()) ?? [];
-    const byId = new Map(guests.map((guest) => [guest.id, guest]));
-    const lines = recipients.map((recipient) => lineOf(recipient, byId.get(recipient.guestId)));
+      open: closedBy === null,
+      closedBy: isStopped(message) ? 'stopped' : (closedBy ?? null),
+      outdated: isFollowed ? outdated : undefined,
+    }));
     return {
-      ...present(row, countOpen(guests), settings),
-      guests: lines,
-      ...(isFollowed && {
-        outdated: lines.filter(({ outdated }) => outdated.length > 0).length,
-        leftOut: countLeftOut(send, row.skipped, guests),
-      }),
+      ...present(row, open, settings),
+      guests,
+      ...(isFollowed && { leftOut, outdated: guests.filter(({ outdated }) => outdated.length > 0).length }),
     };
   };
 }

@@ -17,7 +17,7 @@ const WAITING = "select array(select id from sends where day_id = $1 and state i
 async function listWaiting(tx, day, settings) {
   const sends = await fetchSends(tx, day.id, settings, { ids: await tx.value(WAITING, [day.id]) });
   return sends
-    .present([])
+    .present()
     .reverse()
     .sort((a, b) => a.dueAt - b.dueAt);
 }

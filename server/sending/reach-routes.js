@@ -30,8 +30,8 @@ export async function reachRoutes(app) {
       answer: Audiences,
     }),
     readingAtLength('day', async (tx, day, { query }) => {
-      const { judge } = await fetchStandings(tx, day.id, settings, { columns: 'rules' });
-      return async () => countAudiences(await judge(), query.templateId);
+      const standings = await fetchStandings(tx, day.id, settings, { columns: 'rules' });
+      return () => countAudiences(standings, query.templateId);
     }),
   );
 

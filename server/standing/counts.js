@@ -1,5 +1,5 @@
 // A day's guests, counted by where they stand.
-import { audiencesOf, FILTERS, isInvited, reasonToSkip } from '../../rules/audiences.js';
+import { audiencesOf, FILTERS, isInvited, KINDS, reasonToSkip } from '../../rules/audiences.js';
 import { DETAILS } from '../../rules/details.js';
 
 const hasStatus = (status) => (guest) => guest.inviteStatus === status;
@@ -39,25 +39,37 @@ const ADDS = {
 
 export const GUEST_COUNTS = Object.keys(ADDS).join(' ');
 
-const total = (guests, adds) => guests.reduce((sum, guest) => sum + adds(guest), 0);
-const byName = (names, count) => Object.fromEntries(names.map((name) => [name, count(name)]));
+/** Goes through `standings` → for each name in `adds`, the sum of what its function gives for each guest. */
+async function tally({ forEachGuest }, adds) {
+  const [names, functions] = [Object.keys(adds), Object.values(adds)];
+  const sums = names.map(() => 0);
+  await forEachGuest((guest) => {
+    for (let index = 0; index < sums.length; index += 1) sums[index] += functions[index](guest);
+  });
+  return Object.fromEntries(names.map((name, index) => [name, sums[index]]));
+}
+
+const byName = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
+
+const LACKS = byName(DETAILS, (detail) => (guest) => guest.outdated.includes(detail));
 
 /** The GUEST_COUNTS, and how many are `lacking` each detail. */
-export const countGuests = (guests) => ({
-  ...byName(Object.keys(ADDS), (name) => total(guests, ADDS[name])),
-  lacking: byName(DETAILS, (detail) => total(guests, (guest) => guest.outdated.includes(detail))),
-});
+export async function countGuests(standings) {
+  const sums = await tally(standings, { ...ADDS, ...LACKS });
+  return { ...byName(Object.keys(ADDS), (name) => sums[name]), lacking: byName(DETAILS, (name) => sums[name]) };
+}
 
 /** How many guests each filter would reach now, and how many more but for today's limit on reminders. */
-export function countAudiences(guests, templateId) {
-  const countsFor = (kind, reason) =>
-    byName(audiencesOf(kind), (filter) => {
-      const order = { kind, filter, templateId };
-      return total(guests, (guest) => reasonToSkip(guest, order) === reason);
-    });
-  return {
-    invite: countsFor('invite'),
-    reminder: countsFor('reminder'),
-    atLimit: countsFor('reminder', 'reminder_limit'),
-  };
+export async function countAudiences({ forEachGuest }, templateId) {
+  const none = (kind) => byName(audiencesOf(kind), () => 0);
+  const counts = { invite: none('invite'), reminder: none('reminder'), atLimit: none('reminder') };
+  const orders = KINDS.flatMap((kind) => audiencesOf(kind).map((filter) => ({ kind, filter, templateId })));
+  await forEachGuest((guest) => {
+    for (const order of orders) {
+      const reason = reasonToSkip(guest, order);
+      if (!reason) counts[order.kind][order.filter] += 1;
+      else if (reason === 'reminder_limit') counts.atLimit[order.filter] += 1;
+    }
+  });
+  return counts;
 }
