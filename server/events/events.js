@@ -12,7 +12,8 @@ const DETAILS = `
   e.host_names, (select key from card_images where event_id = e.id) as card_image_key, e.owner_id, e.time_zone,
   e.country, e.currency, e.language, e.contact_phone, e.created_at, e.deleted_at`;
 const MY_EVENTS = `select mine.id, mine.title, mine.role, ${DETAILS} from my_events mine left join events e using (id)`;
-const DATED_DAYS = 'select event_id, type, label, starts_at from my_days where starts_at is not null order by starts_at';
+const DATED_DAYS =
+  'select event_id, type, label, starts_at from my_days where starts_at is not null order by starts_at';
 const RESTORABLE = `
   select e.id, e.title, 'owner' as role, ${DETAILS} from events e
   where e.owner_id = my_id() and can_be_restored(e.deleted_at)`;
